@@ -1,0 +1,18 @@
+import type { Dose } from './doses';
+
+export interface Adherence {
+  taken: number;
+  skipped: number;
+  missed: number;
+  /** Null when there were no doses to count. */
+  percent: number | null;
+}
+
+/** taken ÷ (taken + skipped + missed). Open doses and those taken as needed do not count. */
+export function adherenceOf(doses: readonly Dose[]): Adherence {
+  const counts = { taken: 0, skipped: 0, missed: 0, pending: 0, snoozed: 0 };
+  for (const dose of doses) if (dose.slot) counts[dose.status] += 1;
+  const { taken, skipped, missed } = counts;
+  const total = taken + skipped + missed;
+  return { taken, skipped, missed, percent: total ? Math.round((taken * 100) / total) : null };
+}

@@ -1,0 +1,106 @@
+import { formatISO } from 'date-fns/formatISO';
+import { getISOWeek } from 'date-fns/getISOWeek';
+import { getISOWeekYear } from 'date-fns/getISOWeekYear';
+
+/** A calendar date, `2027-01-06`. These sort as text. */
+export type DateKey = string;
+/** A time of day, `07:30`. */
+export type Clock = string;
+/** An ISO time with the offset of the place where it was logged. These do not sort as text. */
+export type Stamp = string;
+/** Both ends count. */
+export interface DateRange {
+  from: DateKey;
+  to: DateKey;
+}
+
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+export const EVERY_WEEKDAY = [1, 2, 3, 4, 5, 6, 7];
+
+export const stampAt = (moment: number): Stamp => formatISO(moment).replace('Z', '+00:00');
+export const dateAt = (moment: number): DateKey => formatISO(moment, { representation: 'date' });
+export const clockAt = (moment: number): Clock => clockIn(formatISO(moment));
+
+// Slicing keeps an entry where it was logged, and is far cheaper than parsing.
+export const dateIn = (stamp: Stamp): DateKey => stamp.slice(0, 10);
+export const clockIn = (stamp: Stamp): Clock => stamp.slice(11, 16);
+export const monthIn = (date: DateKey | Stamp): string => date.slice(0, 7);
+
+export const minutesIntoDay = (clock: Clock): number => +clock.slice(0, 2) * 60 + +clock.slice(3);
+
+export function clockFromMinutes(minutes: number): Clock {
+  const wrapped = ((minutes % 1440) + 1440) % 1440;
+  return [Math.floor(wrapped / 60), wrapped % 60].map((n) => `${n}`.padStart(2, '0')).join(':');
+}
+
+/** Days since 1970-01-01, free of time zones. */
+export const dayNumber = (date: DateKey): number =>
+  Date.UTC(+date.slice(0, 4), +date.slice(5, 7) - 1, +date.slice(8, 10)) / DAY;
+
+export const dateFromDayNumber = (day: number): DateKey =>
+  dateIn(new Date(day * DAY).toISOString());
+
+export const shiftDate = (date: DateKey, days: number): DateKey =>
+  dateFromDayNumber(dayNumber(date) + days);
+
+/** A skipped clock time comes that much later; a repeated one is its first occurrence. */
+export const momentOf = (date: DateKey, clock: Clock): number =>
+  new Date(
+    +date.slice(0, 4),
+    +date.slice(5, 7) - 1,
+    +date.slice(8, 10),
+    0,
+    minutesIntoDay(clock),
+  ).getTime();
+
+/** ISO: 1 is Monday. */
+export const weekdayOf = (date: DateKey): number => ((dayNumber(date) + 10) % 7) + 1;
+export const mondayOf = (date: DateKey): DateKey => shiftDate(date, 1 - weekdayOf(date));
+
+export function weekKeyOf(date: DateKey): string {
+  const noon = momentOf(date, '12:00');
+  return `${getISOWeekYear(noon)}-W${`${getISOWeek(noon)}`.padStart(2, '0')}`;
+}
+
+/** 4 January is always in week 1. */
+export const mondayOfWeekKey = (weekKey: string): DateKey =>
+  shiftDate(mondayOf(`${weekKey.slice(0, 4)}-01-04`), (+weekKey.slice(6) - 1) * 7);
+
+export const lengthOf = ({ from, to }: DateRange): number => dayNumber(to) - dayNumber(from) + 1;
+export const isWithin = (date: DateKey, { from, to }: DateRange): boolean =>
+  date >= from && date <= to;
+
+export const rangeEnding = (to: DateKey, days: number): DateRange => ({
+  from: shiftDate(to, 1 - days),
+  to,
+});
+
+export const rangeAround = (date: DateKey, before: number, after: number): DateRange => ({
+  from: shiftDate(date, -before),
+  to: shiftDate(date, after),
+});
+
+export function datesOf(range: DateRange): DateKey[] {
+  const first = dayNumber(range.from);
+  return Array.from({ length: lengthOf(range) }, (_, index) => dateFromDayNumber(first + index));
+}
+
+/** The diary's day at a moment, for someone whose day starts at `dayStartsAt`. */
+export function diaryDayAt(moment: number, dayStartsAt: Clock): DateKey {
+  const stamp = stampAt(moment);
+  return clockIn(stamp) < dayStartsAt ? shiftDate(dateIn(stamp), -1) : dateIn(stamp);
+}
+
+/** The moment of a clock time in a diary day: its small hours fall on the next calendar date. */
+export const momentInDiaryDay = (day: DateKey, clock: Clock, dayStartsAt: Clock): number =>
+  momentOf(clock < dayStartsAt ? shiftDate(day, 1) : day, clock);
+
+/** Sorts by real time. Of two equal stamps, the one added later comes first. */
+export const newestFirst = <T>(records: readonly T[], stampOf: (record: T) => Stamp): T[] =>
+  records
+    .map((record) => ({ record, moment: Date.parse(stampOf(record)) }))
+    .reverse()
+    .sort((a, b) => b.moment - a.moment)
+    .map(({ record }) => record);

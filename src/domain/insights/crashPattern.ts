@@ -1,0 +1,69 @@
+import { crashDays, triggerOf } from '../crashes';
+import { dateIn, isWithin, rangeEnding, shiftDate } from '../days';
+import { nameFinder } from '../libraries';
+import { compareText, distinct, groupBy, median, present } from '../lists';
+import type { Crash } from '../records';
+import { foldName } from '../typed';
+import { type Day, type Period, periodOf } from './period';
+
+export interface CrashFigures {
+  /** All that touch the range. */
+  count: number;
+  started: number;
+  daysInCrash: number;
+  /** Its whole length, including days outside the range. */
+  longest: number;
+  hasOpen: boolean;
+}
+
+export function crashFigures({ crashes, days, range, today }: Period): CrashFigures {
+  return {
+    count: crashes.length,
+    started: crashes.filter((crash) => isWithin(dateIn(crash.start), range)).length,
+    daysInCrash: days.filter((day) => day.inCrash).length,
+    longest: Math.max(0, ...crashes.map((crash) => crashDays(crash, today))),
+    hasOpen: crashes.some((crash) => !crash.end),
+  };
+}
+
+export interface Tally {
+  name: string;
+  count: number;
+}
+
+/** The most common names, with all that tie for the last place. */
+function mostCommon(names: string[], places: number): Tally[] {
+  const ranked = [...groupBy(names, foldName).values()]
+    .map((same) => ({ name: same[0] ?? '', count: same.length }))
+    .sort((a, b) => b.count - a.count || compareText(a.name, b.name));
+  const lowest = ranked[places - 1]?.count ?? 0;
+  return ranked.filter(({ count }) => count >= lowest);
+}
+
+export interface CrashPattern {
+  triggers: Tally[];
+  symptoms: Tally[];
+  /** Of the crashes that have ended. */
+  typicalDays: number | null;
+  ended: number;
+}
+
+export function crashPattern({ diary, crashes, today }: Period): CrashPattern {
+  const activityName = nameFinder(diary.activityTypes);
+  const symptomName = nameFinder(diary.symptomTypes);
+  const ended = crashes.filter((crash) => crash.end);
+  return {
+    triggers: mostCommon(present(crashes.map((crash) => triggerOf(crash, activityName))), 1),
+    symptoms: mostCommon(
+      crashes.flatMap((crash) => distinct(crash.symptomIds).map(symptomName)),
+      3,
+    ),
+    typicalDays: median(ended.map((crash) => crashDays(crash, today))),
+    ended: ended.length,
+  };
+}
+
+export const LEAD_UP_DAYS = 3;
+
+export const daysBeforeCrash = ({ diary, today }: Period, crash: Crash): Day[] =>
+  periodOf(diary, rangeEnding(shiftDate(dateIn(crash.start), -1), LEAD_UP_DAYS), today).days;

@@ -1,0 +1,50 @@
+import { nameFinder } from '../libraries';
+import { compareText, groupBy, median } from '../lists';
+import type { ActivityEntry, Diary } from '../records';
+import type { Period } from './period';
+
+export interface TypicalBudget {
+  typical: number;
+  lowest: number;
+  highest: number;
+}
+
+/** Days before the first one logged are left out: the diary had no budget then. */
+export function typicalBudget({ days }: Period): TypicalBudget {
+  const first = Math.max(
+    0,
+    days.findIndex((day) => day.logged),
+  );
+  const budgets = days.slice(first).map((day) => day.budget);
+  return {
+    typical: median(budgets) ?? 0,
+    lowest: Math.min(...budgets),
+    highest: Math.max(...budgets),
+  };
+}
+
+export interface ActivityTally {
+  name: string;
+  times: number;
+  typicalCost: number;
+}
+
+/** Most often logged first. */
+export function topActivities(diary: Diary, entries: readonly ActivityEntry[]): ActivityTally[] {
+  const nameOf = nameFinder(diary.activityTypes);
+  return [...groupBy(entries, (entry) => entry.typeId)]
+    .map(([typeId, own]) => ({
+      name: nameOf(typeId),
+      times: own.length,
+      typicalCost: median(own.map((entry) => entry.cost)) ?? 0,
+    }))
+    .sort((a, b) => b.times - a.times || compareText(a.name, b.name));
+}
+
+export const whatEnergyBuys = ({ diary, days }: Period): ActivityTally[] =>
+  topActivities(
+    diary,
+    days.flatMap((day) => day.activities),
+  )
+    .filter((activity) => activity.typicalCost > 0)
+    .slice(0, 4);

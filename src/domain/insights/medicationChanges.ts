@@ -1,0 +1,66 @@
+import { type Clock, dateIn, type DateKey, type DateRange, isWithin } from '../days';
+import { doseTitle, type Schedule, schedulesOf } from '../doses';
+import { compareText } from '../lists';
+import { scheduleText } from '../medications';
+import type { Diary, Medication } from '../records';
+
+export interface MedicationChange {
+  date: DateKey;
+  text: string;
+}
+
+export interface MedicationCourse {
+  medication: Medication;
+  /** As it last stood within the range. */
+  schedule: Schedule;
+  /** Still being taken at the end of the range. */
+  current: boolean;
+  changes: MedicationChange[];
+}
+
+/** Each medication that was on the list during the range, with what changed. */
+export function medicationCourses(
+  diary: Diary,
+  range: DateRange,
+  timeText: (clock: Clock) => string,
+): MedicationCourse[] {
+  const describe = (schedule: Schedule): string =>
+    `${doseTitle(schedule)}, ${scheduleText(schedule, timeText)}`;
+  return diary.medications
+    .flatMap((medication): MedicationCourse[] => {
+      const all = schedulesOf(diary, medication);
+      const schedule = all
+        .filter(
+          ({ since, until }) => dateIn(since) <= range.to && !(until && dateIn(until) < range.from),
+        )
+        .at(-1);
+      if (!schedule) return [];
+      const changes = all.flatMap((own, index) => {
+        const [before, after] = [all[index - 1], all[index + 1]];
+        const start = !before
+          ? 'Added to the diary'
+          : before.until === own.since
+            ? `Changed from ${describe(before)}`
+            : 'Resumed';
+        const ends = own.until && own.until !== after?.since;
+        const end = after || medication.paused ? 'Paused' : 'Stopped';
+        return [
+          { date: dateIn(own.since), text: start },
+          ...(ends ? [{ date: dateIn(own.until ?? ''), text: end }] : []),
+        ];
+      });
+      const current = !schedule.until || dateIn(schedule.until) > range.to;
+      return [
+        {
+          medication,
+          schedule,
+          current,
+          changes: changes.filter(({ date }) => isWithin(date, range)),
+        },
+      ];
+    })
+    .sort(
+      (a, b) =>
+        Number(b.current) - Number(a.current) || compareText(a.schedule.name, b.schedule.name),
+    );
+}

@@ -1,0 +1,102 @@
+// A stretch of the diary, day by day. Every figure on Insights and in the PDF starts here.
+import { datesTouched } from '../crashes';
+import { dateIn, type DateKey, type DateRange, datesOf, isWithin } from '../days';
+import { groupBy, mean, present, sum } from '../lists';
+import type { ActivityEntry, Crash, Diary, SleepEntry, SymptomEntry, SymptomKey } from '../records';
+import { sleepMinutes } from '../sleep';
+import { budgetOn } from '../spoons';
+
+/** Null always means "not logged", which is not zero. */
+export interface Day {
+  date: DateKey;
+  budget: number;
+  used: number | null;
+  fatigue: number | null;
+  mood: number | null;
+  sleepMinutes: number | null;
+  refreshment: number | null;
+  inCrash: boolean;
+  /** It has an activity or a symptom entry. */
+  logged: boolean;
+  activities: ActivityEntry[];
+  symptoms: SymptomEntry[];
+  sleeps: SleepEntry[];
+  /** The longest, which gives the night's refreshment. */
+  mainSleep: SleepEntry | undefined;
+}
+
+export interface Period {
+  diary: Diary;
+  range: DateRange;
+  today: DateKey;
+  days: Day[];
+  /** Every crash that touches the range, oldest first. */
+  crashes: Crash[];
+}
+
+export function periodOf(diary: Diary, range: DateRange, today: DateKey): Period {
+  const byDate = <T>(records: readonly T[], dateOf: (record: T) => DateKey): Map<DateKey, T[]> =>
+    groupBy(
+      records.filter((record) => isWithin(dateOf(record), range)),
+      dateOf,
+    );
+  const activitiesOn = byDate(diary.activityEntries, (entry) => entry.date);
+  const symptomsOn = byDate(diary.symptomEntries, (entry) => entry.date);
+  const sleepsOn = byDate(diary.sleepEntries, (entry) => dateIn(entry.wake));
+  const touching = diary.crashes
+    .map((crash) => ({ crash, dates: datesTouched(crash, today) }))
+    .filter(({ dates }) => dates.from <= range.to && dates.to >= range.from)
+    .sort((a, b) => Date.parse(a.crash.start) - Date.parse(b.crash.start));
+  const averager = (key: SymptomKey): ((entries: SymptomEntry[]) => number | null) => {
+    const ids = diary.symptomTypes.filter((type) => type.key === key).map((type) => type.id);
+    return (entries) => mean(entries.filter((e) => ids.includes(e.typeId)).map((e) => e.value));
+  };
+  const [fatigueOf, moodOf] = [averager('fatigue'), averager('mood')];
+
+  const days = datesOf(range).map((date): Day => {
+    const activities = activitiesOn.get(date) ?? [];
+    const symptoms = symptomsOn.get(date) ?? [];
+    const sleeps = (sleepsOn.get(date) ?? []).sort(
+      (a, b) => Date.parse(a.wake) - Date.parse(b.wake),
+    );
+    const lengths = sleeps.map(sleepMinutes);
+    const mainSleep = sleeps[lengths.indexOf(Math.max(...lengths))];
+    return {
+      date,
+      budget: budgetOn(diary, date),
+      used: activities.length ? sum(activities.map((entry) => entry.cost)) : null,
+      fatigue: fatigueOf(symptoms),
+      mood: moodOf(symptoms),
+      sleepMinutes: sleeps.length ? sum(lengths) : null,
+      refreshment: mainSleep?.refreshment ?? null,
+      inCrash: touching.some(({ dates }) => isWithin(date, dates)),
+      logged: activities.length + symptoms.length > 0,
+      activities,
+      symptoms,
+      sleeps,
+      mainSleep,
+    };
+  });
+  return { diary, range, today, days, crashes: touching.map(({ crash }) => crash) };
+}
+
+export type DayMeasure = 'used' | 'fatigue' | 'mood' | 'sleepMinutes' | 'refreshment';
+
+/** An average, with the number of days that it covers. */
+export interface Average {
+  value: number;
+  days: number;
+}
+
+export function averageOf(days: readonly Day[], measure: DayMeasure): Average | null {
+  const values = present(days.map((day) => day[measure]));
+  const value = mean(values);
+  return value === null ? null : { value, days: values.length };
+}
+
+export const isOverBudget = (day: Day): boolean => day.used !== null && day.used > day.budget;
+
+export const loggedDays = ({ days }: Period): number => days.filter((day) => day.logged).length;
+
+export const hasEntries = ({ days, crashes }: Period): boolean =>
+  crashes.length > 0 || days.some((day) => day.logged || day.sleeps.length > 0);

@@ -1,0 +1,167 @@
+// Changes to a medication. Each one files the old schedule, so that the past stays as it was.
+import { type Clock, dateAt, rangeAround, stampAt } from './days';
+import { type DoseDiary, dosesIn, isOpen, type Schedule, slotsOf } from './doses';
+import { type Edit, freshId, put, remove } from './edits';
+import { checked } from './fields';
+import { type FieldErrors, InputError } from './inputError';
+import { type Medication, type PastSchedule, recordSchemas } from './records';
+import { CLOCK_HELP, readClock } from './typed';
+import { listText, weekdayName } from './words';
+
+export interface MedicationDraft {
+  name: string;
+  dose: string;
+  times: { slot: string; text: string }[];
+  weekdays: number[];
+  remindersOff: boolean;
+}
+
+function scheduleErrors({ times, weekdays }: MedicationDraft): FieldErrors {
+  const errors: FieldErrors = {};
+  const clocks = times.map(({ text }) => readClock(text));
+  clocks.forEach((clock, index) => {
+    if (!clock) errors[`times.${index}`] = CLOCK_HELP;
+    else if (clocks.indexOf(clock) < index)
+      errors[`times.${index}`] = 'This time is already listed.';
+  });
+  if (times.length && !weekdays.length) errors.weekdays = 'Choose at least one day.';
+  return errors;
+}
+
+/** A time that was there before keeps its slot, even if its row was removed and added again. */
+function keepSlots(
+  draft: MedicationDraft,
+  before: Medication | undefined,
+): { slot: string; time: Clock }[] {
+  const old = before ? slotsOf(before) : [];
+  const rows = draft.times.map(({ slot, text }) => ({ slot, time: readClock(text) ?? text }));
+  const unchanged = (time: Clock): string | undefined => old.find((o) => o.time === time)?.slot;
+  const freed = old.filter((o) => !rows.some((row) => row.time === o.time)).map((o) => o.slot);
+  const spare = freed.filter(
+    (slot) => !rows.some((row) => row.slot === slot && !unchanged(row.time)),
+  );
+  const slotFor = (time: Clock): string => (old.some((o) => o.slot === time) ? freshId() : time);
+  return rows
+    .map(({ slot, time }) => ({
+      time,
+      slot: unchanged(time) ?? (freed.includes(slot) ? slot : (spare.shift() ?? slotFor(time))),
+    }))
+    .sort((a, b) => (a.time < b.time ? -1 : 1));
+}
+
+const scheduleFacts = (schedule: Schedule): string =>
+  JSON.stringify([schedule.name, schedule.dose, slotsOf(schedule), [...schedule.weekdays].sort()]);
+
+function filed(diary: DoseDiary, medication: Medication, until: string): PastSchedule {
+  const { id: medicationId, name, dose, times, slots, weekdays, since } = medication;
+  const order = diary.pastSchedules.filter((past) => past.medicationId === medicationId).length;
+  return { id: freshId(), medicationId, name, dose, times, slots, weekdays, since, until, order };
+}
+
+/** An early snooze is dropped when its dose has moved or gone. */
+function withStaleSnoozesDropped(
+  diary: DoseDiary,
+  next: Medication,
+  past: PastSchedule[],
+  now: number,
+): Edit[] {
+  const range = rangeAround(dateAt(now), 1, 2);
+  const after = dosesIn(
+    { medications: [next], pastSchedules: [...diary.pastSchedules, ...past], doseEvents: [] },
+    range,
+    now,
+  );
+  const snoozes = dosesIn(diary, range, now).flatMap((dose) => {
+    if (dose.medicationId !== next.id || !dose.event || !isOpen(dose) || dose.dueAt <= now)
+      return [];
+    const kept = after.find(({ key, dueAt }) => key === dose.key && dueAt === dose.dueAt);
+    return kept
+      ? [put('doseEvents', { ...dose.event, name: kept.name, dose: kept.dose })]
+      : [remove('doseEvents', dose.event)];
+  });
+  return [put('medications', next), ...past.map((old) => put('pastSchedules', old)), ...snoozes];
+}
+
+export function medicationEdits(
+  diary: DoseDiary,
+  id: string,
+  draft: MedicationDraft,
+  now: number,
+): Edit[] {
+  const before = diary.medications.find((other) => other.id === id);
+  const slots = keepSlots(draft, before);
+  const since = stampAt(now);
+  const next: Medication = {
+    id,
+    name: draft.name.trim(),
+    dose: draft.dose.trim(),
+    times: slots.map(({ time }) => time),
+    slots: slots.map(({ slot }) => slot),
+    weekdays: [...draft.weekdays].sort(),
+    active: true,
+    since,
+    remindersOff: draft.remindersOff || undefined,
+  };
+  const errors = scheduleErrors(draft);
+  try {
+    checked(recordSchemas.medications, Object.keys(errors).length ? { ...next, times: [] } : next);
+  } catch (error) {
+    if (!(error instanceof InputError)) throw error;
+    Object.assign(errors, error.fields);
+  }
+  if (Object.keys(errors).length) throw new InputError(errors);
+
+  if (!before) return [put('medications', next)];
+  if (scheduleFacts(before) === scheduleFacts(next)) {
+    return [put('medications', { ...before, remindersOff: next.remindersOff })];
+  }
+  if (before.active) {
+    return withStaleSnoozesDropped(diary, next, [filed(diary, before, since)], now);
+  }
+  // Without `until`, an inactive medication's schedule yields no doses.
+  const inactive = put('medications', { ...next, active: false, paused: before.paused });
+  return before.until
+    ? [inactive, put('pastSchedules', filed(diary, before, before.until))]
+    : [inactive];
+}
+
+export type MedicationState = 'active' | 'paused' | 'stopped';
+
+export const stateOf = ({ active, paused }: Medication): MedicationState =>
+  active ? 'active' : paused ? 'paused' : 'stopped';
+
+export function medicationStateEdits(
+  diary: DoseDiary,
+  id: string,
+  state: MedicationState,
+  now: number,
+): Edit[] {
+  const before = diary.medications.find((other) => other.id === id);
+  if (!before || stateOf(before) === state) return [];
+  if (state === 'active') {
+    const resumed = {
+      ...before,
+      active: true,
+      paused: undefined,
+      since: stampAt(now),
+      until: undefined,
+    };
+    const past = before.until ? [filed(diary, before, before.until)] : [];
+    return withStaleSnoozesDropped(diary, resumed, past, now);
+  }
+  const until = before.active ? stampAt(now) : before.until;
+  const ended = { ...before, active: false, paused: state === 'paused' || undefined, until };
+  return withStaleSnoozesDropped(diary, ended, [], now);
+}
+
+export function scheduleText(
+  { times, weekdays }: Schedule,
+  timeText: (clock: Clock) => string,
+): string {
+  if (!times.length) return 'As needed';
+  const days =
+    new Set(weekdays).size === 7
+      ? 'every day'
+      : `on ${listText([...weekdays].sort().map(weekdayName))}`;
+  return `${listText([...times].sort().map(timeText))}, ${days}`;
+}

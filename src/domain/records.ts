@@ -1,0 +1,207 @@
+import * as z from 'zod/mini';
+
+import {
+  clock,
+  date,
+  filledText,
+  flag,
+  id,
+  listOf,
+  month,
+  oneOf,
+  periodKey,
+  stamp,
+  text,
+  whole,
+} from './fields';
+import { budget, type Settings, settingsSchema } from './settings';
+
+export const COST = { min: 0, max: 10 };
+export const BPM = { min: 20, max: 250 };
+export const JOURNAL_LIMIT = 10_000;
+/** A draft may run past the entry's limit, so that pasted text can be shortened later. */
+export const DRAFT_LIMIT = 80_000;
+export const TIMES_LIMIT = 24;
+export const GOAL_PERIODS = ['daily', 'weekly', 'monthly', 'once'] as const;
+const SYMPTOM_KEYS = [
+  'fatigue',
+  'brainFog',
+  'pain',
+  'pem',
+  'heartRate',
+  'sleepQuality',
+  'mood',
+] as const;
+
+const record = <Shape extends z.core.$ZodLooseShape>(shape: Shape): z.ZodMiniObject<Shape> =>
+  z.object(shape, 'Use an object.') as z.ZodMiniObject<Shape>;
+
+const name = filledText(60, 'Enter a name.');
+const note = z.optional(text(1000));
+export const cost = whole(COST.min, COST.max);
+export const scale = whole(0, 10);
+const journalKind = oneOf(['journal', 'gratitude']);
+
+const schedule = {
+  name,
+  dose: text(60),
+  /** None means taken as needed. */
+  times: listOf(clock, TIMES_LIMIT).check(
+    z.refine((times) => new Set(times).size === times.length, 'Each time can be listed once.'),
+  ),
+  /** The lasting identity of each time, in the same order. Defaults to the time itself. */
+  slots: z.optional(listOf(id, TIMES_LIMIT)),
+  weekdays: listOf(whole(1, 7), 7),
+  since: stamp,
+};
+
+/** Every kind of record that the diary holds, by the name of its collection. */
+export const recordSchemas = {
+  settings: settingsSchema,
+  pastDefaultBudgets: record({ until: date, budget }),
+  dayBudgets: record({ date, budget }),
+  activityTypes: record({
+    id,
+    name,
+    cost,
+    category: text(60),
+    builtIn: flag,
+    hidden: flag,
+    favourite: z.optional(flag),
+  }),
+  activityEntries: record({ id, typeId: id, date, time: stamp, cost, note }),
+  plans: record({ id, typeId: id, date, cost }),
+  symptomTypes: record({
+    id,
+    key: z.optional(oneOf(SYMPTOM_KEYS)),
+    name,
+    kind: oneOf(['scale', 'bpm']),
+    higherIsBetter: z.optional(flag),
+    builtIn: flag,
+    hidden: flag,
+  }),
+  symptomEntries: record({ id, typeId: id, date, at: stamp, value: whole(0, BPM.max), note }),
+  crashes: record({
+    id,
+    start: stamp,
+    end: z.optional(stamp),
+    severity: whole(1, 5),
+    triggerTypeId: z.optional(id),
+    triggerText: z.optional(text(200)),
+    symptomIds: listOf(id, 1000),
+    notes: note,
+  }),
+  sleepEntries: record({
+    id,
+    bedtime: stamp,
+    wake: stamp,
+    refreshment: scale,
+    wakeUps: whole(0, 30),
+    note,
+  }),
+  medications: record({
+    id,
+    ...schedule,
+    active: flag,
+    until: z.optional(stamp),
+    /** Inactive for now, and not for good. */
+    paused: z.optional(flag),
+    remindersOff: z.optional(flag),
+  }),
+  pastSchedules: record({ id, medicationId: id, ...schedule, until: stamp, order: whole(0, 1e9) }),
+  doseEvents: record({
+    id,
+    medicationId: id,
+    /** Each event has a slot or was taken as needed. */
+    slot: z.optional(id),
+    asNeeded: z.optional(flag),
+    scheduledAt: stamp,
+    status: oneOf(['pending', 'taken', 'skipped', 'snoozed', 'missed']),
+    actedAt: z.optional(stamp),
+    snoozeUntil: z.optional(stamp),
+    name: z.optional(name),
+    dose: z.optional(text(60)),
+  }),
+  /** The latest notification presses, so that none is applied twice. */
+  reminderPresses: record({ id: text(300) }),
+  journalEntries: record({
+    id,
+    kind: journalKind,
+    at: stamp,
+    text: filledText(JOURNAL_LIMIT, 'Write something first.'),
+    mood: z.optional(scale),
+  }),
+  /** Unsaved text, under its entry's id or `new`. */
+  journalDrafts: record({
+    id,
+    kind: journalKind,
+    text: text(DRAFT_LIMIT),
+    mood: z.optional(scale),
+  }),
+  goals: record({
+    id,
+    title: filledText(200, 'Enter a title.'),
+    period: oneOf(GOAL_PERIODS),
+    target: whole(1, 99),
+    createdAt: stamp,
+    archived: flag,
+  }),
+  goalProgress: record({ goalId: id, periodKey, count: whole(0, 1e6) }),
+  breathSessions: record({
+    id,
+    pattern: oneOf(['box', '478', '46']),
+    minutes: whole(1, 10),
+    at: stamp,
+    completed: flag,
+  }),
+  /** Where records are known to be missing after damage. No month means the whole collection. */
+  gaps: record({ collection: id, month: z.optional(month) }),
+};
+
+export type Collection = keyof typeof recordSchemas;
+export type Records = { [C in Collection]: z.infer<(typeof recordSchemas)[C]> };
+export type ListCollection = Exclude<Collection, 'settings'>;
+export type Diary = { settings: Settings } & { [C in ListCollection]: readonly Records[C][] };
+
+export const COLLECTIONS = Object.keys(recordSchemas) as Collection[];
+export const LIST_COLLECTIONS = COLLECTIONS.filter((other) => other !== 'settings');
+
+/** What makes a record the same record. Most have an id. */
+export function keyOf<C extends Collection>(collection: C, record: Records[C]): string {
+  const keys: { [K in Collection]?: (own: Records[K]) => string } = NATURAL_KEYS;
+  return keys[collection]?.(record) ?? (record as { id: string }).id;
+}
+
+const NATURAL_KEYS = {
+  settings: () => 'settings',
+  pastDefaultBudgets: ({ until }: Records['pastDefaultBudgets']) => until,
+  dayBudgets: ({ date: day }: Records['dayBudgets']) => day,
+  goalProgress: (progress: Records['goalProgress']) => `${progress.goalId}/${progress.periodKey}`,
+  gaps: (gap: Records['gaps']) => `${gap.collection}/${gap.month}`,
+};
+
+export const schemaOf = <C extends Collection>(collection: C): z.ZodMiniType<Records[C]> =>
+  recordSchemas[collection] as unknown as z.ZodMiniType<Records[C]>;
+
+export const recordsOf = <C extends Collection>(diary: Diary, collection: C): Records[C][] =>
+  (collection === 'settings' ? [diary.settings] : diary[collection]) as Records[C][];
+
+export const blankDiary = (settings: Settings): Diary =>
+  ({ settings, ...Object.fromEntries(LIST_COLLECTIONS.map((list) => [list, []])) }) as Diary;
+
+export type ActivityType = Records['activityTypes'];
+export type ActivityEntry = Records['activityEntries'];
+export type Plan = Records['plans'];
+export type SymptomType = Records['symptomTypes'];
+export type SymptomKey = (typeof SYMPTOM_KEYS)[number];
+export type SymptomEntry = Records['symptomEntries'];
+export type Crash = Records['crashes'];
+export type SleepEntry = Records['sleepEntries'];
+export type Medication = Records['medications'];
+export type PastSchedule = Records['pastSchedules'];
+export type DoseEvent = Records['doseEvents'];
+export type JournalEntry = Records['journalEntries'];
+export type JournalDraft = Records['journalDrafts'];
+export type Goal = Records['goals'];
+export type BreathSession = Records['breathSessions'];
+export type Gap = Records['gaps'];

@@ -1,0 +1,72 @@
+import { type Clock, type DateKey, type DateRange, shiftDate, weekdayOf } from './days';
+
+export const MONTH_NAMES = [
+  'January',
+  'February',
+  'March',
+  'April',
+  'May',
+  'June',
+  'July',
+  'August',
+  'September',
+  'October',
+  'November',
+  'December',
+];
+const DAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+
+export const DISCLAIMER = 'This app is not a medical device and does not replace medical advice.';
+
+export const weekdayName = (weekday: number): string => DAY_NAMES[weekday - 1] ?? '';
+const monthName = (date: string): string => MONTH_NAMES[+date.slice(5, 7) - 1] ?? '';
+
+/** `January 2027` */
+export const monthText = (month: string): string => `${monthName(month)} ${month.slice(0, 4)}`;
+/** `6 Jan` */
+export const shortDate = (date: DateKey): string =>
+  `${+date.slice(8)} ${monthName(date).slice(0, 3)}`;
+/** `6 Jan 2027` */
+export const fullDate = (date: DateKey): string => `${shortDate(date)} ${date.slice(0, 4)}`;
+/** `6 January 2027` */
+const longDate = (date: DateKey): string => `${+date.slice(8)} ${monthText(date)}`;
+/** `Wed 6 Jan 2027` */
+export const weekdayDate = (date: DateKey): string =>
+  `${weekdayName(weekdayOf(date))} ${fullDate(date)}`;
+
+export const rangeText = ({ from, to }: DateRange): string =>
+  from === to ? longDate(from) : `${longDate(from)} to ${longDate(to)}`;
+
+export function dayText(date: DateKey, today: DateKey): string {
+  if (date === today) return 'Today';
+  if (date === shiftDate(today, -1)) return 'Yesterday';
+  return date === shiftDate(today, 1) ? 'Tomorrow' : weekdayDate(date);
+}
+
+export function clockText(clock: Clock, twelveHour: boolean): string {
+  if (!twelveHour) return clock;
+  const hour = +clock.slice(0, 2);
+  return `${hour % 12 || 12}${clock.slice(2)} ${hour < 12 ? 'am' : 'pm'}`;
+}
+
+export const counted = (count: number, one: string, many = `${one}s`): string =>
+  `${count} ${count === 1 ? one : many}`;
+
+/** With a real minus sign. */
+export const signed = (value: number): string => (value < 0 ? `−${-value}` : `${value}`);
+
+export const oneDecimal = (value: number): string => (Math.round(value * 10) / 10).toFixed(1);
+
+export function durationText(minutes: number): string {
+  const whole = Math.round(minutes);
+  return `${Math.floor(whole / 60)} h ${whole % 60} m`;
+}
+
+export const listText = (items: readonly string[]): string =>
+  items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
+
+/** The start of a long text, marked as cut. Never splits a surrogate pair. */
+export function excerpt(text: string, length: number): string {
+  const start = [...text.slice(0, length * 2)].slice(0, length).join('');
+  return start.length < text.length ? `${start.trimEnd()}…` : text;
+}
