@@ -1,0 +1,50 @@
+// A document is stored as one or more parts: JSON arrays with one record on each line.
+import { type Collection, type Records, schemaOf } from '../domain/records';
+
+/** At three UTF-8 bytes a character, a part stays under 512 KB. */
+const PART_CHARACTERS = 170_000;
+
+// Records never change in memory, so each is serialised once however often its month is saved.
+const lines = new WeakMap<object, string>();
+
+export function encodeParts(records: readonly object[]): string[] {
+  const parts: string[][] = [];
+  let room = 0;
+  for (const record of records) {
+    let line = lines.get(record);
+    if (!line) lines.set(record, (line = JSON.stringify(record)));
+    if (line.length > room) {
+      parts.push([]);
+      room = PART_CHARACTERS;
+    }
+    parts.at(-1)?.push(line);
+    room -= line.length + 2;
+  }
+  return parts.map((part) => `[\n${part.join(',\n')}\n]`);
+}
+
+export function parseOrUndefined(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+/** Every record that can be read. A bad one costs only its own line. */
+export function decodePart<C extends Collection>(
+  collection: C,
+  text: string,
+): { records: Records[C][]; damaged: boolean } {
+  const whole = parseOrUndefined(text);
+  const found: unknown[] = Array.isArray(whole)
+    ? whole
+    : text.split('\n').map((line) => parseOrUndefined(line.replace(/,$/, '')));
+  const schema = schemaOf(collection);
+  const records: Records[C][] = [];
+  for (const candidate of found) {
+    const result = schema.safeParse(candidate);
+    if (result.success) records.push(result.data);
+  }
+  return { records, damaged: found !== whole || !found.length || records.length < found.length };
+}
