@@ -1,0 +1,71 @@
+// Turns reminders into expo-notifications requests, and deliveries back into reminders.
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import type { Reminder, ReminderTrigger } from '../domain/reminderPlan';
+import { reminderTargetSchema } from '../domain/reminderTarget';
+import type { Delivery, Press, ReminderStyle } from './types';
+
+export const CATEGORY = 'dose';
+export const CHIME = 'soft_chime.wav';
+// A channel's sound cannot change once it is made, so there are two.
+export const CHANNELS = { silent: 'doses_silent', chime: 'doses_chime' };
+export const TEST_ID = 'test';
+const ACTIONS = ['taken', 'skipped', 'snooze'] as const;
+
+const channelFor = ({ sound }: ReminderStyle): string => (sound ? CHANNELS.chime : CHANNELS.silent);
+
+function triggerFor(
+  trigger: ReminderTrigger,
+  channelId: string,
+): Notifications.NotificationTriggerInput {
+  const types = Notifications.SchedulableTriggerInputTypes;
+  if (trigger.kind === 'once') return { type: types.DATE, date: trigger.at, channelId };
+  const [hour, minute] = [+trigger.time.slice(0, 2), +trigger.time.slice(3)];
+  if (trigger.kind === 'daily') return { type: types.DAILY, hour, minute, channelId };
+  // Their week starts on Sunday.
+  return { type: types.WEEKLY, weekday: (trigger.weekday % 7) + 1, hour, minute, channelId };
+}
+
+export const requestFor = (
+  { id, trigger, target, names }: Reminder,
+  style: ReminderStyle,
+): Notifications.NotificationRequestInput => ({
+  identifier: id,
+  content: {
+    title: 'Reminder',
+    body: names ? `On your schedule: ${names}` : 'Something is on your schedule.',
+    sound: style.sound && CHIME,
+    categoryIdentifier: CATEGORY,
+    data: { target },
+  },
+  trigger: triggerFor(trigger, channelFor(style)),
+});
+
+export const testRequest = (style: ReminderStyle): Notifications.NotificationRequestInput => ({
+  identifier: TEST_ID,
+  content: {
+    title: 'Test reminder',
+    body: 'Reminders will arrive like this.',
+    sound: style.sound && CHIME,
+  },
+  trigger: {
+    type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
+    seconds: 5,
+    channelId: channelFor(style),
+  },
+});
+
+export function deliveryOf({ date, request }: Notifications.Notification): Delivery | null {
+  const target = reminderTargetSchema.safeParse(request.content.data?.target);
+  const deliveredAt = Math.round(Platform.OS === 'ios' ? date * 1000 : date);
+  return target.success ? { target: target.data, deliveredAt } : null;
+}
+
+export function pressOf(response: Notifications.NotificationResponse | null): Press | null {
+  const delivery = response && deliveryOf(response.notification);
+  if (!delivery) return null;
+  const action = ACTIONS.find((known) => known === response.actionIdentifier) ?? 'open';
+  const id = `${response.notification.request.identifier} ${delivery.deliveredAt} ${action}`;
+  return { ...delivery, id, action };
+}

@@ -1,0 +1,16 @@
+import type { Scheduler } from './types';
+
+const nothing = (): Promise<void> => Promise.resolve();
+
+/** The browser preview has no notifications: due doses appear inside the app. */
+export const scheduler: Scheduler = {
+  permission: () => Promise.resolve('in-app'),
+  askPermission: nothing,
+  apply: nothing,
+  dismissWhere: nothing,
+  sendTest: nothing,
+  lastPress: () => null,
+  forgetPress: () => undefined,
+  onPress: () => () => undefined,
+  clearAll: nothing,
+};

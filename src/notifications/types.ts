@@ -1,0 +1,38 @@
+import type { Reminder } from '../domain/reminderPlan';
+import type { ReminderTarget } from '../domain/reminderTarget';
+
+/** `in-app` means that this platform has no notifications. */
+export type Permission = 'granted' | 'askable' | 'refused' | 'in-app';
+
+export interface ReminderStyle {
+  sound: boolean;
+  snoozeMinutes: number;
+}
+
+export interface Delivery {
+  target: ReminderTarget;
+  deliveredAt: number;
+}
+
+export interface Press extends Delivery {
+  /** The same however often the phone reports this press. */
+  id: string;
+  action: 'taken' | 'skipped' | 'snooze' | 'open';
+}
+
+export interface Scheduler {
+  permission(): Promise<Permission>;
+  askPermission(): Promise<void>;
+  /** Makes these the pending reminders. `rearm` also resets those that seem to be in place. */
+  apply(reminders: Reminder[], style: ReminderStyle, rearm: boolean): Promise<void>;
+  /** Takes delivered reminders off the screen. */
+  dismissWhere(settled: (delivery: Delivery) => boolean): Promise<void>;
+  sendTest(style: ReminderStyle): Promise<void>;
+  /** The latest press not yet forgotten, which may be the one that launched the app. */
+  lastPress(): Press | null;
+  forgetPress(id: string): void;
+  onPress(listener: (press: Press) => void): () => void;
+  clearAll(): Promise<void>;
+  /** Present where on-time alarms need a system switch: Android 14 and later. */
+  openExactAlarmSetting?: () => Promise<void>;
+}
