@@ -1,0 +1,149 @@
+// "Effort, and the days after": spoons against budget, fatigue beneath and crashes shaded.
+import type { Day } from '../domain/insights/period';
+import {
+  box,
+  type Canvas,
+  dot,
+  type Drawing,
+  label,
+  round,
+  type Shape,
+  textWidth,
+} from './drawing';
+import {
+  type Columns,
+  columnsFor,
+  dateAxis,
+  dateAxisHeight,
+  dottedLine,
+  type Panel,
+  panelFor,
+  valueAxis,
+} from './frame';
+
+export interface TimelineOptions {
+  spoons: boolean;
+  fatigue: boolean;
+  crashes: boolean;
+  panelHeight: number;
+  /** The index of a day to mark. */
+  chosen?: number;
+}
+
+function spoonBars(days: readonly Day[], columns: Columns, panel: Panel): Shape[] {
+  const width = Math.min(columns.step * 0.68, 28);
+  let [within, over, unlogged, budgetLine] = ['', '', '', ''];
+  days.forEach(({ used, budget }, index) => {
+    const centre = columns.centre(index);
+    if (budget !== days[index - 1]?.budget) {
+      const edge = round(centre - columns.step / 2);
+      budgetLine += `${index ? `H${edge}V` : `M${edge} `}${round(panel.y(budget))}`;
+    }
+    if (used === null) {
+      unlogged += dot(centre, panel.bottom - 4, columns.step > 6 ? 1.3 : 0.7);
+      return;
+    }
+    // A logged 0 gets a sliver, so that it differs from a day not logged.
+    const height = Math.max(2, panel.bottom - panel.y(Math.min(used, budget)));
+    within += box(centre - width / 2, panel.bottom - height, width, height);
+    if (used > budget)
+      over += box(centre - width / 2, panel.y(used), width, panel.y(budget) - panel.y(used));
+  });
+  return [
+    { kind: 'fill', ink: 'bar', d: within },
+    { kind: 'fill', ink: 'over', d: over },
+    { kind: 'fill', ink: 'label', d: unlogged },
+    { kind: 'stroke', ink: 'label', width: 1, dash: '3 3', d: `${budgetLine}H${columns.width}` },
+  ];
+}
+
+/** Each run of crash days is shaded and capped with a line, and named where the word fits. */
+function crashBands(days: readonly Day[], columns: Columns, top: number, bottom: number): Shape[] {
+  const { left, step, fontSize, width } = columns;
+  const room = textWidth('crash', fontSize);
+  const labels: Shape[] = [];
+  let [bands, caps, start, clearFrom] = ['', '', 0, 0];
+  days.forEach(({ inCrash }, index) => {
+    if (!inCrash) start = index + 1;
+    if (!inCrash || days[index + 1]?.inCrash) return;
+    const [x, span] = [left + start * step, (index + 1 - start) * step];
+    bands += box(x, top, span, bottom - top);
+    caps += box(x, top, span, 2);
+    const centre = Math.min(width - room / 2, x + span / 2);
+    if (centre - room / 2 < clearFrom) return;
+    labels.push(label(centre, top - 4, 'crash', 'middle'));
+    clearFrom = centre + room / 2 + 4;
+  });
+  return [
+    { kind: 'fill', ink: 'shade', d: bands },
+    { kind: 'fill', ink: 'guide', d: caps },
+    ...labels,
+  ];
+}
+
+export function timelineChart(
+  days: readonly Day[],
+  canvas: Canvas,
+  options: TimelineOptions,
+): Drawing {
+  const { fontSize } = canvas;
+  const columns = columnsFor(days.length, canvas);
+  const shaded = options.crashes && days.some((day) => day.inCrash);
+  const top = shaded ? fontSize + 4 : 0;
+  const shapes: Shape[] = [];
+  let bottom = top;
+  const addPanel = (title: string, max: number): Panel => {
+    shapes.push(label(0, bottom + fontSize + 6, title));
+    const panel = panelFor(bottom + fontSize * 2 + 6, options.panelHeight, max);
+    bottom = panel.bottom;
+    return panel;
+  };
+
+  if (options.spoons) {
+    const max = Math.max(...days.map((day) => Math.max(day.budget, day.used ?? 0)));
+    const panel = addPanel('Spoons used (dashes: the budget)', max);
+    const budget = days[0]?.budget ?? 0;
+    const isClear = Math.min(budget, max - budget) * (options.panelHeight / max) > fontSize;
+    shapes.push(
+      ...valueAxis(
+        columns,
+        panel,
+        isClear ? [0, budget, max] : [0, max - budget < budget ? budget : max],
+      ),
+    );
+    shapes.push(...spoonBars(days, columns, panel));
+  }
+  if (options.fatigue) {
+    const panel = addPanel('Fatigue (lower is better)', 10);
+    shapes.push(...valueAxis(columns, panel, [0, 5, 10]));
+    shapes.push(
+      ...dottedLine(
+        columns,
+        panel,
+        days.map((day) => day.fatigue),
+      ),
+    );
+  }
+  if (options.chosen !== undefined) {
+    const width = Math.max(4, columns.step);
+    shapes.push({
+      kind: 'stroke',
+      ink: 'line',
+      width: 1,
+      d: box(columns.centre(options.chosen) - width / 2, top + 1, width, bottom - top - 1),
+    });
+  }
+  return {
+    ...canvas,
+    height: bottom + dateAxisHeight(canvas),
+    shapes: [
+      ...(shaded ? crashBands(days, columns, top, bottom) : []),
+      ...shapes,
+      ...dateAxis(
+        columns,
+        days.map((day) => day.date),
+        bottom,
+      ),
+    ],
+  };
+}

@@ -1,0 +1,68 @@
+// What both readers' first pages share.
+import { timelineChart } from '../charts/timeline';
+import { gapNotice } from '../domain/gaps';
+import { afterOverBudget } from '../domain/insights/afterOverBudget';
+import { present } from '../domain/lists';
+import { DISCLAIMER, rangeText } from '../domain/words';
+import { type Content, html, type Markup, svg } from './markup';
+import type { Report } from './request';
+import { loggedText, overBudgetBasis, overBudgetFinding, timelineAlternative } from './sentences';
+
+const CHART = { width: 686, fontSize: 13.4 };
+const MOST_BULLETS = 6;
+
+export function cover(
+  { period, request }: Report,
+  title: string,
+  body: Content,
+  footer: string,
+): Markup {
+  const notice = gapNotice(period.diary.gaps, period.range);
+  const subtitle = present([
+    request.name.trim() || 'Energy and symptom diary',
+    rangeText(period.range),
+    loggedText(period),
+  ]);
+  return html`<div class="cover"><div><h1>${title}</h1><p>${subtitle.join(' · ')}</p>${notice && html`<p><strong>${notice}</strong></p>`}${body}</div><p class="footer">Self-reported. ${DISCLAIMER} ${footer}</p></div>`;
+}
+
+/** Lines become bullets. Too many for the page run on, and no word is dropped. */
+export function passage(title: string, text: string): Markup | null {
+  const lines = text
+    .split(/[\r\n]+/)
+    .map((line) => line.replace(/^\s*[-*•]\s+/, '').trim())
+    .filter(Boolean);
+  if (!lines.length) return null;
+  const asList = lines.length > 1 && lines.length + text.length / 100 <= MOST_BULLETS + 1;
+  const body = asList
+    ? html`<ul>${lines.map((line) => html`<li>${line}</li>`)}</ul>`
+    : html`<p>${lines.join(' · ')}</p>`;
+  return html`<div><h2>${title}</h2>${body}</div>`;
+}
+
+/** Roughly how many Latin letters' room a text takes. */
+export const roomTakenBy = (text: string): number =>
+  text.length + (text.match(/[\u2e80-\uffff]/g)?.length ?? 0);
+
+export function timeline(
+  { period, shows }: Report,
+  panelHeight: number,
+  caption: string,
+): Markup | null {
+  const parts = { spoons: shows('budget'), fatigue: shows('symptoms'), crashes: shows('crashes') };
+  if (!parts.spoons && !parts.fatigue) return null;
+  const key = present([
+    parts.spoons && 'Dark tips are over budget; a dot is a day with no activity logged.',
+    parts.crashes && period.crashes.length > 0 && 'Shading is a crash.',
+  ]);
+  const drawing = timelineChart(period.days, CHART, { ...parts, panelHeight });
+  return html`<h2>Effort, and the days after</h2>${svg(drawing, timelineAlternative(period.days, parts))}<p class="muted">${key.join(' ')} ${caption}</p>`;
+}
+
+export function overBudget({ period, shows }: Report): Markup | null {
+  if (!shows('budget') || !shows('symptoms')) return null;
+  const result = afterOverBudget(period.days);
+  return result.state === 'too-few-days'
+    ? null
+    : html`<p>${overBudgetFinding(result)} ${overBudgetBasis(result)}</p>`;
+}

@@ -1,0 +1,89 @@
+import { spoonRow } from '../charts/spoons';
+import { crashFigures } from '../domain/insights/crashPattern';
+import { typicalBudget, whatEnergyBuys } from '../domain/insights/energy';
+import { averageOf, type Period } from '../domain/insights/period';
+import { excerpt } from '../domain/words';
+import { overBudget, passage, roomTakenBy, timeline } from './coverParts';
+import { html, type Markup, svg } from './markup';
+import type { Report } from './request';
+import {
+  budgetSpread,
+  daysText,
+  LATE_COST,
+  NOT_ENDED,
+  outOfTen,
+  sparseCaveat,
+  spoonsText,
+} from './sentences';
+
+const headline = (figure: string, meaning: string): Markup =>
+  html`<div class="headline"><p class="figure">${figure}</p><p>${meaning}</p></div>`;
+
+function crashHeadline(period: Period): Markup {
+  const { count, daysInCrash, longest, hasOpen } = crashFigures(period);
+  if (!count) return headline('No crash logged', 'Symptoms can be heavy without one.');
+  const which =
+    count === 1
+      ? 'There was one, lasting'
+      : `There were ${count}; the ${count === 2 ? 'longer' : 'longest'} lasted`;
+  const open = hasOpen ? ` One is ${NOT_ENDED}.` : '';
+  return headline(
+    `${daysInCrash} of ${daysText(period.days.length)}`,
+    `${daysInCrash === 1 ? 'was' : 'were'} spent in a crash. ${which} ${daysText(longest)}${count === 1 && longest > daysInCrash ? ' in all' : ''}.${open}${sparseCaveat(period)}`,
+  );
+}
+
+function fatigueHeadline({ days }: Period): Markup {
+  const fatigue = averageOf(days, 'fatigue');
+  if (!fatigue) return headline('Not rated', 'Fatigue was not logged on these days.');
+  return headline(
+    outOfTen(fatigue),
+    `was the average fatigue, where 10 is the worst. It was rated on ${daysText(fatigue.days)}.`,
+  );
+}
+
+function budgetHeadline(period: Period): Markup {
+  const budget = typicalBudget(period);
+  const spread = budgetSpread(budget);
+  return headline(
+    spoonsText(budget.typical),
+    spread
+      ? `of energy had to cover a typical day. The budget ran ${spread}.`
+      : 'of energy had to cover each whole day.',
+  );
+}
+
+function energyBuys(period: Period, crowded: boolean): Markup {
+  const { typical } = typicalBudget(period);
+  const items = whatEnergyBuys(period).map(({ name, typicalCost }) => {
+    const drawn = svg(
+      spoonRow(Math.ceil(typicalCost), 150, crowded ? 0.5 : 0.9),
+      spoonsText(typicalCost),
+    );
+    return html`<div>${drawn}<p>${excerpt(name, roomTakenBy(name) > name.length ? 16 : 32)}: ${typicalCost}&nbsp;of&nbsp;${typical}</p></div>`;
+  });
+  return html`<h2>What a day's energy buys</h2><p>A spoon is a personal measure of energy. Thinking, talking and noise cost spoons too.</p><div class="row buys">${items}</div>`;
+}
+
+export function familyTitle({ days }: Period): string {
+  if (days.length === 1) return 'How this day has been';
+  return `How ${days.length === 7 ? 'this week has' : `these ${days.length} days have`} been`;
+}
+
+export function familyPage(report: Report): Markup {
+  const { period, request, shows } = report;
+  const { whatHelps, duringCrash } = request;
+  const crowded = Math.max(roomTakenBy(whatHelps), roomTakenBy(duringCrash)) > 250;
+  const headlines = [
+    shows('crashes') && crashHeadline(period),
+    shows('symptoms') && fatigueHeadline(period),
+    shows('budget') && budgetHeadline(period),
+  ];
+  const passages = [
+    passage('What helps, in my words', whatHelps),
+    passage('During a crash', duringCrash),
+  ];
+  return html`<div class="row headlines">${headlines}</div>
+<p class="muted">A crash is a spell when the illness gets much worse, often for days. Pacing is spreading effort to fit the energy there is.</p>
+${shows('budget') && energyBuys(period, crowded)}${timeline(report, crowded ? 44 : 72, LATE_COST)}${overBudget(report)}<div class="row">${passages}</div>`;
+}

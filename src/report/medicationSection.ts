@@ -1,0 +1,67 @@
+import { adherenceOf } from '../domain/adherence';
+import { type Dose, doseTitle } from '../domain/doses';
+import { medicationCourses } from '../domain/insights/medicationChanges';
+import { compareText, groupBy } from '../domain/lists';
+import { scheduleText } from '../domain/medications';
+import { counted, fullDate } from '../domain/words';
+import type { Markup } from './markup';
+import type { Report } from './request';
+import { adherenceText, MISSED_MEANS, percentText } from './sentences';
+import { section, tables } from './table';
+
+const COLUMNS = [
+  { title: 'Medication', width: 26 },
+  { title: 'Schedule', width: 32 },
+  { title: 'Taken', width: 9 },
+  { title: 'Skipped', width: 10 },
+  { title: 'Missed', width: 10 },
+  { title: 'Adherence', width: 13 },
+];
+const CHANGE_COLUMNS = [
+  { title: 'Date', width: 15 },
+  { title: 'Medication', width: 26 },
+  { title: 'Change', width: 59 },
+];
+
+function row(title: string, schedule: string, doses: readonly Dose[]): string[] {
+  const adherence = adherenceOf(doses);
+  const extra = doses.filter((dose) => !dose.slot && dose.status === 'taken').length;
+  const counts = [adherence.taken, adherence.skipped, adherence.missed];
+  return [
+    title,
+    extra ? `${schedule} (${counted(extra, 'dose')} taken as needed)` : schedule,
+    ...counts.map((count) => (adherence.percent === null ? '–' : `${count}`)),
+    percentText(adherence),
+  ];
+}
+
+export function medicationSection({ period, doses, timeText }: Report): Markup {
+  const courses = medicationCourses(period.diary, period.range, timeText);
+  const byMedication = groupBy(doses, (dose) => dose.medicationId);
+  const listed = new Set(courses.map(({ medication }) => medication.id));
+  const rows = [
+    ...courses.map(({ medication, schedule, current }) =>
+      row(
+        doseTitle(schedule),
+        `${current ? '' : 'Ended. '}${scheduleText(schedule, timeText)}`,
+        byMedication.get(medication.id) ?? [],
+      ),
+    ),
+    ...[...byMedication].flatMap(([id, own]) =>
+      listed.has(id) || !own[0] ? [] : [row(doseTitle(own[0]), 'Recorded doses only', own)],
+    ),
+  ];
+  const changes = courses
+    .flatMap(({ schedule, changes: own }) =>
+      own.map((change) => ({ ...change, name: schedule.name })),
+    )
+    .sort((a, b) => compareText(a.date, b.date))
+    .map(({ date, name, text }) => [fullDate(date), name, text]);
+  const intro = rows.length
+    ? `Overall adherence: ${adherenceText(adherenceOf(doses))}. It is taken ÷ (taken + skipped + missed). ${MISSED_MEANS} Doses taken as needed are not counted.`
+    : 'No medication is in the diary for these dates.';
+  return section('Medications and adherence', intro, [
+    ...tables(COLUMNS, rows),
+    ...tables(CHANGE_COLUMNS, changes),
+  ]);
+}

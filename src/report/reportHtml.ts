@@ -1,0 +1,68 @@
+import { dateAt } from '../domain/days';
+import { dosesIn } from '../domain/doses';
+import { hasEntries, periodOf } from '../domain/insights/period';
+import { present } from '../domain/lists';
+import type { Diary } from '../domain/records';
+import { clinicianPage } from './clinicianCover';
+import { cover } from './coverParts';
+import { familyPage, familyTitle } from './familyCover';
+import { budgetSection, crashSection, symptomSection } from './figureSections';
+import { html, type Markup } from './markup';
+import { medicationSection } from './medicationSection';
+import {
+  type Report,
+  type ReportRequest,
+  type ReportSetting,
+  reportTitle,
+  requireReportRange,
+} from './request';
+import { sleepSection } from './sleepSection';
+import { stylesheet } from './stylesheet';
+import { journalIn, journalSection, notesSection } from './writingSections';
+
+function body(report: Report): Markup {
+  const { period, request, doses, shows } = report;
+  const forFamily = request.reader === 'family';
+  const title = forFamily ? familyTitle(period) : 'Energy and symptom summary';
+  const recorded =
+    hasEntries(period) ||
+    doses.some(({ event }) => event && event.status !== 'pending' && event.status !== 'missed') ||
+    journalIn(period.diary.journalEntries, period.range).length > 0;
+  if (!recorded)
+    return cover(report, title, html`<p class="empty">No entries in this period</p>`, '');
+
+  const sections = present([
+    shows('budget') && budgetSection(report),
+    shows('symptoms') && symptomSection(report),
+    shows('crashes') && crashSection(report),
+    shows('sleep') && sleepSection(report),
+    shows('adherence') && medicationSection(report),
+    request.journal && journalSection(report),
+    request.notes && notesSection(report),
+  ]);
+  const summary = forFamily ? familyPage(report) : clinicianPage(report);
+  if (!sections.length) return cover(report, title, summary, '');
+  return html`${cover(report, title, summary, 'The details follow.')}<div class="details">${sections}</div>`;
+}
+
+/** The whole document. It has no script and loads nothing. */
+export function reportHtml(diary: Diary, request: ReportRequest, setting: ReportSetting): string {
+  requireReportRange(request.range);
+  const today = dateAt(setting.now);
+  const { from, to } = request.range;
+  // Days still to come would read as days not logged.
+  const range = { from, to: from <= today && to > today ? today : to };
+  const report: Report = {
+    ...setting,
+    request,
+    period: periodOf(diary, range, today),
+    doses: dosesIn(diary, range, setting.now),
+    shows: (section) => request.sections.includes(section),
+  };
+  return html`<!DOCTYPE html>
+<html lang="en"><head><meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<title>${reportTitle(request)}</title><style>${stylesheet(setting)}</style></head>
+<body>${body(report)}</body></html>`.text;
+}

@@ -1,0 +1,54 @@
+import { type Clock, type DateKey, type DateRange, lengthOf, rangeEnding } from '../domain/days';
+import type { Dose } from '../domain/doses';
+import { InputError } from '../domain/inputError';
+import type { Period } from '../domain/insights/period';
+import type { ReportChoices } from '../domain/settings';
+import type { Paper } from '../files/types';
+
+const LONGEST_RANGE = 366;
+const LETTER_COUNTRIES = 'US CA MX PH CL CO CR GT NI PA PR SV VE BZ DO'.split(' ');
+
+export interface ReportRequest extends ReportChoices {
+  range: DateRange;
+  journal: boolean;
+  /** Ids of journal entries to leave out. */
+  leftOut: readonly string[];
+  notes: boolean;
+}
+
+export interface ReportSetting {
+  now: number;
+  timeText: (clock: Clock) => string;
+  paper: Paper;
+  /** In points. */
+  margin: number;
+}
+
+/** What each part of the document is made from. */
+export interface Report extends ReportSetting {
+  request: ReportRequest;
+  period: Period;
+  doses: Dose[];
+  shows(section: ReportChoices['sections'][number]): boolean;
+}
+
+export const chosenRange = (choices: ReportChoices, today: DateKey): DateRange =>
+  choices.range ?? rangeEnding(today, choices.lastDays);
+
+export function requireReportRange(range: DateRange): void {
+  const days = lengthOf(range);
+  if (days < 1) throw new InputError({ to: 'The end date is before the start date.' });
+  if (days > LONGEST_RANGE) {
+    throw new InputError({
+      to: `A report covers up to ${LONGEST_RANGE} days. This range has ${days}.`,
+    });
+  }
+}
+
+export const paperFor = (country: string | null): Paper =>
+  LETTER_COUNTRIES.includes(country ?? '') ? 'letter' : 'a4';
+
+export const reportTitle = ({ reader, range }: ReportRequest): string =>
+  `Diary summary for ${reader === 'family' ? 'family' : 'a clinician'} ${range.from} to ${range.to}`;
+
+export const reportFileName = (request: ReportRequest): string => `${reportTitle(request)}.pdf`;

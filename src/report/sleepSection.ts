@@ -1,0 +1,38 @@
+import { clockIn } from '../domain/days';
+import { averageOf, type Day, type Period } from '../domain/insights/period';
+import { sum } from '../domain/lists';
+import { durationText } from '../domain/words';
+import { dayRows } from './dayRows';
+import type { Markup } from './markup';
+import type { Report } from './request';
+import { daysText, NOT_LOGGED, outOfTen } from './sentences';
+import { section, tables } from './table';
+
+const COLUMNS = [
+  { title: 'Wake date', width: 25 },
+  { title: 'Bed to wake (longest)', width: 26 },
+  { title: 'Duration', width: 24 },
+  { title: 'Refreshed', width: 13 },
+  { title: 'Wake-ups', width: 12 },
+];
+
+export function sleepSummary({ days }: Period): string {
+  const [minutes, refreshment] = [averageOf(days, 'sleepMinutes'), averageOf(days, 'refreshment')];
+  if (!minutes || !refreshment) return 'Sleep was not logged.';
+  return `Averaged ${durationText(minutes.value)} from bed to waking, on the ${daysText(minutes.days)} logged. Refreshment averaged ${outOfTen(refreshment)}, where 10 is the best.`;
+}
+
+export function sleepSection({ period, timeText }: Report): Markup {
+  const cellsOf = ({ sleeps, mainSleep, sleepMinutes }: Day): string[] =>
+    mainSleep
+      ? [
+          `${timeText(clockIn(mainSleep.bedtime))} to ${timeText(clockIn(mainSleep.wake))}`,
+          `${durationText(sleepMinutes ?? 0)}${sleeps.length > 1 ? ` in ${sleeps.length} sleeps` : ''}`,
+          `${mainSleep.refreshment}`,
+          `${sum(sleeps.map((sleep) => sleep.wakeUps))}`,
+        ]
+      : [NOT_LOGGED, '', '', ''];
+  const logged = period.days.some((day) => day.mainSleep);
+  const rows = logged ? dayRows(period.days, cellsOf, (day) => !day.mainSleep) : [];
+  return section('Sleep', sleepSummary(period), tables(COLUMNS, rows));
+}
