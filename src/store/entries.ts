@@ -1,0 +1,69 @@
+// Symptoms, crashes, sleep, journal and goals.
+import { timeText } from '../device/clockFormat';
+import { requireCrashInOrder } from '../domain/crashes';
+import { dateIn, rangeAround, stampAt } from '../domain/days';
+import { freshId, put, remove } from '../domain/edits';
+import { isDone, periodKeyOf, progressIn } from '../domain/goals';
+import { requireRating } from '../domain/libraries';
+import type {
+  Crash,
+  Goal,
+  JournalEntry,
+  SleepEntry,
+  SymptomEntry,
+  SymptomType,
+} from '../domain/records';
+import { requireNoOverlap, requireSleepInOrder } from '../domain/sleep';
+import { documentsFor } from '../storage/documents';
+import { change, rightNow, type Undo } from './diaryStore';
+
+export const saveSymptom = (entry: SymptomEntry, type: SymptomType | undefined): Promise<Undo> =>
+  change(() => {
+    if (type) requireRating(type, entry.value);
+    return [put('symptomEntries', entry)];
+  });
+
+export function logSymptom(type: SymptomType, value: number, note?: string): Promise<Undo> {
+  const { now, today } = rightNow();
+  return saveSymptom(
+    { id: freshId(), typeId: type.id, date: today, at: stampAt(now), value, note },
+    type,
+  );
+}
+
+export const saveCrash = (crash: Crash): Promise<Undo> =>
+  change(() => {
+    requireCrashInOrder(crash);
+    return [put('crashes', crash)];
+  });
+
+export const endCrash = (crash: Crash): Promise<Undo> =>
+  saveCrash({ ...crash, end: stampAt(Date.now()) });
+
+export const saveSleep = (sleep: SleepEntry): Promise<Undo> =>
+  change(
+    ({ sleepEntries }) => {
+      requireSleepInOrder(sleep);
+      requireNoOverlap(sleep, sleepEntries, timeText);
+      return [put('sleepEntries', sleep)];
+    },
+    documentsFor(['sleepEntries'], rangeAround(dateIn(sleep.wake), 2, 2)),
+  );
+
+/** The entry and the removal of its draft are one save. */
+export const saveJournalEntry = (entry: JournalEntry, draftId: string): Promise<Undo> =>
+  change(({ journalDrafts }) => [
+    put('journalEntries', entry),
+    ...journalDrafts
+      .filter(({ id }) => id === draftId)
+      .map((draft) => remove('journalDrafts', draft)),
+  ]);
+
+export const addToGoal = (goal: Goal): Promise<Undo> =>
+  change(({ goalProgress }, { today }) => {
+    const periodKey = periodKeyOf(goal.period, today);
+    const count = progressIn(goalProgress, goal.id, periodKey);
+    return isDone(goal, count)
+      ? []
+      : [put('goalProgress', { goalId: goal.id, periodKey, count: count + 1 })];
+  });

@@ -1,0 +1,61 @@
+// Applies a button pressed on a notification, exactly once.
+import { timeText } from '../device/clockFormat';
+import { clockAt } from '../domain/days';
+import { type Answer, answerEdits } from '../domain/doseAnswers';
+import { type Dose, doseTitle, isAnswered, snoozedUntil } from '../domain/doses';
+import { put, remove } from '../domain/edits';
+import { doseKeysFor } from '../domain/reminderTarget';
+import { listText } from '../domain/words';
+import { scheduler } from '../notifications/scheduler';
+import type { Press } from '../notifications/types';
+import { change, useDiary } from './diaryStore';
+import { documentsForDoses, dosesWithKeys } from './medications';
+import { isDiaryUsable } from './reminders';
+import { showSaveError, showToast } from './toast';
+
+const PRESSES_KEPT = 50;
+
+function outcomeText(doses: Dose[]): string {
+  const outcome = (dose: Dose): string => {
+    const until = snoozedUntil(dose);
+    if (dose.status === 'missed') return 'over 12 hours old, so not snoozed';
+    return until ? `snoozed until ${timeText(clockAt(until))}` : dose.status;
+  };
+  return listText(doses.map((dose) => `${doseTitle(dose)}: ${outcome(dose)}`));
+}
+
+/** A press that cannot be saved yet stays with the phone, and is tried again on the next launch. */
+export async function applyPress(press: Press | null): Promise<void> {
+  if (!press || !isDiaryUsable()) return;
+  const { id, action } = press;
+  if (action === 'open') return scheduler.forgetPress(id);
+  const keys = doseKeysFor(press.target, press.deliveredAt);
+  try {
+    const undo = await change((diary, { now }) => {
+      if (diary.reminderPresses.some((seen) => seen.id === id)) return [];
+      const answer: Answer =
+        action === 'snooze'
+          ? { status: 'snoozed', minutes: diary.settings.snoozeMinutes }
+          : { status: action };
+      return [
+        ...dosesWithKeys(diary, keys, now)
+          .filter((dose) => !isAnswered(dose))
+          .flatMap((dose) => answerEdits(dose, answer, now)),
+        ...diary.reminderPresses
+          .slice(0, -PRESSES_KEPT)
+          .map((old) => remove('reminderPresses', old)),
+        put('reminderPresses', { id }),
+      ];
+    }, documentsForDoses(keys));
+    scheduler.forgetPress(id);
+    if (!undo.length) return;
+    const answers = undo.filter(({ collection }) => collection === 'doseEvents');
+    const outcome = outcomeText(dosesWithKeys(useDiary.getState().diary, keys, Date.now()));
+    const message = answers.length
+      ? `Recorded. ${outcome}`
+      : `Nothing changed. ${outcome || 'That dose is no longer scheduled.'}`;
+    showToast(message, { undo: answers, stays: true });
+  } catch {
+    showSaveError();
+  }
+}

@@ -1,0 +1,35 @@
+import { timeText } from '../device/clockFormat';
+import { region } from '../device/region';
+import { files } from '../files/files';
+import { PAGE_MARGIN } from '../files/types';
+import { reportHtml } from '../report/reportHtml';
+import {
+  paperFor,
+  reportFileName,
+  type ReportRequest,
+  requireReportRange,
+} from '../report/request';
+import { documentsFor } from '../storage/documents';
+import { load } from './diaryStore';
+
+const SOURCES = [
+  'activityEntries',
+  'dayBudgets',
+  'symptomEntries',
+  'sleepEntries',
+  'doseEvents',
+  'journalEntries',
+] as const;
+
+export async function createReport(
+  request: ReportRequest,
+  output: 'share' | 'print',
+): Promise<void> {
+  requireReportRange(request.range);
+  const diary = await load(documentsFor(SOURCES, request.range));
+  const paper = paperFor(region.country());
+  const margin = files.printerSetsMargins ? 0 : PAGE_MARGIN;
+  const html = reportHtml(diary, request, { now: Date.now(), timeText, paper, margin });
+  if (output === 'print') await files.print(html, paper);
+  else await files.sharePdf(html, paper, reportFileName(request));
+}

@@ -1,0 +1,22 @@
+import { put } from '../domain/edits';
+import { checked } from '../domain/fields';
+import { type ReportChoices, reportChoicesSchema, type Settings } from '../domain/settings';
+import { defaultBudgetEdits } from '../domain/spoons';
+import { change, type Undo, useDiary } from './diaryStore';
+
+export const useSetting = <K extends keyof Settings>(key: K): Settings[K] =>
+  useDiary((state) => state.diary.settings[key]);
+
+export const changeSettings = (changes: Partial<Omit<Settings, 'defaultBudget'>>): Promise<Undo> =>
+  change(({ settings }) => [put('settings', { ...settings, ...changes })]);
+
+export const setDefaultBudget = (budget: number): Promise<Undo> =>
+  change((diary, { today }) => defaultBudgetEdits(diary, budget, today));
+
+export const keepReportChoices = (changes: Partial<ReportChoices>): Promise<Undo> =>
+  change(({ settings }) => [
+    put('settings', {
+      ...settings,
+      report: checked(reportChoicesSchema, { ...settings.report, ...changes }),
+    }),
+  ]);

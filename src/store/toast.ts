@@ -1,0 +1,39 @@
+import { create } from 'zustand';
+
+import { InputError } from '../domain/inputError';
+import type { Undo } from './diaryStore';
+
+interface ToastOptions {
+  undo?: Undo;
+  /** Stays until it is closed or replaced. */
+  stays?: boolean;
+}
+
+export const useToast = create<{ toast: (ToastOptions & { message: string }) | null }>(() => ({
+  toast: null,
+}));
+
+export const showToast = (message: string, options?: ToastOptions): void =>
+  useToast.setState({ toast: { message, ...options } });
+
+export const hideToast = (): void => useToast.setState({ toast: null });
+
+export const showSaveError = (): void => showToast("Couldn't save — try again");
+
+export const showError = (error: unknown): void =>
+  error instanceof InputError ? showToast(error.message) : showSaveError();
+
+/** Sees a one-tap action through: a failure is shown, and a change is offered for Undo. */
+export async function attempt(
+  action: Promise<Undo | null | void>,
+  done?: string,
+): Promise<boolean> {
+  try {
+    const undo = await action;
+    if (done && undo?.length) showToast(done, { undo });
+    return undo !== null;
+  } catch (error) {
+    showError(error);
+    return false;
+  }
+}
