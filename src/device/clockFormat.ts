@@ -1,5 +1,5 @@
-import type { Clock } from '../domain/days';
-import { clockText } from '../domain/words';
+import type { Clock, Stamp } from '../domain/days';
+import { clockText, momentText } from '../domain/words';
 import { region } from './region';
 
 let twelveHour: boolean | undefined;
@@ -7,6 +7,8 @@ let twelveHour: boolean | undefined;
 /** A time in the phone's 12- or 24-hour form. */
 export const timeText = (clock: Clock): string =>
   clockText(clock, (twelveHour ??= region.twelveHour()));
+
+export const stampText = (stamp: Stamp): string => momentText(stamp, timeText);
 
 export function rereadClockFormat(): void {
   twelveHour = undefined;

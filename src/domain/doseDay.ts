@@ -60,8 +60,8 @@ export const doseTurningPoints = (doses: readonly Dose[]): number[] =>
   );
 
 /** An answer given after the dose lapsed is a correction, and says nothing of when it was taken. */
-export function takenAt({ scheduledAt, actedAt = scheduledAt }: DoseEvent): Stamp {
-  return Date.parse(actedAt) - Date.parse(scheduledAt) < LAPSES_AFTER ? actedAt : scheduledAt;
+export function takenAt({ scheduledAt, actedAt = scheduledAt }: DoseEvent): Stamp | null {
+  return Date.parse(actedAt) - Date.parse(scheduledAt) < LAPSES_AFTER ? actedAt : null;
 }
 
 export function lastTaken(
@@ -82,6 +82,6 @@ export function lastTaken(
   const near = rangeAround(dateIn(newest), 2, 0).from;
   return taken
     .filter((event) => event.scheduledAt >= near)
-    .map(takenAt)
+    .map((event) => takenAt(event) ?? event.scheduledAt)
     .reduce<Stamp | null>((a, b) => (a && Date.parse(a) > Date.parse(b) ? a : b), null);
 }

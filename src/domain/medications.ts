@@ -8,7 +8,11 @@ import { type Medication, type PastSchedule, recordSchemas } from './records';
 import { CLOCK_HELP, readClock } from './typed';
 import { listText, weekdayName } from './words';
 
+type MedicationState = 'active' | 'paused' | 'stopped';
+
 export interface MedicationDraft {
+  id: string;
+  state: MedicationState;
   name: string;
   dose: string;
   times: { slot: string; text: string }[];
@@ -82,77 +86,47 @@ function withStaleSnoozesDropped(
   return [put('medications', next), ...past.map((old) => put('pastSchedules', old)), ...snoozes];
 }
 
-export function medicationEdits(
-  diary: DoseDiary,
-  id: string,
-  draft: MedicationDraft,
-  now: number,
-): Edit[] {
-  const before = diary.medications.find((other) => other.id === id);
-  const slots = keepSlots(draft, before);
-  const since = stampAt(now);
-  const next: Medication = {
-    id,
-    name: draft.name.trim(),
-    dose: draft.dose.trim(),
-    times: slots.map(({ time }) => time),
-    slots: slots.map(({ slot }) => slot),
-    weekdays: [...draft.weekdays].sort(),
-    active: true,
-    since,
-    remindersOff: draft.remindersOff || undefined,
-  };
+function requireValid(draft: MedicationDraft, medication: Medication): void {
   const errors = scheduleErrors(draft);
   try {
-    checked(recordSchemas.medications, Object.keys(errors).length ? { ...next, times: [] } : next);
+    checked(recordSchemas.medications, { ...medication, times: [] });
   } catch (error) {
     if (!(error instanceof InputError)) throw error;
     Object.assign(errors, error.fields);
   }
   if (Object.keys(errors).length) throw new InputError(errors);
-
-  if (!before) return [put('medications', next)];
-  if (scheduleFacts(before) === scheduleFacts(next)) {
-    return [put('medications', { ...before, remindersOff: next.remindersOff })];
-  }
-  if (before.active) {
-    return withStaleSnoozesDropped(diary, next, [filed(diary, before, since)], now);
-  }
-  // Without `until`, an inactive medication's schedule yields no doses.
-  const inactive = put('medications', { ...next, active: false, paused: before.paused });
-  return before.until
-    ? [inactive, put('pastSchedules', filed(diary, before, before.until))]
-    : [inactive];
 }
 
-export type MedicationState = 'active' | 'paused' | 'stopped';
+export function medicationEdits(diary: DoseDiary, draft: MedicationDraft, now: number): Edit[] {
+  const before = diary.medications.find(({ id }) => id === draft.id);
+  const slots = keepSlots(draft, before);
+  const stamp = stampAt(now);
+  const next: Medication = {
+    id: draft.id,
+    name: draft.name.trim(),
+    dose: draft.dose.trim(),
+    times: slots.map(({ time }) => time),
+    slots: slots.map(({ slot }) => slot),
+    weekdays: [...draft.weekdays].sort(),
+    since: stamp,
+    active: draft.state === 'active',
+    paused: draft.state === 'paused' || undefined,
+    remindersOff: draft.remindersOff || undefined,
+  };
+  requireValid(draft, next);
+  if (!before) return [put('medications', next)];
+
+  // Without `until`, an inactive medication's schedule yields no doses.
+  const ended = before.active ? stamp : before.until;
+  if (scheduleFacts(before) === scheduleFacts(next) && (before.active || !next.active)) {
+    const kept = { ...next, since: before.since, until: next.active ? undefined : ended };
+    return withStaleSnoozesDropped(diary, kept, [], now);
+  }
+  return withStaleSnoozesDropped(diary, next, ended ? [filed(diary, before, ended)] : [], now);
+}
 
 export const stateOf = ({ active, paused }: Medication): MedicationState =>
   active ? 'active' : paused ? 'paused' : 'stopped';
-
-export function medicationStateEdits(
-  diary: DoseDiary,
-  id: string,
-  state: MedicationState,
-  now: number,
-): Edit[] {
-  const before = diary.medications.find((other) => other.id === id);
-  if (!before || stateOf(before) === state) return [];
-  if (state === 'active') {
-    const resumed = {
-      ...before,
-      active: true,
-      paused: undefined,
-      since: stampAt(now),
-      until: undefined,
-    };
-    const past = before.until ? [filed(diary, before, before.until)] : [];
-    return withStaleSnoozesDropped(diary, resumed, past, now);
-  }
-  const until = before.active ? stampAt(now) : before.until;
-  const ended = { ...before, active: false, paused: state === 'paused' || undefined, until };
-  return withStaleSnoozesDropped(diary, ended, [], now);
-}
 
 export function scheduleText(
   { times, weekdays }: Schedule,

@@ -11,15 +11,16 @@ export const FIGURE_SECTIONS = ['budget', 'symptoms', 'crashes', 'sleep', 'adher
 export const PASSAGE_LIMIT = 400;
 
 export const budget = whole(BUDGET.min, BUDGET.max);
-const passage = z._default(text(PASSAGE_LIMIT), '');
+/** Longer than a report accepts, so that text is kept while it is being shortened. */
+const passage = z._default(text(10_000), '');
 
-export const reportChoicesSchema = z.object({
+const reportChoicesSchema = z.object({
   reader: z._default(oneOf(READERS), 'family'),
   sections: z._default(listOf(oneOf(FIGURE_SECTIONS), 5), () => [...FIGURE_SECTIONS]),
   /** Used when no fixed range is kept, so that a repeat report ends today. */
   lastDays: z._default(oneOf(REPORT_SHORTCUTS), 30),
   range: z.optional(z.object({ from: date, to: date })),
-  name: z._default(text(60), ''),
+  name: passage,
   whatHelps: passage,
   duringCrash: passage,
   toDiscuss: passage,

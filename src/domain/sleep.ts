@@ -27,6 +27,9 @@ export function sleepTimes(wakeDate: DateKey, bedtime: Clock, wake: Clock): Slee
 export const sleepMinutes = (sleep: SleepTimes): number =>
   Math.round((Date.parse(sleep.wake) - Date.parse(sleep.bedtime)) / MINUTE);
 
+export const sleepSpanText = (sleep: SleepTimes, timeText: (clock: Clock) => string): string =>
+  `${timeText(clockIn(sleep.bedtime))} to ${timeText(clockIn(sleep.wake))}`;
+
 export function requireSleepInOrder(sleep: SleepTimes): void {
   if (sleepMinutes(sleep) <= 0) throw new InputError({ wake: 'Waking must come after bedtime.' });
 }
@@ -42,7 +45,7 @@ export function requireNoOverlap(
       other.id !== sleep.id && Date.parse(other.bedtime) < end && Date.parse(other.wake) > start,
   );
   if (!clash) return;
-  const times = `${timeText(clockIn(clash.bedtime))} to ${timeText(clockIn(clash.wake))}`;
+  const times = sleepSpanText(clash, timeText);
   throw new InputError({
     wake: `This overlaps the sleep logged for ${shortDate(dateIn(clash.wake))}, ${times}.`,
   });

@@ -1,4 +1,13 @@
-import { type Clock, type DateKey, type DateRange, shiftDate, weekdayOf } from './days';
+import {
+  type Clock,
+  clockIn,
+  dateIn,
+  type DateKey,
+  type DateRange,
+  shiftDate,
+  type Stamp,
+  weekdayOf,
+} from './days';
 
 export const MONTH_NAMES = [
   'January',
@@ -36,6 +45,12 @@ export const weekdayDate = (date: DateKey): string =>
 
 export const rangeText = ({ from, to }: DateRange): string =>
   from === to ? longDate(from) : `${longDate(from)} to ${longDate(to)}`;
+
+export const shortRange = ({ from, to }: DateRange): string =>
+  from === to ? shortDate(from) : `${shortDate(from)} to ${shortDate(to)}`;
+
+export const momentText = (stamp: Stamp, timeText: (clock: Clock) => string): string =>
+  `${fullDate(dateIn(stamp))}, ${timeText(clockIn(stamp))}`;
 
 export function dayText(date: DateKey, today: DateKey): string {
   if (date === today) return 'Today';

@@ -1,10 +1,9 @@
 // The budget, symptom and crash tables.
 import { crashDays, SEVERITY_ENDS, triggerOf } from '../domain/crashes';
-import { clockIn, dateIn, type Stamp } from '../domain/days';
 import { averageOf, type Day, isOverBudget } from '../domain/insights/period';
 import { type SymptomFigures, symptomFigures } from '../domain/insights/symptoms';
 import { higherIsBetter, nameFinder } from '../domain/libraries';
-import { excerpt, fullDate, oneDecimal } from '../domain/words';
+import { excerpt, momentText, oneDecimal } from '../domain/words';
 import { crashSummary } from './clinicianCover';
 import { dayRows } from './dayRows';
 import type { Markup } from './markup';
@@ -79,7 +78,7 @@ export function crashSection({ period, timeText }: Report): Markup {
     nameFinder(diary.activityTypes),
     nameFinder(diary.symptomTypes),
   ];
-  const when = (stamp: Stamp): string => `${fullDate(dateIn(stamp))}, ${timeText(clockIn(stamp))}`;
+
   const columns = [
     { title: 'Start', width: 21 },
     { title: 'End', width: 21 },
@@ -89,8 +88,8 @@ export function crashSection({ period, timeText }: Report): Markup {
     { title: 'Symptoms', width: 21 },
   ];
   const rows = crashes.map((crash) => [
-    when(crash.start),
-    crash.end ? when(crash.end) : NOT_ENDED,
+    momentText(crash.start, timeText),
+    crash.end ? momentText(crash.end, timeText) : NOT_ENDED,
     `${crashDays(crash, today)}`,
     `${crash.severity} of 5`,
     triggerOf(crash, activityName) ?? 'none noted',

@@ -14,7 +14,7 @@ import {
   type ReportRequest,
   type ReportSetting,
   reportTitle,
-  requireReportRange,
+  requireReportable,
 } from './request';
 import { sleepSection } from './sleepSection';
 import { stylesheet } from './stylesheet';
@@ -47,7 +47,7 @@ function body(report: Report): Markup {
 
 /** The whole document. It has no script and loads nothing. */
 export function reportHtml(diary: Diary, request: ReportRequest, setting: ReportSetting): string {
-  requireReportRange(request.range);
+  requireReportable(request);
   const today = dateAt(setting.now);
   const { from, to } = request.range;
   // Days still to come would read as days not logged.

@@ -1,11 +1,13 @@
 import { type Clock, type DateKey, type DateRange, lengthOf, rangeEnding } from '../domain/days';
 import type { Dose } from '../domain/doses';
-import { InputError } from '../domain/inputError';
+import { fits, tooLong } from '../domain/fields';
+import { type FieldErrors, InputError } from '../domain/inputError';
 import type { Period } from '../domain/insights/period';
-import type { ReportChoices } from '../domain/settings';
+import { PASSAGE_LIMIT, type ReportChoices } from '../domain/settings';
 import type { Paper } from '../files/types';
 
 const LONGEST_RANGE = 366;
+const NAME_LIMIT = 60;
 const LETTER_COUNTRIES = 'US CA MX PH CL CO CR GT NI PA PR SV VE BZ DO'.split(' ');
 
 export interface ReportRequest extends ReportChoices {
@@ -43,6 +45,29 @@ export function requireReportRange(range: DateRange): void {
       to: `A report covers up to ${LONGEST_RANGE} days. This range has ${days}.`,
     });
   }
+}
+
+export const passagesFor = (
+  reader: ReportChoices['reader'],
+): ('whatHelps' | 'duringCrash' | 'toDiscuss')[] =>
+  reader === 'family' ? ['whatHelps', 'duringCrash'] : ['toDiscuss'];
+
+/** Typed text that this reader's page has no room for. */
+export function overlongText(choices: ReportChoices): FieldErrors {
+  const passages = passagesFor(choices.reader);
+  const limits = [
+    ['name', NAME_LIMIT] as const,
+    ...passages.map((key) => [key, PASSAGE_LIMIT] as const),
+  ];
+  return Object.fromEntries(
+    limits.flatMap(([key, limit]) => (fits(choices[key], limit) ? [] : [[key, tooLong(limit)]])),
+  );
+}
+
+export function requireReportable(request: ReportRequest): void {
+  requireReportRange(request.range);
+  const errors = overlongText(request);
+  if (Object.keys(errors).length) throw new InputError(errors);
 }
 
 export const paperFor = (country: string | null): Paper =>

@@ -1,6 +1,6 @@
-import { clockIn } from '../domain/days';
 import { averageOf, type Day, type Period } from '../domain/insights/period';
 import { sum } from '../domain/lists';
+import { sleepSpanText } from '../domain/sleep';
 import { durationText } from '../domain/words';
 import { dayRows } from './dayRows';
 import type { Markup } from './markup';
@@ -26,7 +26,7 @@ export function sleepSection({ period, timeText }: Report): Markup {
   const cellsOf = ({ sleeps, mainSleep, sleepMinutes }: Day): string[] =>
     mainSleep
       ? [
-          `${timeText(clockIn(mainSleep.bedtime))} to ${timeText(clockIn(mainSleep.wake))}`,
+          sleepSpanText(mainSleep, timeText),
           `${durationText(sleepMinutes ?? 0)}${sleeps.length > 1 ? ` in ${sleeps.length} sleeps` : ''}`,
           `${mainSleep.refreshment}`,
           `${sum(sleeps.map((sleep) => sleep.wakeUps))}`,

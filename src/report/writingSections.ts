@@ -1,5 +1,6 @@
 // The user's own words, which appear only when ticked.
 import { dateIn, type DateRange, isWithin, newestFirst, type Stamp } from '../domain/days';
+import { JOURNAL_KINDS } from '../domain/journal';
 import { nameFinder } from '../domain/libraries';
 import type { Diary, JournalEntry } from '../domain/records';
 import { excerpt, weekdayDate } from '../domain/words';
@@ -21,9 +22,7 @@ export const journalIn = (entries: Diary['journalEntries'], range: DateRange): J
 export function journalSection({ period, request }: Report): Markup {
   const blocks = journalIn(period.diary.journalEntries, period.range)
     .filter(({ id }) => !request.leftOut.includes(id))
-    .map(({ at, kind, text }) =>
-      writing(at, kind === 'gratitude' ? 'Gratitude' : 'Journal', excerpt(text, EXCERPT_LENGTH)),
-    );
+    .map(({ at, kind, text }) => writing(at, JOURNAL_KINDS[kind], excerpt(text, EXCERPT_LENGTH)));
   return section('Journal excerpts', !blocks.length && 'None are included.', blocks);
 }
 

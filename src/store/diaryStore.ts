@@ -27,6 +27,8 @@ interface DiaryState extends Moment {
   diary: Diary;
   /** The doses around now. */
   doses: Dose[];
+  /** Changes when the whole diary is replaced. */
+  volume: string;
   canPutBack: boolean;
 }
 
@@ -35,6 +37,7 @@ export const useDiary = create<DiaryState>(() => ({
   trouble: null,
   diary: blankDiary(FIRST_RUN_SETTINGS),
   doses: [],
+  volume: '',
   canPutBack: false,
   now: Date.now(),
   today: dateAt(Date.now()),
@@ -94,9 +97,10 @@ export async function adopt(
   current = next;
   if (!next) return;
   const diary = blankDiary(FIRST_RUN_SETTINGS);
-  const canPutBack = next.catalogue.replaced !== undefined;
+  const { volume, replaced } = next.catalogue;
+  const canPutBack = replaced !== undefined;
   useDiary.setState((before) =>
-    nextState({ ...before, status: 'open', trouble, diary, canPutBack }, true),
+    nextState({ ...before, status: 'open', trouble, diary, volume, canPutBack }, true),
   );
 }
 
@@ -148,6 +152,17 @@ export const change = (
   });
 
 export const save = (...edits: Edit[]): Promise<Undo> => change(() => edits);
+
+const latest = new Map<string, unknown>();
+
+/** For text that is saved as it is typed: of the saves waiting under one name, only the last runs. */
+export function changeToLatest(
+  name: string,
+  edit: (diary: Diary) => readonly Edit[],
+): Promise<Undo> {
+  latest.set(name, edit);
+  return change((diary) => (latest.get(name) === edit ? edit(diary) : []));
+}
 
 /** The true time and day, which the screen may trail by a moment. */
 export function rightNow(): Moment & { dayStartsAt: string } {

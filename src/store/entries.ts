@@ -8,6 +8,7 @@ import { requireRating } from '../domain/libraries';
 import type {
   Crash,
   Goal,
+  JournalDraft,
   JournalEntry,
   SleepEntry,
   SymptomEntry,
@@ -15,7 +16,7 @@ import type {
 } from '../domain/records';
 import { requireNoOverlap, requireSleepInOrder } from '../domain/sleep';
 import { documentsFor } from '../storage/documents';
-import { change, rightNow, type Undo } from './diaryStore';
+import { change, changeToLatest, rightNow, save, type Undo } from './diaryStore';
 
 export const saveSymptom = (entry: SymptomEntry, type: SymptomType | undefined): Promise<Undo> =>
   change(() => {
@@ -50,6 +51,9 @@ export const saveSleep = (sleep: SleepEntry): Promise<Undo> =>
     documentsFor(['sleepEntries'], rangeAround(dateIn(sleep.wake), 2, 2)),
   );
 
+export const keepDraft = (draft: JournalDraft): Promise<Undo> =>
+  changeToLatest(`draft ${draft.id}`, () => [(draft.text ? put : remove)('journalDrafts', draft)]);
+
 /** The entry and the removal of its draft are one save. */
 export const saveJournalEntry = (entry: JournalEntry, draftId: string): Promise<Undo> =>
   change(({ journalDrafts }) => [
@@ -58,6 +62,9 @@ export const saveJournalEntry = (entry: JournalEntry, draftId: string): Promise<
       .filter(({ id }) => id === draftId)
       .map((draft) => remove('journalDrafts', draft)),
   ]);
+
+export const deleteJournalEntry = (entry: JournalEntry): Promise<Undo> =>
+  save(remove('journalEntries', entry), remove('journalDrafts', entry));
 
 export const addToGoal = (goal: Goal): Promise<Undo> =>
   change(({ goalProgress }, { today }) => {

@@ -2,21 +2,13 @@ import type { DateRange } from '../domain/days';
 import { type Answer, answerEdits, asNeededIntake } from '../domain/doseAnswers';
 import { dateInDoseKey, type Dose, dosesIn } from '../domain/doses';
 import { put } from '../domain/edits';
-import {
-  type MedicationDraft,
-  medicationEdits,
-  type MedicationState,
-  medicationStateEdits,
-} from '../domain/medications';
+import { type MedicationDraft, medicationEdits } from '../domain/medications';
 import type { Diary, Medication } from '../domain/records';
 import { type DocumentName, documentsFor } from '../storage/documents';
 import { change, type Undo } from './diaryStore';
 
-export const saveMedication = (id: string, draft: MedicationDraft): Promise<Undo> =>
-  change((diary, { now }) => medicationEdits(diary, id, draft, now));
-
-export const setMedicationState = (id: string, state: MedicationState): Promise<Undo> =>
-  change((diary, { now }) => medicationStateEdits(diary, id, state, now));
+export const saveMedication = (draft: MedicationDraft): Promise<Undo> =>
+  change((diary, { now }) => medicationEdits(diary, draft, now));
 
 export const takeAsNeeded = (medication: Medication): Promise<Undo> =>
   change((_, { now }) => [put('doseEvents', asNeededIntake(medication, now))]);

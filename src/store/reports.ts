@@ -3,12 +3,7 @@ import { region } from '../device/region';
 import { files } from '../files/files';
 import { PAGE_MARGIN } from '../files/types';
 import { reportHtml } from '../report/reportHtml';
-import {
-  paperFor,
-  reportFileName,
-  type ReportRequest,
-  requireReportRange,
-} from '../report/request';
+import { paperFor, reportFileName, type ReportRequest, requireReportable } from '../report/request';
 import { documentsFor } from '../storage/documents';
 import { load } from './diaryStore';
 
@@ -25,7 +20,7 @@ export async function createReport(
   request: ReportRequest,
   output: 'share' | 'print',
 ): Promise<void> {
-  requireReportRange(request.range);
+  requireReportable(request);
   const diary = await load(documentsFor(SOURCES, request.range));
   const paper = paperFor(region.country());
   const margin = files.printerSetsMargins ? 0 : PAGE_MARGIN;

@@ -1,8 +1,7 @@
 import { put } from '../domain/edits';
-import { checked } from '../domain/fields';
-import { type ReportChoices, reportChoicesSchema, type Settings } from '../domain/settings';
+import type { ReportChoices, Settings } from '../domain/settings';
 import { defaultBudgetEdits } from '../domain/spoons';
-import { change, type Undo, useDiary } from './diaryStore';
+import { change, changeToLatest, type Undo, useDiary } from './diaryStore';
 
 export const useSetting = <K extends keyof Settings>(key: K): Settings[K] =>
   useDiary((state) => state.diary.settings[key]);
@@ -13,10 +12,5 @@ export const changeSettings = (changes: Partial<Omit<Settings, 'defaultBudget'>>
 export const setDefaultBudget = (budget: number): Promise<Undo> =>
   change((diary, { today }) => defaultBudgetEdits(diary, budget, today));
 
-export const keepReportChoices = (changes: Partial<ReportChoices>): Promise<Undo> =>
-  change(({ settings }) => [
-    put('settings', {
-      ...settings,
-      report: checked(reportChoicesSchema, { ...settings.report, ...changes }),
-    }),
-  ]);
+export const keepReportChoices = (report: ReportChoices): Promise<Undo> =>
+  changeToLatest('report', ({ settings }) => [put('settings', { ...settings, report })]);

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 import { InputError } from '../domain/inputError';
-import type { Undo } from './diaryStore';
+import { type Undo, useDiary } from './diaryStore';
 
 interface ToastOptions {
   undo?: Undo;
@@ -17,6 +17,9 @@ export const showToast = (message: string, options?: ToastOptions): void =>
   useToast.setState({ toast: { message, ...options } });
 
 export const hideToast = (): void => useToast.setState({ toast: null });
+
+// An Undo must never reach into a diary that has replaced its own.
+useDiary.subscribe((state, before) => state.volume !== before.volume && hideToast());
 
 export const showSaveError = (): void => showToast("Couldn't save — try again");
 

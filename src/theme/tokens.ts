@@ -1,20 +1,26 @@
+import { Platform, type TextStyle } from 'react-native';
+
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const radius = { control: 8, card: 12, sheet: 16, pill: 24 };
 export const target = { least: 48, scale: 56 };
 /** Keeps lines readable on a tablet or in a wide browser window. */
 export const PAGE_WIDTH = 600;
 
+/** Phones scale text by themselves. In a browser, rem follows the reader's text size. */
+const scaled = (pixels: number): number =>
+  Platform.OS === 'web' ? (`${pixels / 16}rem` as unknown as number) : pixels;
+
+const face = (size: number, lineHeight: number, fontWeight: '400' | '500'): TextStyle => ({
+  fontSize: scaled(size),
+  lineHeight: scaled(lineHeight),
+  fontWeight,
+});
+
 export const typeScale = {
-  figure: { fontSize: 34, lineHeight: 42, fontWeight: '500' },
-  title: { fontSize: 20, lineHeight: 28, fontWeight: '500' },
-  strong: { fontSize: 16, lineHeight: 22, fontWeight: '500' },
-  body: { fontSize: 16, lineHeight: 23 },
-  small: { fontSize: 14, lineHeight: 20 },
-  label: {
-    fontSize: 13,
-    lineHeight: 18,
-    fontWeight: '500',
-    letterSpacing: 0.8,
-    textTransform: 'uppercase',
-  },
-} as const;
+  figure: face(34, 42, '500'),
+  title: face(20, 28, '500'),
+  strong: face(16, 22, '500'),
+  body: face(16, 23, '400'),
+  small: face(14, 20, '400'),
+  label: { ...face(13, 18, '500'), letterSpacing: 0.8, textTransform: 'uppercase' },
+} satisfies Record<string, TextStyle>;

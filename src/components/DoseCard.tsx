@@ -1,0 +1,141 @@
+import type { ReactElement } from 'react';
+
+import { timeText } from '../device/clockFormat';
+import { clockAt, clockIn, dateAt, dateIn, type DateKey, type Stamp } from '../domain/days';
+import type { Answer } from '../domain/doseAnswers';
+import { isWaiting, LAST_TAKEN_DAYS, lastTaken, takenAt } from '../domain/doseDay';
+import { type Dose, doseTitle, isAnswered, isOpen, shownTime, snoozedUntil } from '../domain/doses';
+import { SNOOZE_MINUTES } from '../domain/settings';
+import { dayText } from '../domain/words';
+import { useDiary } from '../store/diaryStore';
+import { answerDoses } from '../store/medications';
+import { attempt } from '../store/toast';
+import { Button } from './Button';
+import { ButtonRow, Card, Spread } from './layout';
+import { openSheet } from './sheets';
+import { Hint, Text } from './Text';
+
+export function whenText(stamp: Stamp, today: DateKey): string {
+  const day = dayText(dateIn(stamp), today).replace(/^(Today|Yesterday)$/, (word) =>
+    word.toLowerCase(),
+  );
+  return `${day} at ${timeText(clockIn(stamp))}`;
+}
+
+export function doseStatusText(dose: Dose, now: number): string {
+  const until = snoozedUntil(dose);
+  if (dose.status === 'taken' && dose.event) {
+    const at = takenAt(dose.event);
+    return at ? `Taken at ${timeText(clockIn(at))}` : 'Marked as taken later';
+  }
+  if (dose.status === 'skipped') return 'Skipped';
+  if (until && until > now) return `Snoozed until ${timeText(clockAt(until))}`;
+  if (dose.status === 'missed') return 'Missed: no answer recorded';
+  return isWaiting(dose, now) ? 'Due' : 'Not due yet';
+}
+
+export const answer = (doses: readonly Dose[], given: Answer): Promise<boolean> =>
+  attempt(
+    answerDoses(
+      doses.map((dose) => dose.key),
+      given,
+    ),
+    `${doses.length === 1 && doses[0] ? doseTitle(doses[0]) : `${doses.length} doses`}: ${given.status === 'pending' ? 'answer removed' : given.status}`,
+  );
+
+export function useLastTaken(medicationId: string): string {
+  const [events, now] = [
+    useDiary((state) => state.diary.doseEvents),
+    useDiary((state) => state.now),
+  ];
+  const last = lastTaken(events, medicationId, now);
+  return last
+    ? `Last taken ${whenText(last, dateAt(now))}`
+    : `None marked taken in the last ${LAST_TAKEN_DAYS} days`;
+}
+
+function offerSnooze(dose: Dose): void {
+  openSheet(`Snooze ${doseTitle(dose)}`, (sheet) => (
+    <>
+      <ButtonRow>
+        {SNOOZE_MINUTES.map((minutes) => (
+          <Button
+            key={minutes}
+            label={`${minutes} minutes`}
+            onPress={async () =>
+              (await answer([dose], { status: 'snoozed', minutes })) && sheet.close()
+            }
+          />
+        ))}
+      </ButtonRow>
+      <Button look="link" label="Cancel" onPress={sheet.close} />
+    </>
+  ));
+}
+
+/** Its buttons keep their places after an answer, so that a double tap changes nothing. */
+export function DoseCard({ dose }: { dose: Dose }): ReactElement {
+  const now = useDiary((state) => state.now);
+  const last = useLastTaken(dose.medicationId);
+  const today = dateAt(now);
+  const time = `${dose.date === today ? '' : `${dayText(dose.date, today)}, `}${timeText(shownTime(dose))}`;
+  const about = `${doseTitle(dose)}, ${time}`;
+  const status = doseStatusText(dose, now);
+  const choice = (label: string, given: 'taken' | 'skipped'): ReactElement => (
+    <Button
+      label={label}
+      about={about}
+      icon={dose.status === given ? 'check' : undefined}
+      look={
+        dose.status === given
+          ? 'outline'
+          : given === 'taken' && isWaiting(dose, now)
+            ? 'main'
+            : 'plain'
+      }
+      onPress={() => answer([dose], { status: given })}
+    />
+  );
+  return (
+    <Card>
+      <Spread>
+        <Text size="strong">{doseTitle(dose)}</Text>
+        <Text tone="muted">{time}</Text>
+      </Spread>
+      <Hint aria-live="polite">{dose.status === 'taken' ? status : `${status} · ${last}`}</Hint>
+      <ButtonRow>
+        {choice('Taken', 'taken')}
+        {isOpen(dose) && <Button label="Snooze" about={about} onPress={() => offerSnooze(dose)} />}
+        {isAnswered(dose) && (
+          <Button
+            label="Clear"
+            about={about}
+            onPress={() => answer([dose], { status: 'pending' })}
+          />
+        )}
+        {choice('Skipped', 'skipped')}
+      </ButtonRow>
+    </Card>
+  );
+}
+
+/** For when several doses are due and unanswered. */
+export function TakeAllButton({
+  doses,
+  about,
+}: {
+  doses: readonly Dose[];
+  about?: string;
+}): ReactElement | null {
+  const now = useDiary((state) => state.now);
+  const due = doses.filter((dose) => !isAnswered(dose) && dose.dueAt <= now);
+  if (due.length < 2) return null;
+  return (
+    <Button
+      look="link"
+      label={`Mark these ${due.length} due doses taken`}
+      about={about}
+      onPress={() => answer(due, { status: 'taken' })}
+    />
+  );
+}

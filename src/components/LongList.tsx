@@ -1,0 +1,99 @@
+import { type ReactElement, type ReactNode, useCallback, useRef } from 'react';
+import { FlatList, View } from 'react-native';
+
+import type { NewestMonths } from '../hooks/useNewestMonths';
+import { themedStyles } from '../theme/themedStyles';
+import { radius, space } from '../theme/tokens';
+import { Button } from './Button';
+import { pageStyles } from './Page';
+import { RevealContext } from './Scroller';
+import { Heading, Text } from './Text';
+
+interface Props<Item> extends Partial<Omit<NewestMonths, 'since'>> {
+  /** A string is a heading. */
+  items: readonly (Item | string)[];
+  keyOf: (item: Item) => string;
+  renderRow: (item: Item) => ReactElement;
+  header?: ReactNode;
+  footer?: ReactNode;
+  empty: string;
+}
+
+/** Draws only the rows near the screen, and asks for earlier ones as the end comes near. */
+export function LongList<Item>({
+  items,
+  keyOf,
+  renderRow,
+  header,
+  footer,
+  empty,
+  loading,
+  showEarlier,
+}: Props<Item>): ReactElement {
+  const styles = useStyles();
+  const list = useRef<FlatList<Item | string>>(null);
+  // Any field with a message is in the header.
+  const showHeader = useCallback(
+    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+    [],
+  );
+  const isRow = (index: number): boolean => typeof items[index] === 'object';
+  return (
+    <FlatList
+      ref={list}
+      keyboardShouldPersistTaps="handled"
+      data={items}
+      keyExtractor={(item) => (typeof item === 'string' ? item : keyOf(item))}
+      renderItem={({ item, index }) =>
+        typeof item === 'string' ? (
+          <Heading size="label" tone="muted" style={styles.heading}>
+            {item}
+          </Heading>
+        ) : (
+          <View
+            style={[
+              styles.row,
+              !isRow(index - 1) && styles.first,
+              !isRow(index + 1) && styles.last,
+            ]}
+          >
+            {renderRow(item)}
+          </View>
+        )
+      }
+      initialNumToRender={10}
+      maxToRenderPerBatch={8}
+      windowSize={5}
+      onEndReached={showEarlier}
+      contentContainerStyle={[pageStyles.content, styles.content]}
+      ListHeaderComponent={
+        header ? (
+          <View style={styles.header}>
+            <RevealContext value={showHeader}>{header}</RevealContext>
+          </View>
+        ) : null
+      }
+      ListEmptyComponent={
+        loading || showEarlier ? null : (
+          <Text tone="muted" style={styles.heading}>
+            {empty}
+          </Text>
+        )
+      }
+      ListFooterComponent={
+        <View style={styles.heading}>
+          {showEarlier ? <Button look="link" label="Show earlier" onPress={showEarlier} /> : footer}
+        </View>
+      }
+    />
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  content: { gap: 0 },
+  header: { gap: space.md, paddingBottom: space.sm },
+  heading: { paddingTop: space.md, paddingBottom: space.sm },
+  row: { marginBottom: 1, overflow: 'hidden', backgroundColor: palette.surface },
+  first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+}));

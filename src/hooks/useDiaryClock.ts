@@ -1,0 +1,32 @@
+import { useEffect } from 'react';
+
+import { rereadClockFormat } from '../device/clockFormat';
+import { dateAt, momentOf, shiftDate } from '../domain/days';
+import { doseTurningPoints } from '../domain/doseDay';
+import { catchUp, useDiary } from '../store/diaryStore';
+import { useSetting } from '../store/settings';
+import { useForeground } from './useForeground';
+
+function resume(): void {
+  rereadClockFormat();
+  void catchUp();
+}
+
+/** Turns the day and the doses over. One timer waits for the next change; nothing polls. */
+export function useDiaryClock(): void {
+  const now = useDiary((state) => state.now);
+  const doses = useDiary((state) => state.doses);
+  const dayStartsAt = useSetting('dayStartsAt');
+  useForeground(resume);
+  useEffect(() => {
+    const date = dateAt(now);
+    const points = [
+      momentOf(shiftDate(date, 1), '00:00'),
+      momentOf(date, dayStartsAt),
+      ...doseTurningPoints(doses),
+    ];
+    const next = Math.min(...points.filter((point) => point > now));
+    const timer = setTimeout(() => void catchUp(), Math.max(20, next - Date.now()));
+    return () => clearTimeout(timer);
+  }, [now, doses, dayStartsAt]);
+}

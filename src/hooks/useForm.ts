@@ -1,0 +1,66 @@
+import { useRef, useState } from 'react';
+
+import { type FieldErrors, InputError } from '../domain/inputError';
+import { showSaveError } from '../store/toast';
+
+export interface Form<Draft> {
+  draft: Draft;
+  initial: Draft;
+  errors: FieldErrors;
+  changed: boolean;
+  busy: boolean;
+  set(changes: Partial<Draft>): void;
+  /** The props that tie a control to one part of the draft. */
+  field<Key extends keyof Draft & string>(
+    key: Key,
+  ): { value: Draft[Key]; error?: string; onChange(value: Draft[Key]): void };
+  /** True if it saved. An action that resolves to null was called off. A double tap runs once. */
+  submit(action: () => Promise<unknown>): Promise<boolean>;
+}
+
+/** Whatever goes wrong on saving, the draft stays as it was typed. */
+export function useForm<Draft extends object>(start: () => Draft): Form<Draft> {
+  const [initial] = useState(start);
+  const [draft, setDraft] = useState(initial);
+  const [errors, setErrors] = useState<FieldErrors>({});
+  const [busy, setBusy] = useState(false);
+  const running = useRef(false);
+  const set = (changes: Partial<Draft>): void => {
+    setDraft((before) => ({ ...before, ...changes }));
+    setErrors((before) =>
+      Object.fromEntries(
+        Object.entries(before).filter(([field]) => !((field.split('.')[0] ?? '') in changes)),
+      ),
+    );
+  };
+
+  return {
+    draft,
+    initial,
+    errors,
+    busy,
+    changed: draft !== initial && JSON.stringify(draft) !== JSON.stringify(initial),
+    set,
+    field: (key) => ({
+      value: draft[key],
+      error: errors[key],
+      onChange: (value) => set({ [key]: value } as unknown as Partial<Draft>),
+    }),
+    async submit(action) {
+      if (running.current) return false;
+      running.current = true;
+      setBusy(true);
+      setErrors({});
+      try {
+        return (await action()) !== null;
+      } catch (error) {
+        if (error instanceof InputError) setErrors(error.fields);
+        else showSaveError();
+        return false;
+      } finally {
+        running.current = false;
+        setBusy(false);
+      }
+    },
+  };
+}

@@ -1,0 +1,74 @@
+import {
+  createNavigationContainerRef,
+  type NavigatorScreenParams,
+  type RouteProp,
+  StackActions,
+} from '@react-navigation/native';
+
+import type {
+  ActivityEntry,
+  ActivityType,
+  BreathSession,
+  Crash,
+  Goal,
+  JournalEntry,
+  Medication,
+  SleepEntry,
+  SymptomEntry,
+  SymptomType,
+} from '../domain/records';
+
+export type Destination =
+  | 'Today'
+  | 'Log'
+  | 'Crashes'
+  | 'Sleep'
+  | 'Medications'
+  | 'Journal'
+  | 'Goals'
+  | 'Breathe'
+  | 'Insights'
+  | 'Reports'
+  | 'Libraries'
+  | 'Settings';
+
+export type DrawerRoutes = Record<Destination, undefined>;
+
+export type PushedRoutes = {
+  ActivityPicker: object;
+  Favourites: object;
+  ActivityEntryForm: { entry: ActivityEntry };
+  SymptomEntryForm: { entry: SymptomEntry };
+  ActivityTypeForm: { type?: ActivityType; name?: string };
+  SymptomTypeForm: { type?: SymptomType };
+  CrashForm: { crash?: Crash };
+  CrashDetail: { id: string };
+  SleepForm: { sleep?: SleepEntry; last?: SleepEntry };
+  MedicationForm: { medication?: Medication };
+  DoseHistory: object;
+  JournalEditor: { entry?: JournalEntry };
+  GoalForm: { goal?: Goal };
+  Breathing: { session: BreathSession };
+  ForFamily: object;
+  Permissions: object;
+};
+
+export type StackRoutes = PushedRoutes & { Drawer: NavigatorScreenParams<DrawerRoutes> };
+
+export interface ScreenProps<Name extends keyof PushedRoutes> {
+  route: RouteProp<StackRoutes, Name>;
+}
+
+// A reference, so that sheets, which sit outside the navigator, can use it too.
+export const navigationRef = createNavigationContainerRef<StackRoutes>();
+
+export function open<Name extends keyof PushedRoutes>(
+  name: Name,
+  params: PushedRoutes[Name],
+): void {
+  if (navigationRef.getCurrentRoute()?.name !== name)
+    navigationRef.dispatch(StackActions.push(name, params));
+}
+
+export const isOnPushedScreen = (): boolean =>
+  navigationRef.isReady() && (navigationRef.getRootState()?.index ?? 0) > 0;

@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Segmented } from '../../components/choices';
+import { Field } from '../../components/Field';
+import { Spread } from '../../components/layout';
+import { LongList } from '../../components/LongList';
+import { Screen } from '../../components/Screen';
+import { NumberField } from '../../components/Stepper';
+import { Hint, Text } from '../../components/Text';
+import { stampText } from '../../device/clockFormat';
+import { type Pattern, PATTERNS } from '../../domain/breathing';
+import { newestFirst, stampAt } from '../../domain/days';
+import { freshId, put } from '../../domain/edits';
+import { readWhole } from '../../domain/typed';
+import { useForm } from '../../hooks/useForm';
+import { useNewestMonths } from '../../hooks/useNewestMonths';
+import { open } from '../../routes/routes';
+import { save, useDiary } from '../../store/diaryStore';
+import { space } from '../../theme/tokens';
+
+const SOURCES = ['breathSessions'] as const;
+const OPTIONS = (['box', '478', '46'] as const).map(
+  (pattern) => [pattern, PATTERNS[pattern].name] as const,
+);
+
+export function BreatheScreen(): ReactElement {
+  const form = useForm(() => ({ pattern: '46' as Pattern, minutes: '3' }));
+  const { since, ...paging } = useNewestMonths(SOURCES);
+  const sessions = useDiary((state) => state.diary.breathSessions).filter(({ at }) => at >= since);
+  const { pattern, minutes } = form.draft;
+  // Saved as it starts, so that it is recorded however it ends.
+  const start = (): Promise<boolean> =>
+    form.submit(async () => {
+      const session = {
+        id: freshId(),
+        pattern,
+        minutes: readWhole(minutes),
+        at: stampAt(Date.now()),
+        completed: false,
+      };
+      await save(put('breathSessions', session));
+      open('Breathing', { session });
+    });
+
+  const header = (
+    <>
+      <Field label="Pattern">
+        <Segmented name="Pattern" options={OPTIONS} {...form.field('pattern')} />
+        <Hint>
+          {PATTERNS[pattern].phases
+            .map(({ label, seconds }) => `${label} ${seconds} s`)
+            .join(' · ')}
+        </Hint>
+      </Field>
+      <NumberField label="Minutes" min={1} max={10} {...form.field('minutes')} />
+      <Text>Sit or lie down, and stop if you feel dizzy.</Text>
+    </>
+  );
+  return (
+    <Screen title="Breathe" isList footer={<Button look="main" label="Start" onPress={start} />}>
+      <LongList
+        {...paging}
+        header={header}
+        items={sessions.length ? ['Past sessions', ...newestFirst(sessions, ({ at }) => at)] : []}
+        keyOf={(session) => session.id}
+        empty=""
+        renderRow={(session) => (
+          <Spread style={styles.session}>
+            <Text>{`${PATTERNS[session.pattern].name} · ${session.minutes} min · ${session.completed ? 'Completed' : 'Stopped'}`}</Text>
+            <Hint>{stampText(session.at)}</Hint>
+          </Spread>
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ session: { padding: space.lg } });

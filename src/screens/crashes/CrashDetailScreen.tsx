@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { askToDelete } from '../../components/ask';
+import { Button } from '../../components/Button';
+import { ButtonRow, Card } from '../../components/layout';
+import { Screen, useGoBack } from '../../components/Screen';
+import { Hint, Text } from '../../components/Text';
+import { stampText } from '../../device/clockFormat';
+import { triggerOf } from '../../domain/crashes';
+import { remove } from '../../domain/edits';
+import { nameFinder } from '../../domain/libraries';
+import { open, type ScreenProps } from '../../routes/routes';
+import { save, useDiary } from '../../store/diaryStore';
+import { endCrash } from '../../store/entries';
+import { attempt } from '../../store/toast';
+import { crashLengthText } from './crashText';
+
+export function CrashDetailScreen({ route }: ScreenProps<'CrashDetail'>): ReactElement {
+  const goBack = useGoBack();
+  const [diary, today] = [useDiary((state) => state.diary), useDiary((state) => state.today)];
+  const crash = diary.crashes.find(({ id }) => id === route.params.id);
+  if (!crash) return <Screen title="Crash">{null}</Screen>;
+
+  const facts = Object.entries({
+    Started: stampText(crash.start),
+    Ended: crash.end && stampText(crash.end),
+    Severity: `${crash.severity} of 5`,
+    'Suspected trigger': triggerOf(crash, nameFinder(diary.activityTypes)),
+    Symptoms: crash.symptomIds.map(nameFinder(diary.symptomTypes)).join(', '),
+    Notes: crash.notes,
+  }).filter(([, value]) => value);
+  const onDelete = async (): Promise<void> => {
+    if ((await askToDelete('crash')) && (await attempt(save(remove('crashes', crash))))) goBack();
+  };
+  return (
+    <Screen title="Crash">
+      <Card title={crashLengthText(crash, today)}>
+        {facts.map(([label, value]) => (
+          <View key={label}>
+            <Hint>{label}</Hint>
+            <Text>{value}</Text>
+          </View>
+        ))}
+      </Card>
+      <ButtonRow>
+        {!crash.end && (
+          <Button
+            look="main"
+            label="Mark ended"
+            onPress={() => attempt(endCrash(crash), 'Crash marked ended')}
+          />
+        )}
+        <Button label="Edit" onPress={() => open('CrashForm', { crash })} />
+      </ButtonRow>
+      <Button look="link" icon="trash-2" label="Delete crash" onPress={onDelete} />
+    </Screen>
+  );
+}

@@ -1,0 +1,150 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '../../components/Button';
+import { Chip } from '../../components/choices';
+import { Field } from '../../components/Field';
+import { FormScreen } from '../../components/FormScreen';
+import { Rows, Wrap } from '../../components/layout';
+import { NumberGrid } from '../../components/NumberGrid';
+import { openSheet } from '../../components/sheets';
+import { NoteField, TextField } from '../../components/TextField';
+import {
+  type Dated,
+  MomentFields,
+  readMoment,
+  typedMoment,
+  typedNow,
+} from '../../components/timeFields';
+import { Toggle } from '../../components/Toggle';
+import { SEVERITY_ENDS, triggerOf } from '../../domain/crashes';
+import { dateIn, type Stamp } from '../../domain/days';
+import { freshId } from '../../domain/edits';
+import { InputError } from '../../domain/inputError';
+import { nameFinder } from '../../domain/libraries';
+import { toggled } from '../../domain/lists';
+import type { ActivityType } from '../../domain/records';
+import { optionalText } from '../../domain/typed';
+import { useForm } from '../../hooks/useForm';
+import type { ScreenProps } from '../../routes/routes';
+import { useDiary } from '../../store/diaryStore';
+import { saveCrash } from '../../store/entries';
+
+const dated = (stamp: Stamp | undefined): Dated | undefined =>
+  stamp ? { date: dateIn(stamp), stamp } : undefined;
+
+function chooseActivity(
+  types: readonly ActivityType[],
+  onChoose: (type: ActivityType) => void,
+): void {
+  openSheet('Suspected trigger', (sheet) => (
+    <>
+      <Wrap>
+        {types.map((type) => (
+          <Chip
+            key={type.id}
+            label={type.name}
+            onPress={() => {
+              onChoose(type);
+              sheet.close();
+            }}
+          />
+        ))}
+      </Wrap>
+      <Button look="link" label="Cancel" onPress={sheet.close} />
+    </>
+  ));
+}
+
+export function CrashForm({ route }: ScreenProps<'CrashForm'>): ReactElement {
+  const { crash } = route.params;
+  const activityTypes = useDiary((state) => state.diary.activityTypes);
+  const symptomTypes = useDiary((state) => state.diary.symptomTypes);
+  const [start, end] = [dated(crash?.start), dated(crash?.end)];
+  const form = useForm(() => ({
+    id: crash?.id ?? freshId(),
+    severity: crash?.severity ?? null,
+    start: start ? typedMoment(start) : typedNow('calendar'),
+    hasEnded: end !== undefined,
+    end: end ? typedMoment(end) : typedNow('calendar'),
+    triggerTypeId: crash?.triggerTypeId,
+    triggerText: (crash && triggerOf(crash, nameFinder(activityTypes))) ?? '',
+    symptomIds: crash?.symptomIds ?? [],
+    notes: crash?.notes ?? '',
+  }));
+  const { draft, errors } = form;
+
+  const onSave = (): Promise<unknown> => {
+    if (draft.severity === null) throw new InputError({ severity: 'Choose a severity.' });
+    return saveCrash({
+      id: draft.id,
+      start: readMoment('start', draft.start, 'calendar', start).stamp,
+      end: draft.hasEnded ? readMoment('end', draft.end, 'calendar', end).stamp : undefined,
+      severity: draft.severity,
+      triggerTypeId: draft.triggerTypeId,
+      triggerText: draft.triggerTypeId ? undefined : optionalText(draft.triggerText),
+      symptomIds: draft.symptomIds,
+      notes: optionalText(draft.notes),
+    });
+  };
+  const pickTrigger = (): void =>
+    chooseActivity(
+      activityTypes.filter((type) => !type.hidden),
+      ({ id, name }) => form.set({ triggerTypeId: id, triggerText: name }),
+    );
+
+  return (
+    <FormScreen title={crash ? 'Edit crash' : 'Log a crash'} form={form} onSave={onSave}>
+      <Field label="Severity" hint={`${SEVERITY_ENDS}. The rest can wait.`} error={errors.severity}>
+        <NumberGrid
+          name="Severity"
+          from={1}
+          to={5}
+          across={5}
+          value={draft.severity}
+          onPick={(severity) => form.set({ severity })}
+        />
+      </Field>
+      <MomentFields
+        field="start"
+        labels={['Start day', 'Start time']}
+        calendar="calendar"
+        errors={errors}
+        {...form.field('start')}
+      />
+      <Rows>
+        <Toggle title="It has ended" {...form.field('hasEnded')} />
+      </Rows>
+      {draft.hasEnded && (
+        <MomentFields
+          field="end"
+          labels={['End day', 'End time']}
+          calendar="calendar"
+          errors={errors}
+          {...form.field('end')}
+        />
+      )}
+      <TextField
+        label="Suspected trigger"
+        hint="There is not always one."
+        {...form.field('triggerText')}
+        onChange={(triggerText) => form.set({ triggerText, triggerTypeId: undefined })}
+      />
+      <Button label="Choose an activity" onPress={pickTrigger} />
+      <Field label="Symptoms" error={errors.symptomIds}>
+        <Wrap>
+          {symptomTypes
+            .filter(({ id, hidden }) => !hidden || form.initial.symptomIds.includes(id))
+            .map(({ id, name }) => (
+              <Chip
+                key={id}
+                label={name}
+                checked={draft.symptomIds.includes(id)}
+                onPress={() => form.set({ symptomIds: toggled(draft.symptomIds, id) })}
+              />
+            ))}
+        </Wrap>
+      </Field>
+      <NoteField label="Notes" {...form.field('notes')} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '../../components/Button';
+import { GoalCard } from '../../components/GoalCard';
+import { Rows, Section } from '../../components/layout';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { open } from '../../routes/routes';
+import { useDiary } from '../../store/diaryStore';
+
+export function GoalsScreen(): ReactElement {
+  const goals = useDiary((state) => state.diary.goals);
+  const [active, archived] = [
+    goals.filter((goal) => !goal.archived),
+    goals.filter((goal) => goal.archived),
+  ];
+  return (
+    <Screen
+      title="Goals"
+      footer={<Button look="main" label="New goal" onPress={() => open('GoalForm', {})} />}
+    >
+      {!active.length && (
+        <Text tone="muted">No goals here, and none are needed. Add one if it would help.</Text>
+      )}
+      {active.map((goal) => (
+        <GoalCard key={goal.id} goal={goal} />
+      ))}
+      {archived.length > 0 && (
+        <Section title="Archived">
+          <Rows>
+            {archived.map((goal) => (
+              <Row key={goal.id} title={goal.title} onPress={() => open('GoalForm', { goal })} />
+            ))}
+          </Rows>
+        </Section>
+      )}
+    </Screen>
+  );
+}

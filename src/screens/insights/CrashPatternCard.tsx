@@ -1,0 +1,67 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Card } from '../../components/layout';
+import { Hint, Text } from '../../components/Text';
+import { dateIn } from '../../domain/days';
+import {
+  crashFigures,
+  crashPattern,
+  daysBeforeCrash,
+  type Tally,
+} from '../../domain/insights/crashPattern';
+import type { Period } from '../../domain/insights/period';
+import { shortDate } from '../../domain/words';
+import { crashesText, daysText, loggedText, NOT_ENDED } from '../../report/sentences';
+import { activitiesText, spoonsUsedText } from './dayFacts';
+
+export function CrashPatternCard({ period }: { period: Period }): ReactElement {
+  const [showsLeadUp, setShowsLeadUp] = useState(false);
+  const { count, daysInCrash, hasOpen } = crashFigures(period);
+  if (!count) {
+    return (
+      <Card title="Crash pattern">
+        <Hint>{`This needs a logged crash in these ${period.days.length} days.`}</Hint>
+      </Card>
+    );
+  }
+  const { triggers, symptoms, typicalDays, ended } = crashPattern(period);
+  const tallies = (own: Tally[]): string =>
+    own.map((tally) => `${tally.name} (${tally.count} of ${count})`).join(', ') || 'none noted';
+  const startedHere = period.crashes
+    .filter((crash) => dateIn(crash.start) >= period.range.from)
+    .reverse();
+  const length =
+    typicalDays === null
+      ? 'not known until one has ended'
+      : `${daysText(typicalDays)}, from ${crashesText(ended)} that ended`;
+  return (
+    <Card title="Crash pattern">
+      <Text>{`Most often suspected trigger${triggers.length > 1 ? 's, tied' : ''}: ${tallies(triggers)}.`}</Text>
+      <Text>{`Most common symptoms: ${tallies(symptoms)}.`}</Text>
+      <Text>{`Typical length: ${length}.`}</Text>
+      {startedHere.length > 0 && (
+        <Button
+          label={`${showsLeadUp ? 'Hide' : 'Show'} the three days before each`}
+          onPress={() => setShowsLeadUp(!showsLeadUp)}
+        />
+      )}
+      {showsLeadUp &&
+        startedHere.map((crash) => (
+          <View key={crash.id}>
+            <Text size="strong">{`Before the crash of ${shortDate(dateIn(crash.start))}`}</Text>
+            {daysBeforeCrash(period, crash).map((day) => (
+              <Text
+                key={day.date}
+                size="small"
+              >{`${shortDate(day.date)}: ${spoonsUsedText(day)}. ${activitiesText(period.diary, day)}`}</Text>
+            ))}
+          </View>
+        ))}
+      <Hint>
+        {`From ${crashesText(count)} covering ${daysText(daysInCrash)}${hasOpen ? `, one ${NOT_ENDED}` : ''}. The diary was ${loggedText(period)}. What came before a crash is not proof of its cause: crashes also happen despite careful pacing.`}
+      </Hint>
+    </Card>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+
+import { Card } from '../../components/layout';
+import { Screen } from '../../components/Screen';
+import { Hint, Text } from '../../components/Text';
+import { DISCLAIMER } from '../../domain/words';
+
+const TOPICS = {
+  Spoons: [
+    'A spoon is a personal measure of energy. There are only so many in a day, and washing, thinking, talking and noise all take some.',
+    'The budget is a limit, not a target. Spoons left over do not carry forward, and do not mean that more could have been done.',
+  ],
+  'Why the cost comes late': [
+    'After effort, symptoms can get much worse, typically 12 to 48 hours later. This is post-exertional malaise, or PEM. A bad spell is called a crash, and can last days or weeks.',
+    'So someone can seem fine during a visit, and be in bed two days on. Crashes also happen despite careful pacing. They are nobody’s fault.',
+  ],
+  'Reading the charts': [
+    'Bars are spoons used, and the dashed line is that day’s budget. The line beneath is fatigue, where higher is worse. Shaded days were spent in a crash.',
+    'Low bars in a crash show how little was possible. A gap is a day not logged, which may mean too unwell to log.',
+    'Good weeks hold more activity because there was room for it. Pushing to do more can make this kind of illness worse.',
+  ],
+  'What tends to help': [
+    'Believe what they tell you, ask what would help, and make it easy to cancel.',
+  ],
+};
+
+export function ForFamilyScreen(): ReactElement {
+  return (
+    <Screen title="For family">
+      {Object.entries(TOPICS).map(([title, paragraphs]) => (
+        <Card key={title} title={title}>
+          {paragraphs.map((paragraph) => (
+            <Text key={paragraph}>{paragraph}</Text>
+          ))}
+        </Card>
+      ))}
+      <Hint>{DISCLAIMER}</Hint>
+    </Screen>
+  );
+}

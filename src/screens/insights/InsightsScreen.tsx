@@ -1,0 +1,89 @@
+import { memo, type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+
+import { Button } from '../../components/Button';
+import { Segmented } from '../../components/choices';
+import { Card } from '../../components/layout';
+import { Screen } from '../../components/Screen';
+import { Hint, Text } from '../../components/Text';
+import { rangeAround, rangeEnding, shiftDate } from '../../domain/days';
+import { gapNotice } from '../../domain/gaps';
+import { LEAD_UP_DAYS } from '../../domain/insights/crashPattern';
+import { hasEntries, type Period, periodOf } from '../../domain/insights/period';
+import { useLoaded } from '../../hooks/useLoaded';
+import { loggedText, plainWords } from '../../report/sentences';
+import { open } from '../../routes/routes';
+import { useDiary } from '../../store/diaryStore';
+import { CrashPatternCard } from './CrashPatternCard';
+import { OverBudgetCard } from './OverBudgetCard';
+import { SleepCard } from './SleepCard';
+import { TimelineCard } from './TimelineCard';
+import { TrendCards } from './TrendCards';
+import { WeeksCard } from './WeeksCard';
+
+const RANGES = [7, 30, 90].map((days) => [days, `${days} days`] as const);
+const SOURCES = ['activityEntries', 'dayBudgets', 'symptomEntries', 'sleepEntries'] as const;
+const RATINGS = ['symptomEntries'] as const;
+
+const LowerCards = memo(function LowerCards({ period }: { period: Period }): ReactElement {
+  return (
+    <>
+      <SleepCard period={period} />
+      <OverBudgetCard />
+      <CrashPatternCard period={period} />
+      <WeeksCard period={period} />
+      <TrendCards period={period} />
+    </>
+  );
+});
+
+function Cards({ period, before }: { period: Period; before: Period }): ReactElement {
+  // The cards below the fold are drawn after the first two are on screen.
+  const settled = useDeferredValue<Period | null>(period, null);
+  const notice = gapNotice(period.diary.gaps, { from: before.range.from, to: period.range.to });
+  return (
+    <>
+      {notice && <Text tone="warm">{notice}</Text>}
+      {hasEntries(period) ? (
+        <>
+          <Card title="In plain words">
+            {plainWords(before, period).map((sentence) => (
+              <Text key={sentence}>{sentence}</Text>
+            ))}
+            <Hint>{`The diary was ${loggedText(period)}.`}</Hint>
+          </Card>
+          <TimelineCard key={period.days.length} period={period} />
+          {settled?.days.length === period.days.length && <LowerCards period={settled} />}
+        </>
+      ) : (
+        <Card>
+          <Text tone="muted">Log for a few days to see trends</Text>
+        </Card>
+      )}
+    </>
+  );
+}
+
+export function InsightsScreen(): ReactElement {
+  const [days, setDays] = useState(7);
+  const [diary, today] = [useDiary((state) => state.diary), useDiary((state) => state.today)];
+  const loaded = [
+    useLoaded(SOURCES, rangeAround(today, days - 1 + LEAD_UP_DAYS, 0)),
+    useLoaded(RATINGS, rangeEnding(today, days * 2)),
+  ].every(Boolean);
+  const periods = useMemo(() => {
+    const ending = (to: string): Period => periodOf(diary, rangeEnding(to, days), today);
+    return loaded && { period: ending(today), before: ending(shiftDate(today, -days)) };
+  }, [days, diary, loaded, today]);
+  return (
+    <Screen title="Insights">
+      <Segmented name="Range" options={RANGES} value={days} onChange={setDays} />
+      <Button
+        look="link"
+        icon="book-open"
+        label="For family: how to read this"
+        onPress={() => open('ForFamily', {})}
+      />
+      {periods ? <Cards {...periods} /> : <Hint>Reading the diary…</Hint>}
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { columnAt, columnsFor } from '../../charts/frame';
+import { timelineChart } from '../../charts/timeline';
+import { IconButton } from '../../components/Button';
+import { Chart, useCardCanvas } from '../../components/Chart';
+import { Card } from '../../components/layout';
+import { Hint, Text } from '../../components/Text';
+import type { Period } from '../../domain/insights/period';
+import { present } from '../../domain/lists';
+import { oneDecimal, weekdayDate } from '../../domain/words';
+import { loggedText, NOT_LOGGED, OPEN_CRASH, timelineAlternative } from '../../report/sentences';
+import { activitiesText, spoonsUsedText } from './dayFacts';
+
+export function TimelineCard({ period }: { period: Period }): ReactElement {
+  const { days, diary, crashes } = period;
+  const canvas = useCardCanvas();
+  const [chosen, setChosen] = useState<number>();
+  const day = chosen === undefined ? undefined : days[chosen];
+  const last = days.length - 1;
+  const step = (by: number): void =>
+    setChosen(chosen === undefined ? last : Math.max(0, Math.min(last, chosen + by)));
+  const drawing = timelineChart(days, canvas, {
+    spoons: true,
+    fatigue: true,
+    crashes: true,
+    panelHeight: 72,
+    chosen,
+  });
+
+  return (
+    <Card title="Effort, and the days after">
+      <View
+        testID="timeline"
+        style={styles.chart}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={({ nativeEvent }) =>
+          setChosen(columnAt(columnsFor(days.length, canvas), nativeEvent.locationX))
+        }
+      >
+        <Chart drawing={drawing} description={timelineAlternative(days)} />
+      </View>
+      <View style={styles.chooser}>
+        <IconButton filled icon="chevron-left" name="Day before" onPress={() => step(-1)} />
+        <Text size="strong" style={styles.date}>
+          {day ? weekdayDate(day.date) : 'Tap a day to see it'}
+        </Text>
+        <IconButton filled icon="chevron-right" name="Day after" onPress={() => step(1)} />
+      </View>
+      <View aria-live="polite">
+        {day && (
+          <>
+            <Text>
+              {present([
+                spoonsUsedText(day),
+                `Fatigue ${day.fatigue === null ? NOT_LOGGED : oneDecimal(day.fatigue)}`,
+                day.inCrash && 'In a crash',
+              ]).join(' · ')}
+            </Text>
+            <Hint>{activitiesText(diary, day)}</Hint>
+          </>
+        )}
+      </View>
+      <Hint>
+        {present([
+          'Effort often shows one to three days later. A dot in place of a bar is a day with no activity logged.',
+          crashes.length > 0 && 'Shading is a crash.',
+          crashes.some((crash) => !crash.end) && OPEN_CRASH,
+          `The diary was ${loggedText(period)}.`,
+        ]).join(' ')}
+      </Hint>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { pointerEvents: 'box-only' },
+  chooser: { flexDirection: 'row', alignItems: 'center' },
+  date: { flex: 1, textAlign: 'center' },
+});

@@ -1,0 +1,120 @@
+import type { ReactElement } from 'react';
+
+import { lineChart } from '../../charts/lineChart';
+import { Chart, useCardCanvas } from '../../components/Chart';
+import { Card, Spread } from '../../components/layout';
+import { Hint, Text } from '../../components/Text';
+import { averageOf, type DayMeasure, type Period } from '../../domain/insights/period';
+import { weeksOf } from '../../domain/insights/weeks';
+import { present } from '../../domain/lists';
+import { counted, durationText, oneDecimal, shortRange } from '../../domain/words';
+import { daysText, loggedText, OPEN_CRASH } from '../../report/sentences';
+
+interface Trend {
+  measure: DayMeasure;
+  title: string;
+  scale: string;
+  needs: string;
+}
+
+const TRENDS: Trend[] = [
+  {
+    measure: 'fatigue',
+    title: 'Daily fatigue',
+    scale: '0 to 10. Lower is better.',
+    needs: 'a fatigue rating',
+  },
+  {
+    measure: 'mood',
+    title: 'Daily mood',
+    scale: '0 to 10. Higher is better.',
+    needs: 'a mood rating',
+  },
+  {
+    measure: 'sleepMinutes',
+    title: 'Sleep duration',
+    scale: 'Hours. More is not always better.',
+    needs: 'a logged sleep',
+  },
+  {
+    measure: 'refreshment',
+    title: 'Refreshment after sleep',
+    scale: '0 to 10. Higher is better.',
+    needs: 'a logged sleep',
+  },
+];
+
+function TrendCard({
+  period: { days },
+  trend: { measure, title, scale, needs },
+}: {
+  period: Period;
+  trend: Trend;
+}): ReactElement {
+  const canvas = useCardCanvas();
+  const average = averageOf(days, measure);
+  if (!average) {
+    return (
+      <Card title={title}>
+        <Hint>{`This needs ${needs} in these ${days.length} days.`}</Hint>
+      </Card>
+    );
+  }
+  const unit = measure === 'sleepMinutes' ? 60 : 1;
+  const text = unit === 60 ? durationText : oneDecimal;
+  const logged = present(days.map((day) => day[measure]));
+  const values = days.map(({ [measure]: value }) => (value === null ? null : value / unit));
+  const description = `${title} over ${days.length} days: ${counted(logged.length, 'point')}, from ${text(Math.min(...logged))} to ${text(Math.max(...logged))}. The latest is ${text(logged.at(-1) ?? 0)}.`;
+  return (
+    <Card title={title}>
+      <Hint>{scale}</Hint>
+      <Chart
+        drawing={lineChart({ dates: days.map((day) => day.date), values, max: 10 }, canvas)}
+        description={description}
+      />
+      <Hint>{`Average ${text(average.value)}, on ${average.days} of ${days.length} days.`}</Hint>
+    </Card>
+  );
+}
+
+function CrashesPerWeek({ period }: { period: Period }): ReactElement {
+  const canvas = useCardCanvas();
+  const weeks = weeksOf(period);
+  const series = {
+    dates: weeks.map((week) => week.from),
+    values: weeks.map((week) =>
+      week.days.some((day) => day.logged || day.inCrash) ? week.crashesStarted : null,
+    ),
+    bars: weeks.map((week) => week.daysInCrash),
+    max: 7,
+  };
+  const withCrash = weeks.filter((week) => week.daysInCrash);
+  const open = period.crashes.some((crash) => !crash.end) ? ` ${OPEN_CRASH}` : '';
+  return (
+    <Card title="Crashes per week">
+      <Hint>Dots are crashes that started, and bars are days in a crash. Lower is better.</Hint>
+      <Chart
+        drawing={lineChart(series, canvas)}
+        description={`Crashes per week: ${withCrash.length} of ${counted(weeks.length, 'week')} had days in a crash.`}
+      />
+      {withCrash.map((week) => (
+        <Spread key={week.key}>
+          <Text size="small">{shortRange(week)}</Text>
+          <Text size="small">{`${week.crashesStarted} started · ${daysText(week.daysInCrash)} in a crash`}</Text>
+        </Spread>
+      ))}
+      <Hint>{`Weeks run from Monday, so the first and last may be short. The diary was ${loggedText(period)}.${open}`}</Hint>
+    </Card>
+  );
+}
+
+export function TrendCards({ period }: { period: Period }): ReactElement {
+  return (
+    <>
+      {TRENDS.map((trend) => (
+        <TrendCard key={trend.measure} period={period} trend={trend} />
+      ))}
+      <CrashesPerWeek period={period} />
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '../../components/layout';
+import { Hint, Text } from '../../components/Text';
+import type { Period } from '../../domain/insights/period';
+import { goodAndBadWeeks, type RankedWeek, WEEK_NEEDS_DAYS } from '../../domain/insights/weeks';
+import { counted, shortRange } from '../../domain/words';
+import { daysText, outOfTen } from '../../report/sentences';
+
+function WeekFacts({
+  title,
+  lead,
+  week,
+}: {
+  title: string;
+  lead: string;
+  week: RankedWeek;
+}): ReactElement {
+  const activities = week.activities.map(({ name, times }) => `${name} ×${times}`).join(', ');
+  return (
+    <View>
+      <Text size="strong">{`${title}: ${shortRange(week)}`}</Text>
+      <Text>{`Fatigue ${outOfTen(week.fatigue)}, rated on ${daysText(week.fatigue.days)}.`}</Text>
+      <Text>{activities ? `${lead}: ${activities}.` : 'No activities were logged.'}</Text>
+    </View>
+  );
+}
+
+export function WeeksCard({ period }: { period: Period }): ReactElement {
+  const result = goodAndBadWeeks(period);
+  const basis = `${counted(result.weeks, 'week')} with fatigue rated on ${WEEK_NEEDS_DAYS} days or more`;
+  return (
+    <Card title="Good and bad weeks">
+      {result.state === 'ranked' ? (
+        <>
+          <WeekFacts title="Best week" lead="What there was room for" week={result.best} />
+          <WeekFacts title="Worst week" lead="Logged most often" week={result.worst} />
+          <Text>
+            People do more when they feel better. This does not mean that doing more made the week
+            better.
+          </Text>
+        </>
+      ) : (
+        <Text>
+          {result.state === 'similar'
+            ? 'These weeks were similar: their average fatigue was less than a point apart.'
+            : 'Too few weeks to compare. This needs two.'}
+        </Text>
+      )}
+      <Hint>{`This range has ${basis}.`}</Hint>
+    </Card>
+  );
+}

@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+
+import { ChoiceChips } from '../../components/choices';
+import { Field, FieldError } from '../../components/Field';
+import { FormScreen } from '../../components/FormScreen';
+import { Rows } from '../../components/layout';
+import { NumberField } from '../../components/Stepper';
+import { TextField } from '../../components/TextField';
+import { Toggle } from '../../components/Toggle';
+import { CATEGORIES } from '../../domain/builtIns';
+import { freshId } from '../../domain/edits';
+import { distinct } from '../../domain/lists';
+import { COST } from '../../domain/records';
+import { readWhole } from '../../domain/typed';
+import { useForm } from '../../hooks/useForm';
+import type { ScreenProps } from '../../routes/routes';
+import { useDiary } from '../../store/diaryStore';
+import { deleteType, saveActivityType } from '../../store/libraries';
+
+export function ActivityTypeForm({ route }: ScreenProps<'ActivityTypeForm'>): ReactElement {
+  const { type, name = '' } = route.params;
+  const types = useDiary((state) => state.diary.activityTypes);
+  const form = useForm(() => ({
+    id: freshId(),
+    name,
+    category: 'Physical',
+    builtIn: false,
+    hidden: false,
+    ...type,
+    favourite: type?.favourite ?? false,
+    cost: `${type?.cost ?? 1}`,
+  }));
+  const { draft, errors } = form;
+  const categories = distinct([
+    ...CATEGORIES,
+    ...types.map(({ category }) => category || 'Other'),
+    'Other',
+  ]);
+  return (
+    <FormScreen
+      title={type ? 'Edit activity' : 'New activity'}
+      form={form}
+      onSave={() =>
+        saveActivityType({ ...draft, name: draft.name.trim(), cost: readWhole(draft.cost) })
+      }
+      deletion={
+        type && !type.builtIn
+          ? { what: 'activity', run: () => deleteType('activityTypes', type.id) }
+          : undefined
+      }
+    >
+      <TextField label="Name" {...form.field('name')} />
+      <NumberField
+        label="Cost in spoons"
+        hint={type && 'Past entries keep the cost that they had.'}
+        {...COST}
+        {...form.field('cost')}
+      />
+      <Field label="Category">
+        <ChoiceChips
+          name="Category"
+          options={categories.map((category) => [category, category])}
+          {...form.field('category')}
+        />
+      </Field>
+      <Rows>
+        <Toggle title="Favourite" detail="A one-tap button on Today" {...form.field('favourite')} />
+        <Toggle
+          title="Hidden"
+          detail="Left out of the picker. Past entries stay."
+          {...form.field('hidden')}
+        />
+      </Rows>
+      <FieldError message={errors.favourite ?? errors.hidden} />
+    </FormScreen>
+  );
+}

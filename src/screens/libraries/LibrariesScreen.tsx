@@ -1,0 +1,71 @@
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '../../components/Button';
+import { Segmented } from '../../components/choices';
+import { LongList } from '../../components/LongList';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { byCategory, higherIsBetter, scaleEnds } from '../../domain/libraries';
+import type { ActivityType, SymptomType } from '../../domain/records';
+import { spoonsText } from '../../report/sentences';
+import { open } from '../../routes/routes';
+import { useDiary } from '../../store/diaryStore';
+
+const LIBRARIES = [
+  ['activities', 'Activities'],
+  ['symptoms', 'Symptoms'],
+] as const;
+
+function typeRow(type: ActivityType | SymptomType): ReactElement {
+  const value = type.hidden ? 'Hidden' : undefined;
+  if ('cost' in type) {
+    return (
+      <Row
+        title={type.name}
+        detail={spoonsText(type.cost)}
+        value={value}
+        onPress={() => open('ActivityTypeForm', { type })}
+      />
+    );
+  }
+  const detail = type.kind === 'bpm' ? 'Beats a minute' : scaleEnds(higherIsBetter(type));
+  return (
+    <Row
+      title={type.name}
+      detail={detail}
+      value={value}
+      onPress={() => open('SymptomTypeForm', { type })}
+    />
+  );
+}
+
+export function LibrariesScreen(): ReactElement {
+  const [library, setLibrary] = useState<(typeof LIBRARIES)[number][0]>('activities');
+  const activityTypes = useDiary((state) => state.diary.activityTypes);
+  const symptomTypes = useDiary((state) => state.diary.symptomTypes);
+  const isActivities = library === 'activities';
+  const footer = (
+    <Button
+      look="main"
+      label={isActivities ? 'New activity' : 'New symptom'}
+      onPress={() => open(isActivities ? 'ActivityTypeForm' : 'SymptomTypeForm', {})}
+    />
+  );
+  return (
+    <Screen title="Libraries" footer={footer} isList>
+      <LongList<ActivityType | SymptomType>
+        header={
+          <Segmented name="Library" options={LIBRARIES} value={library} onChange={setLibrary} />
+        }
+        items={
+          isActivities
+            ? byCategory(activityTypes).flatMap(([category, own]) => [category, ...own])
+            : symptomTypes
+        }
+        keyOf={(type) => type.id}
+        renderRow={typeRow}
+        empty="This library is empty."
+      />
+    </Screen>
+  );
+}

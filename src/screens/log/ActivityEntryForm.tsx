@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+
+import { overspendQuestion } from '../../components/ask';
+import { FormScreen } from '../../components/FormScreen';
+import { NumberField } from '../../components/Stepper';
+import { NoteField } from '../../components/TextField';
+import { MomentFields, readMoment, typedMoment } from '../../components/timeFields';
+import { remove } from '../../domain/edits';
+import { nameFinder } from '../../domain/libraries';
+import { COST } from '../../domain/records';
+import { optionalText, readWhole } from '../../domain/typed';
+import { useForm } from '../../hooks/useForm';
+import type { ScreenProps } from '../../routes/routes';
+import { save, useDiary } from '../../store/diaryStore';
+import { spendSpoons } from '../../store/spoons';
+
+export function ActivityEntryForm({ route }: ScreenProps<'ActivityEntryForm'>): ReactElement {
+  const { entry } = route.params;
+  const name = nameFinder(useDiary((state) => state.diary.activityTypes))(entry.typeId);
+  const stored = { date: entry.date, stamp: entry.time };
+  const form = useForm(() => ({
+    cost: `${entry.cost}`,
+    when: typedMoment(stored),
+    note: entry.note ?? '',
+  }));
+  const onSave = (): Promise<unknown> => {
+    const { date, stamp } = readMoment('when', form.draft.when, 'diary', stored);
+    const cost = readWhole(form.draft.cost);
+    const edited = { ...entry, date, time: stamp, cost, note: optionalText(form.draft.note) };
+    return spendSpoons(edited, overspendQuestion(name, cost));
+  };
+  return (
+    <FormScreen
+      title={name}
+      form={form}
+      onSave={onSave}
+      deletion={{ what: 'entry', run: () => save(remove('activityEntries', entry)) }}
+    >
+      <NumberField label="Spoons" {...COST} {...form.field('cost')} />
+      <MomentFields field="when" calendar="diary" errors={form.errors} {...form.field('when')} />
+      <NoteField {...form.field('note')} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+
+import { FormScreen } from '../../components/FormScreen';
+import { NumberField } from '../../components/Stepper';
+import { NoteField } from '../../components/TextField';
+import { MomentFields, readMoment, typedMoment } from '../../components/timeFields';
+import { remove } from '../../domain/edits';
+import { higherIsBetter, scaleEnds, UNNAMED } from '../../domain/libraries';
+import { BPM } from '../../domain/records';
+import { optionalText, readWhole } from '../../domain/typed';
+import { useForm } from '../../hooks/useForm';
+import type { ScreenProps } from '../../routes/routes';
+import { save, useDiary } from '../../store/diaryStore';
+import { saveSymptom } from '../../store/entries';
+
+export function SymptomEntryForm({ route }: ScreenProps<'SymptomEntryForm'>): ReactElement {
+  const { entry } = route.params;
+  const type = useDiary((state) => state.diary.symptomTypes.find(({ id }) => id === entry.typeId));
+  const stored = { date: entry.date, stamp: entry.at };
+  const form = useForm(() => ({
+    value: `${entry.value}`,
+    when: typedMoment(stored),
+    note: entry.note ?? '',
+  }));
+  const onSave = (): Promise<unknown> => {
+    const { date, stamp } = readMoment('when', form.draft.when, 'diary', stored);
+    const [value, note] = [readWhole(form.draft.value), optionalText(form.draft.note)];
+    return saveSymptom({ ...entry, date, at: stamp, value, note }, type);
+  };
+  const scale =
+    type?.kind === 'bpm'
+      ? { label: 'Beats a minute (bpm)', ...BPM }
+      : { label: 'Rating', hint: type && scaleEnds(higherIsBetter(type)), min: 0, max: 10 };
+  return (
+    <FormScreen
+      title={type?.name ?? UNNAMED}
+      form={form}
+      onSave={onSave}
+      deletion={{ what: 'entry', run: () => save(remove('symptomEntries', entry)) }}
+    >
+      <NumberField {...scale} {...form.field('value')} />
+      <MomentFields field="when" calendar="diary" errors={form.errors} {...form.field('when')} />
+      <NoteField {...form.field('note')} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { Linking } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { ButtonRow, Card } from '../../components/layout';
+import { Hint, Text } from '../../components/Text';
+import { stampText } from '../../device/clockFormat';
+import { stampAt } from '../../domain/days';
+import { scheduler } from '../../notifications/scheduler';
+import { useDiary } from '../../store/diaryStore';
+import { askForPermission, syncReminders, useReminders } from '../../store/reminders';
+import { changeSettings, useSetting } from '../../store/settings';
+import { attempt } from '../../store/toast';
+
+const openSettings = (): Promise<boolean> => attempt(Linking.openSettings());
+
+function ExactAlarmHint(): ReactElement | null {
+  const { openExactAlarmSetting } = scheduler;
+  if (useSetting('exactAlarmHintDismissed') || !openExactAlarmSetting) return null;
+  return (
+    <Card>
+      <Text>
+        Android may delay reminders by up to an hour unless “Alarms & reminders” is on for this app.
+      </Text>
+      <ButtonRow>
+        <Button
+          label="Open that setting"
+          onPress={() => openExactAlarmSetting().catch(openSettings)}
+        />
+        <Button
+          look="link"
+          label="Dismiss"
+          onPress={() => attempt(changeSettings({ exactAlarmHintDismissed: true }))}
+        />
+      </ButtonRow>
+    </Card>
+  );
+}
+
+/** Whatever stands between the user and the reminders that they want. */
+export function ReminderNotices(): ReactElement | null {
+  const { permission, coveredUntil, failed } = useReminders();
+  const remindersOn = useSetting('remindersOn');
+  const wanted = useDiary(({ diary }) =>
+    diary.medications.some((own) => own.active && own.times.length && !own.remindersOff),
+  );
+  if (!remindersOn) return <Hint>Reminders are off. Settings can turn them on.</Hint>;
+  if (permission === 'refused' || (permission === 'askable' && wanted)) {
+    return (
+      <Card title="Notifications are off">
+        <Text>
+          Reminders show only inside the app. To get them while it is closed, turn on Notifications
+          for this app in your phone&apos;s system settings.
+        </Text>
+        <ButtonRow>
+          {permission === 'askable' && (
+            <Button label="Allow notifications" onPress={() => attempt(askForPermission())} />
+          )}
+          <Button label="Open system settings" onPress={openSettings} />
+        </ButtonRow>
+      </Card>
+    );
+  }
+  if (!wanted) return null;
+  if (permission === 'in-app')
+    return <Hint>In a browser, reminders show only inside the app, while it is open.</Hint>;
+  return (
+    <>
+      {failed && (
+        <Card title="Some reminders could not be set">
+          <Button label="Try again" onPress={() => syncReminders(true)} />
+        </Card>
+      )}
+      {coveredUntil !== null && (
+        <Card title="More reminders than the phone can hold">
+          <Text>{`Every dose is covered until ${stampText(stampAt(coveredUntil))}. Opening the app moves that on.`}</Text>
+        </Card>
+      )}
+      <ExactAlarmHint />
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+
+import { Chip } from '../../components/choices';
+import { Stack, Wrap } from '../../components/layout';
+import { TextField } from '../../components/TextField';
+import { fits } from '../../domain/fields';
+import { PASSAGE_LIMIT } from '../../domain/settings';
+
+const PASSAGES = {
+  whatHelps: {
+    label: 'What helps',
+    suggestions: [
+      'A message instead of a call',
+      'Short visits, one person at a time',
+      'Plans that are easy to cancel',
+      'Help with meals and shopping',
+    ],
+  },
+  duringCrash: {
+    label: 'During a crash',
+    suggestions: [
+      'A dark, quiet room',
+      'Food and water left by the bed',
+      'Only yes-or-no questions',
+      'No need for me to reply',
+    ],
+  },
+  toDiscuss: {
+    label: 'What I want to discuss',
+    suggestions: [
+      'My crashes',
+      'Sleep',
+      'Pain',
+      'Dizziness on standing',
+      'My medications',
+      'Support at home or work',
+    ],
+  },
+};
+
+export type PassageName = keyof typeof PASSAGES;
+
+interface Props {
+  name: PassageName;
+  value: string;
+  error?: string;
+  onChange: (text: string) => void;
+}
+
+/** Text in the user's own words, with suggestions to tap when typing is hard. */
+export function PassageField({ name, ...field }: Props): ReactElement {
+  const { label, suggestions } = PASSAGES[name];
+  const plus = (suggestion: string): string =>
+    `${field.value.trimEnd()}\n${suggestion}`.trimStart();
+  return (
+    <Stack>
+      <TextField label={label} multiline {...field} />
+      <Wrap>
+        {suggestions
+          .filter(
+            (suggestion) =>
+              !field.value.includes(suggestion) && fits(plus(suggestion), PASSAGE_LIMIT),
+          )
+          .map((suggestion) => (
+            <Chip
+              key={suggestion}
+              icon="plus"
+              label={suggestion}
+              onPress={() => field.onChange(plus(suggestion))}
+            />
+          ))}
+      </Wrap>
+    </Stack>
+  );
+}

@@ -1,0 +1,122 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '../../components/Button';
+import { ChoiceChips, Segmented } from '../../components/choices';
+import { ButtonRow, Rows, Section } from '../../components/layout';
+import { Screen } from '../../components/Screen';
+import { Hint } from '../../components/Text';
+import { TextField } from '../../components/TextField';
+import { DateField } from '../../components/timeFields';
+import { Tick } from '../../components/Toggle';
+import { toggled } from '../../domain/lists';
+import { FIGURE_SECTIONS, REPORT_SHORTCUTS } from '../../domain/settings';
+import { overlongText, passagesFor } from '../../report/request';
+import { useDiary } from '../../store/diaryStore';
+import { JournalChoices } from './JournalChoices';
+import { PassageField } from './PassageField';
+import { useReportForm } from './useReportForm';
+
+const READERS = [
+  ['family', 'For family'],
+  ['clinician', 'For a clinician'],
+] as const;
+const SHORTCUTS = REPORT_SHORTCUTS.map((days) => [days, `Last ${days} days`] as const);
+const SECTION_NAMES = {
+  budget: 'Daily budget and spoons used',
+  symptoms: 'Symptom averages and maximums',
+  crashes: 'Crashes',
+  sleep: 'Sleep',
+  adherence: 'Medications and adherence',
+};
+
+export function ReportsScreen(): ReactElement {
+  const today = useDiary((state) => state.today);
+  const form = useReportForm();
+  const { draft, dates, range, choose } = form;
+  const errors = { ...overlongText(draft), ...form.errors };
+  const footer = (
+    <ButtonRow>
+      <Button look="outline" label="Print" onPress={() => form.create('print')} />
+      <Button
+        look="main"
+        label={form.busy ? 'Creating…' : 'Create PDF'}
+        aria-busy={form.busy}
+        onPress={() => form.create('share')}
+      />
+    </ButtonRow>
+  );
+  return (
+    <Screen title="Reports" footer={footer}>
+      <Segmented
+        name="Reader"
+        options={READERS}
+        value={draft.reader}
+        onChange={(reader) => choose({ reader })}
+      />
+      <Section title="Dates">
+        <ChoiceChips
+          name="Dates"
+          options={SHORTCUTS}
+          value={draft.typed || draft.range ? null : draft.lastDays}
+          onChange={(lastDays) => {
+            form.set({ typed: null });
+            choose({ lastDays, range: undefined });
+          }}
+        />
+        <DateField
+          label="Start date"
+          today={today}
+          value={dates.from}
+          error={range ? undefined : errors.from}
+          onChange={(from) => form.typeDates({ from })}
+        />
+        <DateField
+          label="End date"
+          today={today}
+          value={dates.to}
+          error={range ? undefined : errors.to}
+          onChange={(to) => form.typeDates({ to })}
+        />
+      </Section>
+      <Section title="Sections">
+        <Rows>
+          {FIGURE_SECTIONS.map((section) => (
+            <Tick
+              key={section}
+              title={SECTION_NAMES[section]}
+              value={draft.sections.includes(section)}
+              onChange={() => choose({ sections: toggled(draft.sections, section) })}
+            />
+          ))}
+          <Tick title="Journal excerpts" {...form.field('journal')} />
+          <Tick title="Notes on entries" {...form.field('notes')} />
+        </Rows>
+        <Hint>Journal and notes are private, so they start unticked each time.</Hint>
+      </Section>
+      {draft.journal && range && (
+        <JournalChoices
+          range={range}
+          leftOut={draft.leftOut}
+          onChange={(leftOut) => form.set({ leftOut })}
+        />
+      )}
+      <Section title="In your words (optional)">
+        <TextField
+          label="Name"
+          value={draft.name}
+          error={errors.name}
+          onChange={(name) => choose({ name })}
+        />
+        {passagesFor(draft.reader).map((name) => (
+          <PassageField
+            key={name}
+            name={name}
+            value={draft[name]}
+            error={errors[name]}
+            onChange={(text) => choose({ [name]: text })}
+          />
+        ))}
+      </Section>
+    </Screen>
+  );
+}

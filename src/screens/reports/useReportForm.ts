@@ -1,0 +1,78 @@
+import type { DateRange } from '../../domain/days';
+import type { ReportChoices } from '../../domain/settings';
+import { requireDate } from '../../domain/typed';
+import { fullDate } from '../../domain/words';
+import { type Form, useForm } from '../../hooks/useForm';
+import { chosenRange, requireReportRange } from '../../report/request';
+import { useDiary } from '../../store/diaryStore';
+import { createReport } from '../../store/reports';
+import { keepReportChoices } from '../../store/settings';
+import { attempt } from '../../store/toast';
+
+interface TypedRange {
+  from: string;
+  to: string;
+}
+
+/** The private sections start unticked on every visit, and again after every report. */
+const PRIVATE_OFF = { journal: false, notes: false };
+
+type Draft = ReportChoices & typeof PRIVATE_OFF & { leftOut: string[]; typed: TypedRange | null };
+
+interface ReportForm extends Form<Draft> {
+  dates: TypedRange;
+  /** Null while the typed dates do not make a range that a report can cover. */
+  range: DateRange | null;
+  /** Changes a choice that is remembered. */
+  choose(changes: Partial<ReportChoices>): void;
+  typeDates(changes: Partial<TypedRange>): void;
+  create(output: 'share' | 'print'): Promise<boolean>;
+}
+
+export function useReportForm(): ReportForm {
+  const today = useDiary((state) => state.today);
+  const form = useForm<Draft>(() => ({
+    ...useDiary.getState().diary.settings.report,
+    ...PRIVATE_OFF,
+    leftOut: [],
+    typed: null,
+  }));
+  const { draft } = form;
+  const kept = chosenRange(draft, today);
+  const dates = draft.typed ?? { from: fullDate(kept.from), to: fullDate(kept.to) };
+
+  const requireRange = ({ from, to }: TypedRange): DateRange => {
+    const range = { from: requireDate('from', from, today), to: requireDate('to', to, today) };
+    requireReportRange(range);
+    return range;
+  };
+  const rangeIn = (typed: TypedRange): DateRange | null => {
+    try {
+      return requireRange(typed);
+    } catch {
+      return null;
+    }
+  };
+  const choose = (changes: Partial<ReportChoices>): void => {
+    form.set(changes);
+    void attempt(keepReportChoices({ ...draft, ...changes }));
+  };
+
+  return {
+    ...form,
+    dates,
+    range: rangeIn(dates),
+    choose,
+    typeDates(changes) {
+      const typed = { ...dates, ...changes };
+      const range = rangeIn(typed);
+      form.set({ typed });
+      if (range) choose({ range });
+    },
+    create: (output) =>
+      form.submit(async () => {
+        await createReport({ ...draft, range: requireRange(dates) }, output);
+        form.set(PRIVATE_OFF);
+      }),
+  };
+}

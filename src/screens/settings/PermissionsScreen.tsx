@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import { Card } from '../../components/layout';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { PERMISSIONS } from './permissions';
+
+export function PermissionsScreen(): ReactElement {
+  return (
+    <Screen title="Permissions and privacy">
+      <Card title="Your diary stays on this phone">
+        <Text>
+          There is no account, cloud, analytics or advertising. The diary leaves only in a PDF or a
+          backup that you share.
+        </Text>
+        <Text>
+          It relies on the phone’s own encryption, so set a screen lock. It is left out of the
+          phone’s cloud backup.
+        </Text>
+      </Card>
+      {PERMISSIONS.map(({ title, why }) => (
+        <Card key={title} title={title}>
+          <Text>{why}</Text>
+        </Card>
+      ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+
+import { Toggle } from '../../components/Toggle';
+import { changeSettings, useSetting } from '../../store/settings';
+import { attempt } from '../../store/toast';
+
+interface Props {
+  setting: 'warnNegative' | 'remindersOn' | 'reminderSound' | 'namesInReminders';
+  title: string;
+  detail?: string;
+  onTurnedOn?: () => unknown;
+}
+
+export function SettingToggle({ setting, onTurnedOn, ...text }: Props): ReactElement {
+  const onChange = async (on: boolean): Promise<void> => {
+    if ((await attempt(changeSettings({ [setting]: on }))) && on) onTurnedOn?.();
+  };
+  return <Toggle {...text} value={useSetting(setting)} onChange={onChange} />;
+}

@@ -1,0 +1,103 @@
+import type { ReactElement } from 'react';
+
+import { BudgetSheet } from '../../components/BudgetSheet';
+import { Segmented } from '../../components/choices';
+import { Card, Rows, Section } from '../../components/layout';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { SheetActions } from '../../components/SheetActions';
+import { openSheet, type Sheet } from '../../components/sheets';
+import { Text } from '../../components/Text';
+import { TimeField } from '../../components/timeFields';
+import { DeleteAllButton } from '../../components/wholeDiaryActions';
+import { timeText } from '../../device/clockFormat';
+import { THEME_NAMES } from '../../domain/settings';
+import { requireClock } from '../../domain/typed';
+import { DISCLAIMER } from '../../domain/words';
+import { useForm } from '../../hooks/useForm';
+import { spoonsText } from '../../report/sentences';
+import { open } from '../../routes/routes';
+import { changeSettings, setDefaultBudget, useSetting } from '../../store/settings';
+import { attempt } from '../../store/toast';
+import { PALETTES } from '../../theme/palettes';
+import { BackupSection } from './BackupSection';
+import { ReminderSection } from './ReminderSection';
+import { SettingToggle } from './SettingToggle';
+
+const THEMES = THEME_NAMES.map((name) => [name, PALETTES[name].label] as const);
+
+function DayStartSheet({ sheet, startsAt }: { sheet: Sheet; startsAt: string }): ReactElement {
+  const form = useForm(() => ({ dayStartsAt: timeText(startsAt) }));
+  const onSave = (): Promise<unknown> =>
+    changeSettings({ dayStartsAt: requireClock('dayStartsAt', form.draft.dayStartsAt) });
+  return (
+    <>
+      <TimeField
+        label="Time"
+        hint="Activities and symptoms before this time count towards the day before. Past entries do not move."
+        {...form.field('dayStartsAt')}
+      />
+      <SheetActions sheet={sheet} form={form} onSave={onSave} />
+    </>
+  );
+}
+
+function SpoonSection(): ReactElement {
+  const [budget, startsAt] = [useSetting('defaultBudget'), useSetting('dayStartsAt')];
+  const editBudget = (): unknown =>
+    openSheet('Default budget', (sheet) => (
+      <BudgetSheet
+        sheet={sheet}
+        budget={budget}
+        hint="From today on. Past days keep the budget that they had."
+        onSave={setDefaultBudget}
+      />
+    ));
+  const editDayStart = (): unknown =>
+    openSheet('My day starts at', (sheet) => <DayStartSheet sheet={sheet} startsAt={startsAt} />);
+  return (
+    <Section title="Spoons">
+      <Rows>
+        <Row title="Default budget" value={spoonsText(budget)} onPress={editBudget} />
+        <SettingToggle setting="warnNegative" title="Warn before going below zero" />
+        <Row
+          title="My day starts at"
+          value={startsAt === '00:00' ? 'Midnight' : timeText(startsAt)}
+          onPress={editDayStart}
+        />
+      </Rows>
+    </Section>
+  );
+}
+
+export function SettingsScreen(): ReactElement {
+  const theme = useSetting('theme');
+  return (
+    <Screen title="Settings">
+      <SpoonSection />
+      <Section title="Theme">
+        <Segmented
+          name="Theme"
+          options={THEMES}
+          value={theme}
+          onChange={(chosen) => attempt(changeSettings({ theme: chosen }))}
+        />
+      </Section>
+      <ReminderSection />
+      <BackupSection />
+      <Section title="About">
+        <Rows>
+          <Row
+            title="Permissions and privacy"
+            detail="What the app uses, and why"
+            onPress={() => open('Permissions', {})}
+          />
+        </Rows>
+        <Card>
+          <Text>{DISCLAIMER}</Text>
+        </Card>
+      </Section>
+      <DeleteAllButton />
+    </Screen>
+  );
+}

@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react';
+
+import { Field } from '../../components/Field';
+import { FormScreen } from '../../components/FormScreen';
+import { Card } from '../../components/layout';
+import { NumberGrid } from '../../components/NumberGrid';
+import { NumberField } from '../../components/Stepper';
+import { Text } from '../../components/Text';
+import { NoteField } from '../../components/TextField';
+import { DateField, TimeField } from '../../components/timeFields';
+import { timeText } from '../../device/clockFormat';
+import { clockIn, dateAt, dateIn } from '../../domain/days';
+import { freshId, remove } from '../../domain/edits';
+import { InputError } from '../../domain/inputError';
+import { REFRESHMENT_ENDS, sleepMinutes, type SleepTimes, sleepTimes } from '../../domain/sleep';
+import {
+  optionalText,
+  readWhole,
+  requireClock,
+  requireDate,
+  requirePast,
+} from '../../domain/typed';
+import { durationText, fullDate } from '../../domain/words';
+import { useForm } from '../../hooks/useForm';
+import type { ScreenProps } from '../../routes/routes';
+import { save, useDiary } from '../../store/diaryStore';
+import { saveSleep } from '../../store/entries';
+
+export function SleepForm({ route }: ScreenProps<'SleepForm'>): ReactElement {
+  const { sleep, last = sleep } = route.params;
+  const today = useDiary((state) => dateAt(state.now));
+  const form = useForm(() => ({
+    id: sleep?.id ?? freshId(),
+    date: fullDate(sleep ? dateIn(sleep.wake) : today),
+    bedtime: timeText(last ? clockIn(last.bedtime) : '23:00'),
+    wake: timeText(last ? clockIn(last.wake) : '08:00'),
+    refreshment: sleep?.refreshment ?? null,
+    wakeUps: `${sleep?.wakeUps ?? 0}`,
+    note: sleep?.note ?? '',
+  }));
+  const { draft, initial } = form;
+
+  // Times that were not edited keep their offsets.
+  const unedited =
+    (['date', 'bedtime', 'wake'] as const).every((key) => draft[key] === initial[key]) && sleep;
+  const readTimes = (): SleepTimes =>
+    unedited ||
+    sleepTimes(
+      requireDate('date', draft.date, today),
+      requireClock('bedtime', draft.bedtime),
+      requireClock('wake', draft.wake),
+    );
+  const duration = (): string => {
+    try {
+      return durationText(Math.max(0, sleepMinutes(readTimes())));
+    } catch {
+      return '–';
+    }
+  };
+  const onSave = (): Promise<unknown> => {
+    const { bedtime, wake } = readTimes();
+    requirePast('wake', Date.parse(wake), Date.now());
+    if (draft.refreshment === null)
+      throw new InputError({ refreshment: 'Choose how refreshed you felt.' });
+    const [wakeUps, note] = [readWhole(draft.wakeUps), optionalText(draft.note)];
+    return saveSleep({
+      id: draft.id,
+      bedtime,
+      wake,
+      refreshment: draft.refreshment,
+      wakeUps,
+      note,
+    });
+  };
+
+  return (
+    <FormScreen
+      title={sleep ? 'Edit sleep' : 'Log sleep'}
+      form={form}
+      onSave={onSave}
+      deletion={sleep && { what: 'entry', run: () => save(remove('sleepEntries', sleep)) }}
+    >
+      <DateField label="Wake date" today={today} {...form.field('date')} />
+      <TimeField label="Bedtime" {...form.field('bedtime')} />
+      <TimeField label="Wake time" {...form.field('wake')} />
+      <Card>
+        <Text size="strong" aria-live="polite">{`Duration: ${duration()}`}</Text>
+      </Card>
+      <Field label="Refreshment" hint={REFRESHMENT_ENDS} error={form.errors.refreshment}>
+        <NumberGrid
+          name="Refreshment"
+          value={draft.refreshment}
+          onPick={(refreshment) => form.set({ refreshment })}
+        />
+      </Field>
+      <NumberField label="Wake-ups" min={0} max={30} {...form.field('wakeUps')} />
+      <NoteField {...form.field('note')} />
+    </FormScreen>
+  );
+}

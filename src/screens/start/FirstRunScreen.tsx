@@ -1,0 +1,61 @@
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '../../components/Button';
+import { Card } from '../../components/layout';
+import { Page } from '../../components/Page';
+import { NumberField } from '../../components/Stepper';
+import { shieldLastTap } from '../../components/TapShield';
+import { Text } from '../../components/Text';
+import { RestoreButton } from '../../components/wholeDiaryActions';
+import { BUDGET } from '../../domain/settings';
+import { readWhole } from '../../domain/typed';
+import { DISCLAIMER } from '../../domain/words';
+import { useForm } from '../../hooks/useForm';
+import { finishFirstRun } from '../../store/wholeDiary';
+
+function BudgetStep(): ReactElement {
+  const form = useForm(() => ({ defaultBudget: `${BUDGET.default}` }));
+  const start = (): Promise<boolean> =>
+    form.submit(() => finishFirstRun(readWhole(form.draft.defaultBudget)));
+  return (
+    <Page title="Your daily budget" footer={<Button look="main" label="Start" onPress={start} />}>
+      <Card>
+        <Text>
+          A spoon is your own unit of energy. Brushing your teeth might take 1, and washing your
+          hair 3.
+        </Text>
+        <NumberField
+          label="Spoons a day"
+          hint="From 1 to 50. A guess is fine, and you can change it any day."
+          min={BUDGET.min}
+          max={BUDGET.max}
+          {...form.field('defaultBudget')}
+        />
+      </Card>
+    </Page>
+  );
+}
+
+export function FirstRunScreen(): ReactElement {
+  const [understood, setUnderstood] = useState(false);
+  if (understood) return <BudgetStep />;
+  const accept = (): void => {
+    shieldLastTap();
+    setUnderstood(true);
+  };
+  return (
+    <Page
+      title="Fatigue Diary"
+      footer={<Button look="main" label="I understand" onPress={accept} />}
+    >
+      <Card title="Before you start">
+        <Text>{DISCLAIMER}</Text>
+        <Text>
+          It is a diary for pacing your energy. What you log stays on this phone, with no account
+          and no uploads.
+        </Text>
+      </Card>
+      <RestoreButton />
+    </Page>
+  );
+}

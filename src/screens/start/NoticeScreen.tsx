@@ -1,0 +1,38 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { Card } from '../../components/layout';
+import { Page } from '../../components/Page';
+import { Text } from '../../components/Text';
+
+const NOTICES = {
+  elsewhere: [
+    'Your diary is open in another tab',
+    'Use that tab, or close it and the diary will open here.',
+  ],
+  newer: [
+    'This diary needs a newer version of the app',
+    'A later version stored it. It has been left untouched. Update the app to open it.',
+  ],
+  fault: [
+    'Something went wrong on this screen',
+    'Everything that you had saved is still in your diary.',
+  ],
+};
+
+export function NoticeScreen({
+  about,
+  children,
+}: {
+  about: keyof typeof NOTICES;
+  children?: ReactNode;
+}): ReactElement {
+  const [heading, advice] = NOTICES[about];
+  return (
+    <Page title="Fatigue Diary">
+      <Card title={heading}>
+        <Text>{advice}</Text>
+      </Card>
+      {children}
+    </Page>
+  );
+}

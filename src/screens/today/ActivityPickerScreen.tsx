@@ -1,0 +1,124 @@
+import { type ReactElement, useState } from 'react';
+
+import { overspendQuestion } from '../../components/ask';
+import { Button } from '../../components/Button';
+import { Segmented } from '../../components/choices';
+import { LongList } from '../../components/LongList';
+import { Screen, useGoBack } from '../../components/Screen';
+import { Hint } from '../../components/Text';
+import { Input } from '../../components/TextField';
+import { MomentFields, readMoment, typedNow } from '../../components/timeFields';
+import { byCategory, searchActivities } from '../../domain/libraries';
+import { present } from '../../domain/lists';
+import type { ActivityType } from '../../domain/records';
+import { balanceOn } from '../../domain/spoons';
+import { datesMeantBy } from '../../domain/typed';
+import { dayText, signed } from '../../domain/words';
+import { useForm } from '../../hooks/useForm';
+import { useLoaded } from '../../hooks/useLoaded';
+import { open } from '../../routes/routes';
+import { type Undo, useDiary } from '../../store/diaryStore';
+import { activityNow, planActivity, spendSpoons } from '../../store/spoons';
+import { showToast } from '../../store/toast';
+import { PickerRow } from './PickerRow';
+
+const MODES = [
+  ['now', 'Now'],
+  ['earlier', 'Earlier'],
+  ['plan', 'Plan for later'],
+] as const;
+const BALANCE_SOURCES = ['activityEntries', 'dayBudgets'] as const;
+
+export function ActivityPickerScreen(): ReactElement {
+  const goBack = useGoBack();
+  const [diary, today] = [useDiary((state) => state.diary), useDiary((state) => state.today)];
+  const [mode, setMode] = useState<(typeof MODES)[number][0]>('now');
+  const [search, setSearch] = useState('');
+  const [costs, setCosts] = useState<Record<string, number>>({});
+  const [done, setDone] = useState(false);
+  const form = useForm(() => ({ when: typedNow('diary') }));
+
+  const dates = mode === 'earlier' ? datesMeantBy(form.draft.when.day, today) : [today];
+  const date = dates[0] ?? today;
+  const known = useLoaded(BALANCE_SOURCES, { from: date, to: date }) && dates.length === 1;
+  const { budget, remaining, planned } = balanceOn(diary, date);
+  const available = known ? remaining - (mode === 'plan' ? planned : 0) : null;
+  const status = present([
+    date !== today && dayText(date, today),
+    `${signed(remaining)} of ${budget} remaining`,
+    date === today && planned > 0 && `${planned} planned`,
+  ]).join(' · ');
+
+  const record = (type: ActivityType, cost: number): Promise<Undo | null> => {
+    if (mode === 'plan') return planActivity(type.id, cost);
+    const earlier = mode === 'earlier' && readMoment('when', form.draft.when, 'diary');
+    const entry = {
+      ...activityNow(type.id, cost),
+      ...(earlier && { date: earlier.date, time: earlier.stamp }),
+    };
+    return spendSpoons(entry, overspendQuestion(type.name, cost));
+  };
+  const pick = (type: ActivityType, cost: number): Promise<boolean> =>
+    form.submit(async () => {
+      const undo = done ? null : await record(type, cost);
+      if (!undo) return;
+      setDone(true);
+      goBack();
+      const day = date === today ? '' : ` (${dayText(date, today)})`;
+      showToast(`${mode === 'plan' ? 'Planned' : 'Logged'} ${type.name}${day}`, { undo });
+    });
+
+  const matches = searchActivities(
+    diary.activityTypes.filter((type) => !type.hidden),
+    search,
+  );
+  const name = search.trim();
+  const header = (
+    <>
+      <Segmented name="When" options={MODES} value={mode} onChange={setMode} />
+      {mode === 'earlier' && (
+        <MomentFields field="when" calendar="diary" errors={form.errors} {...form.field('when')} />
+      )}
+      <Input
+        label="Search"
+        placeholder="Search"
+        returnKeyType="search"
+        value={search}
+        onChange={setSearch}
+      />
+      {known && <Hint>{status}</Hint>}
+    </>
+  );
+  const add = (
+    <Button
+      look={matches.length ? 'link' : 'main'}
+      icon="plus"
+      label={name ? `Add “${name}”` : 'New activity'}
+      onPress={() => open('ActivityTypeForm', { name })}
+    />
+  );
+  return (
+    <Screen title="Add activity" isList>
+      <LongList
+        header={header}
+        footer={add}
+        items={byCategory(matches).flatMap(([category, own]) => [category, ...own])}
+        keyOf={(type) => type.id}
+        empty="No activity matches."
+        renderRow={(type) => {
+          const cost = costs[type.id] ?? type.cost;
+          const onCost = (changed: number): void => setCosts({ ...costs, [type.id]: changed });
+          return (
+            <PickerRow
+              name={type.name}
+              cost={cost}
+              available={available}
+              onPick={() => pick(type, cost)}
+              onCost={onCost}
+            />
+          );
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '../../components/Button';
+import { whenText } from '../../components/DoseCard';
+import { ButtonRow, Card } from '../../components/layout';
+import { Hint } from '../../components/Text';
+import { dateAt } from '../../domain/days';
+import { open } from '../../routes/routes';
+import { useDiary } from '../../store/diaryStore';
+import { endCrash } from '../../store/entries';
+import { attempt } from '../../store/toast';
+import { editTodaysBudget } from './editBudget';
+
+export function CrashCard(): ReactElement {
+  const crash = useDiary((state) => state.diary.crashes.find((own) => !own.end));
+  const date = useDiary((state) => dateAt(state.now));
+  if (!crash)
+    return <Button look="outline" label="Log a crash" onPress={() => open('CrashForm', {})} />;
+  return (
+    <Card title="A crash is ongoing">
+      <Hint>{`Since ${whenText(crash.start, date)}. Today's budget can be lower, if that would help.`}</Hint>
+      <ButtonRow across={3}>
+        <Button label="Lower today's budget" onPress={editTodaysBudget} />
+        <Button label="Mark ended" onPress={() => attempt(endCrash(crash), 'Crash marked ended')} />
+      </ButtonRow>
+    </Card>
+  );
+}

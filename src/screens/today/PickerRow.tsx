@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '../../components/Button';
+import { NumberGrid } from '../../components/NumberGrid';
+import { Row } from '../../components/Row';
+import { openSheet } from '../../components/sheets';
+import { Hint } from '../../components/Text';
+import { signed } from '../../domain/words';
+
+interface Props {
+  name: string;
+  cost: number;
+  /** The spoons there are before this activity, when the day is known. */
+  available: number | null;
+  onPick: () => unknown;
+  onCost: (cost: number) => void;
+}
+
+export function PickerRow({ name, cost, available, onPick, onCost }: Props): ReactElement {
+  const left = available === null ? null : available - cost;
+  const changeCost = (): void => {
+    openSheet(name, (sheet) => (
+      <>
+        <Hint>Spoons for this entry only</Hint>
+        <NumberGrid
+          name="Spoons"
+          value={cost}
+          onPick={(value) => {
+            onCost(value);
+            sheet.close();
+          }}
+        />
+        <Button look="link" label="Cancel" onPress={sheet.close} />
+      </>
+    ));
+  };
+  return (
+    <Row
+      title={name}
+      detail={left === null ? undefined : `Leaves ${signed(left)}`}
+      detailTone={left !== null && left < 0 && cost > 0 ? 'warm' : 'muted'}
+      onPress={onPick}
+      action={
+        <Button label={`${cost}`} about={`change the cost of ${name}`} onPress={changeCost} />
+      }
+    />
+  );
+}

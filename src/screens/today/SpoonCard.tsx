@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+
+import { spoonMeter } from '../../charts/spoons';
+import { Button } from '../../components/Button';
+import { Chart, useCardCanvas } from '../../components/Chart';
+import { ButtonRow, Card } from '../../components/layout';
+import { Text } from '../../components/Text';
+import { present } from '../../domain/lists';
+import { balanceOn, isLow } from '../../domain/spoons';
+import { signed } from '../../domain/words';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { open } from '../../routes/routes';
+import { useDiary } from '../../store/diaryStore';
+import { editTodaysBudget } from './editBudget';
+
+function Meter(): ReactElement {
+  const balance = useDiary(useShallow(({ diary, today }) => balanceOn(diary, today)));
+  const { width } = useCardCanvas();
+  const { budget, used, planned, remaining } = balance;
+  const low = isLow(balance);
+  const rest = ` of ${budget} remaining`;
+  useAnnouncement(signed(remaining) + rest, false);
+  return (
+    <>
+      <Text aria-live="polite" aria-atomic size="figure" tone={low ? 'warm' : 'text'}>
+        {signed(remaining)}
+        <Text size="title" tone="muted">
+          {rest}
+        </Text>
+      </Text>
+      <Chart drawing={spoonMeter(balance, width, low)} />
+      <Text size="small" tone="muted">
+        {present([
+          `Budget ${budget}`,
+          `Used ${used}`,
+          planned > 0 && `${planned} more planned`,
+        ]).join(' · ')}
+      </Text>
+      {planned > Math.max(0, remaining) && (
+        <Text
+          size="small"
+          tone="warm"
+        >{`The plan is ${planned - Math.max(0, remaining)} more than today has left.`}</Text>
+      )}
+    </>
+  );
+}
+
+export function SpoonCard(): ReactElement {
+  return (
+    <Card>
+      <Meter />
+      <ButtonRow across={3}>
+        <Button look="main" label="Add activity" onPress={() => open('ActivityPicker', {})} />
+        <Button look="link" label="Edit today's budget" onPress={editTodaysBudget} />
+      </ButtonRow>
+    </Card>
+  );
+}

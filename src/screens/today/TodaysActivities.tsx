@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+
+import { ActivityRow } from '../../components/ActivityRow';
+import { ask } from '../../components/ask';
+import { Button } from '../../components/Button';
+import { Card, Rows, Section } from '../../components/layout';
+import { Row } from '../../components/Row';
+import { shieldLastTap } from '../../components/TapShield';
+import { Text } from '../../components/Text';
+import { newestFirst } from '../../domain/days';
+import { remove } from '../../domain/edits';
+import { nameFinder } from '../../domain/libraries';
+import type { Plan } from '../../domain/records';
+import { spoonsText } from '../../report/sentences';
+import { open } from '../../routes/routes';
+import { save, useDiary } from '../../store/diaryStore';
+import { attempt } from '../../store/toast';
+import { logActivity } from './logActivity';
+
+function PlanRow({ plan, name }: { plan: Plan; name: string }): ReactElement {
+  const drop = async (): Promise<void> => {
+    const question = {
+      title: name,
+      message: 'Take this off the plan? Its spoons have not been used.',
+      yes: 'Remove',
+    };
+    if (await ask(question)) await attempt(save(remove('plans', plan)));
+  };
+  const finish = (): void => {
+    shieldLastTap();
+    void logActivity(name, plan.typeId, plan.cost, plan);
+  };
+  const action = <Button look="main" label="Done" about={name} onPress={finish} />;
+  return (
+    <Row
+      title={name}
+      detail={`Planned · ${spoonsText(plan.cost)}`}
+      onPress={drop}
+      action={action}
+    />
+  );
+}
+
+function Entries(): ReactElement {
+  const entries = useDiary(
+    useShallow(({ diary, today }) => diary.activityEntries.filter(({ date }) => date === today)),
+  );
+  const plans = useDiary(
+    useShallow(({ diary, today }) => diary.plans.filter(({ date }) => date === today)),
+  );
+  const nameOf = nameFinder(useDiary((state) => state.diary.activityTypes));
+  if (!entries.length && !plans.length) {
+    return (
+      <Card>
+        <Text tone="muted">No activities yet — rest counts too</Text>
+      </Card>
+    );
+  }
+  return (
+    <Rows>
+      {plans.map((plan) => (
+        <PlanRow key={plan.id} plan={plan} name={nameOf(plan.typeId)} />
+      ))}
+      {newestFirst(entries, (entry) => entry.time).map((entry) => (
+        <ActivityRow key={entry.id} entry={entry} name={nameOf(entry.typeId)} />
+      ))}
+    </Rows>
+  );
+}
+
+export function TodaysActivities(): ReactElement {
+  return (
+    <Section title="Today's activities">
+      <Entries />
+      <Button
+        look="link"
+        icon="star"
+        label="Choose favourites"
+        onPress={() => open('Favourites', {})}
+      />
+    </Section>
+  );
+}

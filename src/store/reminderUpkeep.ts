@@ -1,0 +1,29 @@
+import { shallow } from 'zustand/shallow';
+
+import { scheduler } from '../notifications/scheduler';
+import { useDiary } from './diaryStore';
+import { applyPress } from './reminderPresses';
+import { isDiaryUsable, reminderInputs, syncReminders } from './reminders';
+
+/** Android can list reminders that have no alarm, so every launch and return sets them all again. */
+export async function resumeReminders(): Promise<void> {
+  await applyPress(scheduler.lastPress());
+  await syncReminders(true);
+}
+
+/** Follows the diary and the notifications' buttons until the returned function is called. */
+export function keepRemindersInStep(): () => void {
+  let [inputs, usable] = [reminderInputs(), isDiaryUsable()];
+  if (usable) void resumeReminders();
+  const stopPresses = scheduler.onPress((press) => void applyPress(press));
+  const stopDiary = useDiary.subscribe(() => {
+    const [before, wasUsable] = [inputs, usable];
+    [inputs, usable] = [reminderInputs(), isDiaryUsable()];
+    if (!usable || shallow(before, inputs)) return;
+    void (wasUsable ? syncReminders() : resumeReminders());
+  });
+  return () => {
+    stopPresses();
+    stopDiary();
+  };
+}
