@@ -1,0 +1,122 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+
+/** From the top. A folder imports only from folders below it. */
+const LAYERS = [
+  'navigation',
+  'screens',
+  'components',
+  'hooks',
+  'routes',
+  'store',
+  'report',
+  'charts',
+  'storage',
+  'notifications',
+  'files',
+  'device',
+  'theme',
+  'domain',
+];
+const NETWORK_GLOBALS = [
+  'fetch',
+  'XMLHttpRequest',
+  'WebSocket',
+  'EventSource',
+  'WebTransport',
+  'RTCPeerConnection',
+];
+const NETWORK_CALLS = [
+  ...NETWORK_GLOBALS,
+  'sendBeacon',
+  'openURL',
+  'upload',
+  'createUploadTask',
+  'createDownloadTask',
+  'downloadFileAsync',
+  'getDevicePushTokenAsync',
+  'getExpoPushTokenAsync',
+  'setAutoServerRegistrationEnabledAsync',
+  'subscribeToTopicAsync',
+];
+const OFFLINE = 'The app makes no network calls.';
+const EXTENSIONS = ['.ts', '.tsx', '.native.ts', '.js', '.json'];
+const JEST_GLOBALS = [
+  'jest',
+  'describe',
+  'test',
+  'expect',
+  'beforeAll',
+  'beforeEach',
+  'afterAll',
+  'afterEach',
+  'setTimeZone',
+];
+const readonly = (names) => Object.fromEntries(names.map((name) => [name, 'readonly']));
+
+module.exports = defineConfig([
+  { ignores: ['dist', 'dist-phone', 'android', 'ios', '.expo', 'test-results'] },
+  expo,
+  {
+    settings: {
+      'import/resolver': {
+        node: { extensions: EXTENSIONS },
+        typescript: { extensions: EXTENSIONS },
+      },
+    },
+  },
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+    },
+  },
+  {
+    files: ['App.tsx', 'src/**'],
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: LAYERS.slice(1).map((layer, index) => ({
+            target: `./src/${layer}`,
+            from: LAYERS.slice(0, index + 1).map((above) => `./src/${above}`),
+          })),
+        },
+      ],
+      'no-restricted-globals': [
+        'error',
+        ...NETWORK_GLOBALS.map((name) => ({ name, message: OFFLINE })),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `:matches(MemberExpression > Identifier.property, ImportSpecifier > Identifier.imported)[name=/^(${NETWORK_CALLS.join('|')})$/]`,
+          message: OFFLINE,
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/domain/**', 'src/charts/**', 'src/report/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            { regex: '^(react|react-native|zustand|expo.*)$', message: 'This layer is pure.' },
+          ],
+        },
+      ],
+      'no-restricted-properties': [
+        'error',
+        { object: 'Date', property: 'now', message: 'Take the time as an argument.' },
+      ],
+    },
+  },
+  {
+    files: ['__tests__/**', 'e2e/**', '*.js'],
+    languageOptions: { globals: readonly([...JEST_GLOBALS, '__dirname', 'Buffer']) },
+  },
+]);
