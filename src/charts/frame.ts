@@ -50,7 +50,7 @@ export function valueAxis(columns: Columns, panel: Panel, marks: number[]): Shap
 export function dateAxis(columns: Columns, dates: readonly DateKey[], top: number): Shape[] {
   const { step, width, fontSize } = columns;
   const room = textWidth('28 Dec', fontSize);
-  const every = [1, 2, 3, 4, 7, 14, 21, 28, 42, 56, 91].find((n) => n * step >= room * 1.4) ?? 182;
+  const every = [1, 2, 3, 4, 7, 14, 21, 28, 42, 56, 91].find((n) => n * step >= room * 1.55) ?? 182;
   const ticks = dates.flatMap((date, index) =>
     (dates.length - 1 - index) % every ? [] : [{ date, x: columns.centre(index) }],
   );

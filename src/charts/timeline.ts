@@ -101,7 +101,7 @@ export function timelineChart(
 
   if (options.spoons) {
     const max = Math.max(...days.map((day) => Math.max(day.budget, day.used ?? 0)));
-    const panel = addPanel('Spoons used (dashes: the budget)', max);
+    const panel = addPanel('Spoons used (- - budget)', max);
     const budget = days[0]?.budget ?? 0;
     const isClear = Math.min(budget, max - budget) * (options.panelHeight / max) > fontSize;
     shapes.push(

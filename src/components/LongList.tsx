@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useCallback, useRef } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useEffect, useRef } from 'react';
 import { FlatList, View } from 'react-native';
 
 import type { NewestMonths } from '../hooks/useNewestMonths';
@@ -8,6 +8,8 @@ import { Button } from './Button';
 import { pageStyles } from './Page';
 import { RevealContext } from './Scroller';
 import { Heading, Text } from './Text';
+
+const SCREENFUL = 12;
 
 interface Props<Item> extends Partial<Omit<NewestMonths, 'since'>> {
   /** A string is a heading. */
@@ -37,6 +39,10 @@ export function LongList<Item>({
     () => list.current?.scrollToOffset({ offset: 0, animated: false }),
     [],
   );
+  // A list too short to scroll never reaches its end.
+  useEffect(() => {
+    if (items.length < SCREENFUL) showEarlier?.();
+  });
   const isRow = (index: number): boolean => typeof items[index] === 'object';
   return (
     <FlatList
@@ -61,7 +67,7 @@ export function LongList<Item>({
           </View>
         )
       }
-      initialNumToRender={10}
+      initialNumToRender={SCREENFUL}
       maxToRenderPerBatch={8}
       windowSize={5}
       onEndReached={showEarlier}

@@ -18,6 +18,7 @@ export function Toast(): ReactElement {
   const toast = useToast((state) => state.toast);
   useAnnouncement(toast?.message);
   useEffect(() => {
+    if (toast) shieldLastTap();
     if (!toast || toast.stays) return undefined;
     const timer = setTimeout(hideToast, SHOWN_FOR);
     return () => clearTimeout(timer);

@@ -5,7 +5,7 @@ import { radius, space } from '../theme/tokens';
 import { Button, type ButtonProps } from './Button';
 import { ButtonRow, Wrap } from './layout';
 
-/** With `checked` it is a choice, marked by a tick as well as by colour. */
+/** With `checked` it is a choice, marked by a tick as well as by colour. Its width never changes. */
 export function Chip({
   checked,
   role = 'checkbox',
@@ -19,8 +19,8 @@ export function Chip({
       role={role}
       aria-checked={checked}
       look={checked ? 'main' : 'plain'}
-      icon={checked ? 'check' : undefined}
-      style={styles.chip}
+      icon={checked ? 'check' : 'circle'}
+      style={[styles.chip, styles.choice]}
     />
   );
 }
@@ -80,6 +80,7 @@ export function Segmented<Value>({
 
 const useStyles = themedStyles((palette) => ({
   chip: { borderRadius: radius.pill, paddingHorizontal: space.lg },
+  choice: { paddingLeft: space.md },
   segments: {
     gap: space.xs,
     padding: space.xs,

@@ -37,12 +37,17 @@ export function dosesOfTheDay(doses: readonly Dose[], now: number): Dose[] {
  */
 export function nextDoses(doses: readonly Dose[], now: number): Dose[] {
   const day = dosesOfTheDay(doses, now);
-  const next = day.find((dose) => isOpen(dose) && dose.dueAt > now)?.dueAt ?? now;
+  const next = day.find((dose) => isOpen(dose) && dose.dueAt > now)?.dueAt;
+  // Two Taken buttons for one medication would invite the wrong one.
+  const waiting = new Set(
+    day.filter((dose) => isWaiting(dose, now)).map((dose) => dose.medicationId),
+  );
   return day.filter(
     (dose) =>
       justAnswered(dose, now) ||
       (snoozedUntil(dose) ?? 0) > now ||
-      (isOpen(dose) && dose.dueAt <= next),
+      isWaiting(dose, now) ||
+      (isOpen(dose) && dose.dueAt === next && !waiting.has(dose.medicationId)),
   );
 }
 

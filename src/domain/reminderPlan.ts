@@ -121,7 +121,9 @@ export function planReminders(diary: ReminderDiary, now: number): ReminderPlan {
   const snoozes = groupBy(doses, snoozedUntil);
   const strays = [...ahead.values()]
     .flat()
-    .filter((dose) => !rings.some((ring) => ring.at === dose.dueAt && ringsFor(ring, dose)));
+    .filter(
+      (dose) => dose.dueAt < now + 6 * DAY && !rings.some((ring) => ring.doses.includes(dose)),
+    );
   const oneOffs = [
     ...[...snoozes].flatMap(([at, group]) =>
       at && at > now ? [onceFor('snooze', at, group)] : [],
@@ -140,12 +142,11 @@ export function planReminders(diary: ReminderDiary, now: number): ReminderPlan {
     weekly.add(own);
     return true;
   };
-  const needed = (ring: Ring): Dose[] => ring.doses.filter((dose) => ringsFor(ring, dose));
-  const isWrong = (ring: Ring): boolean =>
-    !needed(ring).length || namesOf(needed(ring)) !== ring.names;
+
+  const isWrong = (ring: Ring): boolean => !ring.doses.length || namesOf(ring.doses) !== ring.names;
   for (const ring of rings.filter(isWrong).sort((a, b) => a.at - b.at)) {
     const own = series.find((other) => other.includes(ring)) ?? [];
-    if (afford(own, STAND_IN_WEEKS.least - (needed(ring).length ? 0 : 1))) silenced.add(ring);
+    if (afford(own, STAND_IN_WEEKS.least - (ring.doses.length ? 0 : 1))) silenced.add(ring);
   }
   for (const own of series) if (distinct(own.map((ring) => ring.names)).length > 1) afford(own, 0);
 
@@ -154,7 +155,7 @@ export function planReminders(diary: ReminderDiary, now: number): ReminderPlan {
     STAND_IN_WEEKS.least + Math.floor(spare / (silenced.size || 1)),
   );
   const standIns = (ring: Ring): Reminder[] => [
-    ...(needed(ring).length ? [onceFor(`dose-${ring.time}`, ring.at, needed(ring))] : []),
+    ...(ring.doses.length ? [onceFor(`dose-${ring.time}`, ring.at, ring.doses)] : []),
     ...Array.from({ length: weeks }, (_, index) => {
       const date = shiftDate(ring.date, 7 * (index + 1));
       const keys = ring.slots.map((slot) => doseKey(slot, date));
@@ -163,7 +164,8 @@ export function planReminders(diary: ReminderDiary, now: number): ReminderPlan {
   ];
   const repeating = (own: Ring[], first: Ring): Reminder => {
     const { time, weekday } = first;
-    const wanted = new Set(own.flatMap(needed).map((dose) => dose.key));
+    const wanted = new Set(own.flatMap((ring) => ring.doses).map((dose) => dose.key));
+    const usual = own.flatMap((ring) => ring.slots.map((slot) => doseKey(slot, ring.date)));
     const named = own.every((ring) => ring.names === first.names && !isWrong(ring));
     return {
       id: own.length > 1 ? `daily-${time}` : `weekly-${time}-${weekday}`,
@@ -171,9 +173,8 @@ export function planReminders(diary: ReminderDiary, now: number): ReminderPlan {
       target: {
         time,
         slots: distinct(own.flatMap((ring) => ring.slots)).sort(),
-        except: own
-          .flatMap((ring) => ring.slots.map((slot) => doseKey(slot, ring.date)))
-          .filter((key) => !wanted.has(key)),
+        except: usual.filter((key) => !wanted.has(key)),
+        also: [...wanted].filter((key) => !usual.includes(key)),
         utcOffset: 0 - new Date(now).getTimezoneOffset(),
       },
       names: named ? first.names : '',
@@ -201,8 +202,3 @@ export function planReminders(diary: ReminderDiary, now: number): ReminderPlan {
     coveredUntil: timed[ROOM]?.at ?? null,
   };
 }
-
-const ringsFor = (ring: Ring, dose: Dose): boolean =>
-  ring.date === dose.date &&
-  ring.time === dose.time &&
-  ring.slots.includes(slotKey(dose.medicationId, dose.slot ?? ''));

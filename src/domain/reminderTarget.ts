@@ -2,7 +2,7 @@
 import * as z from 'zod/mini';
 
 import { dateFromDayNumber, DAY, MINUTE, minutesIntoDay } from './days';
-import { doseKey } from './doses';
+import { dateInDoseKey, doseKey } from './doses';
 import { clock } from './fields';
 
 const keys = z.array(z.string());
@@ -10,7 +10,8 @@ const keys = z.array(z.string());
 export const reminderTargetSchema = z.union([
   z.object({ doses: keys }),
   // A repeating reminder cannot name a date; its delivery time gives that.
-  z.object({ time: clock, slots: keys, except: keys, utcOffset: z.number() }),
+  // `except` and `also` are the doses on which the coming week differs from its slots.
+  z.object({ time: clock, slots: keys, except: keys, also: keys, utcOffset: z.number() }),
 ]);
 
 export type ReminderTarget = z.infer<typeof reminderTargetSchema>;
@@ -25,7 +26,7 @@ export function doseKeysFor(target: ReminderTarget, deliveredAt: number): string
   const then = nearest(target.utcOffset);
   const here = nearest(-new Date(deliveredAt).getTimezoneOffset());
   const date = dateFromDayNumber(then.error < here.error ? then.day : here.day);
-  return target.slots
-    .map((slot) => doseKey(slot, date))
-    .filter((key) => !target.except.includes(key));
+  return [...target.slots.map((slot) => doseKey(slot, date)), ...target.also].filter(
+    (key) => dateInDoseKey(key) === date && !target.except.includes(key),
+  );
 }

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
 import { type FieldErrors, InputError } from '../domain/inputError';
-import { showSaveError } from '../store/toast';
+import { clearSaveError, showSaveError } from '../store/toast';
 
 export interface Form<Draft> {
   draft: Draft;
@@ -51,6 +51,7 @@ export function useForm<Draft extends object>(start: () => Draft): Form<Draft> {
       running.current = true;
       setBusy(true);
       setErrors({});
+      clearSaveError();
       try {
         return (await action()) !== null;
       } catch (error) {

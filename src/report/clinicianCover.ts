@@ -7,7 +7,7 @@ import { isComparable, symptomFigures, worstFirst } from '../domain/insights/sym
 import { higherIsBetter } from '../domain/libraries';
 import { scheduleText } from '../domain/medications';
 import { excerpt, oneDecimal, shortDate } from '../domain/words';
-import { overBudget, passage, roomTakenBy, timeline } from './coverParts';
+import { isCrowded, overBudget, passage, roomTakenBy, timeline } from './coverParts';
 import { html, type Markup } from './markup';
 import type { Report } from './request';
 import {
@@ -76,11 +76,11 @@ function medications({ period, doses, timeText }: Report): Markup {
 
 export function clinicianPage(report: Report): Markup {
   const { period, request, shows } = report;
-  const crowded = roomTakenBy(request.toDiscuss) > 200 || request.toDiscuss.includes('\n');
+  const crowded = isCrowded(report);
   const columns = [
     shows('crashes') &&
       html`<div><h2>Crashes (post-exertional malaise)</h2><p>${crashSummary(period)}</p></div>`,
     shows('sleep') && html`<div><h2>Sleep</h2><p>${sleepSummary(period)}</p></div>`,
   ];
-  return html`${passage('What I want to discuss', request.toDiscuss)}${timeline(report, crowded ? 36 : 56, "Spoons are the patient's own units of effort.")}${overBudget(report)}<div class="row">${columns}</div>${shows('symptoms') && worstSymptoms(period)}${shows('adherence') && medications(report)}`;
+  return html`${passage('What I want to discuss', request.toDiscuss)}${timeline(report, crowded ? 44 : 56, "Spoons are the patient's own units of effort.")}${overBudget(report)}<div class="row">${columns}</div>${shows('symptoms') && worstSymptoms(period)}${shows('adherence') && medications(report)}`;
 }

@@ -5,25 +5,27 @@ import { afterOverBudget } from '../domain/insights/afterOverBudget';
 import { present } from '../domain/lists';
 import { DISCLAIMER, rangeText } from '../domain/words';
 import { type Content, html, type Markup, svg } from './markup';
-import type { Report } from './request';
+import { passagesFor, type Report } from './request';
 import { loggedText, overBudgetBasis, overBudgetFinding, timelineAlternative } from './sentences';
 
 const CHART = { width: 686, fontSize: 13.4 };
 const MOST_BULLETS = 6;
 
-export function cover(
-  { period, request }: Report,
-  title: string,
-  body: Content,
-  footer: string,
-): Markup {
+/** Long passages tighten the page, so that it stays one page. */
+export const isCrowded = ({ request }: Report): boolean =>
+  passagesFor(request.reader).some(
+    (name) => roomTakenBy(request[name]) + 40 * request[name].split('\n').length > 240,
+  );
+
+export function cover(report: Report, title: string, body: Content, footer: string): Markup {
+  const { period, request } = report;
   const notice = gapNotice(period.diary.gaps, period.range);
   const subtitle = present([
     request.name.trim() || 'Energy and symptom diary',
     rangeText(period.range),
     loggedText(period),
   ]);
-  return html`<div class="cover"><div><h1>${title}</h1><p>${subtitle.join(' · ')}</p>${notice && html`<p><strong>${notice}</strong></p>`}${body}</div><p class="footer">Self-reported. ${DISCLAIMER} ${footer}</p></div>`;
+  return html`<div class="cover${isCrowded(report) && ' crowded'}"><div><h1>${title}</h1><p>${subtitle.join(' · ')}</p>${notice && html`<p><strong>${notice}</strong></p>`}${body}</div><p class="footer">Self-reported. ${DISCLAIMER} ${footer}</p></div>`;
 }
 
 /** Lines become bullets. Too many for the page run on, and no word is dropped. */

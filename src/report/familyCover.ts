@@ -3,7 +3,7 @@ import { crashFigures } from '../domain/insights/crashPattern';
 import { typicalBudget, whatEnergyBuys } from '../domain/insights/energy';
 import { averageOf, type Period } from '../domain/insights/period';
 import { excerpt } from '../domain/words';
-import { overBudget, passage, roomTakenBy, timeline } from './coverParts';
+import { isCrowded, overBudget, passage, roomTakenBy, timeline } from './coverParts';
 import { html, type Markup, svg } from './markup';
 import type { Report } from './request';
 import {
@@ -73,7 +73,7 @@ export function familyTitle({ days }: Period): string {
 export function familyPage(report: Report): Markup {
   const { period, request, shows } = report;
   const { whatHelps, duringCrash } = request;
-  const crowded = Math.max(roomTakenBy(whatHelps), roomTakenBy(duringCrash)) > 250;
+  const crowded = isCrowded(report);
   const headlines = [
     shows('crashes') && crashHeadline(period),
     shows('symptoms') && fatigueHeadline(period),
@@ -84,6 +84,6 @@ export function familyPage(report: Report): Markup {
     passage('During a crash', duringCrash),
   ];
   return html`<div class="row headlines">${headlines}</div>
-<p class="muted">A crash is a spell when the illness gets much worse, often for days. Pacing is spreading effort to fit the energy there is.</p>
-${shows('budget') && energyBuys(period, crowded)}${timeline(report, crowded ? 44 : 72, LATE_COST)}${overBudget(report)}<div class="row">${passages}</div>`;
+<p class="muted">A crash is a spell when the illness gets much worse. Pacing is fitting effort to the energy there is.</p>
+${shows('budget') && energyBuys(period, crowded)}${timeline(report, crowded ? 44 : 66, LATE_COST)}${overBudget(report)}<div class="row">${passages}</div>`;
 }

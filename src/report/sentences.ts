@@ -71,7 +71,7 @@ function energySentence(period: Period): string {
     ({ name, typicalCost }, index) => `“${name}” ${index ? '' : 'took '}${typicalCost}`,
   );
   return costs.length
-    ? `${start}, of which ${listText(costs)}.`
+    ? `${start}; each time, ${listText(costs)}.`
     : `${start}, for everything in it.`;
 }
 

@@ -17,6 +17,7 @@ import type {
   SymptomEntry,
   SymptomType,
 } from '../domain/records';
+import { hideToast } from '../store/toast';
 
 export type Destination =
   | 'Today'
@@ -66,8 +67,10 @@ export function open<Name extends keyof PushedRoutes>(
   name: Name,
   params: PushedRoutes[Name],
 ): void {
-  if (navigationRef.getCurrentRoute()?.name !== name)
-    navigationRef.dispatch(StackActions.push(name, params));
+  if (navigationRef.getCurrentRoute()?.name === name) return;
+  // An Undo left on screen would seem to belong to the new one.
+  hideToast();
+  navigationRef.dispatch(StackActions.push(name, params));
 }
 
 export const isOnPushedScreen = (): boolean =>

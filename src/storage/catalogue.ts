@@ -21,7 +21,7 @@ const catalogueSchema = z.object({
   documents: z.record(z.string(), z.record(z.string(), texts)),
   /** Keys of failed parts that the user knows of. They are tried again at each load. */
   excused: texts,
-  /** Keys of damaged parts whose readable records were saved anew. */
+  /** Keys of damaged parts whose readable records were saved anew, and of parts with no owner. */
   keptAside: texts,
   /** The volume that the last restore replaced. */
   replaced: z.optional(z.string()),
@@ -55,7 +55,7 @@ export const partKey = (
 /** Where a replaced volume's catalogue is kept. */
 export const shelfKey = (volume: string): string => `diary/${volume}/catalogue`;
 export const volumeOf = (key: string): string | undefined => key.split('/')[1];
-export const revisionOf = (key: string): number => parseInt(key.split('/')[4] ?? '', 10);
+const revisionOf = (key: string): number => parseInt(key.split('/')[4] ?? '', 10);
 
 export const partsOf = (catalogue: Catalogue, { collection, shard }: DocumentName): string[] =>
   catalogue.documents[collection]?.[shard] ?? [];
@@ -130,7 +130,10 @@ export function rebuildCatalogue(keys: readonly string[]): Catalogue {
   for (const key of parts) {
     const [, volume, stored, shard = '', part = ''] = key.split('/');
     const collection = COLLECTIONS.find((other) => other === stored);
-    if (volume !== catalogue.volume || !collection) continue;
+    if (volume !== catalogue.volume || !collection) {
+      if (volume !== catalogue.replaced) catalogue.keptAside.push(key);
+      continue;
+    }
     const name = { collection, shard };
     setParts(catalogue, name, [...partsOf(catalogue, name), part]);
   }

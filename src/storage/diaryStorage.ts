@@ -19,7 +19,6 @@ import {
   partKey,
   partNamer,
   partsOf,
-  revisionOf,
   setParts,
   volumeOf,
   writeCatalogue,
@@ -36,6 +35,9 @@ import {
 import type { KeyValueStore } from './types';
 
 const ignore = (): void => undefined;
+
+/** A save does not wait for its own tidying, but the next write does. */
+let tidying = Promise.resolve();
 
 export class DiaryStorage {
   private readonly loaded = new Map<string, LoadedDocument>();
@@ -90,13 +92,15 @@ export class DiaryStorage {
   }
 
   /** Saves all of the edits or none. Returns the edits that would undo them. */
-  async save(edits: readonly Edit[], alsoRewrite: readonly DocumentName[] = []): Promise<Edit[]> {
+  async save(edits: readonly Edit[], excusing?: readonly DocumentName[]): Promise<Edit[]> {
     const valid = edits.map((edit) =>
       edit.removes ? edit : put(edit.collection, checked(schemaOf(edit.collection), edit.record)),
     );
     await this.load(valid.map(homeOf));
+    // On iOS any write makes a failed read permanent, so the user gets to try a restart first.
+    if (this.untoldFault && !excusing) throw new Error(`Part of the diary is ${this.untoldFault}.`);
     const drafts = new Map<string, LoadedDocument>();
-    for (const name of alsoRewrite) this.draftOf(drafts, name);
+    for (const name of excusing ?? []) this.draftOf(drafts, name);
     const undo = valid.flatMap((edit) => this.apply(drafts, edit)).reverse();
     for (const { name, faults } of [...drafts.values()]) {
       if (!faults.some((fault) => fault.salvaged)) continue;
@@ -117,8 +121,10 @@ export class DiaryStorage {
     this.untoldFault = null;
   }
 
-  /** A number for the next commit. A failed one uses its number up. */
-  nextRevision(): number {
+  /** A number for the next commit. A failed one uses its number up, and leaves parts to sweep. */
+  async nextRevision(): Promise<number> {
+    await tidying;
+    if (this.attempts > this.catalogue.revision) this.swept = false;
     return (this.attempts += 1);
   }
 
@@ -127,25 +133,28 @@ export class DiaryStorage {
       await writeCatalogue(this.store, next);
     } catch (error) {
       // A failed write may still show later, so put the old catalogue back if the store allows.
-      const old = { ...this.catalogue, revision: this.nextRevision() };
+      const old = { ...this.catalogue, revision: await this.nextRevision() };
       await writeCatalogue(this.store, old).catch(ignore);
       throw error;
     }
     this.catalogue = next;
   }
 
-  /** Tidying can fail without harm: it is tried again on the next launch. */
-  async tidy(unused: string[]): Promise<void> {
-    if (!this.swept) {
-      this.swept = true;
-      this.store.markUsed(true);
-      const { volume, revision } = this.catalogue;
-      const inUse = new Set(keysIn(this.catalogue));
-      unused = (await this.store.keys()).filter(
-        (key) => volumeOf(key) === volume && revisionOf(key) <= revision && !inUse.has(key),
-      );
-    }
-    if (unused.length) await this.store.remove(unused);
+  /** Tidying can fail without harm: the first save of each launch sweeps up everything unused. */
+  tidy(unused: string[]): void {
+    const run = async (): Promise<void> => {
+      if (!this.swept) {
+        this.swept = true;
+        this.store.markUsed(true);
+        const inUse = new Set(keysIn(this.catalogue));
+        const spared = [undefined, this.catalogue.replaced];
+        unused = (await this.store.keys()).filter(
+          (key) => !spared.includes(volumeOf(key)) && !inUse.has(key),
+        );
+      }
+      if (unused.length) await this.store.remove(unused);
+    };
+    tidying = run().catch(ignore);
   }
 
   private async read(name: DocumentName): Promise<LoadedDocument> {
@@ -191,7 +200,7 @@ export class DiaryStorage {
   }
 
   private async write(drafts: LoadedDocument[]): Promise<void> {
-    const next = { ...this.catalogue, revision: this.nextRevision() };
+    const next = { ...this.catalogue, revision: await this.nextRevision() };
     const partName = partNamer(next.revision);
     const pairs: [string, string][] = [];
     const unused: string[] = [];
@@ -218,7 +227,7 @@ export class DiaryStorage {
     if (pairs.length) await this.store.write(pairs);
     await this.commit(next);
     for (const draft of drafts) this.remember(draft);
-    this.tidy(unused).catch(ignore);
+    this.tidy(unused);
   }
 }
 

@@ -14,7 +14,7 @@ import {
   volumeOf,
 } from './catalogue';
 import { DiaryStorage } from './diaryStorage';
-import { shardOf } from './documents';
+import { shardOf, WHOLE } from './documents';
 import { encodeParts } from './parts';
 import type { KeyValueStore } from './types';
 
@@ -49,17 +49,18 @@ async function removeWhere(
 /** Shelves the present volume and makes another current, in one commit. */
 async function switchTo(storage: DiaryStorage, target: Catalogue): Promise<DiaryStorage> {
   const { store, catalogue } = storage;
+  const revision = await storage.nextRevision();
   const worthKeeping = Object.keys(catalogue.documents).length > 0;
   if (worthKeeping) await store.write([[shelfKey(catalogue.volume), JSON.stringify(catalogue)]]);
   const next = {
     ...target,
-    revision: storage.nextRevision(),
+    revision,
     keptAside: catalogue.keptAside,
     replaced: worthKeeping ? catalogue.volume : undefined,
   };
   await storage.commit(next);
   const switched = new DiaryStorage(store, next);
-  await switched.tidy([]).catch(() => undefined);
+  switched.tidy([]);
   return switched;
 }
 
@@ -71,7 +72,7 @@ export async function replaceDiary(
 ): Promise<DiaryStorage> {
   const { store } = storage;
   const target = emptyCatalogue();
-  const partName = partNamer(storage.nextRevision());
+  const partName = partNamer(await storage.nextRevision());
   const documents = [...LIST_COLLECTIONS, 'settings' as const].flatMap((collection) =>
     [...groupBy(recordsOf(diary, collection), (record) => shardOf(collection, record))].map(
       ([shard, records]) => ({ name: { collection, shard }, records }),
@@ -101,20 +102,19 @@ export async function replaceDiary(
     throw error;
   }
 
-  const switched = await switchTo(storage, target);
-  const { volume, replaced, keptAside } = switched.catalogue;
-  await removeWhere(
-    store,
-    (key) => ![undefined, volume, replaced].includes(volumeOf(key)) && !keptAside.includes(key),
-  ).catch(() => undefined);
-  return switched;
+  return switchTo(storage, target);
 }
 
 /** Swaps the two diaries, so that entries made since the restore are not lost either. */
 export async function putBackDiary(storage: DiaryStorage): Promise<DiaryStorage> {
   const shelved = await readCatalogueAt(storage.store, shelfKey(storage.catalogue.replaced ?? ''));
   if (typeof shelved !== 'object') throw new Error(`The replaced diary is ${shelved}.`);
-  return switchTo(storage, shelved);
+  const switched = await switchTo(storage, shelved);
+  // A rebuilt catalogue takes the volume with the newest part, so give this one a new part.
+  const settings = [{ collection: 'settings', shard: WHOLE } as const];
+  await switched.load(settings);
+  await switched.save([], settings).catch(() => undefined);
+  return switched;
 }
 
 export async function eraseDiary(store: KeyValueStore): Promise<DiaryStorage> {

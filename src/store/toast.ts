@@ -21,7 +21,14 @@ export const hideToast = (): void => useToast.setState({ toast: null });
 // An Undo must never reach into a diary that has replaced its own.
 useDiary.subscribe((state, before) => state.volume !== before.volume && hideToast());
 
-export const showSaveError = (): void => showToast("Couldn't save — try again");
+const SAVE_ERROR = "Couldn't save — try again";
+
+export const showSaveError = (): void => showToast(SAVE_ERROR);
+
+/** Called as a save is tried again, so that a success is not shown beside the old failure. */
+export function clearSaveError(): void {
+  if (useToast.getState().toast?.message === SAVE_ERROR) hideToast();
+}
 
 export const showError = (error: unknown): void =>
   error instanceof InputError ? showToast(error.message) : showSaveError();
@@ -32,6 +39,7 @@ export async function attempt(
   done?: string,
 ): Promise<boolean> {
   try {
+    clearSaveError();
     const undo = await action;
     if (done && undo?.length) showToast(done, { undo });
     return undo !== null;

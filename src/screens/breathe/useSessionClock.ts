@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 interface SessionClock {
@@ -14,28 +14,41 @@ export function useSessionClock(total: number): SessionClock {
     zero: Date.now(),
   }));
   const { elapsed, zero } = clock;
-  const read = (from: number): number => Math.max(0, Math.min(total, Date.now() - from));
-  const pause = (): void => setClock(zero === null ? clock : { elapsed: read(zero), zero: null });
+  const read = useCallback(
+    (from: number) => Math.max(0, Math.min(total, Date.now() - from)),
+    [total],
+  );
 
   useEffect(() => {
-    if (zero === null || elapsed >= total) return undefined;
-    const timer = setTimeout(
-      () => setClock({ elapsed: read(zero), zero }),
-      1000 - (read(zero) % 1000),
-    );
-    const subscription = AppState.addEventListener(
-      'change',
-      (state) => state !== 'active' && pause(),
-    );
+    if (zero === null) return undefined;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const waitForNextSecond = (): void => {
+      timer = setTimeout(
+        () => {
+          setClock({ elapsed: read(zero), zero });
+          if (read(zero) < total) waitForNextSecond();
+        },
+        1000 - (read(zero) % 1000),
+      );
+    };
+    waitForNextSecond();
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state !== 'active') setClock({ elapsed: read(zero), zero: null });
+    });
     return () => {
       clearTimeout(timer);
       subscription.remove();
     };
-  });
+  }, [read, total, zero]);
 
   return {
     elapsed,
     paused: zero === null,
-    toggle: () => (zero === null ? setClock({ elapsed, zero: Date.now() - elapsed }) : pause()),
+    toggle: () =>
+      setClock(
+        zero === null
+          ? { elapsed, zero: Date.now() - elapsed }
+          : { elapsed: read(zero), zero: null },
+      ),
   };
 }

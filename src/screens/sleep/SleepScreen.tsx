@@ -38,7 +38,7 @@ export function SleepScreen(): ReactElement {
         renderRow={(sleep) => (
           <Row
             title={weekdayDate(dateIn(sleep.wake))}
-            detail={`${sleepSpanText(sleep, timeText)} · Refreshed ${sleep.refreshment} · ${counted(sleep.wakeUps, 'wake-up')}`}
+            detail={`${sleepSpanText(sleep, timeText)}\nRefreshed ${sleep.refreshment} of 10 · ${counted(sleep.wakeUps, 'wake-up')}`}
             value={durationText(sleepMinutes(sleep))}
             onPress={() => open('SleepForm', { sleep })}
           />

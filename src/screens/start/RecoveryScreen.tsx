@@ -17,7 +17,7 @@ const MESSAGES: Record<Trouble, [string, string]> = {
   ],
   unreadable: [
     'Part of your diary could not be read',
-    'This may pass, so try again, or restart the phone. If you carry on, that part is kept, and comes back if it can be read later.',
+    'This may pass, so restart the phone before anything else. If you carry on, that part is never overwritten, but it may not come back.',
   ],
   lost: [
     'Your diary is missing',

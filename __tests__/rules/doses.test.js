@@ -1,0 +1,205 @@
+import fc from 'fast-check';
+
+import { adherenceOf } from '../../src/domain/adherence';
+import { dateAt, DAY, EVERY_WEEKDAY, HOUR, MINUTE, rangeAround } from '../../src/domain/days';
+import { answerEdits } from '../../src/domain/doseAnswers';
+import { lastTaken, nextDoses } from '../../src/domain/doseDay';
+import { dosesIn } from '../../src/domain/doses';
+import { medicationCourses } from '../../src/domain/insights/medicationChanges';
+import { medicationEdits } from '../../src/domain/medications';
+import { planReminders } from '../../src/domain/reminderPlan';
+import { at, diaryWith, edited, medicationDraft, SEEDED, stamp } from '../support/diaries';
+
+const START = '2027-01-04 07:00';
+const WEEKS = rangeAround('2027-01-04', 1, 30);
+const clocks = fc.constantFrom(
+  '00:00',
+  '01:30',
+  '08:00',
+  '09:00',
+  '12:30',
+  '16:00',
+  '20:00',
+  '23:45',
+);
+const weekdays = fc.oneof(fc.constant(EVERY_WEEKDAY), fc.subarray(EVERY_WEEKDAY, { minLength: 1 }));
+afterEach(() => setTimeZone());
+
+function saved(diary, now, times, changes, id = 'A') {
+  const before = diary.medications.find((own) => own.id === id);
+  return edited(diary, medicationEdits(diary, medicationDraft(id, times, changes, before), now));
+}
+const on = (diary, date, now) => dosesIn(diary, { from: date, to: date }, now);
+
+test('no edit, pause or stop changes a dose that was due, or doubles a slot', () => {
+  const edit = fc.record({
+    wait: fc.integer({ min: 0, max: 2000 }),
+    times: fc.uniqueArray(clocks, { maxLength: 3 }),
+    weekdays,
+    name: fc.constantFrom('A', 'B'),
+    state: fc.constantFrom('active', 'active', 'paused', 'stopped'),
+  });
+  fc.assert(
+    fc.property(fc.array(edit, { maxLength: 10 }), (edits) => {
+      let now = at(START) + 30_000;
+      let diary = saved(diaryWith(), now, ['08:00']);
+      for (const { wait, times, ...changes } of edits) {
+        now += wait * MINUTE;
+        const due = (own) => dosesIn(own, WEEKS, now).filter((dose) => dose.dueAt <= now);
+        const next = saved(diary, now, times, changes);
+        expect(due(next)).toEqual(due(diary));
+        const later = dosesIn(next, rangeAround(dateAt(now + 2 * DAY), 0, 6), now);
+        expect(later).toHaveLength(
+          changes.state === 'active' ? times.length * changes.weekdays.length : 0,
+        );
+        diary = next;
+      }
+    }),
+    SEEDED,
+  );
+});
+
+test('travel neither adds nor removes past doses', () => {
+  const diary = saved(
+    saved(diaryWith(), at('2027-01-04 15:00'), ['12:00', '18:00']),
+    at('2027-01-08 13:00'),
+    ['12:00', '18:00'],
+    { state: 'stopped' },
+  );
+  const keys = () => dosesIn(diary, WEEKS, Date.parse('2027-03-01')).map((dose) => dose.key);
+  const atHome = keys();
+  expect(atHome).toHaveLength(8);
+  for (const zone of ['America/New_York', 'Asia/Tokyo']) {
+    setTimeZone(zone);
+    expect(keys()).toEqual(atHome);
+  }
+});
+
+test("if the new time has already passed, today's dose keeps its old one", () => {
+  const now = at('2027-01-05 15:00');
+  const diary = saved(saved(diaryWith(), at(START), ['16:00']), now, ['09:00']);
+  expect(
+    [on(diary, '2027-01-05', now), on(diary, '2027-01-06', now)].flat().map((dose) => dose.time),
+  ).toEqual(['16:00', '09:00']);
+});
+
+test('a dose is missed at 12 hours, snoozed or not, and a snooze counts from the later time', () => {
+  const diary = saved(diaryWith(), at(START), ['08:00']);
+  const [dose] = on(diary, '2027-01-04', at(START));
+  const snooze = (time) => answerEdits(dose, { status: 'snoozed', minutes: 30 }, at(time));
+  expect(snooze(START)[0].record.snoozeUntil).toBe(stamp('2027-01-04 08:30'));
+  expect(snooze('2027-01-04 09:00')[0].record.snoozeUntil).toBe(stamp('2027-01-04 09:30'));
+  for (const [own, open] of [
+    [diary, 'pending'],
+    [edited(diary, snooze(START)), 'snoozed'],
+  ]) {
+    expect(
+      [-1, 0].map((by) => on(own, '2027-01-04', dose.dueAt + 12 * HOUR + by)[0].status),
+    ).toEqual([open, 'missed']);
+  }
+});
+
+test('an early snooze goes when its medication is stopped', () => {
+  const diary = saved(diaryWith(), at(START), ['08:00']);
+  const snoozed = edited(
+    diary,
+    answerEdits(
+      on(diary, '2027-01-04', at(START))[0],
+      { status: 'snoozed', minutes: 10 },
+      at(START),
+    ),
+  );
+  expect(
+    dosesIn(
+      saved(snoozed, at('2027-01-04 07:30'), ['08:00'], { state: 'stopped' }),
+      WEEKS,
+      at('2027-02-01 00:00'),
+    ),
+  ).toEqual([]);
+});
+
+test('Today never offers two open doses of one medication while the first is due', () => {
+  const diary = saved(diaryWith(), at(START), ['08:00', '13:00']);
+  const offered = (time) =>
+    nextDoses(dosesIn(diary, WEEKS, at(time)), at(time)).map((dose) => dose.time);
+  expect([offered(START), offered('2027-01-04 09:00')]).toEqual([['08:00'], ['08:00']]);
+});
+
+test('a late correction does not claim that the dose was taken just now', () => {
+  const events = [
+    {
+      medicationId: 'A',
+      status: 'taken',
+      scheduledAt: stamp('2027-01-04 08:00'),
+      actedAt: stamp('2027-01-06 09:00'),
+    },
+  ];
+  expect(lastTaken(events, 'A', at('2027-01-06 09:01'))).toBe(stamp('2027-01-04 08:00'));
+});
+
+test('adherence leaves out open doses and those taken as needed', () => {
+  const doses = ['taken', 'taken', 'skipped', 'missed', 'pending', 'snoozed'].map((status) => ({
+    slot: 's',
+    status,
+  }));
+  expect(adherenceOf([...doses, { status: 'taken' }])).toEqual({
+    taken: 2,
+    skipped: 1,
+    missed: 1,
+    percent: 50,
+  });
+  expect(adherenceOf([]).percent).toBeNull();
+});
+
+test('a course lists what changed in the range', () => {
+  let diary = saved(diaryWith(), at('2026-12-01 09:00'), ['08:00']);
+  diary = saved(diary, at('2027-01-05 09:00'), ['08:00'], { dose: '7.5 mg' });
+  diary = saved(diary, at('2027-01-07 09:00'), ['08:00'], { dose: '7.5 mg', state: 'paused' });
+  diary = saved(diary, at('2027-01-09 09:00'), ['08:00'], { dose: '7.5 mg' });
+  const [course] = medicationCourses(diary, WEEKS, (clock) => clock);
+  expect(course.changes.map(({ text }) => text)).toEqual([
+    'Changed from A 5 mg, 08:00, every day',
+    'Paused',
+    'Resumed',
+  ]);
+});
+
+test('each fault in the form is named beside its field', () => {
+  const errorsOf = (times, changes) => {
+    try {
+      return saved(diaryWith(), at(START), times, changes);
+    } catch (error) {
+      return Object.keys(error.fields).sort();
+    }
+  };
+  expect(errorsOf(['8:00', '0800', 'soon'], { name: ' ', weekdays: [] })).toEqual([
+    'name',
+    'times.1',
+    'times.2',
+    'weekdays',
+  ]);
+});
+
+test('any regimen of up to 8 clock times fits, with every dose answered early', () => {
+  const regimen = fc.array(
+    fc.record({ times: fc.uniqueArray(clocks, { minLength: 1 }), weekdays }),
+    { minLength: 1, maxLength: 8 },
+  );
+  fc.assert(
+    fc.property(regimen, fc.boolean(), (medications, namesInReminders) => {
+      const now = at(START);
+      let diary = diaryWith({ settings: { namesInReminders } });
+      medications.forEach(
+        ({ times, ...changes }, index) => (diary = saved(diary, now, times, changes, `M${index}`)),
+      );
+      diary = edited(
+        diary,
+        on(diary, '2027-01-04', now).flatMap((dose) => answerEdits(dose, { status: 'taken' }, now)),
+      );
+      const { reminders, coveredUntil } = planReminders(diary, now);
+      expect([reminders.length < 64, coveredUntil]).toEqual([true, null]);
+      expect(new Set(reminders.map(({ id }) => id)).size).toBe(reminders.length);
+    }),
+    { ...SEEDED, numRuns: 100 },
+  );
+});

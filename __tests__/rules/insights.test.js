@@ -1,0 +1,283 @@
+import fc from 'fast-check';
+
+import { madeUpDiary } from '../../scripts/madeUpDiary';
+import { textWidth } from '../../src/charts/drawing';
+import { lineChart } from '../../src/charts/lineChart';
+import { timelineChart } from '../../src/charts/timeline';
+import { datesOf, rangeEnding, shiftDate } from '../../src/domain/days';
+import {
+  crashFigures,
+  crashPattern,
+  daysBeforeCrash,
+} from '../../src/domain/insights/crashPattern';
+import { typicalBudget, whatEnergyBuys } from '../../src/domain/insights/energy';
+import { averageOf, periodOf } from '../../src/domain/insights/period';
+import { sleepAndNextDay } from '../../src/domain/insights/sleepAndNextDay';
+import { fatigueChange, symptomFigures } from '../../src/domain/insights/symptoms';
+import { goodAndBadWeeks, weeksOf } from '../../src/domain/insights/weeks';
+import { plainWords } from '../../src/report/sentences';
+import {
+  activity,
+  activityType,
+  crash,
+  diaryWith,
+  rating,
+  SEEDED,
+  sleep,
+  symptomType,
+} from '../support/diaries';
+
+const TODAY = '2027-01-17';
+const period = (lists, days = 21, to = TODAY) =>
+  periodOf(diaryWith(lists), rangeEnding(to, days), TODAY);
+const rated = (from, values) => values.map((value, index) => rating(shiftDate(from, index), value));
+
+test('averages are taken per day first', () => {
+  const symptomEntries = [
+    ...Array.from({ length: 6 }, () => rating('2027-01-11', 9)),
+    ...rated('2027-01-12', [4, 4, 4, 4, 4, 4]),
+  ];
+  const { days, diary } = period({ symptomEntries });
+  expect(averageOf(days, 'fatigue')).toEqual({ value: 33 / 7, days: 7 });
+  expect(symptomFigures(diary, days)).toMatchObject([
+    { average: 33 / 7, min: 4, max: 9, daysRated: 7 },
+  ]);
+});
+
+test('not logged is not zero, a rest is, and journal mood stays out', () => {
+  const journalEntries = [{ at: '2027-01-16T10:00:00+00:00', mood: 9 }];
+  const { days } = period({ activityEntries: [activity(TODAY, 0, 'Rest')], journalEntries }, 2);
+  expect(days).toMatchObject([
+    { used: null, mood: null, logged: false },
+    { used: 0, logged: true },
+  ]);
+});
+
+test('a renamed, hidden built-in still feeds its figure', () => {
+  const symptomTypes = [{ ...symptomType('fatigue'), name: 'Battery', hidden: true }];
+  expect(period({ symptomTypes, symptomEntries: [rating(TODAY, 6)] }, 1).days[0].fatigue).toBe(6);
+});
+
+test('sleeps on one date add up, and the longest gives the refreshment', () => {
+  const sleepEntries = [
+    sleep('2027-01-17 14:00', '2027-01-17 15:00', 9),
+    sleep('2027-01-16 23:00', '2027-01-17 07:00', 2),
+  ];
+  expect(period({ sleepEntries }, 1).days[0]).toMatchObject({ sleepMinutes: 540, refreshment: 2 });
+});
+
+test('days in a crash count every date touched, once', () => {
+  fc.assert(
+    fc.property(
+      fc.array(fc.tuple(fc.nat(40), fc.option(fc.nat(25))), { maxLength: 5 }),
+      (spells) => {
+        const crashes = spells.map(([ago, length]) =>
+          crash(
+            `${shiftDate(TODAY, -ago)} 09:00`,
+            length === null ? undefined : `${shiftDate(TODAY, length - ago)} 10:00`,
+          ),
+        );
+        const touched = Array.from({ length: 21 }, (_, day) =>
+          spells.some(([ago, length]) => day <= ago && day >= ago - (length ?? ago)),
+        );
+        const own = period({ crashes });
+        expect(crashFigures(own)).toMatchObject({
+          daysInCrash: touched.filter(Boolean).length,
+          started: spells.filter(([ago]) => ago < 21).length,
+        });
+        expect(weeksOf(own).reduce((total, week) => total + week.daysInCrash, 0)).toBe(
+          crashFigures(own).daysInCrash,
+        );
+      },
+    ),
+    SEEDED,
+  );
+});
+
+test('D7: crashes on a Sunday and a Monday fall in two weeks', () => {
+  const crashes = [
+    crash('2027-01-10 23:00', '2027-01-10 23:30'),
+    crash('2027-01-11 00:30', '2027-01-11 09:00'),
+  ];
+  expect(weeksOf(period({ crashes }, 14))).toMatchObject([
+    { key: '2027-W01', crashesStarted: 1 },
+    { key: '2027-W02', crashesStarted: 1 },
+  ]);
+});
+
+test('D6: a week across the new year can be ranked', () => {
+  const symptomEntries = [
+    ...['2026-12-28', '2027-01-01', '2027-01-03'].map((date) => rating(date, 3)),
+    ...rated('2027-01-04', [4, 4, 4]),
+  ];
+  expect(goodAndBadWeeks(period({ symptomEntries }))).toMatchObject({
+    state: 'ranked',
+    best: { key: '2026-W53', fatigue: { days: 3 } },
+    worst: { key: '2027-W01' },
+  });
+});
+
+test('weeks under a point apart are similar, and thin weeks are not ranked', () => {
+  const weeks = (second) =>
+    goodAndBadWeeks(
+      period({
+        symptomEntries: [...rated('2027-01-04', [4, 4, 4]), ...rated('2027-01-11', second)],
+      }),
+    ).state;
+  expect([weeks([5, 5, 4]), weeks([9, 9])]).toEqual(['similar', 'too-few']);
+});
+
+test('sleep draws a conclusion only with five nights on each side', () => {
+  const after = (refreshing) => {
+    const dates = datesOf(rangeEnding(TODAY, 10));
+    const sleepEntries = dates.map((date, index) =>
+      sleep(`${date} 01:00`, `${date} 08:00`, index < refreshing ? 6 : 5),
+    );
+    return sleepAndNextDay(
+      period({
+        sleepEntries,
+        symptomEntries: dates.map((date, index) => rating(date, index < refreshing ? 4 : 7)),
+      }),
+    );
+  };
+  expect(after(5)).toEqual({
+    afterRefreshing: { value: 4, days: 5 },
+    afterOther: { value: 7, days: 5 },
+    conclusion: 'lower',
+  });
+  expect(after(4).conclusion).toBe('too-few');
+});
+
+test('the crash pattern matches typed triggers loosely and shows ties', () => {
+  const triggers = [
+    { triggerText: ' food  SHOPPING' },
+    { triggerTypeId: activityType('Food shopping').id },
+    { triggerText: 'Heat' },
+    { triggerText: 'heat ' },
+    { triggerText: 'Noise' },
+  ];
+  const crashes = triggers.map((trigger, index) =>
+    crash(
+      `2027-01-0${index + 1} 09:00`,
+      index ? `2027-01-0${index + 3} 09:00` : undefined,
+      trigger,
+    ),
+  );
+  const own = period({ crashes, activityEntries: [activity('2026-12-29', 7)] });
+  expect(crashPattern(own)).toMatchObject({
+    triggers: [{ name: 'Heat', count: 2 }, { count: 2 }],
+    typicalDays: 3,
+    ended: 4,
+  });
+  expect(daysBeforeCrash(own, crashes[0]).map((day) => day.used)).toEqual([7, null, null]);
+});
+
+test("a day's energy buys the four commonest activities that cost anything, at their median cost", () => {
+  const logs = {
+    Rest: [0, 0, 0, 0, 0],
+    Stairs: [1, 2, 9],
+    Reading: [1, 1],
+    Driving: [3],
+    Housework: [3],
+    Paperwork: [3],
+  };
+  const activityEntries = Object.entries(logs).flatMap(([name, costs]) =>
+    costs.map((cost) => activity('2027-01-15', cost, name)),
+  );
+  const own = period({ activityEntries, dayBudgets: [{ date: TODAY, budget: 4 }] });
+  expect(whatEnergyBuys(own).map(({ name, typicalCost }) => `${name} ${typicalCost}`)).toEqual([
+    'Stairs 2',
+    'Reading 1',
+    'Driving 3',
+    'Housework 3',
+  ]);
+  expect(typicalBudget(own)).toEqual({ typical: 12, lowest: 4, highest: 12 });
+});
+
+test('two periods are compared only when each has fatigue on half its days', () => {
+  const change = (values) => {
+    const lists = {
+      symptomEntries: [...rated('2027-01-04', values), ...rated('2027-01-11', [6, 6, 6, 6])],
+    };
+    return fatigueChange(period(lists, 7, '2027-01-10').days, period(lists, 7).days);
+  };
+  expect(change([4, 4, 4])).toBeNull();
+  expect(change([4, 4, 4, 4])).toEqual({
+    before: { value: 4, days: 4 },
+    after: { value: 6, days: 4 },
+  });
+});
+
+test('a long open crash never reads as good weeks', () => {
+  const own = period({ crashes: [crash('2026-12-01 09:00')] });
+  expect(weeksOf(own).map((week) => week.daysInCrash)).toEqual([7, 7, 7]);
+  expect(plainWords(own, own)[0]).toBe(
+    'There was 1 crash (not marked ended), covering all of these 21 days.',
+  );
+});
+
+test('chart labels stay inside a 320 px screen and off each other', () => {
+  fc.assert(
+    fc.property(
+      fc.nat(),
+      fc.integer({ min: 1, max: 90 }),
+      fc.constantFrom(12, 15.6),
+      (seed, count, fontSize) => {
+        const { days } = periodOf(
+          madeUpDiary({ seed, days: count, lastDay: TODAY, changingBudget: true }),
+          rangeEnding(TODAY, count),
+          TODAY,
+        );
+        const canvas = { width: 256, fontSize };
+        const series = {
+          dates: days.map((day) => day.date),
+          values: days.map((day) => day.fatigue),
+          max: 10,
+        };
+        for (const { shapes, height } of [
+          timelineChart(days, canvas, {
+            spoons: true,
+            fatigue: true,
+            crashes: true,
+            panelHeight: 72,
+          }),
+          lineChart(series, canvas),
+        ]) {
+          expect(JSON.stringify(shapes)).not.toMatch(/NaN|null|Infinity/);
+          const boxes = shapes
+            .filter((shape) => shape.text)
+            .map(({ x, y, text, anchor }) => {
+              const width = textWidth(text, fontSize);
+              const left = x - width * { start: 0, middle: 0.5, end: 1 }[anchor];
+              return { text, left, right: left + width, y };
+            });
+          const outside = boxes.filter(
+            ({ left, right, y }) =>
+              left < -0.1 || right > 256.1 || y < fontSize * 0.75 || y > height,
+          );
+          const touching = boxes.filter((a) =>
+            boxes.some(
+              (b) =>
+                a !== b &&
+                a.left < b.right &&
+                b.left < a.right &&
+                Math.abs(a.y - b.y) < fontSize * 0.8,
+            ),
+          );
+          expect([...outside, ...touching]).toEqual([]);
+        }
+      },
+    ),
+    { ...SEEDED, numRuns: 60 },
+  );
+});
+
+test('a line leaves a gap at a day not logged', () => {
+  const { shapes } = lineChart(
+    { dates: datesOf(rangeEnding(TODAY, 5)), values: [1, 2, null, 4, 0], max: 10 },
+    { width: 300, fontSize: 12 },
+  );
+  expect(
+    shapes.find(({ kind, ink }) => kind === 'stroke' && ink === 'line').d.replace(/[^ML]/g, ''),
+  ).toBe('MLML');
+});

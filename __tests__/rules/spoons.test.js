@@ -1,0 +1,102 @@
+import fc from 'fast-check';
+
+import { spoonMeter } from '../../src/charts/spoons';
+import { phaseAt } from '../../src/domain/breathing';
+import { datesOf, rangeEnding, shiftDate } from '../../src/domain/days';
+import { balanceOn, budgetOn, defaultBudgetEdits, overspendWarning } from '../../src/domain/spoons';
+import { activity, diaryWith, edited, SEEDED } from '../support/diaries';
+
+const TODAY = '2027-01-06';
+const budgets = fc.integer({ min: 1, max: 50 });
+
+test('the warning comes exactly when added cost takes today below zero', () => {
+  fc.assert(
+    fc.property(
+      budgets,
+      fc.array(fc.nat(10), { maxLength: 9 }),
+      fc.nat(10),
+      fc.boolean(),
+      fc.boolean(),
+      (defaultBudget, costs, cost, warnNegative, isToday) => {
+        const diary = diaryWith({
+          settings: { defaultBudget, warnNegative },
+          activityEntries: costs.map((own) => activity(TODAY, own)),
+        });
+        const left = costs.reduce((rest, own) => rest - own, defaultBudget) - cost;
+        const entry = activity(isToday ? TODAY : '2027-01-05', cost);
+        expect(overspendWarning(diary, entry, TODAY)).toBe(
+          warnNegative && isToday && cost > 0 && left < 0 ? left : null,
+        );
+      },
+    ),
+    SEEDED,
+  );
+});
+
+test('an edit warns only for the cost that it adds to today', () => {
+  const [today, yesterday] = [activity(TODAY, 6), activity('2027-01-05', 2)];
+  const diary = diaryWith({ settings: { defaultBudget: 5 }, activityEntries: [today, yesterday] });
+  expect(overspendWarning(diary, { ...today, note: 'Slowly' }, TODAY)).toBeNull();
+  expect(overspendWarning(diary, { ...today, cost: 7 }, TODAY)).toBe(-2);
+  expect(overspendWarning(diary, { ...yesterday, date: TODAY }, TODAY)).toBe(-3);
+});
+
+test('a plan is set aside, never used, and lapses with its day', () => {
+  const diary = diaryWith({ plans: [{ id: 'p', date: TODAY, cost: 3 }] });
+  expect(balanceOn(diary, TODAY)).toEqual({ budget: 12, used: 0, planned: 3, remaining: 12 });
+  expect(balanceOn(diary, '2027-01-07').planned).toBe(0);
+});
+
+test('no run of new defaults rewrites a past day', () => {
+  fc.assert(
+    fc.property(
+      fc.array(fc.tuple(fc.integer({ min: -1, max: 3 }), budgets), { maxLength: 8 }),
+      (changes) => {
+        let [diary, today] = [diaryWith(), TODAY];
+        for (const [days, budget] of changes) {
+          today = shiftDate(today, days);
+          const past = (own) =>
+            datesOf(rangeEnding(shiftDate(today, -1), 30)).map((date) => budgetOn(own, date));
+          const next = edited(diary, defaultBudgetEdits(diary, budget, today));
+          expect(past(next)).toEqual(past(diary));
+          expect([budgetOn(next, today), budgetOn(next, shiftDate(today, 1))]).toEqual([
+            budget,
+            budget,
+          ]);
+          diary = next;
+        }
+      },
+    ),
+    SEEDED,
+  );
+});
+
+test('the meter draws one spoon for each in the budget, at a height that spending does not change', () => {
+  fc.assert(
+    fc.property(budgets, fc.nat(60), fc.nat(20), (budget, used, planned) => {
+      const drawing = spoonMeter({ budget, used, planned, remaining: budget - used }, 256, false);
+      const [free, set, spent] = drawing.shapes.map(({ d }) => d.split('M').length - 1);
+      expect([free + set, spent]).toEqual([Math.max(0, budget - used), Math.min(budget, used)]);
+      expect(drawing.height).toBe(
+        spoonMeter({ budget, used: 0, planned: 0, remaining: budget }, 256, false).height,
+      );
+    }),
+    SEEDED,
+  );
+});
+
+test.each([
+  ['box', 'IIIIHHHHBBBBHHHH'],
+  ['478', 'IIIIHHHHHHHBBBBBBBB'],
+  ['46', 'IIIIBBBBBB'],
+])('the %s breathing pattern repeats its phases', (pattern, seconds) => {
+  const labels = { I: 'Breathe in', H: 'Hold', B: 'Breathe out' };
+  fc.assert(
+    fc.property(fc.nat(600_000), (elapsed) => {
+      const phase = phaseAt(pattern, elapsed);
+      expect(phase.label).toBe(labels[seconds[Math.floor(elapsed / 1000) % seconds.length]]);
+      expect(phase.endsAt).toBeGreaterThan(elapsed);
+    }),
+    SEEDED,
+  );
+});

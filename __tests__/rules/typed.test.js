@@ -1,0 +1,72 @@
+import fc from 'fast-check';
+
+import { clockFromMinutes, dateFromDayNumber } from '../../src/domain/days';
+import { searchActivities } from '../../src/domain/libraries';
+import { datesMeantBy, readClock, readWhole, requireDate } from '../../src/domain/typed';
+import { clockText, excerpt, fullDate, weekdayDate } from '../../src/domain/words';
+import { SEEDED } from '../support/diaries';
+
+const TODAY = '2027-01-06';
+
+test.each([
+  ...['7:30', '07.30', '0730', '730', ' 7:30 AM ', '7h30', '7 30', '７：３０'].map((text) => [
+    text,
+    '07:30',
+  ]),
+  ...['7:30 pm', '7.30p.m.', '1930', '7:30\u202fPM', '19:30 pm'].map((text) => [text, '19:30']),
+  ['12 am', '00:00'],
+  ['12pm', '12:00'],
+  ['24:00', '00:00'],
+  ['noon', '12:00'],
+  ['8', '08:00'],
+  ['20', '20:00'],
+  ...['', '25:00', '7:60', '7:3', '13 am', 'soon', '-7:30', '73000'].map((text) => [text, null]),
+])('the time %j reads as %s', (text, clock) => expect(readClock(text)).toBe(clock));
+
+test('whatever the app shows reads back the same', () => {
+  fc.assert(
+    fc.property(
+      fc.nat(1439).map(clockFromMinutes),
+      fc.boolean(),
+      fc.nat(40_000).map(dateFromDayNumber),
+      (clock, twelve, date) => {
+        expect(readClock(clockText(clock, twelve))).toBe(clock);
+        for (const text of [date, fullDate(date), weekdayDate(date)])
+          expect(datesMeantBy(text, TODAY)).toEqual([date]);
+      },
+    ),
+    SEEDED,
+  );
+});
+
+test.each([
+  '25/12/2026',
+  '12/25/2026',
+  '25.12.26',
+  'Dec 25, 2026',
+  '25th December',
+  '2026/12/25',
+  '25/12',
+])('the date %j is read', (text) => expect(requireDate('day', text, TODAY)).toBe('2026-12-25'));
+
+test('an ambiguous or impossible date names the cause', () => {
+  expect(() => requireDate('day', '01/02/2027', TODAY)).toThrow('either way round');
+  for (const text of ['30 Feb 2026', '', 'soon', '2026-13-01', '5'])
+    expect(() => requireDate('day', text, TODAY)).toThrow('Type a date');
+});
+
+test('whole numbers are read as typed, and nothing else is', () => {
+  expect([' 72 ', '72 bpm', '７２', '072', '72.0'].map(readWhole)).toEqual([72, 72, 72, 72, 72]);
+  expect(['', '7.5', '-3', '1e2', '7 2', '1,000'].map(readWhole)).toEqual(Array(6).fill(NaN));
+});
+
+test('search ignores case, accents and word order', () => {
+  const types = [{ name: 'Café visit' }, { name: 'Wash hair' }];
+  expect(searchActivities(types, 'CAFE')).toEqual([types[0]]);
+  expect(searchActivities(types, ' hair  wash ')).toEqual([types[1]]);
+});
+
+test('an excerpt never splits a character', () => {
+  expect(excerpt('😴😴😴', 2)).toBe('😴😴…');
+  expect(excerpt('😴😴', 2)).toBe('😴😴');
+});

@@ -1,0 +1,92 @@
+// Small diaries for rule tests.
+import { readFileSync } from 'node:fs';
+
+import { missingBuiltIns } from '../../src/domain/builtIns';
+import { EVERY_WEEKDAY, momentOf, stampAt } from '../../src/domain/days';
+import { freshId } from '../../src/domain/edits';
+import { blankDiary, keyOf } from '../../src/domain/records';
+import { FIRST_RUN_SETTINGS } from '../../src/domain/settings';
+
+export const SEEDED = { seed: 20270106, numRuns: 200 };
+export const SAMPLE_TEXT = readFileSync('__tests__/fixtures/fortnight.json', 'utf8');
+export const bytesOf = (file) =>
+  new Uint8Array(Buffer.from(typeof file === 'string' ? file : JSON.stringify(file)));
+
+/** `2027-01-06 08:00`, on the local clock. */
+export const at = (text) => momentOf(text.slice(0, 10), text.slice(11));
+export const stamp = (text) => stampAt(at(text));
+
+const base = blankDiary({ ...FIRST_RUN_SETTINGS, onboarded: true });
+const BUILT_INS = missingBuiltIns(base);
+
+export const diaryWith = ({ settings, ...lists } = {}) => ({
+  ...base,
+  ...BUILT_INS,
+  ...lists,
+  settings: { ...base.settings, ...settings },
+});
+
+export const activityType = (name) => BUILT_INS.activityTypes.find((type) => type.name === name);
+export const symptomType = (key) => BUILT_INS.symptomTypes.find((type) => type.key === key);
+
+export const activity = (date, cost, name = 'Stairs') => ({
+  id: freshId(),
+  typeId: activityType(name).id,
+  date,
+  time: stamp(`${date} 12:00`),
+  cost,
+});
+export const rating = (date, value, key = 'fatigue') => ({
+  id: freshId(),
+  typeId: symptomType(key).id,
+  date,
+  at: stamp(`${date} 12:00`),
+  value,
+});
+export const crash = (start, end, rest) => ({
+  id: freshId(),
+  start: stamp(start),
+  end: end && stamp(end),
+  severity: 3,
+  symptomIds: [],
+  ...rest,
+});
+export const sleep = (bedtime, wake, refreshment = 5) => ({
+  id: freshId(),
+  bedtime: stamp(bedtime),
+  wake: stamp(wake),
+  refreshment,
+  wakeUps: 0,
+});
+
+/** What the medication form would hold. A time's row keeps its place when the time is edited. */
+export const medicationDraft = (id, times, changes, before) => ({
+  id,
+  name: id,
+  dose: '5 mg',
+  times: times.map((text, index) => ({ text, slot: before?.slots[index] ?? freshId() })),
+  weekdays: EVERY_WEEKDAY,
+  remindersOff: false,
+  state: 'active',
+  ...changes,
+});
+
+export const edited = (diary, edits) =>
+  edits.reduce((before, { collection, record, removes }) => {
+    if (collection === 'settings') return { ...before, settings: record };
+    const others = before[collection].filter(
+      (other) => keyOf(collection, other) !== keyOf(collection, record),
+    );
+    return { ...before, [collection]: removes ? others : [...others, record] };
+  }, diary);
+
+/** For comparing diaries whatever the order of their records. */
+export const sorted = (diary) =>
+  Object.fromEntries(
+    Object.entries(JSON.parse(JSON.stringify(diary))).map(([name, value]) => [
+      name,
+      Array.isArray(value)
+        ? value.sort((a, b) => (keyOf(name, a) < keyOf(name, b) ? -1 : 1))
+        : value,
+    ]),
+  );

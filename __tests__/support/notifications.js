@@ -1,0 +1,174 @@
+// expo-notifications with a clock, and the quirks of each platform.
+import { Platform } from 'react-native';
+
+const isIos = Platform.OS === 'ios';
+const copy = (value) => JSON.parse(JSON.stringify(value));
+
+function nextTime(trigger, after) {
+  if (trigger.type === 'date') return trigger.date;
+  if (trigger.type === 'timeInterval') return after + trigger.seconds * 1000;
+  const from = new Date(after);
+  for (let day = 0; ; day += 1) {
+    const at = new Date(
+      from.getFullYear(),
+      from.getMonth(),
+      from.getDate() + day,
+      trigger.hour,
+      trigger.minute,
+    );
+    // Weekday 1 is Sunday.
+    if (at > after && (trigger.type === 'daily' || at.getDay() + 1 === trigger.weekday))
+      return at.getTime();
+  }
+}
+
+const repeats = ({ trigger }) => trigger.type === 'daily' || trigger.type === 'weekly';
+
+export const phone = {
+  reset(permission = 'granted') {
+    Object.assign(phone, {
+      permission,
+      willGrant: true,
+      prompts: 0,
+      calls: 0,
+      mostPending: 0,
+      failScheduling: false,
+      inForeground: false,
+      pending: new Map(),
+      tray: new Map(),
+      rung: [],
+      listeners: new Set(),
+      lastResponse: null,
+    });
+  },
+  // These outlive a reset, as the adapter sets them up once for each process.
+  channels: new Map(),
+  categories: new Map(),
+  handler: null,
+
+  /** Fires everything due up to a moment. With the phone off, nothing rings and one-offs are dropped. */
+  runUntil(end, { off = false } = {}) {
+    for (;;) {
+      let next;
+      for (const own of phone.pending.values())
+        if (own.at <= end && !(next?.at <= own.at)) next = own;
+      if (!next) return;
+      const { request, at } = next;
+      if (repeats(request)) next.at = nextTime(request.trigger, at);
+      else phone.pending.delete(request.identifier);
+      if (off || phone.permission !== 'granted' || (phone.inForeground && !phone.handler)) continue;
+      // An unknown channel falls back to a loud, vibrating one.
+      const channel = isIos
+        ? null
+        : (phone.channels.get(request.trigger.channelId) ?? {
+            sound: 'default',
+            enableVibrate: true,
+          });
+      const [asked, silent] = isIos ? [request.content.sound, false] : [channel.sound, null];
+      const sound = asked === silent ? null : (asked ?? 'default');
+      const notification = {
+        date: isIos ? at / 1000 : at,
+        request,
+        at,
+        sound,
+        vibrates: !isIos && channel.enableVibrate !== false,
+      };
+      phone.rung.push(notification);
+      phone.tray.set(request.identifier, notification);
+    }
+  },
+
+  /** iOS follows the new zone at once. Android keeps the alarms that it has. */
+  changeZone(zone) {
+    setTimeZone(zone);
+    if (!isIos) return;
+    for (const own of phone.pending.values())
+      if (repeats(own.request)) own.at = nextTime(own.request.trigger, Date.now());
+  },
+
+  press(notification, actionIdentifier) {
+    const actions = phone.categories.get(notification.request.content.categoryIdentifier);
+    const action = actions
+      .slice(0, isIos ? 4 : 3)
+      .find(({ identifier }) => identifier === actionIdentifier);
+    if (isIos && phone.tray.get(notification.request.identifier) === notification)
+      phone.tray.delete(notification.request.identifier);
+    if (!phone.listeners.size && action?.options?.opensAppToForeground !== true) return;
+    phone.lastResponse = { notification, actionIdentifier };
+    for (const listener of phone.listeners) listener(phone.lastResponse);
+  },
+};
+phone.reset();
+
+const native =
+  (run) =>
+  async (...values) => {
+    phone.calls += 1;
+    return run(...values);
+  };
+
+function permissions() {
+  const { permission } = phone;
+  // Android 13 says "denied" before asking, and `granted` after notifications are switched off.
+  const status =
+    permission === 'granted'
+      ? 'granted'
+      : permission === 'unasked' && isIos
+        ? 'undetermined'
+        : 'denied';
+  const granted = permission === 'granted' || (permission === 'revoked' && !isIos);
+  return { status, granted, canAskAgain: permission === 'unasked' || granted };
+}
+
+export const library = {
+  SchedulableTriggerInputTypes: {
+    DAILY: 'daily',
+    WEEKLY: 'weekly',
+    DATE: 'date',
+    TIME_INTERVAL: 'timeInterval',
+  },
+  AndroidImportance: { DEFAULT: 5 },
+  PermissionStatus: { GRANTED: 'granted' },
+  getPermissionsAsync: native(permissions),
+  requestPermissionsAsync: native(() => {
+    if (phone.permission === 'unasked' && (isIos || phone.channels.size)) {
+      phone.prompts += 1;
+      phone.permission = phone.willGrant ? 'granted' : 'denied';
+    }
+    return permissions();
+  }),
+  setNotificationHandler: (handler) => void (phone.handler = handler),
+  // A channel's sound cannot change once it is made.
+  setNotificationChannelAsync: native(
+    (id, channel) => phone.channels.has(id) || phone.channels.set(id, channel),
+  ),
+  setNotificationCategoryAsync: native((id, actions) => {
+    if (/[:-]/.test(id)) throw new Error('Invalid category id');
+    phone.categories.set(id, actions);
+  }),
+  scheduleNotificationAsync: native((input) => {
+    const request = copy(input);
+    const at = nextTime(request.trigger, Date.now());
+    const size = phone.pending.size + Number(!phone.pending.has(request.identifier));
+    phone.mostPending = Math.max(phone.mostPending, size);
+    if (phone.failScheduling || size > 500 || (isIos && at <= Date.now()))
+      throw new Error('Failed to schedule');
+    if (at > Date.now() && !(isIos && size > 64))
+      phone.pending.set(request.identifier, { request, at });
+    return request.identifier;
+  }),
+  getAllScheduledNotificationsAsync: native(() =>
+    [...phone.pending.values()].map(({ request }) => request),
+  ),
+  cancelScheduledNotificationAsync: native((id) => void phone.pending.delete(id)),
+  cancelAllScheduledNotificationsAsync: native(() => phone.pending.clear()),
+  getPresentedNotificationsAsync: native(() => [...phone.tray.values()]),
+  dismissNotificationAsync: native((id) => void phone.tray.delete(id)),
+  dismissAllNotificationsAsync: native(() => phone.tray.clear()),
+  getLastNotificationResponse: () => phone.lastResponse,
+  clearLastNotificationResponse: () => void (phone.lastResponse = null),
+  addNotificationResponseReceivedListener(listener) {
+    phone.listeners.add(listener);
+    return { remove: () => phone.listeners.delete(listener) };
+  },
+};

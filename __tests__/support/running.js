@@ -1,0 +1,64 @@
+// The app without its screens: the real stores and adapters, on stand-ins, under a set clock.
+import { catchUp, inTurn, storage, useDiary } from '../../src/store/diaryStore';
+import { keepRemindersInStep, resumeReminders } from '../../src/store/reminderUpkeep';
+import { finishFirstRun, openDiary } from '../../src/store/wholeDiary';
+import { disk } from './asyncStorage';
+import { at } from './diaries';
+import { device } from './files';
+import { phone } from './notifications';
+
+const { setImmediate } = jest.requireActual('node:timers');
+let now = 0;
+let stop = null;
+
+export const settle = () => new Promise((resolve) => setImmediate(resolve));
+export const state = () => useDiary.getState();
+export const stored = () => inTurn(() => storage().readAll());
+
+export function resetDevice(permission) {
+  setTimeZone();
+  disk.reset();
+  device.reset();
+  phone.reset(permission);
+  useDiary.setState(useDiary.getInitialState());
+}
+
+export function kill() {
+  stop?.();
+  stop = null;
+}
+
+export async function launch() {
+  kill();
+  useDiary.setState(useDiary.getInitialState());
+  stop = keepRemindersInStep();
+  await openDiary();
+  await settle();
+}
+
+/** Comes to the front, as the lifecycle hooks have it, or launches if killed. */
+export async function foreground() {
+  if (!stop) return launch();
+  await Promise.all([catchUp(), resumeReminders()]);
+  await settle();
+}
+
+export async function install(time, budget = 12) {
+  kill();
+  await settle();
+  resetDevice();
+  now = at(time);
+  Date.now = () => now;
+  await launch();
+  await finishFirstRun(budget);
+  await settle();
+}
+
+/** Lets time pass with the app in the background, and returns what rang. */
+export async function waitUntil(time, options) {
+  await settle();
+  const before = phone.rung.length;
+  now = typeof time === 'number' ? time : at(time);
+  phone.runUntil(now, options);
+  return phone.rung.slice(before);
+}

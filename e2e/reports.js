@@ -1,0 +1,102 @@
+import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+
+import { madeUpDiary } from '../scripts/madeUpDiary';
+import { EVERY_WEEKDAY, rangeEnding } from '../src/domain/days';
+import { clockText } from '../src/domain/words';
+import { PAGE_MARGIN } from '../src/files/types';
+import { reportHtml } from '../src/report/reportHtml';
+import { readBackup } from '../src/storage/readBackup';
+import { NOW, SAMPLE } from './app';
+
+const lastDay = '2027-01-05';
+const diaryOf = (recipe) => madeUpDiary({ seed: 12, lastDay, ...recipe });
+const last = (days) => ({ range: rangeEnding(lastDay, days) });
+
+const WORDS = {
+  whatHelps: 'A message instead of a call\nShort visits, one person at a time',
+  duringCrash: 'A dark, quiet room\nFood and water left by the bed',
+  toDiscuss: 'My crashes\nDizziness on standing',
+};
+
+/** Everything as long as the app allows, all at once. */
+function crowded(unit) {
+  const text = (length) => unit.repeat(length).slice(0, length);
+  const diary = diaryOf({ days: 120, changingBudget: true });
+  const renamed = (type, index) => ({ ...type, name: `${index} ${text(57)}` });
+  const medications = Array.from({ length: 12 }, (_, index) => ({
+    ...diary.medications[0],
+    id: `m${index}`,
+    name: `${index} ${text(57)}`,
+    dose: text(60),
+    times: ['08:00', '12:00', '16:00', '20:00'],
+    weekdays: EVERY_WEEKDAY.slice(1),
+    since: '2026-12-01T09:00:00+00:00',
+  }));
+  return [
+    {
+      ...diary,
+      activityTypes: diary.activityTypes.map(renamed),
+      symptomTypes: diary.symptomTypes.map(renamed),
+      medications: [...diary.medications, ...medications],
+      crashes: [
+        ...diary.crashes,
+        {
+          id: 'open',
+          start: '2027-01-04T10:00:00+00:00',
+          severity: 5,
+          triggerText: text(200),
+          symptomIds: diary.symptomTypes.map(({ id }) => id),
+        },
+      ],
+      gaps: [{ collection: 'symptomEntries', month: '2026-12' }],
+    },
+    {
+      ...last(110),
+      name: text(60),
+      whatHelps: text(400),
+      duringCrash: text(400),
+      toDiscuss: text(400),
+    },
+  ];
+}
+
+/** Each gives a diary and the choices for its report. */
+export const REPORTS = {
+  sample: () => [
+    readBackup(readFileSync(SAMPLE)),
+    { range: { from: '2026-12-21', to: '2027-01-03' } },
+  ],
+  '1 day': () => [diaryOf({ days: 30, missing: 0 }), last(1)],
+  '30 days': () => [diaryOf({ days: 100 }), { ...last(30), ...WORDS }],
+  '90 days': () => [diaryOf({ days: 100 }), { ...last(90), ...WORDS }],
+  '366 days': () => [diaryOf({ days: 400, busy: true }), last(366)],
+  sparse: () => [diaryOf({ days: 90, missing: 0.9 }), last(90)],
+  'long text': () => crowded('Wander slowly homeward with Mum '),
+  'long wide text': () => crowded('散歩と休憩'),
+  'many short lines': () => crowded('Tea\n'),
+  empty: () => [diaryOf({ days: 30 }), { range: { from: '2026-01-01', to: '2026-01-31' } }],
+};
+
+export function htmlFor(name, reader, paper) {
+  const [diary, choices] = REPORTS[name]();
+  const request = {
+    ...diary.settings.report,
+    reader,
+    journal: false,
+    notes: false,
+    leftOut: [],
+    ...choices,
+  };
+  const timeText = (clock) => clockText(clock, paper === 'letter');
+  return reportHtml(diary, request, { now: Date.parse(NOW), timeText, paper, margin: PAGE_MARGIN });
+}
+
+/** Prints through Chromium and reads the text of each page back. */
+export async function printedPages(page, html, path) {
+  await page.setContent(html);
+  await page.pdf({ path, preferCSSPageSize: true });
+  return execFileSync('pdftotext', ['-layout', path, '-'], { encoding: 'utf8' })
+    .split('\f')
+    .slice(0, -1);
+}

@@ -1,0 +1,134 @@
+import { madeUpFile } from './app';
+
+export const tourFile = (theme) =>
+  madeUpFile({ days: 100, seed: 12 }, (diary) => ({
+    ...diary,
+    settings: { ...diary.settings, theme },
+    crashes: diary.crashes.filter((crash) => crash.end),
+    activityEntries: diary.activityEntries.filter((entry) => entry.date !== '2027-01-06'),
+  }));
+
+/** Visits every screen, sheet and dialog of a diary in use, and calls `look` on each. */
+export async function tour(app, page, look) {
+  const visit = async (name, ...taps) => {
+    for (const tap of taps) await app.tap(...[tap].flat());
+    await look(name);
+  };
+  const go = async (destination) => {
+    await app.go(destination);
+    await look(destination);
+  };
+
+  await app.log('Get dressed');
+  await app.isOn('Today');
+  await visit('picker', 'Add activity');
+  await visit('picker, earlier', ['Earlier', 'radio']);
+  await app.tap('Plan for later', 'radio');
+  await app.type('Search', 'hair');
+  await visit('cost', '3');
+  await app.tap('Cancel');
+  await app.tap('Wash hair');
+  await app.isOn('Today');
+  await look('Today, with a toast');
+  await visit('Today', 'Close message');
+  await visit('scale', 'Brain fog');
+  await visit('scale with a note', 'Add a note');
+  await app.tap('Cancel');
+  await visit('heart rate', 'Heart rate', 'Save');
+  await app.tap('Cancel');
+  await visit('snooze', 'Snooze');
+  await app.tap('Cancel');
+  await visit('budget', "Edit today's budget");
+  await app.type('Spoons', '3');
+  await app.tap('Save');
+  await app.sees('1 of 3 remaining');
+  await app.tap('Done');
+  await app.sees('This would take you to −2 spoons. Log anyway?');
+  await look('warning');
+  await app.tap('Log anyway');
+  await app.sees('−2 of 3 remaining');
+  await visit('Today, overspent', 'Close message');
+  await visit('favourites', 'Choose favourites');
+  await visit('menu', 'Back', 'Open menu');
+  await app.tap('Log');
+  await app.isOn('Log');
+  await look('Log');
+  await visit('due doses', 'A dose is due');
+  await app.tap('Taken');
+  await app.tap('Close');
+  await visit('activity entry', 'Wash hair');
+  await visit('delete question', 'Delete entry');
+  await app.tap('Cancel');
+  await app.tap('Back');
+  await visit('symptom entry', /^Fatigue \d/);
+  await app.tap('Back');
+
+  await go('Crashes');
+  await visit('crash form, with an error', 'Log a crash', 'Save');
+  await visit('trigger', 'Choose an activity');
+  await visit(
+    'crash form',
+    'Stairs',
+    ['4', 'radio'],
+    ['It has ended', 'switch'],
+    ['Pain', 'checkbox'],
+  );
+  await visit('leave question', 'Cancel');
+  await app.tap('Keep editing');
+  await app.tap('It has ended', 'switch');
+  await app.save('Crashes');
+  await visit('crash', 'Wed 6 Jan 2027');
+  await app.tap('Back');
+  await app.go('Today');
+  await look('Today, in a crash');
+
+  await go('Sleep');
+  await visit('sleep form', 'Log sleep');
+  await app.tap('Back');
+  await go('Medications');
+  await visit('medication form', 'Ivabradine');
+  await visit('dose history', 'Back', 'History');
+  await visit('dose correction', 'Ivabradine');
+  await app.tap('Cancel');
+  await app.tap('Back');
+  await go('Journal');
+  await visit('journal editor', 'New entry');
+  await app.tap('Back');
+  await go('Goals');
+  await visit('goal form', 'Edit');
+  await app.tap('Back');
+  await go('Breathe');
+  await app.tap('Start');
+  await page.getByTestId('breathing-circle').waitFor();
+  await visit('breathing', 'Pause');
+  await app.tap('Stop');
+  await go('Insights');
+  await visit(
+    'Insights, 30 days',
+    ['30 days', 'radio'],
+    'Day before',
+    'Show the three days before each',
+  );
+  await visit('for family', 'For family:');
+  await app.tap('Back');
+  await go('Reports');
+  await visit(
+    'Reports, for a clinician',
+    ['For a clinician', 'radio'],
+    ['Journal excerpts', 'checkbox'],
+  );
+  await go('Libraries');
+  await visit('activity form', 'New activity');
+  await visit('symptom library', 'Back', ['Symptoms', 'radio']);
+  await visit('symptom form', 'New symptom');
+  await app.tap('Back');
+  await go('Settings');
+  await visit('day start', 'My day starts at');
+  await visit('permissions', 'Cancel', 'Permissions and privacy');
+  await visit('delete all', 'Back', 'Delete all data');
+  await app.tap('Cancel');
+  await app.pick(tourFile('dusk'));
+  await app.sees('Replace this diary?');
+  await look('replace question');
+  await app.tap('Cancel');
+}
