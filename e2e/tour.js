@@ -55,7 +55,7 @@ export async function tour(app, page, look) {
   await look('Log');
   await visit('due doses', 'A dose is due');
   await app.tap('Taken');
-  await app.tap('Close');
+  await app.tap(/^Close$/);
   await visit('activity entry', 'Wash hair');
   await visit('delete question', 'Delete entry');
   await app.tap('Cancel');
@@ -132,3 +132,14 @@ export async function tour(app, page, look) {
   await look('replace question');
   await app.tap('Cancel');
 }
+
+/** Overwrites with garbage what the preview has stored under a matching key. */
+export const spoilStored = (page, match) =>
+  page.evaluate(async (wanted) => {
+    const done = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await done(indexedDB.open('fatigue-diary'));
+    const store = database.transaction('documents', 'readwrite').objectStore('documents');
+    for (const key of await done(store.getAllKeys()))
+      if (key.includes(wanted)) await done(store.put('garbage', key));
+  }, match);

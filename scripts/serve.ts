@@ -1,11 +1,13 @@
 import { createServer, type Server } from 'node:http';
 
-import sirv from 'sirv';
+import sirv, { type Options } from 'sirv';
 
 /** Serves a built preview to this machine only. */
-export const serve = (folder: string, port: number): Promise<Server> =>
+export const serve = (folder: string, port: number, options?: Options): Promise<Server> =>
   new Promise((resolve) => {
-    const server = createServer(sirv(folder, { dev: true })).listen(port, '127.0.0.1', () =>
-      resolve(server),
+    const server = createServer(sirv(folder, { dev: true, ...options })).listen(
+      port,
+      '127.0.0.1',
+      () => resolve(server),
     );
   });
