@@ -150,7 +150,7 @@ test('dose history corrects a whole day at once', async ({ app }) => {
   await app.go('Medications');
   await app.tap('History');
   await app.tap('Mark these 2 due doses taken');
-  await expect(app.text('Marked as taken later')).toHaveCount(2);
+  await expect(app.text('Marked taken later')).toHaveCount(2);
 });
 
 test('a journal draft survives leaving and a reload, even past the limit', async ({

@@ -1,38 +1,20 @@
 import type { ReactElement } from 'react';
 
 import { timeText } from '../device/clockFormat';
-import { clockAt, clockIn, dateAt, dateIn, type DateKey, type Stamp } from '../domain/days';
+import { dateAt } from '../domain/days';
 import type { Answer } from '../domain/doseAnswers';
-import { isWaiting, LAST_TAKEN_DAYS, lastTaken, takenAt } from '../domain/doseDay';
-import { type Dose, doseTitle, isAnswered, isOpen, shownTime, snoozedUntil } from '../domain/doses';
+import { isWaiting } from '../domain/doseDay';
+import { type Dose, doseTitle, isAnswered, isOpen, shownTime } from '../domain/doses';
 import { SNOOZE_MINUTES } from '../domain/settings';
 import { dayText } from '../domain/words';
 import { useDiary } from '../store/diaryStore';
 import { answerDoses } from '../store/medications';
 import { attempt } from '../store/toast';
 import { Button } from './Button';
+import { doseStatusText, useLastTaken } from './doseWords';
 import { ButtonRow, Card, Spread } from './layout';
 import { openSheet } from './sheets';
 import { Hint, Text } from './Text';
-
-export function whenText(stamp: Stamp, today: DateKey): string {
-  const day = dayText(dateIn(stamp), today).replace(/^(Today|Yesterday)$/, (word) =>
-    word.toLowerCase(),
-  );
-  return `${day} at ${timeText(clockIn(stamp))}`;
-}
-
-export function doseStatusText(dose: Dose, now: number): string {
-  const until = snoozedUntil(dose);
-  if (dose.status === 'taken' && dose.event) {
-    const at = takenAt(dose.event);
-    return at ? `Taken at ${timeText(clockIn(at))}` : 'Marked as taken later';
-  }
-  if (dose.status === 'skipped') return 'Skipped';
-  if (until && until > now) return `Snoozed until ${timeText(clockAt(until))}`;
-  if (dose.status === 'missed') return 'Missed: no answer recorded';
-  return isWaiting(dose, now) ? 'Due' : 'Not due yet';
-}
 
 export const answer = (doses: readonly Dose[], given: Answer): Promise<boolean> =>
   attempt(
@@ -42,17 +24,6 @@ export const answer = (doses: readonly Dose[], given: Answer): Promise<boolean> 
     ),
     `${doses.length === 1 && doses[0] ? doseTitle(doses[0]) : `${doses.length} doses`}: ${given.status === 'pending' ? 'answer removed' : given.status}`,
   );
-
-export function useLastTaken(medicationId: string): string {
-  const [events, now] = [
-    useDiary((state) => state.diary.doseEvents),
-    useDiary((state) => state.now),
-  ];
-  const last = lastTaken(events, medicationId, now);
-  return last
-    ? `Last taken ${whenText(last, dateAt(now))}`
-    : `None marked taken in the last ${LAST_TAKEN_DAYS} days`;
-}
 
 function offerSnooze(dose: Dose): void {
   openSheet(`Snooze ${doseTitle(dose)}`, (sheet) => (

@@ -1,8 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { type AccessibilityProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
+import {
+  type AccessibilityProps,
+  Pressable,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
 
-import { usePalette } from '../theme/themedStyles';
 import { target } from '../theme/tokens';
 import { noteTap } from './TapShield';
 
@@ -15,33 +19,30 @@ export interface TappableProps extends Pick<
   children: ReactNode;
 }
 
-/** Everything that can be pressed: at least 48 px, with a role, and a dim sign of the press. */
+/**
+ * Everything that can be pressed: at least 48 px, with a role, and dimmer while pressed.
+ * Paper's ripple would brighten and move, and brings a 1.3 MB icon font with it.
+ */
 export function Tappable({
   onPress,
   style,
-  children,
   role = 'button',
   ...rest
 }: TappableProps): ReactElement {
-  const pressed = `${usePalette().outline}33`;
   return (
-    <TouchableRipple
+    <Pressable
       {...rest}
       role={role}
-      borderless
-      rippleColor={pressed}
-      underlayColor={pressed}
-      style={[styles.target, style]}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       onPress={(event) => {
         noteTap(event);
         onPress();
       }}
-    >
-      <>{children}</>
-    </TouchableRipple>
+    />
   );
 }
 
 const styles = StyleSheet.create({
   target: { minHeight: target.least, minWidth: target.least, justifyContent: 'center' },
+  pressed: { opacity: 0.6 },
 });

@@ -17,7 +17,7 @@ export function Input({ label, onChange, style, ...rest }: InputProps): ReactEle
     <TextInput
       aria-label={label}
       autoComplete="off"
-      keyboardAppearance={palette.dark ? 'dark' : 'light'}
+      keyboardAppearance="dark"
       placeholderTextColor={palette.muted}
       cursorColor={palette.accent}
       selectionColor={`${palette.accent}88`}

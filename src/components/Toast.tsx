@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useDeferredValue, useEffect } from 'react';
 import { View } from 'react-native';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
@@ -15,10 +15,15 @@ const SHOWN_FOR = 12_000;
 
 export function Toast(): ReactElement {
   const styles = useStyles();
-  const toast = useToast((state) => state.toast);
+  const latest = useToast((state) => state.toast);
+  // What the tap changed is drawn first.
+  const deferred = useDeferredValue(latest);
+  const toast = latest && deferred;
   useAnnouncement(toast?.message);
   useEffect(() => {
-    if (toast) shieldLastTap();
+    if (latest) shieldLastTap();
+  }, [latest]);
+  useEffect(() => {
     if (!toast || toast.stays) return undefined;
     const timer = setTimeout(hideToast, SHOWN_FOR);
     return () => clearTimeout(timer);

@@ -18,11 +18,13 @@ export interface Form<Draft> {
   submit(action: () => Promise<unknown>): Promise<boolean>;
 }
 
+const NO_ERRORS: FieldErrors = {};
+
 /** Whatever goes wrong on saving, the draft stays as it was typed. */
 export function useForm<Draft extends object>(start: () => Draft): Form<Draft> {
   const [initial] = useState(start);
   const [draft, setDraft] = useState(initial);
-  const [errors, setErrors] = useState<FieldErrors>({});
+  const [errors, setErrors] = useState(NO_ERRORS);
   const [busy, setBusy] = useState(false);
   const running = useRef(false);
   const set = (changes: Partial<Draft>): void => {
@@ -50,7 +52,7 @@ export function useForm<Draft extends object>(start: () => Draft): Form<Draft> {
       if (running.current) return false;
       running.current = true;
       setBusy(true);
-      setErrors({});
+      setErrors(NO_ERRORS);
       clearSaveError();
       try {
         return (await action()) !== null;

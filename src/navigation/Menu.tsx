@@ -1,14 +1,38 @@
 import { type DrawerContentComponentProps, useDrawerStatus } from '@react-navigation/drawer';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../components/Icon';
 import { Tappable } from '../components/Tappable';
 import { Text } from '../components/Text';
+import type { Destination } from '../routes/routes';
 import { themedStyles } from '../theme/themedStyles';
 import { radius, space } from '../theme/tokens';
 import { DESTINATION_NAMES, DESTINATIONS } from './destinations';
+
+interface ItemProps {
+  name: Destination;
+  isCurrent: boolean;
+  onChoose: (name: Destination) => void;
+}
+
+const MenuItem = memo(function MenuItem({ name, isCurrent, onChoose }: ItemProps): ReactElement {
+  const styles = useStyles();
+  const tone = isCurrent ? 'onButton' : 'text';
+  return (
+    <Tappable
+      aria-label={name}
+      style={[styles.item, isCurrent && styles.current]}
+      onPress={() => onChoose(name)}
+    >
+      <Icon name={DESTINATIONS[name].icon} tone={tone} />
+      <Text size="strong" tone={tone}>
+        {name}
+      </Text>
+    </Tappable>
+  );
+});
 
 export function Menu({ state, navigation }: DrawerContentComponentProps): ReactElement | null {
   const [styles, insets] = [useStyles(), useSafeAreaInsets()];
@@ -24,22 +48,14 @@ export function Menu({ state, navigation }: DrawerContentComponentProps): ReactE
       style={!isOpen && styles.closed}
       contentContainerStyle={[styles.menu, padding]}
     >
-      {DESTINATION_NAMES.map((name, index) => {
-        const tone = index === state.index ? 'onButton' : 'text';
-        return (
-          <Tappable
-            key={name}
-            aria-label={name}
-            style={[styles.item, index === state.index && styles.current]}
-            onPress={() => navigation.navigate(name)}
-          >
-            <Icon name={DESTINATIONS[name].icon} tone={tone} />
-            <Text size="strong" tone={tone}>
-              {name}
-            </Text>
-          </Tappable>
-        );
-      })}
+      {DESTINATION_NAMES.map((name, index) => (
+        <MenuItem
+          key={name}
+          name={name}
+          isCurrent={index === state.index}
+          onChoose={navigation.navigate}
+        />
+      ))}
     </ScrollView>
   );
 }

@@ -29,6 +29,8 @@ interface DiaryState extends Moment {
   doses: Dose[];
   /** Changes when the whole diary is replaced. */
   volume: string;
+  /** Changes with every save, and not with a load. */
+  revision: number;
   canPutBack: boolean;
 }
 
@@ -38,6 +40,7 @@ export const useDiary = create<DiaryState>(() => ({
   diary: blankDiary(FIRST_RUN_SETTINGS),
   doses: [],
   volume: '',
+  revision: 0,
   canPutBack: false,
   now: Date.now(),
   today: dateAt(Date.now()),
@@ -80,6 +83,7 @@ function nextState(before: DiaryState, clockMoved: boolean): DiaryState {
   return {
     ...before,
     diary,
+    revision: storage().catalogue.revision,
     trouble: before.trouble ?? storage().untoldFault,
     ...(stale && { now, today, doses: dosesIn(diary, currentRange(now), now) }),
   };

@@ -7,7 +7,7 @@ import { paperFor, reportFileName, type ReportRequest, requireReportable } from 
 import { documentsFor } from '../storage/documents';
 import { load } from './diaryStore';
 
-const SOURCES = [
+export const REPORT_SOURCES = [
   'activityEntries',
   'dayBudgets',
   'symptomEntries',
@@ -21,7 +21,7 @@ export async function createReport(
   output: 'share' | 'print',
 ): Promise<void> {
   requireReportable(request);
-  const diary = await load(documentsFor(SOURCES, request.range));
+  const diary = await load(documentsFor(REPORT_SOURCES, request.range));
   const paper = paperFor(region.country());
   const margin = files.printerSetsMargins ? 0 : PAGE_MARGIN;
   const html = reportHtml(diary, request, { now: Date.now(), timeText, paper, margin });

@@ -1,13 +1,13 @@
-import { MD3DarkTheme, type MD3Theme } from 'react-native-paper';
+import { DefaultTheme } from 'react-native-paper';
 
 import { type Palette, SCRIM } from './palettes';
 
 /** Sets every one of Paper's colour roles, so that none of its own shows through. */
-export function paperTheme(palette: Palette): MD3Theme {
+export function paperTheme(palette: Palette): typeof DefaultTheme {
   const { background, surface, raised, text, muted, accent, button, onButton, warm, outline } =
     palette;
   return {
-    ...MD3DarkTheme,
+    ...DefaultTheme,
     dark: palette.dark,
     roundness: 4,
     colors: {

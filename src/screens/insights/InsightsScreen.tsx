@@ -5,15 +5,16 @@ import { Segmented } from '../../components/choices';
 import { Card } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { Hint, Text } from '../../components/Text';
-import { rangeAround, rangeEnding, shiftDate } from '../../domain/days';
+import { rangeEnding, shiftDate } from '../../domain/days';
 import { gapNotice } from '../../domain/gaps';
-import { LEAD_UP_DAYS } from '../../domain/insights/crashPattern';
 import { hasEntries, type Period, periodOf } from '../../domain/insights/period';
-import { useLoaded } from '../../hooks/useLoaded';
+import type { Diary } from '../../domain/records';
+import { useSnapshot } from '../../hooks/useLoaded';
 import { loggedText, plainWords } from '../../report/sentences';
 import { open } from '../../routes/routes';
 import { useDiary } from '../../store/diaryStore';
 import { CrashPatternCard } from './CrashPatternCard';
+import { documentsForInsights } from './documents';
 import { OverBudgetCard } from './OverBudgetCard';
 import { SleepCard } from './SleepCard';
 import { TimelineCard } from './TimelineCard';
@@ -21,8 +22,6 @@ import { TrendCards } from './TrendCards';
 import { WeeksCard } from './WeeksCard';
 
 const RANGES = [7, 30, 90].map((days) => [days, `${days} days`] as const);
-const SOURCES = ['activityEntries', 'dayBudgets', 'symptomEntries', 'sleepEntries'] as const;
-const RATINGS = ['symptomEntries'] as const;
 
 const LowerCards = memo(function LowerCards({ period }: { period: Period }): ReactElement {
   return (
@@ -65,15 +64,14 @@ function Cards({ period, before }: { period: Period; before: Period }): ReactEle
 
 export function InsightsScreen(): ReactElement {
   const [days, setDays] = useState(7);
-  const [diary, today] = [useDiary((state) => state.diary), useDiary((state) => state.today)];
-  const loaded = [
-    useLoaded(SOURCES, rangeAround(today, days - 1 + LEAD_UP_DAYS, 0)),
-    useLoaded(RATINGS, rangeEnding(today, days * 2)),
-  ].every(Boolean);
+  const today = useDiary((state) => state.today);
+  const diary = useSnapshot(useMemo(() => documentsForInsights(today, days), [today, days]));
   const periods = useMemo(() => {
-    const ending = (to: string): Period => periodOf(diary, rangeEnding(to, days), today);
-    return loaded && { period: ending(today), before: ending(shiftDate(today, -days)) };
-  }, [days, diary, loaded, today]);
+    const ending = (own: Diary, to: string): Period => periodOf(own, rangeEnding(to, days), today);
+    return (
+      diary && { period: ending(diary, today), before: ending(diary, shiftDate(today, -days)) }
+    );
+  }, [days, diary, today]);
   return (
     <Screen title="Insights">
       <Segmented name="Range" options={RANGES} value={days} onChange={setDays} />

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 
 import { Card } from '../../components/layout';
 import { Hint, Text } from '../../components/Text';
@@ -6,19 +6,21 @@ import { rangeEnding } from '../../domain/days';
 import { gapNotice } from '../../domain/gaps';
 import { afterOverBudget } from '../../domain/insights/afterOverBudget';
 import { periodOf } from '../../domain/insights/period';
-import { useLoaded } from '../../hooks/useLoaded';
+import { useSnapshot } from '../../hooks/useLoaded';
 import { overBudgetBasis, overBudgetFinding } from '../../report/sentences';
 import { useDiary } from '../../store/diaryStore';
+import { documentsForInsights } from './documents';
 
 const DAYS = 90;
-const SOURCES = ['activityEntries', 'dayBudgets', 'symptomEntries'] as const;
 const TITLE = 'After days over budget';
 
 /** Always the last 90 days, whatever range is chosen: fewer cannot answer the question. */
-export function OverBudgetCard(): ReactElement {
-  const [diary, today] = [useDiary((state) => state.diary), useDiary((state) => state.today)];
+export const OverBudgetCard = memo(function OverBudgetCard(): ReactElement {
+  const today = useDiary((state) => state.today);
+  // All that the longest range needs, so that choosing it does not wait for storage.
+  const diary = useSnapshot(useMemo(() => documentsForInsights(today, DAYS), [today]));
+  if (!diary) return <Card title={TITLE}>{null}</Card>;
   const range = rangeEnding(today, DAYS);
-  if (!useLoaded(SOURCES, range)) return <Card title={TITLE}>{null}</Card>;
   const result = afterOverBudget(periodOf(diary, range, today).days);
   return (
     <Card title={TITLE}>
@@ -26,4 +28,4 @@ export function OverBudgetCard(): ReactElement {
       <Hint>{`${overBudgetBasis(result)} This card always looks at the last ${DAYS} days. ${gapNotice(diary.gaps, range) ?? ''}`}</Hint>
     </Card>
   );
-}
+});

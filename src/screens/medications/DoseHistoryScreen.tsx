@@ -1,7 +1,8 @@
 import { type ReactElement, useMemo, useState } from 'react';
 
 import { Button } from '../../components/Button';
-import { answer, doseStatusText, TakeAllButton } from '../../components/DoseCard';
+import { answer, TakeAllButton } from '../../components/DoseCard';
+import { doseStatusText } from '../../components/doseWords';
 import { askToDelete } from '../../components/ask';
 import { LongList } from '../../components/LongList';
 import { Row } from '../../components/Row';

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
-import { DoseCard, TakeAllButton, useLastTaken } from '../../components/DoseCard';
+import { DoseCard, TakeAllButton } from '../../components/DoseCard';
+import { useLastTaken } from '../../components/doseWords';
 import { ButtonRow, Rows, Section } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';

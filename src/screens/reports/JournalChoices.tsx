@@ -7,11 +7,8 @@ import { stampText } from '../../device/clockFormat';
 import type { DateRange } from '../../domain/days';
 import { toggled } from '../../domain/lists';
 import { excerpt } from '../../domain/words';
-import { useLoaded } from '../../hooks/useLoaded';
 import { journalIn } from '../../report/writingSections';
 import { useDiary } from '../../store/diaryStore';
-
-const SOURCES = ['journalEntries'] as const;
 
 interface Props {
   range: DateRange;
@@ -20,7 +17,6 @@ interface Props {
 }
 
 export function JournalChoices({ range, leftOut, onChange }: Props): ReactElement {
-  const loaded = useLoaded(SOURCES, range);
   const entries = journalIn(
     useDiary((state) => state.diary.journalEntries),
     range,
@@ -38,7 +34,7 @@ export function JournalChoices({ range, leftOut, onChange }: Props): ReactElemen
           />
         ))}
       </Rows>
-      {loaded && !entries.length && <Hint>There are none in these dates.</Hint>}
+      {!entries.length && <Hint>There are none in these dates.</Hint>}
     </Section>
   );
 }

@@ -93,7 +93,7 @@ export function ReportsScreen(): ReactElement {
         </Rows>
         <Hint>Journal and notes are private, so they start unticked each time.</Hint>
       </Section>
-      {draft.journal && range && (
+      {draft.journal && range && form.loaded && (
         <JournalChoices
           range={range}
           leftOut={draft.leftOut}

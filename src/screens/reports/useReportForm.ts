@@ -3,9 +3,10 @@ import type { ReportChoices } from '../../domain/settings';
 import { requireDate } from '../../domain/typed';
 import { fullDate } from '../../domain/words';
 import { type Form, useForm } from '../../hooks/useForm';
+import { useLoaded } from '../../hooks/useLoaded';
 import { chosenRange, requireReportRange } from '../../report/request';
 import { useDiary } from '../../store/diaryStore';
-import { createReport } from '../../store/reports';
+import { createReport, REPORT_SOURCES } from '../../store/reports';
 import { keepReportChoices } from '../../store/settings';
 import { attempt } from '../../store/toast';
 
@@ -23,6 +24,7 @@ interface ReportForm extends Form<Draft> {
   dates: TypedRange;
   /** Null while the typed dates do not make a range that a report can cover. */
   range: DateRange | null;
+  loaded: boolean;
   /** Changes a choice that is remembered. */
   choose(changes: Partial<ReportChoices>): void;
   typeDates(changes: Partial<TypedRange>): void;
@@ -58,16 +60,21 @@ export function useReportForm(): ReportForm {
     void attempt(keepReportChoices({ ...draft, ...changes }));
   };
 
+  const range = rangeIn(dates);
+  // Read while the choices are being made, so that Create PDF has less to wait for.
+  const loaded = useLoaded(REPORT_SOURCES, range ?? { from: today, to: today });
+
   return {
     ...form,
+    loaded,
     dates,
-    range: rangeIn(dates),
+    range,
     choose,
     typeDates(changes) {
       const typed = { ...dates, ...changes };
-      const range = rangeIn(typed);
+      const valid = rangeIn(typed);
       form.set({ typed });
-      if (range) choose({ range });
+      if (valid) choose({ range: valid });
     },
     create: (output) =>
       form.submit(async () => {

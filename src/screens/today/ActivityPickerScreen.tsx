@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useRef, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { overspendQuestion } from '../../components/ask';
 import { Button } from '../../components/Button';
@@ -35,7 +36,7 @@ export function ActivityPickerScreen(): ReactElement {
   const [mode, setMode] = useState<(typeof MODES)[number][0]>('now');
   const [search, setSearch] = useState('');
   const [costs, setCosts] = useState<Record<string, number>>({});
-  const [done, setDone] = useState(false);
+  const done = useRef(false);
   const form = useForm(() => ({ when: typedNow('diary') }));
 
   const dates = mode === 'earlier' ? datesMeantBy(form.draft.when.day, today) : [today];
@@ -43,6 +44,8 @@ export function ActivityPickerScreen(): ReactElement {
   const known = useLoaded(BALANCE_SOURCES, { from: date, to: date }) && dates.length === 1;
   const { budget, remaining, planned } = balanceOn(diary, date);
   const available = known ? remaining - (mode === 'plan' ? planned : 0) : null;
+  // After a save the screen closes before its rows need to be redrawn.
+  const shownAvailable = useDeferredValue(available);
   const status = present([
     date !== today && dayText(date, today),
     `${signed(remaining)} of ${budget} remaining`,
@@ -58,15 +61,19 @@ export function ActivityPickerScreen(): ReactElement {
     };
     return spendSpoons(entry, overspendQuestion(type.name, cost));
   };
-  const pick = (type: ActivityType, cost: number): Promise<boolean> =>
+  const pick = useLatestCallback((type: ActivityType, cost: number) =>
     form.submit(async () => {
-      const undo = done ? null : await record(type, cost);
+      const undo = done.current ? null : await record(type, cost);
       if (!undo) return;
-      setDone(true);
+      done.current = true;
       goBack();
       const day = date === today ? '' : ` (${dayText(date, today)})`;
       showToast(`${mode === 'plan' ? 'Planned' : 'Logged'} ${type.name}${day}`, { undo });
-    });
+    }),
+  );
+  const changeCost = useLatestCallback((type: ActivityType, cost: number) =>
+    setCosts({ ...costs, [type.id]: cost }),
+  );
 
   const matches = searchActivities(
     diary.activityTypes.filter((type) => !type.hidden),
@@ -105,19 +112,15 @@ export function ActivityPickerScreen(): ReactElement {
         items={byCategory(matches).flatMap(([category, own]) => [category, ...own])}
         keyOf={(type) => type.id}
         empty="No activity matches."
-        renderRow={(type) => {
-          const cost = costs[type.id] ?? type.cost;
-          const onCost = (changed: number): void => setCosts({ ...costs, [type.id]: changed });
-          return (
-            <PickerRow
-              name={type.name}
-              cost={cost}
-              available={available}
-              onPick={() => pick(type, cost)}
-              onCost={onCost}
-            />
-          );
-        }}
+        renderRow={(type) => (
+          <PickerRow
+            type={type}
+            cost={costs[type.id] ?? type.cost}
+            available={shownAvailable}
+            onPick={pick}
+            onCost={changeCost}
+          />
+        )}
       />
     </Screen>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
-import { whenText } from '../../components/DoseCard';
+import { whenText } from '../../components/doseWords';
 import { ButtonRow, Card } from '../../components/layout';
 import { Hint } from '../../components/Text';
 import { dateAt } from '../../domain/days';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { DoseCard, doseStatusText, TakeAllButton } from '../../components/DoseCard';
+import { DoseCard, TakeAllButton } from '../../components/DoseCard';
+import { doseStatusText } from '../../components/doseWords';
 import { Section } from '../../components/layout';
 import { Hint } from '../../components/Text';
 import { timeText } from '../../device/clockFormat';

@@ -1,22 +1,30 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
 import { NumberGrid } from '../../components/NumberGrid';
 import { Row } from '../../components/Row';
 import { openSheet } from '../../components/sheets';
 import { Hint } from '../../components/Text';
+import type { ActivityType } from '../../domain/records';
 import { signed } from '../../domain/words';
 
 interface Props {
-  name: string;
+  type: ActivityType;
   cost: number;
   /** The spoons there are before this activity, when the day is known. */
   available: number | null;
-  onPick: () => unknown;
-  onCost: (cost: number) => void;
+  onPick: (type: ActivityType, cost: number) => unknown;
+  onCost: (type: ActivityType, cost: number) => void;
 }
 
-export function PickerRow({ name, cost, available, onPick, onCost }: Props): ReactElement {
+export const PickerRow = memo(function PickerRow({
+  type,
+  cost,
+  available,
+  onPick,
+  onCost,
+}: Props): ReactElement {
+  const { name } = type;
   const left = available === null ? null : available - cost;
   const changeCost = (): void => {
     openSheet(name, (sheet) => (
@@ -26,7 +34,7 @@ export function PickerRow({ name, cost, available, onPick, onCost }: Props): Rea
           name="Spoons"
           value={cost}
           onPick={(value) => {
-            onCost(value);
+            onCost(type, value);
             sheet.close();
           }}
         />
@@ -39,10 +47,10 @@ export function PickerRow({ name, cost, available, onPick, onCost }: Props): Rea
       title={name}
       detail={left === null ? undefined : `Leaves ${signed(left)}`}
       detailTone={left !== null && left < 0 && cost > 0 ? 'warm' : 'muted'}
-      onPress={onPick}
+      onPress={() => onPick(type, cost)}
       action={
         <Button label={`${cost}`} about={`change the cost of ${name}`} onPress={changeCost} />
       }
     />
   );
-}
+});

@@ -5,13 +5,16 @@ import { spoonMeter } from '../../charts/spoons';
 import { Button } from '../../components/Button';
 import { Chart, useCardCanvas } from '../../components/Chart';
 import { ButtonRow, Card } from '../../components/layout';
-import { Text } from '../../components/Text';
+import { Hint, Text } from '../../components/Text';
+import { timeText } from '../../device/clockFormat';
+import { dateAt } from '../../domain/days';
 import { present } from '../../domain/lists';
 import { balanceOn, isLow } from '../../domain/spoons';
-import { signed } from '../../domain/words';
+import { signed, weekdayDate } from '../../domain/words';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { open } from '../../routes/routes';
 import { useDiary } from '../../store/diaryStore';
+import { useSetting } from '../../store/settings';
 import { editTodaysBudget } from './editBudget';
 
 function Meter(): ReactElement {
@@ -23,20 +26,20 @@ function Meter(): ReactElement {
   useAnnouncement(signed(remaining) + rest, false);
   return (
     <>
-      <Text aria-live="polite" aria-atomic size="figure" tone={low ? 'warm' : 'text'}>
+      <Text role="status" aria-live="polite" size="figure" tone={low ? 'warm' : 'text'}>
         {signed(remaining)}
         <Text size="title" tone="muted">
           {rest}
         </Text>
       </Text>
       <Chart drawing={spoonMeter(balance, width, low)} />
-      <Text size="small" tone="muted">
+      <Hint>
         {present([
           `Budget ${budget}`,
           `Used ${used}`,
           planned > 0 && `${planned} more planned`,
         ]).join(' · ')}
-      </Text>
+      </Hint>
       {planned > Math.max(0, remaining) && (
         <Text
           size="small"
@@ -47,6 +50,13 @@ function Meter(): ReactElement {
   );
 }
 
+/** In the small hours, says which day the meter is counting. */
+function LateNightHint(): ReactElement | null {
+  const day = useDiary(({ now, today }) => today !== dateAt(now) && today);
+  const startsAt = useSetting('dayStartsAt');
+  return day ? <Hint>{`Counting ${weekdayDate(day)}, until ${timeText(startsAt)}.`}</Hint> : null;
+}
+
 export function SpoonCard(): ReactElement {
   return (
     <Card>
@@ -55,6 +65,7 @@ export function SpoonCard(): ReactElement {
         <Button look="main" label="Add activity" onPress={() => open('ActivityPicker', {})} />
         <Button look="link" label="Edit today's budget" onPress={editTodaysBudget} />
       </ButtonRow>
+      <LateNightHint />
     </Card>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
+import { AfterFirstFrame } from '../../components/AfterFirstFrame';
 import { GoalCard } from '../../components/GoalCard';
 import { Section } from '../../components/layout';
 import { Screen } from '../../components/Screen';
@@ -40,9 +41,11 @@ export function TodayScreen(): ReactElement {
         <SymptomButtons />
       </Section>
       <CrashCard />
-      <NextDoses />
-      <TodaysActivities />
-      <ActiveGoals />
+      <AfterFirstFrame>
+        <NextDoses />
+        <TodaysActivities />
+        <ActiveGoals />
+      </AfterFirstFrame>
     </Screen>
   );
 }

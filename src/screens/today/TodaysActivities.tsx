@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { ActivityRow } from '../../components/ActivityRow';
@@ -11,7 +11,7 @@ import { Text } from '../../components/Text';
 import { newestFirst } from '../../domain/days';
 import { remove } from '../../domain/edits';
 import { nameFinder } from '../../domain/libraries';
-import type { Plan } from '../../domain/records';
+import type { ActivityEntry, Plan } from '../../domain/records';
 import { spoonsText } from '../../report/sentences';
 import { open } from '../../routes/routes';
 import { save, useDiary } from '../../store/diaryStore';
@@ -42,13 +42,13 @@ function PlanRow({ plan, name }: { plan: Plan; name: string }): ReactElement {
   );
 }
 
-function Entries(): ReactElement {
-  const entries = useDiary(
-    useShallow(({ diary, today }) => diary.activityEntries.filter(({ date }) => date === today)),
-  );
-  const plans = useDiary(
-    useShallow(({ diary, today }) => diary.plans.filter(({ date }) => date === today)),
-  );
+const Entries = memo(function Entries({
+  entries,
+  plans,
+}: {
+  entries: ActivityEntry[];
+  plans: Plan[];
+}): ReactElement {
   const nameOf = nameFinder(useDiary((state) => state.diary.activityTypes));
   if (!entries.length && !plans.length) {
     return (
@@ -67,12 +67,20 @@ function Entries(): ReactElement {
       ))}
     </Rows>
   );
-}
+});
 
 export function TodaysActivities(): ReactElement {
+  const entries = useDiary(
+    useShallow(({ diary, today }) => diary.activityEntries.filter(({ date }) => date === today)),
+  );
+  const plans = useDiary(
+    useShallow(({ diary, today }) => diary.plans.filter(({ date }) => date === today)),
+  );
+  // The meter is drawn first, and this list a moment later.
+  const [shownEntries, shownPlans] = [useDeferredValue(entries), useDeferredValue(plans)];
   return (
     <Section title="Today's activities">
-      <Entries />
+      <Entries entries={shownEntries} plans={shownPlans} />
       <Button
         look="link"
         icon="star"

@@ -1,0 +1,36 @@
+import { timeText } from '../device/clockFormat';
+import { clockAt, clockIn, dateAt, dateIn, type DateKey, type Stamp } from '../domain/days';
+import { isWaiting, LAST_TAKEN_DAYS, lastTaken, takenAt } from '../domain/doseDay';
+import { type Dose, snoozedUntil } from '../domain/doses';
+import { dayText } from '../domain/words';
+import { useDiary } from '../store/diaryStore';
+
+export function whenText(stamp: Stamp, today: DateKey): string {
+  const day = dayText(dateIn(stamp), today).replace(/^(Today|Yesterday)$/, (word) =>
+    word.toLowerCase(),
+  );
+  return `${day} at ${timeText(clockIn(stamp))}`;
+}
+
+export function doseStatusText(dose: Dose, now: number): string {
+  const until = snoozedUntil(dose);
+  if (dose.status === 'taken' && dose.event) {
+    const at = takenAt(dose.event);
+    return at ? `Marked taken at ${timeText(clockIn(at))}` : 'Marked taken later';
+  }
+  if (dose.status === 'skipped') return 'Skipped';
+  if (until && until > now) return `Snoozed until ${timeText(clockAt(until))}`;
+  if (dose.status === 'missed') return 'Missed: no answer recorded';
+  return isWaiting(dose, now) ? 'Due' : 'Not due yet';
+}
+
+export function useLastTaken(medicationId: string): string {
+  const [events, now] = [
+    useDiary((state) => state.diary.doseEvents),
+    useDiary((state) => state.now),
+  ];
+  const last = lastTaken(events, medicationId, now);
+  return last
+    ? `Last taken ${whenText(last, dateAt(now))}`
+    : `None marked taken in the last ${LAST_TAKEN_DAYS} days`;
+}
