@@ -6,6 +6,7 @@ const port = process.env.PORT ?? '4173';
 
 export default defineConfig({
   testDir: 'e2e',
+  testIgnore: process.env.PICTURES ? [] : ['pictures.spec.js'],
   fullyParallel: true,
   workers: '75%',
   timeout: 120_000,

@@ -149,7 +149,7 @@ test('dose history corrects a whole day at once', async ({ app }) => {
   await app.startFrom(SAMPLE);
   await app.go('Medications');
   await app.tap('History');
-  await app.tap('Mark these 2 due doses taken');
+  await app.tap('Mark 2 doses as taken (5 Jan)');
   await expect(app.text('Marked taken later')).toHaveCount(2);
 });
 

@@ -20,7 +20,7 @@ const WORDS = {
 };
 
 /** Everything as long as the app allows, all at once. */
-function crowded(unit) {
+function crowded(unit, passage = 400) {
   const text = (length) => unit.repeat(length).slice(0, length);
   const diary = diaryOf({ days: 120, changingBudget: true });
   const renamed = (type, index) => ({ ...type, name: `${index} ${text(57)}` });
@@ -54,9 +54,9 @@ function crowded(unit) {
     {
       ...last(110),
       name: text(60),
-      whatHelps: text(400),
-      duringCrash: text(400),
-      toDiscuss: text(400),
+      whatHelps: text(passage),
+      duringCrash: text(passage),
+      toDiscuss: text(passage),
     },
   ];
 }
@@ -73,6 +73,7 @@ export const REPORTS = {
   '366 days': () => [diaryOf({ days: 400, busy: true }), last(366)],
   sparse: () => [diaryOf({ days: 90, missing: 0.9 }), last(90)],
   'long text': () => crowded('Wander slowly homeward with Mum '),
+  'long names': () => crowded('Wander slowly homeward with Mum ', 200),
   'long wide text': () => crowded('散歩と休憩'),
   'many short lines': () => crowded('Tea\n'),
   empty: () => [diaryOf({ days: 30 }), { range: { from: '2026-01-01', to: '2026-01-31' } }],

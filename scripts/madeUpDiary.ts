@@ -50,7 +50,7 @@ const MEDICATIONS: [string, string, string[]][] = [
   ['Melatonin', '2 mg', ['22:00']],
 ];
 
-export function seededRandom(seed: number): () => number {
+function seededRandom(seed: number): () => number {
   let state = seed;
   return () => {
     state = (state + 0x6d2b79f5) | 0;

@@ -66,6 +66,7 @@ describe('a file that was saved again restores the same', () => {
   const text = JSON.stringify(file, null, 2);
   test.each([
     ['with a byte-order mark and CRLF', Buffer.from(`\ufeff${text.replaceAll('\n', '\r\n')}`)],
+    ['with times spelled another way', Buffer.from(text.replace(/T([\d:]+)\+00:00/g, ' $1+0000'))],
     ['as UTF-16', Buffer.from(`\ufeff${text}`, 'utf16le')],
     ['as big-endian UTF-16', Buffer.from(`\ufeff${text}`, 'utf16le').swap16()],
     [

@@ -219,3 +219,40 @@ test('a new time zone restarts the app, but not over an open form', async () => 
   await tap('Cancel');
   expect(Expo.reloadAppAsync).toHaveBeenCalled();
 });
+
+test('someone awake at night is offered the day that they woke on', async () => {
+  await start(3, '2027-01-06 02:30');
+  await go('Settings');
+  await tap('My day starts at');
+  await type('Time', '4am');
+  await tap('Save');
+  await go('Today');
+  sees('Counting Tue 5 Jan 2027, until 04:00.');
+  await go('Sleep');
+  await tap('Log sleep');
+  expect(field('Wake date').props.value).toBe('5 Jan 2027');
+});
+
+test('doses due together are marked in one tap, and one taken as needed in another', async () => {
+  await start(10, '2027-01-06 07:00');
+  for (const [name, time] of [
+    ['A', '08:00'],
+    ['B', '08:00'],
+    ['C', '09:00'],
+  ])
+    await addMedication(name, time);
+  await tap('Add medication');
+  await type('Name', 'D');
+  await tap('Remove time 1');
+  await tap('Save');
+  await pass(3 * HOUR);
+  await tap('Mark 2 doses as taken (08:00)');
+  await tap('Log dose');
+  expect(state().doses.map(({ name, status }) => `${name} ${status}`)).toEqual([
+    'A taken',
+    'B taken',
+    'C pending',
+    'D taken',
+  ]);
+  sees('As needed · Last marked taken today at 10:00');
+});

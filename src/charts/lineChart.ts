@@ -12,7 +12,10 @@ export interface Series {
 }
 
 export function lineChart({ dates, values, max, bars = [] }: Series, canvas: Canvas): Drawing {
-  const top = Math.ceil(Math.max(max, ...values.map((value) => value ?? 0)));
+  const top = Math.max(
+    max,
+    ...values.map((value) => (value && value > max ? 2 * Math.ceil(value / 2) : 0)),
+  );
   const columns = columnsFor(dates.length, canvas);
   const panel = panelFor(canvas.fontSize * 0.8, 96, top);
   const barWidth = Math.min(columns.step * 0.7, 40);

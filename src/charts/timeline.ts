@@ -57,6 +57,14 @@ function spoonBars(days: readonly Day[], columns: Columns, panel: Panel): Shape[
   ];
 }
 
+function budgetKey({ width, fontSize }: Canvas, baseline: number): Shape[] {
+  const d = `M${round(width - textWidth('budget', fontSize) - 22)} ${round(baseline - fontSize * 0.3)}h21`;
+  return [
+    { kind: 'stroke', ink: 'label', width: 1, dash: '3 3', d },
+    label(width, baseline, 'budget', 'end'),
+  ];
+}
+
 /** Each run of crash days is shaded and capped with a line, and named where the word fits. */
 function crashBands(days: readonly Day[], columns: Columns, top: number, bottom: number): Shape[] {
   const { left, step, fontSize, width } = columns;
@@ -101,7 +109,8 @@ export function timelineChart(
 
   if (options.spoons) {
     const max = Math.max(...days.map((day) => Math.max(day.budget, day.used ?? 0)));
-    const panel = addPanel('Spoons used (- - budget)', max);
+    shapes.push(...budgetKey(canvas, bottom + fontSize + 6));
+    const panel = addPanel('Spoons used', max);
     const budget = days[0]?.budget ?? 0;
     const isClear = Math.min(budget, max - budget) * (options.panelHeight / max) > fontSize;
     shapes.push(

@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 
 import { timeText } from '../device/clockFormat';
-import { dateAt } from '../domain/days';
+import { clockAt, dateAt } from '../domain/days';
 import type { Answer } from '../domain/doseAnswers';
 import { isWaiting } from '../domain/doseDay';
 import { type Dose, doseTitle, isAnswered, isOpen, shownTime } from '../domain/doses';
+import { groupBy } from '../domain/lists';
 import { SNOOZE_MINUTES } from '../domain/settings';
 import { dayText } from '../domain/words';
 import { useDiary } from '../store/diaryStore';
@@ -45,7 +46,7 @@ function offerSnooze(dose: Dose): void {
 }
 
 /** Its buttons keep their places after an answer, so that a double tap changes nothing. */
-export function DoseCard({ dose }: { dose: Dose }): ReactElement {
+function DoseCard({ dose }: { dose: Dose }): ReactElement {
   const now = useDiary((state) => state.now);
   const last = useLastTaken(dose.medicationId);
   const today = dateAt(now);
@@ -93,20 +94,31 @@ export function DoseCard({ dose }: { dose: Dose }): ReactElement {
 /** For when several doses are due and unanswered. */
 export function TakeAllButton({
   doses,
-  about,
+  which,
 }: {
   doses: readonly Dose[];
-  about?: string;
+  which: string;
 }): ReactElement | null {
   const now = useDiary((state) => state.now);
   const due = doses.filter((dose) => !isAnswered(dose) && dose.dueAt <= now);
   if (due.length < 2) return null;
   return (
     <Button
-      look="link"
-      label={`Mark these ${due.length} due doses taken`}
-      about={about}
+      look="outline"
+      label={`Mark ${due.length} doses as taken (${which})`}
       onPress={() => answer(due, { status: 'taken' })}
     />
   );
+}
+
+/** Doses that fall due together can be marked in one tap, above their cards. */
+export function DoseList({ doses }: { doses: readonly Dose[] }): ReactElement[] {
+  return [...groupBy(doses, (dose) => dose.dueAt)].map(([dueAt, together]) => (
+    <Fragment key={dueAt}>
+      <TakeAllButton doses={together} which={timeText(clockAt(dueAt))} />
+      {together.map((dose) => (
+        <DoseCard key={dose.key} dose={dose} />
+      ))}
+    </Fragment>
+  ));
 }

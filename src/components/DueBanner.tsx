@@ -5,7 +5,7 @@ import { isWaiting } from '../domain/doseDay';
 import type { Dose } from '../domain/doses';
 import { useDiary } from '../store/diaryStore';
 import { Button } from './Button';
-import { DoseCard } from './DoseCard';
+import { DoseList } from './DoseCard';
 import { openSheet, type Sheet } from './sheets';
 
 function dueDoses({ doses, now, diary }: ReturnType<typeof useDiary.getState>): Dose[] {
@@ -20,9 +20,7 @@ function DueSheet({ sheet, keys }: { sheet: Sheet; keys: string[] }): ReactEleme
   const doses = useDiary((state) => state.doses).filter((dose) => keys.includes(dose.key));
   return (
     <>
-      {doses.map((dose) => (
-        <DoseCard key={dose.key} dose={dose} />
-      ))}
+      <DoseList doses={doses} />
       <Button look="link" label="Close" onPress={sheet.close} />
     </>
   );

@@ -49,7 +49,7 @@ export function NumberGrid({
 
 const useStyles = themedStyles((palette) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
-  cell: { padding: space.xs, minWidth: target.scale + space.sm },
+  cell: { padding: space.xs, minWidth: target.scale },
   number: {
     minHeight: target.scale + space.xs,
     alignItems: 'center',

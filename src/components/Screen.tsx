@@ -1,6 +1,7 @@
 import { DrawerActions, useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { hideToast } from '../store/toast';
 import { IconButton } from './Button';
 import { DueBanner } from './DueBanner';
 import { Page, type PageProps, PageToast } from './Page';
@@ -25,13 +26,13 @@ export function useGoBack(): () => void {
 /** A page inside the navigator, with the menu or a way back. */
 export function Screen(props: PageProps): ReactElement {
   const [navigation, route, goBack] = [useNavigation(), useRoute(), useGoBack()];
+  const openMenu = (): void => {
+    hideToast();
+    navigation.dispatch(DrawerActions.openDrawer());
+  };
   const leading =
     navigation.getState()?.type === 'drawer' ? (
-      <IconButton
-        icon="menu"
-        name="Open menu"
-        onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
-      />
+      <IconButton icon="menu" name="Open menu" onPress={openMenu} />
     ) : (
       <IconButton icon="arrow-left" name="Back" onPress={goBack} />
     );

@@ -2,7 +2,7 @@ import { timeText } from '../device/clockFormat';
 import { clockAt, clockIn, dateAt, dateIn, type DateKey, type Stamp } from '../domain/days';
 import { isWaiting, LAST_TAKEN_DAYS, lastTaken, takenAt } from '../domain/doseDay';
 import { type Dose, snoozedUntil } from '../domain/doses';
-import { dayText } from '../domain/words';
+import { dayText, shortDate } from '../domain/words';
 import { useDiary } from '../store/diaryStore';
 
 export function whenText(stamp: Stamp, today: DateKey): string {
@@ -16,7 +16,9 @@ export function doseStatusText(dose: Dose, now: number): string {
   const until = snoozedUntil(dose);
   if (dose.status === 'taken' && dose.event) {
     const at = takenAt(dose.event);
-    return at ? `Marked taken at ${timeText(clockIn(at))}` : 'Marked taken later';
+    if (!at) return 'Marked taken later';
+    const day = dateIn(at) === dose.date ? '' : ` on ${shortDate(dateIn(at))}`;
+    return `Marked taken at ${timeText(clockIn(at))}${day}`;
   }
   if (dose.status === 'skipped') return 'Skipped';
   if (until && until > now) return `Snoozed until ${timeText(clockAt(until))}`;
@@ -31,6 +33,6 @@ export function useLastTaken(medicationId: string): string {
   ];
   const last = lastTaken(events, medicationId, now);
   return last
-    ? `Last taken ${whenText(last, dateAt(now))}`
+    ? `Last marked taken ${whenText(last, dateAt(now))}`
     : `None marked taken in the last ${LAST_TAKEN_DAYS} days`;
 }

@@ -20,9 +20,9 @@ export const COST = { min: 0, max: 10 };
 export const BPM = { min: 20, max: 250 };
 export const JOURNAL_LIMIT = 10_000;
 /** A draft may run past the entry's limit, so that pasted text can be shortened later. */
-export const DRAFT_LIMIT = 80_000;
+const DRAFT_LIMIT = 80_000;
 export const TIMES_LIMIT = 24;
-export const GOAL_PERIODS = ['daily', 'weekly', 'monthly', 'once'] as const;
+const GOAL_PERIODS = ['daily', 'weekly', 'monthly', 'once'] as const;
 const SYMPTOM_KEYS = [
   'fatigue',
   'brainFog',
@@ -38,7 +38,7 @@ const record = <Shape extends z.core.$ZodLooseShape>(shape: Shape): z.ZodMiniObj
 
 const name = filledText(60, 'Enter a name.');
 const note = z.optional(text(1000));
-export const cost = whole(COST.min, COST.max);
+const cost = whole(COST.min, COST.max);
 export const scale = whole(0, 10);
 const journalKind = oneOf(['journal', 'gratitude']);
 

@@ -1,7 +1,11 @@
 import { adherenceOf } from '../domain/adherence';
 import { doseTitle } from '../domain/doses';
 import { crashFigures } from '../domain/insights/crashPattern';
-import { medicationCourses } from '../domain/insights/medicationChanges';
+import {
+  ADDED,
+  type MedicationCourse,
+  medicationCourses,
+} from '../domain/insights/medicationChanges';
 import type { Day, Period } from '../domain/insights/period';
 import { isComparable, symptomFigures, worstFirst } from '../domain/insights/symptoms';
 import { higherIsBetter } from '../domain/libraries';
@@ -64,12 +68,18 @@ function worstSymptoms({ diary, days }: Period): Markup {
 function medications({ period, doses, timeText }: Report): Markup {
   const courses = medicationCourses(period.diary, period.range, timeText);
   if (!courses.length) return html`<h2>Medications</h2><p>None in the diary for these dates.</p>`;
-  const lines = courses.slice(0, MEDICATIONS_SHOWN).map(({ schedule, changes }) => {
-    const last = changes.at(-1);
-    const now = `${doseTitle(schedule)}, ${scheduleText(schedule, timeText)}`;
-    const change = last ? `${shortDate(last.date)}: ${last.text}` : '';
-    return html`<li>${change ? `${oneLine(now, 54)}. ${oneLine(change, 44)}` : oneLine(now, 98)}</li>`;
-  });
+  const changed = ({ changes }: MedicationCourse): number =>
+    Number(changes.some(({ text }) => text !== ADDED));
+  // Those that changed come first, since the page may not hold them all.
+  const lines = courses
+    .sort((a, b) => changed(b) - changed(a))
+    .slice(0, MEDICATIONS_SHOWN)
+    .map(({ schedule, changes }) => {
+      const last = changes.at(-1);
+      const now = `${doseTitle(schedule)}, ${scheduleText(schedule, timeText)}`;
+      const change = last ? `${shortDate(last.date)}: ${last.text}` : '';
+      return html`<li>${change ? `${oneLine(now, 54)}. ${oneLine(change, 44)}` : oneLine(now, 98)}</li>`;
+    });
   const more = courses.length - lines.length;
   return html`<h2>Medications</h2><ul>${lines}</ul><p>${more > 0 && `The list continues under “Medications and adherence”, with ${more} more. `}Adherence: ${adherenceText(adherenceOf(doses))}. ${MISSED_MEANS}</p>`;
 }

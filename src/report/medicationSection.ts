@@ -29,7 +29,7 @@ function row(title: string, schedule: string, doses: readonly Dose[]): string[] 
   const counts = [adherence.taken, adherence.skipped, adherence.missed];
   return [
     title,
-    extra ? `${schedule} (${counted(extra, 'dose')} taken as needed)` : schedule,
+    extra ? `${schedule}; ${counted(extra, 'unscheduled dose')} taken` : schedule,
     ...counts.map((count) => (adherence.percent === null ? '–' : `${count}`)),
     percentText(adherence),
   ];

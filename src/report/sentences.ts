@@ -99,7 +99,9 @@ export function overBudgetFinding({ state, gap, span, over, within }: AfterOverB
 }
 
 export const overBudgetBasis = ({ over, within }: AfterOverBudget): string =>
-  `Based on ${daysText(over)} over budget and ${within} within it.`;
+  over + within
+    ? `Based on the ${daysText(over + within)} with enough logged to compare: ${over} over budget and ${within} within it.`
+    : 'No day has enough logged around it to compare yet.';
 
 /** The timeline for someone who cannot see it. */
 export function timelineAlternative(

@@ -34,6 +34,27 @@ const MAY_BE_ABSENT: Collection[] = [
   'gaps',
 ];
 
+const STAMP_FIELDS = new Set([
+  'at',
+  'time',
+  'start',
+  'end',
+  'bedtime',
+  'wake',
+  'since',
+  'until',
+  'scheduledAt',
+  'actedAt',
+  'snoozeUntil',
+  'createdAt',
+  'disclaimerAcceptedAt',
+  'backupPreparedAt',
+]);
+
+/** Other tools write a space for the T, or an offset without its colon. */
+const inOneSpelling = (stamp: string): string =>
+  stamp.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+
 type Fields = Record<string, unknown>;
 
 const isObject = (value: unknown): value is Fields =>
@@ -104,7 +125,12 @@ function eachRecord<T>(
 
 function readRecord<C extends Collection>(collection: C, raw: unknown): Records[C] {
   if (isObject(raw)) {
-    for (const field in raw) if (raw[field] === null) delete raw[field];
+    for (const field in raw) {
+      const value = raw[field];
+      if (value === null) delete raw[field];
+      else if (STAMP_FIELDS.has(field) && typeof value === 'string')
+        raw[field] = inOneSpelling(value);
+    }
     if (collection === 'symptomEntries' && typeof raw.at === 'string') raw.date ??= dateIn(raw.at);
   }
   return checked(schemaOf(collection), raw);

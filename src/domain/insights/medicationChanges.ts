@@ -1,8 +1,10 @@
 import { type Clock, dateIn, type DateKey, type DateRange, isWithin } from '../days';
-import { doseTitle, type Schedule, schedulesOf } from '../doses';
+import { type Schedule, schedulesOf } from '../doses';
 import { compareText } from '../lists';
 import { scheduleText } from '../medications';
 import type { Diary, Medication } from '../records';
+
+export const ADDED = 'Added to the diary';
 
 export interface MedicationChange {
   date: DateKey;
@@ -24,8 +26,15 @@ export function medicationCourses(
   range: DateRange,
   timeText: (clock: Clock) => string,
 ): MedicationCourse[] {
-  const describe = (schedule: Schedule): string =>
-    `${doseTitle(schedule)}, ${scheduleText(schedule, timeText)}`;
+  const facts = (own: Schedule): string[] => [
+    own.name,
+    own.dose || 'no dose given',
+    scheduleText(own, timeText),
+  ];
+  const differences = (before: Schedule, after: Schedule): string[] =>
+    facts(before).flatMap((fact, index) =>
+      fact === facts(after)[index] ? [] : [`${fact} → ${facts(after)[index]}`],
+    );
   return diary.medications
     .flatMap((medication): MedicationCourse[] => {
       const all = schedulesOf(diary, medication);
@@ -37,11 +46,11 @@ export function medicationCourses(
       if (!schedule) return [];
       const changes = all.flatMap((own, index) => {
         const [before, after] = [all[index - 1], all[index + 1]];
-        const start = !before
-          ? 'Added to the diary'
-          : before.until === own.since
-            ? `Changed from ${describe(before)}`
-            : 'Resumed';
+        const start = before
+          ? [...(before.until === own.since ? [] : ['Resumed']), ...differences(before, own)].join(
+              '; ',
+            )
+          : ADDED;
         const ends = own.until && own.until !== after?.since;
         const end = after || medication.paused ? 'Paused' : 'Stopped';
         return [

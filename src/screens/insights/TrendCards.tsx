@@ -100,7 +100,7 @@ function CrashesPerWeek({ period }: { period: Period }): ReactElement {
       {withCrash.map((week) => (
         <Spread key={week.key}>
           <Text size="small">{shortRange(week)}</Text>
-          <Text size="small">{`${week.crashesStarted} started · ${daysText(week.daysInCrash)} in a crash`}</Text>
+          <Text size="small">{`${week.crashesStarted} started · ${week.daysInCrash} of ${daysText(week.days.length)} in a crash`}</Text>
         </Spread>
       ))}
       <Hint>{`Weeks run from Monday, so the first and last may be short. The diary was ${loggedText(period)}.${open}`}</Hint>

@@ -18,10 +18,13 @@ function WeekFacts({
   week: RankedWeek;
 }): ReactElement {
   const activities = week.activities.map(({ name, times }) => `${name} ×${times}`).join(', ');
+  const crash = week.daysInCrash
+    ? ` In a crash on ${week.daysInCrash} of ${daysText(week.days.length)}.`
+    : '';
   return (
     <View>
       <Text size="strong">{`${title}: ${shortRange(week)}`}</Text>
-      <Text>{`Fatigue ${outOfTen(week.fatigue)}, rated on ${daysText(week.fatigue.days)}.`}</Text>
+      <Text>{`Fatigue ${outOfTen(week.fatigue)}, rated on ${daysText(week.fatigue.days)}.${crash}`}</Text>
       <Text>{activities ? `${lead}: ${activities}.` : 'No activities were logged.'}</Text>
     </View>
   );
@@ -37,8 +40,8 @@ export function WeeksCard({ period }: { period: Period }): ReactElement {
           <WeekFacts title="Best week" lead="What there was room for" week={result.best} />
           <WeekFacts title="Worst week" lead="Logged most often" week={result.worst} />
           <Text>
-            People do more when they feel better. This does not mean that doing more made the week
-            better.
+            People do more when they feel better. These lists do not show what made a week better or
+            worse.
           </Text>
         </>
       ) : (

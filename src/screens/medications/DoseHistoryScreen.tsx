@@ -13,7 +13,7 @@ import { timeText } from '../../device/clockFormat';
 import { dateAt, type DateKey, rangeEnding } from '../../domain/days';
 import { type Dose, dosesIn, doseTitle, isAnswered, shownTime } from '../../domain/doses';
 import { compareText, groupBy } from '../../domain/lists';
-import { dayText, weekdayDate } from '../../domain/words';
+import { dayText, shortDate, weekdayDate } from '../../domain/words';
 import { useLoaded } from '../../hooks/useLoaded';
 import { monthsWith, useDiary } from '../../store/diaryStore';
 
@@ -84,7 +84,7 @@ export function DoseHistoryScreen(): ReactElement {
         empty="Doses will be listed here once they fall due."
         renderRow={(item) =>
           'unanswered' in item ? (
-            <TakeAllButton doses={item.unanswered} about={weekdayDate(item.date)} />
+            <TakeAllButton doses={item.unanswered} which={shortDate(item.date)} />
           ) : (
             <Row
               title={doseTitle(item)}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
-import { DoseCard, TakeAllButton } from '../../components/DoseCard';
+import { DoseList, TakeAllButton } from '../../components/DoseCard';
 import { useLastTaken } from '../../components/doseWords';
 import { ButtonRow, Rows, Section } from '../../components/layout';
 import { Row } from '../../components/Row';
@@ -10,8 +10,8 @@ import { shieldLastTap } from '../../components/TapShield';
 import { Text } from '../../components/Text';
 import { timeText } from '../../device/clockFormat';
 import { dosesOfTheDay } from '../../domain/doseDay';
-import { doseTitle } from '../../domain/doses';
-import { present } from '../../domain/lists';
+import { doseTitle, isAnswered } from '../../domain/doses';
+import { distinct, present } from '../../domain/lists';
 import { scheduleText, stateOf } from '../../domain/medications';
 import type { Medication } from '../../domain/records';
 import { open } from '../../routes/routes';
@@ -22,10 +22,12 @@ import { ReminderNotices } from './ReminderNotices';
 
 const STATE_WORDS = { active: undefined, paused: 'Paused', stopped: 'Stopped' };
 
+const isAsNeeded = ({ active, times }: Medication): boolean => active && !times.length;
+
 function MedicationRow({ medication }: { medication: Medication }): ReactElement {
   const last = useLastTaken(medication.id);
   const title = doseTitle(medication);
-  const asNeeded = medication.active && !medication.times.length;
+  const asNeeded = isAsNeeded(medication);
   const take = (): void => {
     shieldLastTap();
     void attempt(takeAsNeeded(medication), `${title}: taken`);
@@ -39,17 +41,42 @@ function MedicationRow({ medication }: { medication: Medication }): ReactElement
       ]).join(' · ')}
       value={STATE_WORDS[stateOf(medication)]}
       onPress={() => open('MedicationForm', { medication })}
-      action={asNeeded && <Button label="Taken" about={title} onPress={take} />}
+      action={asNeeded && <Button label="Log dose" about={title} onPress={take} />}
     />
+  );
+}
+
+function MedicationSection({
+  title,
+  medications,
+}: {
+  title: string;
+  medications: Medication[];
+}): ReactElement | null {
+  if (!medications.length) return null;
+  return (
+    <Section title={title}>
+      <Rows>
+        {medications.map((medication) => (
+          <MedicationRow key={medication.id} medication={medication} />
+        ))}
+      </Rows>
+    </Section>
   );
 }
 
 export function MedicationsScreen(): ReactElement {
   const medications = useDiary((state) => state.diary.medications);
+  const now = useDiary((state) => state.now);
   const doses = dosesOfTheDay(
     useDiary((state) => state.doses),
-    useDiary((state) => state.now),
+    now,
   );
+  const dueTimes = distinct(
+    doses.filter((dose) => !isAnswered(dose) && dose.dueAt <= now).map((dose) => dose.dueAt),
+  ).length;
+  const asNeeded = medications.filter(isAsNeeded);
+  const others = medications.filter((own) => !isAsNeeded(own));
   const footer = (
     <ButtonRow>
       <Button look="outline" label="History" onPress={() => open('DoseHistory', {})} />
@@ -59,25 +86,18 @@ export function MedicationsScreen(): ReactElement {
   return (
     <Screen title="Medications" footer={footer}>
       <ReminderNotices />
+      <MedicationSection title="When needed" medications={asNeeded} />
       {doses.length > 0 && (
         <Section title="Today's doses">
-          {doses.map((dose) => (
-            <DoseCard key={dose.key} dose={dose} />
-          ))}
-          <TakeAllButton doses={doses} />
+          <DoseList doses={doses} />
+          {dueTimes > 1 && <TakeAllButton doses={doses} which="all due so far" />}
         </Section>
       )}
-      {medications.length ? (
-        <Section title="Your medications">
-          <Rows>
-            {[...medications]
-              .sort((a, b) => Number(b.active) - Number(a.active))
-              .map((medication) => (
-                <MedicationRow key={medication.id} medication={medication} />
-              ))}
-          </Rows>
-        </Section>
-      ) : (
+      <MedicationSection
+        title="Your medications"
+        medications={others.sort((a, b) => Number(b.active) - Number(a.active))}
+      />
+      {!medications.length && (
         <Text tone="muted">
           No medications yet. Add one to get quiet reminders, and to see whether you took it.
         </Text>

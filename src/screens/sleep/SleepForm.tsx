@@ -9,7 +9,7 @@ import { Text } from '../../components/Text';
 import { NoteField } from '../../components/TextField';
 import { DateField, TimeField } from '../../components/timeFields';
 import { timeText } from '../../device/clockFormat';
-import { clockIn, dateAt, dateIn } from '../../domain/days';
+import { type Clock, clockAt, clockIn, dateAt, dateIn, type DateKey } from '../../domain/days';
 import { freshId, remove } from '../../domain/edits';
 import { InputError } from '../../domain/inputError';
 import { REFRESHMENT_ENDS, sleepMinutes, type SleepTimes, sleepTimes } from '../../domain/sleep';
@@ -23,17 +23,24 @@ import {
 import { durationText, fullDate } from '../../domain/words';
 import { useForm } from '../../hooks/useForm';
 import type { ScreenProps } from '../../routes/routes';
-import { save, useDiary } from '../../store/diaryStore';
+import { rightNow, save, useDiary } from '../../store/diaryStore';
 import { saveSleep } from '../../store/entries';
+
+/** For someone still up from the day before, the last waking was on that day. */
+function likelyWakeDate(usualWake: Clock): DateKey {
+  const { now, today } = rightNow();
+  return usualWake > clockAt(now) ? today : dateAt(now);
+}
 
 export function SleepForm({ route }: ScreenProps<'SleepForm'>): ReactElement {
   const { sleep, last = sleep } = route.params;
   const today = useDiary((state) => dateAt(state.now));
+  const usualWake = last ? clockIn(last.wake) : '08:00';
   const form = useForm(() => ({
     id: sleep?.id ?? freshId(),
-    date: fullDate(sleep ? dateIn(sleep.wake) : today),
+    date: fullDate(sleep ? dateIn(sleep.wake) : likelyWakeDate(usualWake)),
     bedtime: timeText(last ? clockIn(last.bedtime) : '23:00'),
-    wake: timeText(last ? clockIn(last.wake) : '08:00'),
+    wake: timeText(usualWake),
     refreshment: sleep?.refreshment ?? null,
     wakeUps: `${sleep?.wakeUps ?? 0}`,
     note: sleep?.note ?? '',

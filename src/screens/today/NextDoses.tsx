@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { DoseCard, TakeAllButton } from '../../components/DoseCard';
+import { DoseList } from '../../components/DoseCard';
 import { doseStatusText } from '../../components/doseWords';
 import { Section } from '../../components/layout';
 import { Hint } from '../../components/Text';
@@ -32,10 +32,7 @@ export function NextDoses(): ReactElement | null {
   }
   return (
     <Section title="Doses">
-      {shown.map((dose) => (
-        <DoseCard key={dose.key} dose={dose} />
-      ))}
-      <TakeAllButton doses={shown} />
+      <DoseList doses={shown} />
       {lines.length > 0 && <Hint>{lines.join('\n')}</Hint>}
     </Section>
   );
