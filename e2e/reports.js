@@ -49,11 +49,11 @@ function crowded(unit, passage = 400) {
           symptomIds: diary.symptomTypes.map(({ id }) => id),
         },
       ],
-      gaps: [{ collection: 'symptomEntries', month: '2026-12' }],
+      gaps: passage === 400 ? [{ collection: 'symptomEntries', month: '2026-12' }] : [],
     },
     {
       ...last(110),
-      name: text(60),
+      name: text(passage === 400 ? 60 : 30),
       whatHelps: text(passage),
       duringCrash: text(passage),
       toDiscuss: text(passage),

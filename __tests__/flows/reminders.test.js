@@ -5,7 +5,12 @@ import { DAY, stampAt } from '../../src/domain/days';
 import { nextDoses } from '../../src/domain/doseDay';
 import { dosesIn } from '../../src/domain/doses';
 import { save } from '../../src/store/diaryStore';
-import { answerDoses, saveMedication, takeAsNeeded } from '../../src/store/medications';
+import {
+  answerDoses,
+  deleteMedication,
+  saveMedication,
+  takeAsNeeded,
+} from '../../src/store/medications';
 import { askForPermission, sendTestReminder, useReminders } from '../../src/store/reminders';
 import { createReport } from '../../src/store/reports';
 import { changeSettings } from '../../src/store/settings';
@@ -337,4 +342,18 @@ test('the notification has three buttons, with the snooze length from Settings',
     'Skipped',
   ]);
   expect(phone.channels.size).toBe(Platform.OS === 'android' ? 2 : 0);
+});
+
+test('a medication added by mistake can be deleted, until a dose is recorded', async () => {
+  for (const [id, time] of [
+    ['A', '08:00'],
+    ['B', '09:00'],
+    ['B', '10:00'],
+  ])
+    await medication(id, [time]);
+  await answer('2027-01-04', '08:00');
+  const [used, mistake] = state().diary.medications;
+  await expect(deleteMedication(used)).rejects.toThrow('mark it Stopped');
+  await deleteMedication(mistake);
+  expect([await waitUntil('2027-01-04 12:00'), (await stored()).pastSchedules]).toEqual([[], []]);
 });

@@ -81,7 +81,7 @@ test('a screen reader hears the meter change and the warning', async () => {
   AccessibilityInfo.announceForAccessibilityWithOptions = jest.fn();
   await start(2);
   await tap('Eat a meal');
-  expect(screen.getByText('1 of 2 remaining').props['aria-live']).toBe('polite');
+  expect(screen.getByText('1 of 2 remaining').props.accessibilityLiveRegion).toBe('polite');
   await tap('Phone call');
   const spoken = AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(
     ([text]) => text,
@@ -187,6 +187,15 @@ test('garbage in storage shows the recovery message and its three ways out', asy
   device.offer(SAMPLE_TEXT);
   await tap('Restore from a backup');
   sees('8 of 8 remaining');
+});
+
+test('after carrying on from damage, Today says that its figures may be incomplete', async () => {
+  await start();
+  await tap('Phone call');
+  disk.failReads('garbage', 'activityEntries');
+  await relaunch();
+  await tap('Carry on with what is readable');
+  sees(/^Some records from January 2027 could not be read/);
 });
 
 test('a fault in a screen gives a calm way back', async () => {

@@ -21,7 +21,12 @@ export function Text({
 }: Props): ReactElement {
   const tones = useTones();
   return (
-    <PaperText {...rest} style={[sizes[size], tones[tone], style]}>
+    // Unlike View, React Native's Text does not turn aria-live into Android's live region.
+    <PaperText
+      {...rest}
+      accessibilityLiveRegion={rest['aria-live'] === 'polite' ? 'polite' : undefined}
+      style={[sizes[size], tones[tone], style]}
+    >
       {children}
     </PaperText>
   );

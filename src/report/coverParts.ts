@@ -12,7 +12,9 @@ const CHART = { width: 686, fontSize: 13.4 };
 const MOST_BULLETS = 6;
 
 /** Long passages tighten the page, so that it stays one page. */
-export const isCrowded = ({ request }: Report): boolean =>
+export const isCrowded = ({ request, period }: Report): boolean =>
+  period.diary.gaps.length > 0 ||
+  roomTakenBy(request.name) > 30 ||
   passagesFor(request.reader).some(
     (name) => roomTakenBy(request[name]) + 40 * request[name].split('\n').length > 240,
   );

@@ -2,8 +2,8 @@ import { put, remove } from '../domain/edits';
 import { InputError } from '../domain/inputError';
 import { FAVOURITES_LIMIT, requireUnusedName } from '../domain/libraries';
 import type { ActivityType, SymptomType } from '../domain/records';
-import { idsInUse } from '../domain/references';
-import { change, storage, type Undo } from './diaryStore';
+import { change, type Undo } from './diaryStore';
+import { isReferredTo } from './references';
 
 export const saveActivityType = (type: ActivityType): Promise<Undo> =>
   change(({ activityTypes }) => {
@@ -23,21 +23,14 @@ export const saveSymptomType = (type: SymptomType): Promise<Undo> =>
     return [put('symptomTypes', type)];
   });
 
-const REFERRERS = {
-  activityTypes: ['activityEntries', 'plans', 'crashes', 'gaps'],
-  symptomTypes: ['symptomEntries', 'crashes', 'gaps'],
-} as const;
-
-/** Looks through every month. One that cannot be read might refer to the type, so that blocks too. */
-export const deleteType = (collection: keyof typeof REFERRERS, id: string): Promise<Undo> =>
+export const deleteType = (
+  collection: 'activityTypes' | 'symptomTypes',
+  id: string,
+): Promise<Undo> =>
   change(async (diary) => {
     const type = diary[collection].find((other) => other.id === id);
     if (!type) return [];
-    const stored = await storage().readAll(REFERRERS[collection]);
-    const unsure = stored.gaps.some((gap) =>
-      REFERRERS[collection].some((name) => name === gap.collection),
-    );
-    if (type.builtIn || unsure || idsInUse(stored, collection).includes(id)) {
+    if (type.builtIn || (await isReferredTo(collection, id))) {
       throw new InputError({
         hidden: 'Your diary refers to this, so it cannot be deleted. You can hide it.',
       });

@@ -1,14 +1,28 @@
 import type { DateRange } from '../domain/days';
 import { type Answer, answerEdits, asNeededIntake } from '../domain/doseAnswers';
 import { dateInDoseKey, type Dose, dosesIn } from '../domain/doses';
-import { put } from '../domain/edits';
+import { put, remove } from '../domain/edits';
+import { InputError } from '../domain/inputError';
 import { type MedicationDraft, medicationEdits } from '../domain/medications';
 import type { Diary, Medication } from '../domain/records';
 import { type DocumentName, documentsFor } from '../storage/documents';
 import { change, type Undo } from './diaryStore';
+import { isReferredTo } from './references';
 
 export const saveMedication = (draft: MedicationDraft): Promise<Undo> =>
   change((diary, { now }) => medicationEdits(diary, draft, now));
+
+/** For one added by mistake. Once a dose is recorded it is part of the history, and can only stop. */
+export const deleteMedication = (medication: Medication): Promise<Undo> =>
+  change(async ({ pastSchedules }) => {
+    if (await isReferredTo('medications', medication.id)) {
+      throw new InputError({
+        state: 'It has recorded doses, so it cannot be deleted. You can mark it Stopped.',
+      });
+    }
+    const past = pastSchedules.filter(({ medicationId }) => medicationId === medication.id);
+    return [remove('medications', medication), ...past.map((own) => remove('pastSchedules', own))];
+  });
 
 export const takeAsNeeded = (medication: Medication): Promise<Undo> =>
   change((_, { now }) => [put('doseEvents', asNeededIntake(medication, now))]);

@@ -2,11 +2,11 @@ import { memo, type ReactElement, useDeferredValue, useMemo, useState } from 're
 
 import { Button } from '../../components/Button';
 import { Segmented } from '../../components/choices';
+import { GapNotice } from '../../components/GapNotice';
 import { Card } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { Hint, Text } from '../../components/Text';
 import { rangeEnding, shiftDate } from '../../domain/days';
-import { gapNotice } from '../../domain/gaps';
 import { hasEntries, type Period, periodOf } from '../../domain/insights/period';
 import type { Diary } from '../../domain/records';
 import { useSnapshot } from '../../hooks/useLoaded';
@@ -38,10 +38,10 @@ const LowerCards = memo(function LowerCards({ period }: { period: Period }): Rea
 function Cards({ period, before }: { period: Period; before: Period }): ReactElement {
   // The cards below the fold are drawn after the first two are on screen.
   const settled = useDeferredValue<Period | null>(period, null);
-  const notice = gapNotice(period.diary.gaps, { from: before.range.from, to: period.range.to });
+
   return (
     <>
-      {notice && <Text tone="warm">{notice}</Text>}
+      <GapNotice range={{ from: before.range.from, to: period.range.to }} />
       {hasEntries(period) ? (
         <>
           <Card title="In plain words">

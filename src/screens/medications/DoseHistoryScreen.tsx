@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { answer, TakeAllButton } from '../../components/DoseCard';
 import { doseStatusText } from '../../components/doseWords';
 import { askToDelete } from '../../components/ask';
+import { GapNotice } from '../../components/GapNotice';
 import { LongList } from '../../components/LongList';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
@@ -77,6 +78,7 @@ export function DoseHistoryScreen(): ReactElement {
   return (
     <Screen title="Dose history" isList>
       <LongList
+        header={<GapNotice range={{ from, to: today }} sources={SOURCES} />}
         items={items}
         loading={loading}
         showEarlier={hasEarlier && !loading ? () => setDays(days + PAGE_DAYS) : undefined}

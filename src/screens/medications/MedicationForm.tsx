@@ -21,7 +21,7 @@ import { readClock } from '../../domain/typed';
 import { weekdayName } from '../../domain/words';
 import { useForm } from '../../hooks/useForm';
 import type { ScreenProps } from '../../routes/routes';
-import { saveMedication } from '../../store/medications';
+import { deleteMedication, saveMedication } from '../../store/medications';
 import { useSetting } from '../../store/settings';
 
 const USUAL_TIMES = ['08:00', '20:00', '13:00', '22:00', '17:00'];
@@ -63,6 +63,7 @@ export function MedicationForm({ route }: ScreenProps<'MedicationForm'>): ReactE
       title={medication ? 'Edit medication' : 'Add medication'}
       form={form}
       onSave={onSave}
+      deletion={medication && { what: 'medication', run: () => deleteMedication(medication) }}
     >
       <TextField label="Name" autoCorrect={false} {...form.field('name')} />
       <TextField
@@ -72,7 +73,7 @@ export function MedicationForm({ route }: ScreenProps<'MedicationForm'>): ReactE
         {...form.field('dose')}
       />
       {medication && (
-        <Field label="Status" hint="No change here alters past doses.">
+        <Field label="Status" hint="No change here alters past doses." error={errors.state}>
           <Segmented name="Status" options={STATES} {...form.field('state')} />
         </Field>
       )}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { AfterFirstFrame } from '../../components/AfterFirstFrame';
+import { GapNotice } from '../../components/GapNotice';
 import { GoalCard } from '../../components/GoalCard';
 import { Section } from '../../components/layout';
 import { Screen } from '../../components/Screen';
@@ -13,6 +14,13 @@ import { FavouriteButtons } from './FavouriteButtons';
 import { NextDoses } from './NextDoses';
 import { SpoonCard } from './SpoonCard';
 import { TodaysActivities } from './TodaysActivities';
+
+const SOURCES = ['activityEntries', 'dayBudgets', 'doseEvents'] as const;
+
+function TodaysGaps(): ReactElement {
+  const today = useDiary((state) => state.today);
+  return <GapNotice range={{ from: today, to: today }} sources={SOURCES} />;
+}
 
 function ActiveGoals(): ReactElement | null {
   const goals = useDiary(
@@ -42,6 +50,7 @@ export function TodayScreen(): ReactElement {
       </Section>
       <CrashCard />
       <AfterFirstFrame>
+        <TodaysGaps />
         <NextDoses />
         <TodaysActivities />
         <ActiveGoals />
