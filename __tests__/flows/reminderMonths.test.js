@@ -1,5 +1,5 @@
 // Random months of use. What should ring is worked out from the doses alone, never from the plan.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { Platform } from 'react-native';
 
 import { dateAt, DAY, EVERY_WEEKDAY, MINUTE } from '../../src/domain/days';

@@ -1,5 +1,5 @@
 // Random runs of saves, faults and restarts against a model of what the user was told.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { Platform } from 'react-native';
 
 import { put, remove } from '../../src/domain/edits';

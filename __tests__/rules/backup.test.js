@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { madeUpDiary } from '../../scripts/madeUpDiary';
 import { dosesIn } from '../../src/domain/doses';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { FIGURE_SECTIONS } from '../../src/domain/settings';
 import { reportHtml } from '../../src/report/reportHtml';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { clockFromMinutes, dateFromDayNumber } from '../../src/domain/days';
 import { searchActivities } from '../../src/domain/libraries';
