@@ -76,8 +76,8 @@ async function mount() {
 }
 
 export async function install(time = '2027-01-06 14:00', permission = 'granted') {
-  jest.useFakeTimers({ now: at(time), doNotFake: ['nextTick', 'queueMicrotask'] });
   resetDevice(permission);
+  jest.useFakeTimers({ now: at(time), doNotFake: ['nextTick', 'queueMicrotask'] });
   await mount();
 }
 
