@@ -15,7 +15,7 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SleepScreen } from '../screens/sleep/SleepScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
 
-/** In the menu's order. Behind a function, a screen's code does not run until it is first opened. */
+/** In the menu's order. Behind a function, a phone runs a screen's code only once it is opened. */
 export const DESTINATIONS: Record<Destination, { icon: IconName; screen: () => ComponentType }> = {
   Today: { icon: 'sun', screen: () => TodayScreen },
   Log: { icon: 'list', screen: () => LogScreen },
