@@ -4,7 +4,14 @@ import { timeText } from '../device/clockFormat';
 import { clockAt, dateAt } from '../domain/days';
 import type { Answer } from '../domain/doseAnswers';
 import { isWaiting } from '../domain/doseDay';
-import { type Dose, doseTitle, isAnswered, isOpen, shownTime } from '../domain/doses';
+import {
+  type Dose,
+  doseTitle,
+  dueUnanswered,
+  isAnswered,
+  isOpen,
+  shownTime,
+} from '../domain/doses';
 import { groupBy } from '../domain/lists';
 import { SNOOZE_MINUTES } from '../domain/settings';
 import { dayText } from '../domain/words';
@@ -100,7 +107,7 @@ export function TakeAllButton({
   which: string;
 }): ReactElement | null {
   const now = useDiary((state) => state.now);
-  const due = doses.filter((dose) => !isAnswered(dose) && dose.dueAt <= now);
+  const due = dueUnanswered(doses, now);
   if (due.length < 2) return null;
   return (
     <Button

@@ -1,6 +1,6 @@
 // Which doses the screens offer at a moment.
 import { dateAt, dateIn, type DateRange, HOUR, rangeAround, type Stamp } from './days';
-import { type Dose, isAnswered, isOpen, LAPSES_AFTER, snoozedUntil } from './doses';
+import { type Dose, isAnswered, isOpen, isSnoozing, LAPSES_AFTER, snoozedUntil } from './doses';
 import { present } from './lists';
 import type { Diary, DoseEvent } from './records';
 
@@ -26,7 +26,7 @@ export function dosesOfTheDay(doses: readonly Dose[], now: number): Dose[] {
   return doses.filter((dose) => {
     if (!dose.slot) return false;
     if (dose.date === today || justAnswered(dose, now)) return true;
-    if ((snoozedUntil(dose) ?? 0) > now) return true;
+    if (isSnoozing(dose, now)) return true;
     return isOpen(dose) && dose.dueAt - now < EARLY_PAST_MIDNIGHT;
   });
 }
@@ -45,7 +45,7 @@ export function nextDoses(doses: readonly Dose[], now: number): Dose[] {
   return day.filter(
     (dose) =>
       justAnswered(dose, now) ||
-      (snoozedUntil(dose) ?? 0) > now ||
+      isSnoozing(dose, now) ||
       isWaiting(dose, now) ||
       (isOpen(dose) && dose.dueAt === next && !waiting.has(dose.medicationId)),
   );

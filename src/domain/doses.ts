@@ -57,6 +57,13 @@ export const isOpen = ({ status }: Dose): boolean => status === 'pending' || sta
 export const snoozedUntil = ({ event }: Dose): number | null =>
   event?.status === 'snoozed' && event.snoozeUntil ? Date.parse(event.snoozeUntil) : null;
 
+/** Its snooze has not yet run out. */
+export const isSnoozing = (dose: Dose, now: number): boolean => (snoozedUntil(dose) ?? 0) > now;
+
+/** What "mark as taken" can act on, missed doses included. */
+export const dueUnanswered = (doses: readonly Dose[], now: number): Dose[] =>
+  doses.filter((dose) => !isAnswered(dose) && dose.dueAt <= now);
+
 export const doseTitle = ({ name, dose }: { name: string; dose: string }): string =>
   dose ? `${name} ${dose}` : name;
 

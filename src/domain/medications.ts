@@ -4,6 +4,7 @@ import { type DoseDiary, dosesIn, isOpen, type Schedule, slotsOf } from './doses
 import { type Edit, freshId, put, remove } from './edits';
 import { checked } from './fields';
 import { type FieldErrors, InputError } from './inputError';
+import { compareText } from './lists';
 import { type Medication, type PastSchedule, recordSchemas } from './records';
 import { CLOCK_HELP, readClock } from './typed';
 import { listText, weekdayName } from './words';
@@ -50,7 +51,7 @@ function keepSlots(
       time,
       slot: unchanged(time) ?? (freed.includes(slot) ? slot : (spare.shift() ?? slotFor(time))),
     }))
-    .sort((a, b) => (a.time < b.time ? -1 : 1));
+    .sort((a, b) => compareText(a.time, b.time));
 }
 
 const scheduleFacts = (schedule: Schedule): string =>

@@ -117,7 +117,7 @@ export function planReminders(diary: ReminderDiary, now: number): ReminderPlan {
   );
   const rings = series.flat();
 
-  // 2. Snoozes, and doses that kept an old time.
+  // 2. Snoozes, and doses that kept an old time. The seventh day's belong to next week's rings.
   const snoozes = groupBy(doses, snoozedUntil);
   const strays = [...ahead.values()]
     .flat()

@@ -1,6 +1,5 @@
 import { adherenceOf } from '../domain/adherence';
 import { doseTitle } from '../domain/doses';
-import { crashFigures } from '../domain/insights/crashPattern';
 import {
   ADDED,
   type MedicationCourse,
@@ -14,26 +13,12 @@ import { excerpt, oneDecimal, shortDate } from '../domain/words';
 import { isCrowded, overBudget, passage, roomTakenBy, timeline } from './coverParts';
 import { html, type Markup } from './markup';
 import type { Report } from './request';
-import {
-  adherenceText,
-  crashesText,
-  daysText,
-  MISSED_MEANS,
-  OPEN_CRASH,
-  sparseCaveat,
-} from './sentences';
+import { adherenceText, crashSummary, daysText, MISSED_MEANS } from './sentences';
 import { sleepSummary } from './sleepSection';
 import { tables } from './table';
 
 const WORST_SHOWN = 4;
 const MEDICATIONS_SHOWN = 4;
-
-export function crashSummary(period: Period): string {
-  const { count, started, daysInCrash, longest, hasOpen } = crashFigures(period);
-  if (!count) return 'No crash was logged.';
-  const earlier = count > started ? ` (${count - started} began earlier)` : '';
-  return `${crashesText(count)}${earlier}, covering ${daysInCrash} of ${daysText(period.days.length)}. Longest: ${daysText(longest)}.${hasOpen ? ` ${OPEN_CRASH}` : ''}${sparseCaveat(period)}`;
-}
 
 /** Fits a line of the page, whatever the script. */
 const oneLine = (text: string, room: number): string =>

@@ -4,11 +4,10 @@ import { averageOf, type Day, isOverBudget } from '../domain/insights/period';
 import { type SymptomFigures, symptomFigures } from '../domain/insights/symptoms';
 import { higherIsBetter, nameFinder } from '../domain/libraries';
 import { excerpt, momentText, oneDecimal } from '../domain/words';
-import { crashSummary } from './clinicianCover';
 import { dayRows } from './dayRows';
 import type { Markup } from './markup';
 import type { Report } from './request';
-import { daysText, NOT_ENDED, NOT_LOGGED } from './sentences';
+import { crashSummary, daysText, NOT_ENDED, NOT_LOGGED } from './sentences';
 import { section, tables } from './table';
 
 export function budgetSection({ period: { days }, shows }: Report): Markup {

@@ -49,6 +49,14 @@ function crashSentence(period: Period): string {
   return `${which}${open}, covering ${cover} of these ${total} days.${sparseCaveat(period)}`;
 }
 
+/** The report's terser form, with the longest crash. */
+export function crashSummary(period: Period): string {
+  const { count, started, daysInCrash, longest, hasOpen } = crashFigures(period);
+  if (!count) return 'No crash was logged.';
+  const earlier = count > started ? ` (${count - started} began earlier)` : '';
+  return `${crashesText(count)}${earlier}, covering ${daysInCrash} of ${daysText(period.days.length)}. Longest: ${daysText(longest)}.${hasOpen ? ` ${OPEN_CRASH}` : ''}${sparseCaveat(period)}`;
+}
+
 function fatigueSentence({ days }: Period): string {
   const fatigue = averageOf(days, 'fatigue');
   if (!fatigue) return 'Fatigue was not rated on these days.';

@@ -4,10 +4,10 @@ import { checked } from '../domain/fields';
 import {
   blankDiary,
   type Collection,
+  COLLECTIONS,
   type Diary,
   type Gap,
   keyOf,
-  LIST_COLLECTIONS,
   type Records,
   schemaOf,
 } from '../domain/records';
@@ -87,8 +87,7 @@ export class DiaryStorage {
       if (document.faults.length) this.remember(document);
       documents.push(document);
     }
-    const all = new Set<Collection>(['settings', ...LIST_COLLECTIONS]);
-    return { ...blankDiary(FIRST_RUN_SETTINGS), ...listsIn(documents, all) };
+    return { ...blankDiary(FIRST_RUN_SETTINGS), ...listsIn(documents, new Set(COLLECTIONS)) };
   }
 
   /** Saves all of the edits or none. Returns the edits that would undo them. */

@@ -2,7 +2,7 @@
 import pLimit from 'p-limit';
 import { create } from 'zustand';
 
-import { isAnswered, snoozedUntil } from '../domain/doses';
+import { isAnswered, isSnoozing } from '../domain/doses';
 import type { Diary } from '../domain/records';
 import { planReminders } from '../domain/reminderPlan';
 import { doseKeysFor } from '../domain/reminderTarget';
@@ -69,7 +69,7 @@ export const syncReminders = (rearm = false): Promise<void> =>
       await scheduler.apply(plan.reminders, styleOf(diary), rearm);
       await scheduler.dismissWhere(({ target, deliveredAt }) =>
         dosesWithKeys(diary, doseKeysFor(target, deliveredAt), now).every(
-          (dose) => isAnswered(dose) || (snoozedUntil(dose) ?? 0) > now,
+          (dose) => isAnswered(dose) || isSnoozing(dose, now),
         ),
       );
       useReminders.setState({ coveredUntil: plan.coveredUntil, failed: false });

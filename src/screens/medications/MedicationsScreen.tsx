@@ -10,7 +10,7 @@ import { shieldLastTap } from '../../components/TapShield';
 import { Text } from '../../components/Text';
 import { timeText } from '../../device/clockFormat';
 import { dosesOfTheDay } from '../../domain/doseDay';
-import { doseTitle, isAnswered } from '../../domain/doses';
+import { doseTitle, dueUnanswered } from '../../domain/doses';
 import { distinct, present } from '../../domain/lists';
 import { scheduleText, stateOf } from '../../domain/medications';
 import type { Medication } from '../../domain/records';
@@ -72,9 +72,7 @@ export function MedicationsScreen(): ReactElement {
     useDiary((state) => state.doses),
     now,
   );
-  const dueTimes = distinct(
-    doses.filter((dose) => !isAnswered(dose) && dose.dueAt <= now).map((dose) => dose.dueAt),
-  ).length;
+  const dueTimes = distinct(dueUnanswered(doses, now).map((dose) => dose.dueAt)).length;
   const asNeeded = medications.filter(isAsNeeded);
   const others = medications.filter((own) => !isAsNeeded(own));
   const footer = (
