@@ -61,7 +61,7 @@ const withLargeStore = (config) =>
     const key = 'AsyncStorage_db_size_in_MB';
     mod.modResults = [
       ...mod.modResults.filter((item) => item.key !== key),
-      { type: 'property', key, value: '256' },
+      { type: 'property', key, value: '2048' },
     ];
     return mod;
   });

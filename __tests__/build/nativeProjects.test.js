@@ -43,7 +43,7 @@ test('an Android release declares just what the permissions page explains, and n
     permissionsIn(main, false)
       .filter((name) => !removed.includes(name))
       .sort(),
-  ).toEqual(PERMISSIONS.map(({ android }) => android).sort());
+  ).toEqual(PERMISSIONS.flatMap(({ android }) => android).sort());
   expect(permissionsIn(main, true)).toEqual(
     expect.arrayContaining([
       'SYSTEM_ALERT_WINDOW',
@@ -53,14 +53,29 @@ test('an Android release declares just what the permissions page explains, and n
   );
 });
 
-test('Android keeps the diary out of cloud backup, and gives it 256 MB', () => {
+test('exact alarms are granted at install, and the switchable permission ends at Android 12', () => {
+  const main = read('android/app/src/main/AndroidManifest.xml');
+  expect(permissionsIn(main, false)).toContain('USE_EXACT_ALARM');
+  expect(main.match(/<uses-permission [^>]*SCHEDULE_EXACT_ALARM[^>]*>/g)).toEqual([
+    expect.stringContaining('android:maxSdkVersion="32"'),
+  ]);
+});
+
+test('iOS starts through a scene, without which the iOS 27 SDK crashes at launch', () => {
+  expect(read('ios/FatigueDiary/Info.plist')).toMatch(
+    /UIApplicationSceneManifest[^]*UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate/,
+  );
+  expect(read('ios/FatigueDiary/AppDelegate.swift')).toContain('ExpoReactNativeFactoryProvider');
+});
+
+test('Android keeps the diary out of cloud backup, and gives it 2 GB', () => {
   const main = read('android/app/src/main/AndroidManifest.xml');
   expect(main).toContain('android:allowBackup="false"');
   expect(main).toContain('android:dataExtractionRules="@xml/data_extraction_rules"');
   expect(read('android/app/src/main/res/xml/data_extraction_rules.xml')).toMatch(
-    /<cloud-backup>[^]*domain="database"[^]*<\/cloud-backup>/,
+    /<cloud-backup>[^]*domain="file"[^]*domain="database"[^]*<\/cloud-backup>/,
   );
-  expect(read('android/gradle.properties')).toMatch(/^AsyncStorage_db_size_in_MB=256$/m);
+  expect(read('android/gradle.properties')).toMatch(/^AsyncStorage_db_size_in_MB=2048$/m);
 });
 
 test('iOS has no push entitlement, asks for nothing else, and keeps the diary out of iCloud', () => {

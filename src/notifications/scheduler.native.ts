@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import { PENDING_LIMIT } from '../domain/reminderPlan';
 import {
@@ -152,9 +152,4 @@ export const scheduler: Scheduler = {
     await Notifications.cancelAllScheduledNotificationsAsync();
     await Notifications.dismissAllNotificationsAsync();
   },
-
-  openExactAlarmSetting:
-    Platform.OS === 'android' && Platform.Version >= 34
-      ? () => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM')
-      : undefined,
 };

@@ -33,6 +33,4 @@ export interface Scheduler {
   forgetPress(id: string): void;
   onPress(listener: (press: Press) => void): () => void;
   clearAll(): Promise<void>;
-  /** Present where on-time alarms need a system switch: Android 14 and later. */
-  openExactAlarmSetting?: () => Promise<void>;
 }

@@ -6,36 +6,12 @@ import { ButtonRow, Card } from '../../components/layout';
 import { Hint, Text } from '../../components/Text';
 import { stampText } from '../../device/clockFormat';
 import { stampAt } from '../../domain/days';
-import { scheduler } from '../../notifications/scheduler';
 import { useDiary } from '../../store/diaryStore';
 import { askForPermission, syncReminders, useReminders } from '../../store/reminders';
-import { changeSettings, useSetting } from '../../store/settings';
+import { useSetting } from '../../store/settings';
 import { attempt } from '../../store/toast';
 
 const openSettings = (): Promise<boolean> => attempt(Linking.openSettings());
-
-function ExactAlarmHint(): ReactElement | null {
-  const { openExactAlarmSetting } = scheduler;
-  if (useSetting('exactAlarmHintDismissed') || !openExactAlarmSetting) return null;
-  return (
-    <Card>
-      <Text>
-        Android may delay reminders by up to an hour unless “Alarms & reminders” is on for this app.
-      </Text>
-      <ButtonRow>
-        <Button
-          label="Open that setting"
-          onPress={() => openExactAlarmSetting().catch(openSettings)}
-        />
-        <Button
-          look="link"
-          label="Dismiss"
-          onPress={() => attempt(changeSettings({ exactAlarmHintDismissed: true }))}
-        />
-      </ButtonRow>
-    </Card>
-  );
-}
 
 /** Whatever stands between the user and the reminders that they want. */
 export function ReminderNotices(): ReactElement | null {
@@ -76,7 +52,6 @@ export function ReminderNotices(): ReactElement | null {
           <Text>{`Every dose is covered until ${stampText(stampAt(coveredUntil))}. Opening the app moves that on.`}</Text>
         </Card>
       )}
-      <ExactAlarmHint />
     </>
   );
 }
