@@ -2,9 +2,10 @@
 import { readFileSync } from 'node:fs';
 
 import { missingBuiltIns } from '../../src/domain/builtIns';
+import { keyOf } from '../../src/domain/collections';
 import { EVERY_WEEKDAY, momentOf, stampAt } from '../../src/domain/days';
 import { freshId } from '../../src/domain/edits';
-import { blankDiary, keyOf } from '../../src/domain/records';
+import { blankDiary } from '../../src/domain/records';
 import { FIRST_RUN_SETTINGS } from '../../src/domain/settings';
 
 export const SEEDED = { seed: 20270106, numRuns: 200 };

@@ -1,27 +1,42 @@
+// How much the user has put in a diary, and over which dates.
+import { factsOf } from './collections';
 import { dateIn, type DateRange } from './days';
-import type { Diary } from './records';
+import type { Collection, Records } from './records';
+import { counted, rangeText } from './words';
 
 export interface Extent {
   entries: number;
-  /** Null for a diary with no entries. */
+  /** Null when no entry has a date. */
   range: DateRange | null;
 }
 
-/** How much the user has put in a diary, and over which dates. */
-export function extentOf(diary: Diary): Extent {
-  const dates = [
-    ...[...diary.activityEntries, ...diary.symptomEntries].map((entry) => entry.date),
-    ...[...diary.journalEntries, ...diary.breathSessions].map((entry) => entry.at),
-    ...diary.crashes.map((crash) => crash.start),
-    ...diary.sleepEntries.map((sleep) => sleep.wake),
-    ...diary.doseEvents.map((event) => event.scheduledAt),
-    ...diary.medications.map((medication) => medication.since),
-    ...diary.goals.map((goal) => goal.createdAt),
-  ];
-  if (!dates.length) return { entries: 0, range: null };
-  const from = dateIn(dates.reduce((a, b) => (a < b ? a : b)));
-  return {
-    entries: dates.length,
-    range: { from, to: dateIn(dates.reduce((a, b) => (a > b ? a : b))) },
-  };
+export const NO_EXTENT: Extent = { entries: 0, range: null };
+
+export function extentOf<C extends Collection>(
+  collection: C,
+  records: readonly Records[C][],
+): Extent {
+  const { isContent, dateOf } = factsOf(collection);
+  const content = records.filter(isContent);
+  const dates = content.flatMap((record) => dateOf(record) ?? []).sort();
+  const first = dates[0];
+  const last = dates.at(-1);
+  const range = first && last ? { from: dateIn(first), to: dateIn(last) } : null;
+  return { entries: content.length, range };
+}
+
+function spanning(a: DateRange | null, b: DateRange | null): DateRange | null {
+  if (!a || !b) return a ?? b;
+  return { from: a.from < b.from ? a.from : b.from, to: a.to > b.to ? a.to : b.to };
+}
+
+export const mergeExtents = (a: Extent, b: Extent): Extent => ({
+  entries: a.entries + b.entries,
+  range: spanning(a.range, b.range),
+});
+
+export function extentText({ entries, range }: Extent): string {
+  if (!entries) return 'no entries';
+  const count = counted(entries, 'entry', 'entries');
+  return range ? `${count}, ${rangeText(range)}` : count;
 }

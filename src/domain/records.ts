@@ -166,20 +166,6 @@ export type Diary = { settings: Settings } & { [C in ListCollection]: readonly R
 export const COLLECTIONS = Object.keys(recordSchemas) as Collection[];
 export const LIST_COLLECTIONS = COLLECTIONS.filter((other) => other !== 'settings');
 
-/** What makes a record the same record. Most have an id. */
-export function keyOf<C extends Collection>(collection: C, record: Records[C]): string {
-  const keys: { [K in Collection]?: (own: Records[K]) => string } = NATURAL_KEYS;
-  return keys[collection]?.(record) ?? (record as { id: string }).id;
-}
-
-const NATURAL_KEYS = {
-  settings: () => 'settings',
-  pastDefaultBudgets: ({ until }: Records['pastDefaultBudgets']) => until,
-  dayBudgets: ({ date: day }: Records['dayBudgets']) => day,
-  goalProgress: (progress: Records['goalProgress']) => `${progress.goalId}/${progress.periodKey}`,
-  gaps: (gap: Records['gaps']) => `${gap.collection}/${gap.month}`,
-};
-
 export const schemaOf = <C extends Collection>(collection: C): z.ZodMiniType<Records[C]> =>
   recordSchemas[collection] as unknown as z.ZodMiniType<Records[C]>;
 

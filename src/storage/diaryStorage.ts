@@ -1,4 +1,5 @@
 // The stored diary, and the documents of it that are in memory. Callers run one call at a time.
+import { keyOf } from '../domain/collections';
 import { type Edit, put, remove } from '../domain/edits';
 import { checked } from '../domain/fields';
 import {
@@ -7,7 +8,6 @@ import {
   COLLECTIONS,
   type Diary,
   type Gap,
-  keyOf,
   type Records,
   schemaOf,
 } from '../domain/records';
@@ -76,6 +76,15 @@ export class DiaryStorage {
     const changed = this.changed;
     this.changed = new Set();
     return changed.size ? { ...diary, ...listsIn([...this.loaded.values()], changed) } : diary;
+  }
+
+  documents(): DocumentName[] {
+    return documentsIn(this.catalogue);
+  }
+
+  /** Reads a document without keeping it in memory. */
+  async peek(name: DocumentName): Promise<LoadedDocument> {
+    return this.loaded.get(nameText(name)) ?? readDocument(this.store, this.catalogue, name);
   }
 
   /** Reads collections through without keeping them in memory. */

@@ -1,5 +1,6 @@
 // Which document a record lives in.
-import { type DateRange, mondayOfWeekKey, monthIn, shiftDate } from '../domain/days';
+import { factsOf } from '../domain/collections';
+import { type DateRange, monthIn, shiftDate } from '../domain/days';
 import { type Collection, COLLECTIONS, type Records } from '../domain/records';
 
 /** The shard of a collection that is not split by month. */
@@ -11,21 +12,11 @@ export interface DocumentName {
   shard: string;
 }
 
-const MONTHLY: { [C in Collection]?: (record: Records[C]) => string } = {
-  dayBudgets: ({ date }) => date,
-  activityEntries: ({ date }) => date,
-  plans: ({ date }) => date,
-  symptomEntries: ({ date }) => date,
-  sleepEntries: ({ wake }) => wake,
-  doseEvents: ({ scheduledAt }) => scheduledAt,
-  journalEntries: ({ at }) => at,
-  breathSessions: ({ at }) => at,
-  goalProgress: ({ periodKey: key }) =>
-    key === 'once' ? WHOLE : key.includes('W') ? mondayOfWeekKey(key) : key,
-};
-
-export const shardOf = <C extends Collection>(collection: C, record: Records[C]): string =>
-  monthIn(MONTHLY[collection]?.(record) ?? WHOLE);
+export function shardOf<C extends Collection>(collection: C, record: Records[C]): string {
+  const { storedAs, dateOf } = factsOf(collection);
+  const date = storedAs === 'monthly' ? dateOf(record) : null;
+  return date ? monthIn(date) : WHOLE;
+}
 
 export const nameText = ({ collection, shard }: DocumentName): string => `${collection}/${shard}`;
 

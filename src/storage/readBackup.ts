@@ -2,6 +2,7 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 
 import { missingBuiltIns } from '../domain/builtIns';
+import { keyOf } from '../domain/collections';
 import { requireCrashInOrder } from '../domain/crashes';
 import { clockIn, dateIn, momentOf } from '../domain/days';
 import { schedulesOf, slotsOf } from '../domain/doses';
@@ -14,7 +15,6 @@ import {
   type Collection,
   type Diary,
   type DoseEvent,
-  keyOf,
   LIST_COLLECTIONS,
   type Records,
   schemaOf,

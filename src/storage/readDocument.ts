@@ -1,4 +1,5 @@
-import { type Collection, type Gap, keyOf, type Records } from '../domain/records';
+import { keyOf } from '../domain/collections';
+import type { Collection, Gap, Records } from '../domain/records';
 import { type Catalogue, partKey, partsOf } from './catalogue';
 import { type DocumentName, WHOLE } from './documents';
 import { decodePart } from './parts';

@@ -1,20 +1,27 @@
-import { idsInUse } from '../domain/references';
-import { storage } from './diaryStore';
+import { factsOf, isCollection, type Owner } from '../domain/collections';
+import type { Collection, Records } from '../domain/records';
+import { storage, useDiary } from './diaryStore';
 
-const REFERRERS = {
-  activityTypes: ['activityEntries', 'plans', 'crashes'],
-  symptomTypes: ['symptomEntries', 'crashes'],
-  medications: ['doseEvents'],
-} as const;
+function idsIn<C extends Collection>(
+  collection: C,
+  record: Records[C],
+  owner: Owner,
+): readonly string[] {
+  const { isContent, refersTo } = factsOf(collection);
+  return isContent(record) ? (refersTo[owner]?.(record) ?? []) : [];
+}
 
 /** Looks through every month. One that cannot be read might refer to it, so that counts too. */
-export async function isReferredTo(
-  collection: keyof typeof REFERRERS,
-  id: string,
-): Promise<boolean> {
-  const stored = await storage().readAll([...REFERRERS[collection], 'gaps']);
-  const unsure = stored.gaps.some((gap) =>
-    REFERRERS[collection].some((name) => name === gap.collection),
-  );
-  return unsure || idsInUse(stored, collection).includes(id);
+export async function isReferredTo(owner: Owner, id: string): Promise<boolean> {
+  const canRefer = (collection: string): boolean =>
+    isCollection(collection) && owner in factsOf(collection).refersTo;
+  if (useDiary.getState().diary.gaps.some((gap) => canRefer(gap.collection))) return true;
+  for (const name of storage()
+    .documents()
+    .filter(({ collection }) => canRefer(collection))) {
+    const { records, faults } = await storage().peek(name);
+    if (faults.length) return true;
+    if (records.some((record) => idsIn(name.collection, record, owner).includes(id))) return true;
+  }
+  return false;
 }

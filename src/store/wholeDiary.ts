@@ -2,8 +2,8 @@
 import { missingBuiltIns } from '../domain/builtIns';
 import { dateAt, stampAt } from '../domain/days';
 import { type Edit, put } from '../domain/edits';
-import { type Extent, extentOf } from '../domain/extent';
-import type { Diary } from '../domain/records';
+import { type Extent, extentOf, mergeExtents, NO_EXTENT } from '../domain/extent';
+import { COLLECTIONS, type Diary, recordsOf } from '../domain/records';
 import { files } from '../files/files';
 import { scheduler } from '../notifications/scheduler';
 import { backupText } from '../storage/backupFormat';
@@ -81,8 +81,14 @@ export async function chooseBackup(): Promise<Restorable | null> {
   if (!file) return null;
   requireBackupSize(file.size);
   const diary = readBackup(await file.bytes());
-  return { diary, incoming: extentOf(diary), existing: extentOf(await readWholeDiary()) };
+  return { diary, incoming: wholeExtent(diary), existing: wholeExtent(await readWholeDiary()) };
 }
+
+const wholeExtent = (diary: Diary): Extent =>
+  COLLECTIONS.map((collection) => extentOf(collection, recordsOf(diary, collection))).reduce(
+    mergeExtents,
+    NO_EXTENT,
+  );
 
 export const restore = (diary: Diary, onProgress: (share: number) => void): Promise<void> =>
   inTurn(async () => adopt(await replaceDiary(storage(), diary, onProgress)));
