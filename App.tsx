@@ -27,7 +27,10 @@ export default function App(): ReactElement {
   const opening = useDiary((state) => state.status === 'opening');
   const theme = useMemo(() => paperTheme(palette), [palette]);
   return (
-    <View style={{ flex: 1, backgroundColor: opening ? FIRST_FRAME : palette.background }}>
+    <View
+      collapsable={false}
+      style={{ flex: 1, backgroundColor: opening ? FIRST_FRAME : palette.background }}
+    >
       <Lifecycle />
       <StatusBar style={palette.dark ? 'light' : 'dark'} />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

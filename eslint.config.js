@@ -40,6 +40,15 @@ const NETWORK_CALLS = [
   'subscribeToTopicAsync',
 ];
 const OFFLINE = 'The app makes no network calls.';
+// Fabric drops a View that only lays out. A role or a live region does not keep it, so no screen
+// reader hears them. A prop or style that keeps it only sometimes re-parents its children.
+const IS_VIEW = ':matches([name.name="View"], [name.property.name="View"])';
+const NEEDS_A_NATIVE_VIEW = [
+  'JSXAttribute[name.name=/^(role$|aria-|accessibility|importantForAccessibility|pointerEvents)/]',
+  'JSXAttribute[name.name="style"] :matches(ConditionalExpression, LogicalExpression)',
+  'JSXSpreadAttribute',
+].join(', ');
+const KEEPS_ITS_VIEW = 'JSXAttribute[name.name="collapsable"][value.expression.value=false]';
 const EXTENSIONS = ['.ts', '.tsx', '.native.ts', '.js', '.json'];
 const JEST_GLOBALS = [
   'jest',
@@ -94,6 +103,10 @@ module.exports = defineConfig([
         {
           selector: `:matches(MemberExpression > Identifier.property, ImportSpecifier > Identifier.imported)[name=/^(${NETWORK_CALLS.join('|')})$/]`,
           message: OFFLINE,
+        },
+        {
+          selector: `JSXOpeningElement${IS_VIEW}:has(${NEEDS_A_NATIVE_VIEW}):not(:has(${KEEPS_ITS_VIEW}))`,
+          message: 'Add collapsable={false}, or a phone may flatten this View away.',
         },
       ],
     },

@@ -1,6 +1,6 @@
 import { spawnSync } from 'node:child_process';
 
-function brokenRules(file, input) {
+function problemsIn(file, input) {
   const words = [
     'node_modules/eslint/bin/eslint.js',
     '--stdin',
@@ -9,19 +9,39 @@ function brokenRules(file, input) {
     '--format',
     'json',
   ];
-  return JSON.parse(
-    spawnSync(process.execPath, words, { input, encoding: 'utf8' }).stdout,
-  )[0].messages.map(({ ruleId }) => ruleId);
+  return JSON.parse(spawnSync(process.execPath, words, { input, encoding: 'utf8' }).stdout)[0]
+    .messages;
 }
 
 test('lint forbids upward imports and network calls', () => {
   const source =
     "import { save } from '../store/diaryStore';\nexport const leaks = [save, fetch, globalThis.WebSocket];\n";
-  expect(brokenRules('src/domain/days.ts', source)).toEqual(
+  expect(problemsIn('src/domain/days.ts', source).map(({ ruleId }) => ruleId)).toEqual(
     expect.arrayContaining([
       'import/no-restricted-paths',
       'no-restricted-globals',
       'no-restricted-syntax',
     ]),
   );
+});
+
+test('lint refuses a View that Fabric would flatten, or would flatten only sometimes', () => {
+  const flattened = [
+    '<View role="radiogroup" />',
+    '<View aria-live="polite" />',
+    '<View aria-hidden={hidden} />',
+    '<View accessibilityLiveRegion="polite" />',
+    "<View style={[hidden && { display: 'none' }]} />",
+    "<View style={hidden ? { display: 'none' } : null} />",
+    '<View {...props} />',
+    '<Animated.View role="alert" />',
+    '<View role="alert" collapsable />',
+    '<View role="alert"><View collapsable={false} /></View>',
+  ];
+  const sound = ['<View role="alert" collapsable={false} />', '<View><Text role="alert" /></View>'];
+  const source = `export const views = [\n${[...flattened, ...sound].join(',\n')}\n];`;
+  const refused = problemsIn('src/components/layout.tsx', source)
+    .filter(({ message }) => message.includes('collapsable={false}'))
+    .map(({ line }) => source.split('\n')[line - 1].replace(/,$/, ''));
+  expect(refused).toEqual(flattened);
 });

@@ -37,6 +37,7 @@ export function Chart({
   const { width, height, fontSize, shapes } = drawing;
   return (
     <View
+      collapsable={false}
       {...(description
         ? { accessible: true, role: 'img', 'aria-label': description }
         : { 'aria-hidden': true })}

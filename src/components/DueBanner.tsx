@@ -34,7 +34,7 @@ export function DueBanner(): ReactElement {
     openSheet('On your schedule', (sheet) => <DueSheet sheet={sheet} keys={keys} />);
   };
   return (
-    <View aria-live="polite">
+    <View collapsable={false} aria-live="polite">
       {count > 0 && (
         <Button
           icon="bell"

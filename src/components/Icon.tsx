@@ -19,7 +19,7 @@ export function Icon({
 }): ReactElement {
   const palette = usePalette();
   return (
-    <View aria-hidden style={{ width: size, height: size }}>
+    <View collapsable={false} aria-hidden style={{ width: size, height: size }}>
       <Feather name={name} size={size} color={palette[tone]} allowFontScaling={false} />
     </View>
   );

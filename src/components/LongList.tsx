@@ -57,6 +57,7 @@ export function LongList<Item>({
           </Heading>
         ) : (
           <View
+            collapsable={false}
             style={[
               styles.row,
               !isRow(index - 1) && styles.first,

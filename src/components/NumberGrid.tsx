@@ -28,7 +28,12 @@ export function NumberGrid({
   const styles = useStyles();
   const isChoice = value !== undefined;
   return (
-    <View role={isChoice ? 'radiogroup' : 'group'} aria-label={name} style={styles.grid}>
+    <View
+      collapsable={false}
+      role={isChoice ? 'radiogroup' : 'group'}
+      aria-label={name}
+      style={styles.grid}
+    >
       {Array.from({ length: to - from + 1 }, (_, index) => from + index).map((number) => (
         <View key={number} style={[styles.cell, { width: `${100 / across}%` }]}>
           <Tappable

@@ -52,7 +52,10 @@ export function Page({
         {isList ? children : <Scroller contentStyle={pageStyles.content}>{children}</Scroller>}
         <View style={styles.toast}>{toast}</View>
       </View>
-      <View style={[footer ? styles.footer : null, { paddingBottom: insets.bottom }]}>
+      <View
+        collapsable={false}
+        style={[footer ? styles.footer : null, { paddingBottom: insets.bottom }]}
+      >
         {footer ? <View style={[pageStyles.content, styles.footerContent]}>{footer}</View> : null}
       </View>
     </KeyboardAvoidingView>

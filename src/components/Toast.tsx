@@ -41,7 +41,7 @@ export function Toast(): ReactElement {
     }));
   };
   return (
-    <View role="status" aria-live="polite">
+    <View collapsable={false} role="status" aria-live="polite">
       {toast && (
         <View style={styles.toast}>
           <Text style={styles.message}>{toast.message}</Text>

@@ -16,8 +16,8 @@ interface Props {
 export function Toggle({ title, detail, value, onChange }: Props): ReactElement {
   const styles = useStyles();
   const mark = (
-    <View style={[styles.track, value && styles.trackOn]}>
-      <View style={[styles.thumb, value && styles.thumbOn]} />
+    <View collapsable={false} style={[styles.track, value && styles.trackOn]}>
+      <View collapsable={false} style={[styles.thumb, value && styles.thumbOn]} />
     </View>
   );
   return (

@@ -29,7 +29,7 @@ function Dialog({
   useAnnouncement(message);
   return (
     <>
-      <View role="alert" aria-live="assertive">
+      <View collapsable={false} role="alert" aria-live="assertive">
         {shown ?? <Text>{message}</Text>}
       </View>
       <ButtonRow>

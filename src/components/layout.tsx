@@ -55,7 +55,7 @@ export function Section({ title, children }: Props & { title: string }): ReactEl
 }
 
 export function Wrap({ style, ...rest }: ViewProps): ReactElement {
-  return <View {...rest} style={[useStyles().wrap, style]} />;
+  return <View collapsable={false} {...rest} style={[useStyles().wrap, style]} />;
 }
 
 /** Buttons of equal width, which move to another line when large text needs the room. */
@@ -80,7 +80,7 @@ export function ButtonRow({
 
 /** A name at the left and a figure at the right. */
 export function Spread({ style, ...rest }: ViewProps): ReactElement {
-  return <View {...rest} style={[useStyles().spread, style]} />;
+  return <View collapsable={false} {...rest} style={[useStyles().spread, style]} />;
 }
 
 export function Stack({ children }: Props): ReactElement {

@@ -60,7 +60,7 @@ export function openSheet(
 export function BehindSheets({ children }: { children: ReactNode }): ReactElement {
   const covered = useSheets((state) => state.stack.length > 0);
   return (
-    <View aria-hidden={covered} style={useStyles().behind}>
+    <View collapsable={false} aria-hidden={covered} style={useStyles().behind}>
       {children}
     </View>
   );
@@ -81,6 +81,7 @@ export function SheetHost(): ReactElement | null {
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View
+          collapsable={false}
           style={[
             styles.frame,
             top.centred && styles.centred,
@@ -93,19 +94,20 @@ export function SheetHost(): ReactElement | null {
             onResponderRelease={top.sheet.dismiss}
           />
           <Toast />
-          {stack.map((own) => (
+          {stack.map((open) => (
             <View
-              key={own.key}
-              onAccessibilityEscape={own.sheet.dismiss}
+              collapsable={false}
+              key={open.key}
+              onAccessibilityEscape={open.sheet.dismiss}
               style={[
                 styles.sheet,
-                own.centred ? styles.dialog : { paddingBottom: insets.bottom },
-                own !== top && styles.hidden,
+                open.centred ? styles.dialog : { paddingBottom: insets.bottom },
+                open !== top && styles.hidden,
               ]}
             >
               <Scroller contentStyle={styles.content}>
-                <Heading size={own.centred ? 'strong' : 'title'}>{own.title}</Heading>
-                {own.content}
+                <Heading size={open.centred ? 'strong' : 'title'}>{open.title}</Heading>
+                {open.content}
               </Scroller>
             </View>
           ))}

@@ -48,7 +48,7 @@ export function TimelineCard({ period }: { period: Period }): ReactElement {
         </Text>
         <IconButton filled icon="chevron-right" name="Day after" onPress={() => step(1)} />
       </View>
-      <View aria-live="polite">
+      <View collapsable={false} aria-live="polite">
         {day && (
           <>
             <Text>
