@@ -1,7 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { timeText } from '../device/clockFormat';
+import { region } from '../device/region';
 import {
+  type Clock,
   clockAt,
   clockFromMinutes,
   clockIn,
@@ -16,12 +19,18 @@ import type { FieldErrors } from '../domain/inputError';
 import { datesMeantBy, readClock, requireMoment, type TypedMoment } from '../domain/typed';
 import { fullDate } from '../domain/words';
 import { rightNow } from '../store/diaryStore';
-import { Chip } from './choices';
+import { Chip, Segmented } from './choices';
 import type { FieldProps } from './Field';
 import { Wrap } from './layout';
 import { Stepper } from './Stepper';
 
 const STEP_MINUTES = 15;
+const NOON = 12 * 60;
+/** Each half of the day, by the minute at which it starts. */
+const HALVES = [
+  [0, 'am'],
+  [NOON, 'pm'],
+] as const;
 
 interface Props extends FieldProps {
   value: string;
@@ -29,8 +38,31 @@ interface Props extends FieldProps {
   children?: ReactNode;
 }
 
-export function TimeField(props: Props): ReactElement {
-  const { value, onChange } = props;
+interface AmOrPmProps {
+  label: string;
+  clock: Clock | null;
+  onChange: (clock: Clock) => void;
+}
+
+/** A number keyboard has no letters for this. */
+function AmOrPm({ label, clock, onChange }: AmOrPmProps): ReactElement {
+  const minutes = clock === null ? null : minutesIntoDay(clock);
+  const choose = (halfStart: number): void => {
+    const intoHalf = (minutes ?? minutesIntoDay(clockAt(Date.now()))) % NOON;
+    onChange(clockFromMinutes(halfStart + intoHalf));
+  };
+  return (
+    <Segmented<number>
+      name={`am or pm, ${label}`}
+      options={HALVES}
+      value={minutes === null ? null : minutes - (minutes % NOON)}
+      onChange={choose}
+    />
+  );
+}
+
+export function TimeField({ children, ...props }: Props): ReactElement {
+  const { label, value, onChange } = props;
   const clock = readClock(value);
   const step = (direction: number): void => {
     const quarters = minutesIntoDay(clock ?? clockAt(Date.now())) / STEP_MINUTES;
@@ -41,11 +73,16 @@ export function TimeField(props: Props): ReactElement {
     <Stepper
       steps={['Earlier', 'Later']}
       onStep={step}
-      keyboardType="numbers-and-punctuation"
+      keyboardType={Platform.OS === 'android' ? 'decimal-pad' : 'numbers-and-punctuation'}
       // Shows how the typed time was understood.
       onBlur={() => clock && timeText(clock) !== value && onChange(timeText(clock))}
       {...props}
-    />
+    >
+      {region.twelveHour() && (
+        <AmOrPm label={label} clock={clock} onChange={(chosen) => onChange(timeText(chosen))} />
+      )}
+      {children}
+    </Stepper>
   );
 }
 
