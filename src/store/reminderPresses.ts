@@ -11,7 +11,7 @@ import type { Press } from '../notifications/types';
 import { change, useDiary } from './diaryStore';
 import { documentsForDoses, dosesWithKeys } from './medications';
 import { isDiaryUsable } from './reminders';
-import { showSaveError, showToast } from './toast';
+import { showError, showToast } from './toast';
 
 const PRESSES_KEPT = 50;
 
@@ -23,6 +23,8 @@ function outcomeText(doses: Dose[]): string {
   };
   return listText(doses.map((dose) => `${doseTitle(dose)}: ${outcome(dose)}`));
 }
+
+export const isPressUnsaved = (): boolean => scheduler.lastPress() !== null;
 
 /** A press that cannot be saved yet stays with the phone, and is tried again on the next launch. */
 export async function applyPress(press: Press | null): Promise<void> {
@@ -55,7 +57,7 @@ export async function applyPress(press: Press | null): Promise<void> {
       ? `Recorded. ${outcome}`
       : `Nothing changed. ${outcome || 'That dose is no longer scheduled.'}`;
     showToast(message, { undo: answers, stays: true });
-  } catch {
-    showSaveError();
+  } catch (error) {
+    showError(error);
   }
 }
