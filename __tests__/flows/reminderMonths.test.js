@@ -158,3 +158,55 @@ test(`${MONTHS} random months lose no reminder, double none and misapply no pres
     { seed: Platform.OS === 'ios' ? 1 : 2, numRuns: MONTHS },
   );
 });
+
+const lateDay = fc.record({
+  lateBy: fc.integer({ min: 1, max: 59 }),
+  regimen: fc.array(schedule, { minLength: 1, maxLength: 3 }),
+  visits: fc.array(
+    fc.record({
+      minutesAfterDue: fc.nat(70),
+      killed: fc.boolean(),
+      pick: fc.nat(50),
+      answer: fc.constantFrom(null, null, 'taken', 'snoozed'),
+    }),
+    { minLength: 4, maxLength: 10 },
+  ),
+});
+
+test('with late alarms, visits to the app lose no open dose and ring for no answered one', async () => {
+  await fc.assert(
+    fc.asyncProperty(lateDay, async ({ lateBy, regimen, visits }) => {
+      await install('2027-01-04 07:07');
+      phone.lateBy = lateBy * MINUTE;
+      const delay = Platform.OS === 'android' ? phone.lateBy : 0;
+      for (const medication of regimen) await edit(medication);
+
+      const waitAndCheck = async (to) => {
+        await settle();
+        const from = Date.now();
+        const arrivals = dosesAround(await stored(), from, to)
+          .filter((dose) => !isAnswered(dose))
+          .map((dose) => (snoozedUntil(dose) ?? dose.dueAt) + delay)
+          .filter((at) => at > from && at <= to);
+        const rung = (await waitUntil(to)).map(({ at }) => at);
+        expect(new Set(rung)).toEqual(new Set(arrivals));
+      };
+
+      for (const { minutesAfterDue, killed, pick, answer } of visits) {
+        await settle();
+        const now = Date.now();
+        const dueTimes = dosesAround(await stored(), now, now)
+          .map((dose) => snoozedUntil(dose) ?? dose.dueAt)
+          .filter((at) => at > now);
+        if (killed) kill();
+        await waitAndCheck(Math.min(now + DAY, ...dueTimes) + minutesAfterDue * MINUTE + 1000);
+        await foreground();
+        const due = state().doses.filter((dose) => isOpen(dose) && dose.dueAt <= Date.now());
+        if (answer && due.length)
+          await answerDoses([due[pick % due.length].key], { status: answer, minutes: 10 });
+      }
+      await waitAndCheck(Date.now() + 8 * DAY);
+    }),
+    { seed: 3, numRuns: 100 },
+  );
+});

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 
 import { adherenceOf } from '../../src/domain/adherence';
-import { DAY, stampAt } from '../../src/domain/days';
+import { DAY, MINUTE, stampAt } from '../../src/domain/days';
 import { nextDoses } from '../../src/domain/doseDay';
 import { dosesIn } from '../../src/domain/doses';
 import { save } from '../../src/store/diaryStore';
@@ -356,4 +356,109 @@ test('a medication added by mistake can be deleted, until a dose is recorded', a
   await expect(deleteMedication(used)).rejects.toThrow('mark it Stopped');
   await deleteMedication(mistake);
   expect([await waitUntil('2027-01-04 12:00'), (await stored()).pastSchedules]).toEqual([[], []]);
+});
+
+const describeOnAndroid = Platform.OS === 'android' ? describe : describe.skip;
+
+describeOnAndroid('when alarms come 30 minutes late', () => {
+  beforeEach(async () => {
+    phone.lateBy = 30 * MINUTE;
+    await medication('A', ['08:00']);
+  });
+
+  test.each([
+    ['returning to', foreground],
+    ['launching', launch],
+  ])('%s the app at 08:10 leaves the 08:00 alarm on its way', async (_, open) => {
+    await waitUntil('2027-01-04 08:10');
+    await open();
+    const rung = await waitUntil('2027-01-05 09:00');
+    expect(times(rung)).toEqual(['01-04 08:30', '01-05 08:30']);
+    await press(rung[0], 'taken');
+    expect(await statuses('2027-01-04', '2027-01-05')).toEqual(['08:00 taken', '08:00 pending']);
+  });
+
+  test('opening the app does not cancel a late snooze', async () => {
+    await press((await waitUntil('2027-01-04 08:30'))[0], 'snooze');
+    await waitUntil('2027-01-04 08:50');
+    await launch();
+    expect(times(await waitUntil('2027-01-04 12:00'))).toEqual(['01-04 09:10']);
+  });
+
+  test('a dose answered while its alarm is on its way does not ring', async () => {
+    await waitUntil('2027-01-04 08:10');
+    await answer('2027-01-04', '08:00');
+    expect(times(await waitUntil('2027-01-05 09:00'))).toEqual(['01-05 08:30']);
+  });
+
+  test('a dose snoozed while its alarm is on its way rings only for the snooze', async () => {
+    await waitUntil('2027-01-04 08:10');
+    await foreground();
+    await answer('2027-01-04', '08:00', { status: 'snoozed', minutes: 10 });
+    expect(times(await waitUntil('2027-01-04 12:00'))).toEqual(['01-04 08:50']);
+  });
+
+  test('a dose answered while its snooze is on its way does not ring', async () => {
+    await press((await waitUntil('2027-01-04 08:30'))[0], 'snooze');
+    await waitUntil('2027-01-04 08:50');
+    await foreground();
+    await answer('2027-01-04', '08:00');
+    expect(await waitUntil('2027-01-04 12:00')).toEqual([]);
+  });
+
+  test('the alarm on the day after an early answer still arrives, and none is doubled', async () => {
+    await answer('2027-01-04', '08:00');
+    await waitUntil('2027-01-05 08:10');
+    await launch();
+    const days = ['05', '06', '07', '08', '09', '10', '11', '12'];
+    expect(times(await waitUntil('2027-01-12 09:00'))).toEqual(
+      days.map((day) => `01-${day} 08:30`),
+    );
+  });
+
+  test.each([
+    [false, ['01-04 08:30']],
+    [true, []],
+  ])(
+    'a shared alarm comes for the dose still open, but never names an answered one (names: %s)',
+    async (namesInReminders, expected) => {
+      await changeSettings({ namesInReminders });
+      await medication('B', ['08:00']);
+      await waitUntil('2027-01-04 08:10');
+      await answerDoses([(await dosesOn('2027-01-04'))[0].key], TAKEN);
+      expect(times(await waitUntil('2027-01-04 12:00'))).toEqual(expected);
+    },
+  );
+
+  test('switching reminders off stops a snooze that is on its way', async () => {
+    await press((await waitUntil('2027-01-04 08:30'))[0], 'snooze');
+    await waitUntil('2027-01-04 08:50');
+    await changeSettings({ remindersOn: false });
+    expect(await waitUntil('2027-01-05 12:00')).toEqual([]);
+  });
+
+  test.each([
+    [{ reminderSound: true }, { sound: 'soft_chime.wav' }],
+    [{ namesInReminders: true }, { request: { content: { body: 'On your schedule: A 5 mg' } } }],
+  ])('changing %j while an alarm is on its way applies tomorrow', async (change, expected) => {
+    await waitUntil('2027-01-04 08:10');
+    await changeSettings(change);
+    expect((await waitUntil('2027-01-05 09:00')).at(-1)).toMatchObject(expected);
+  });
+});
+
+describeOnAndroid('Android channels', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  test('a sound and vibration that the user gives the silent channel are used', async () => {
+    await medication('A', ['08:00']);
+    phone.channelChoices.set('doses_silent', { sound: 'harp', enableVibrate: true });
+    expect(await waitUntil('2027-01-04 09:00')).toMatchObject([{ sound: 'harp', vibrates: true }]);
+  });
+
+  test('Android 7, which has no channels, is still silent', async () => {
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(25);
+    await medication('A', ['08:00']);
+    expect(await waitUntil('2027-01-04 09:00')).toMatchObject([{ sound: null }]);
+  });
 });

@@ -24,6 +24,27 @@ function nextTime(trigger, after) {
 
 const repeats = ({ trigger }) => trigger.type === 'daily' || trigger.type === 'weekly';
 
+const IMPORTANCE = { NONE: 2, DEFAULT: 5 };
+
+/** A channel as the app made it, under whatever the user has changed. Android 7 has none. */
+function channelWith(id) {
+  if (isIos || Platform.Version < 26 || !phone.channels.has(id)) return null;
+  return { id, ...phone.channels.get(id), ...phone.channelChoices.get(id) };
+}
+
+/** What the user hears and feels, or null if the channel is switched off. */
+function alertFor({ content, trigger }) {
+  // On Android too, this silences it whatever its channel says.
+  const isMuted = content.sound === false;
+  const contentSound = typeof content.sound === 'string' ? content.sound : 'default';
+  if (isIos || Platform.Version < 26)
+    return { sound: isMuted ? null : contentSound, vibrates: false };
+  // An unknown channel falls back to a loud, vibrating one.
+  const { importance, sound = 'default', enableVibrate } = channelWith(trigger.channelId) ?? {};
+  if (importance === IMPORTANCE.NONE) return null;
+  return { sound: isMuted ? null : sound, vibrates: !isMuted && enableVibrate !== false };
+}
+
 export const phone = {
   reset(permission = 'granted') {
     Object.assign(phone, {
@@ -34,6 +55,10 @@ export const phone = {
       mostPending: 0,
       failScheduling: false,
       inForeground: false,
+      /** How long after its time an Android alarm arrives. Until then it can be moved or cancelled. */
+      lateBy: 0,
+      /** What the user has set in system settings, by channel. */
+      channelChoices: new Map(),
       pending: new Map(),
       tray: new Map(),
       rung: [],
@@ -48,31 +73,20 @@ export const phone = {
 
   /** Fires everything due up to a moment. With the phone off, nothing rings and one-offs are dropped. */
   runUntil(end, { off = false } = {}) {
+    const lateBy = isIos ? 0 : phone.lateBy;
     for (;;) {
       let next;
       for (const own of phone.pending.values())
-        if (own.at <= end && !(next?.at <= own.at)) next = own;
+        if (own.at + lateBy <= end && !(next?.at <= own.at)) next = own;
       if (!next) return;
-      const { request, at } = next;
+      const { request, at: dueAt } = next;
+      const at = dueAt + lateBy;
       if (repeats(request)) next.at = nextTime(request.trigger, at);
       else phone.pending.delete(request.identifier);
       if (off || phone.permission !== 'granted' || (phone.inForeground && !phone.handler)) continue;
-      // An unknown channel falls back to a loud, vibrating one.
-      const channel = isIos
-        ? null
-        : (phone.channels.get(request.trigger.channelId) ?? {
-            sound: 'default',
-            enableVibrate: true,
-          });
-      const [asked, silent] = isIos ? [request.content.sound, false] : [channel.sound, null];
-      const sound = asked === silent ? null : (asked ?? 'default');
-      const notification = {
-        date: isIos ? at / 1000 : at,
-        request,
-        at,
-        sound,
-        vibrates: !isIos && channel.enableVibrate !== false,
-      };
+      const alert = alertFor(request);
+      if (!alert) continue;
+      const notification = { date: isIos ? at / 1000 : at, request, at, dueAt, ...alert };
       phone.rung.push(notification);
       phone.tray.set(request.identifier, notification);
     }
@@ -84,6 +98,10 @@ export const phone = {
     if (!isIos) return;
     for (const own of phone.pending.values())
       if (repeats(own.request)) own.at = nextTime(own.request.trigger, Date.now());
+  },
+
+  switchOffChannel(id) {
+    phone.channelChoices.set(id, { importance: IMPORTANCE.NONE });
   },
 
   press(notification, actionIdentifier) {
@@ -127,7 +145,7 @@ export const library = {
     DATE: 'date',
     TIME_INTERVAL: 'timeInterval',
   },
-  AndroidImportance: { DEFAULT: 5 },
+  AndroidImportance: IMPORTANCE,
   PermissionStatus: { GRANTED: 'granted' },
   getPermissionsAsync: native(permissions),
   requestPermissionsAsync: native(() => {
@@ -142,6 +160,7 @@ export const library = {
   setNotificationChannelAsync: native(
     (id, channel) => phone.channels.has(id) || phone.channels.set(id, channel),
   ),
+  getNotificationChannelAsync: native(channelWith),
   setNotificationCategoryAsync: native((id, actions) => {
     if (/[:-]/.test(id)) throw new Error('Invalid category id');
     phone.categories.set(id, actions);

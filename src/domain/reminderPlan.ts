@@ -1,4 +1,6 @@
 // The reminders that should exist, from the diary and the time.
+import * as z from 'zod/mini';
+
 import {
   type Clock,
   DAY,
@@ -12,9 +14,10 @@ import {
   weekdayOf,
 } from './days';
 import { type Dose, doseKey, dosesIn, doseTitle, slotKey, slotsOf, snoozedUntil } from './doses';
+import { clock } from './fields';
 import { distinct, groupBy, sum } from './lists';
 import type { Diary } from './records';
-import type { ReminderTarget } from './reminderTarget';
+import { reminderTargetSchema } from './reminderTarget';
 
 /** iOS drops requests past 64. */
 export const PENDING_LIMIT = 64;
@@ -23,19 +26,21 @@ const ROOM = PENDING_LIMIT - 1;
 /** Four weekly one-offs keep a weekday ringing for 34 days. More are added while there is room. */
 const STAND_IN_WEEKS = { least: 4, most: 12 };
 
-export type ReminderTrigger =
-  | { kind: 'daily'; time: Clock }
-  | { kind: 'weekly'; time: Clock; weekday: number }
-  | { kind: 'once'; at: number };
-
-export interface Reminder {
+export const reminderSchema = z.object({
   /** Stable, so that scheduling it again replaces it. */
-  id: string;
-  trigger: ReminderTrigger;
-  target: ReminderTarget;
+  id: z.string(),
+  trigger: z.union([
+    z.object({ kind: z.literal('daily'), time: clock }),
+    z.object({ kind: z.literal('weekly'), time: clock, weekday: z.number() }),
+    z.object({ kind: z.literal('once'), at: z.number() }),
+  ]),
+  target: reminderTargetSchema,
   /** Empty unless the user wants names shown. */
-  names: string;
-}
+  names: z.string(),
+});
+
+export type Reminder = z.infer<typeof reminderSchema>;
+export type ReminderTrigger = Reminder['trigger'];
 
 export interface ReminderPlan {
   reminders: Reminder[];
@@ -43,7 +48,10 @@ export interface ReminderPlan {
   coveredUntil: number | null;
 }
 
-type ReminderDiary = Pick<Diary, 'settings' | 'medications' | 'pastSchedules' | 'doseEvents'>;
+export type ReminderDiary = Pick<
+  Diary,
+  'settings' | 'medications' | 'pastSchedules' | 'doseEvents'
+>;
 
 /** The next time that one clock time comes round on one weekday. */
 interface Ring {
@@ -57,7 +65,12 @@ interface Ring {
   doses: Dose[];
 }
 
-export function planReminders(diary: ReminderDiary, now: number): ReminderPlan {
+/** The clock times in `stayWeekly` are not merged into one daily reminder, if there is room. */
+export function planReminders(
+  diary: ReminderDiary,
+  now: number,
+  stayWeekly: readonly Clock[] = [],
+): ReminderPlan {
   const { remindersOn, namesInReminders } = diary.settings;
   const reminded = diary.medications.filter(
     (medication) => remindersOn && !medication.remindersOff,
@@ -149,6 +162,8 @@ export function planReminders(diary: ReminderDiary, now: number): ReminderPlan {
     if (afford(own, STAND_IN_WEEKS.least - (ring.doses.length ? 0 : 1))) silenced.add(ring);
   }
   for (const own of series) if (distinct(own.map((ring) => ring.names)).length > 1) afford(own, 0);
+  for (const sameTime of series)
+    if (sameTime.some((ring) => stayWeekly.includes(ring.time))) afford(sameTime, 0);
 
   const weeks = Math.min(
     STAND_IN_WEEKS.most,

@@ -2,7 +2,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import type { Reminder, ReminderTrigger } from '../domain/reminderPlan';
+import { type Reminder, reminderSchema, type ReminderTrigger } from '../domain/reminderPlan';
 import { reminderTargetSchema } from '../domain/reminderTarget';
 import type { Delivery, Press, ReminderStyle } from './types';
 
@@ -13,7 +13,17 @@ export const CHANNELS = { silent: 'doses_silent', chime: 'doses_chime' };
 export const TEST_ID = 'test';
 const ACTIONS = ['taken', 'skipped', 'snooze'] as const;
 
-const channelFor = ({ sound }: ReminderStyle): string => (sound ? CHANNELS.chime : CHANNELS.silent);
+export const channelFor = ({ sound }: ReminderStyle): string =>
+  sound ? CHANNELS.chime : CHANNELS.silent;
+
+const ANDROID_8 = 26;
+
+/** Where there are channels, `false` would override the user's settings. The channel is silent. */
+function soundFor({ sound }: ReminderStyle): string | boolean {
+  if (sound) return CHIME;
+  const lacksChannels = Platform.OS !== 'android' || Platform.Version < ANDROID_8;
+  return !lacksChannels;
+}
 
 function triggerFor(
   trigger: ReminderTrigger,
@@ -21,7 +31,8 @@ function triggerFor(
 ): Notifications.NotificationTriggerInput {
   const types = Notifications.SchedulableTriggerInputTypes;
   if (trigger.kind === 'once') return { type: types.DATE, date: trigger.at, channelId };
-  const [hour, minute] = [+trigger.time.slice(0, 2), +trigger.time.slice(3)];
+  const hour = Number(trigger.time.slice(0, 2));
+  const minute = Number(trigger.time.slice(3));
   if (trigger.kind === 'daily') return { type: types.DAILY, hour, minute, channelId };
   // Their week starts on Sunday.
   return { type: types.WEEKLY, weekday: (trigger.weekday % 7) + 1, hour, minute, channelId };
@@ -35,19 +46,28 @@ export const requestFor = (
   content: {
     title: 'Reminder',
     body: names ? `On your schedule: ${names}` : 'Something is on your schedule.',
-    sound: style.sound && CHIME,
+    sound: soundFor(style),
     categoryIdentifier: CATEGORY,
-    data: { target },
+    data: { trigger, target, names, channel: channelFor(style) },
   },
   trigger: triggerFor(trigger, channelFor(style)),
 });
+
+/** The reminder that a request was made from, if it was made in this style. */
+export function reminderIn(
+  { identifier, content }: Notifications.NotificationRequest,
+  style: ReminderStyle,
+): Reminder | null {
+  if (content.data?.channel !== channelFor(style)) return null;
+  return reminderSchema.safeParse({ ...content.data, id: identifier }).data ?? null;
+}
 
 export const testRequest = (style: ReminderStyle): Notifications.NotificationRequestInput => ({
   identifier: TEST_ID,
   content: {
     title: 'Test reminder',
     body: 'Reminders will arrive like this.',
-    sound: style.sound && CHIME,
+    sound: soundFor(style),
   },
   trigger: {
     type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,

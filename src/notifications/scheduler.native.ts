@@ -4,10 +4,12 @@ import { Platform } from 'react-native';
 import { PENDING_LIMIT } from '../domain/reminderPlan';
 import {
   CATEGORY,
+  channelFor,
   CHANNELS,
   CHIME,
   deliveryOf,
   pressOf,
+  reminderIn,
   requestFor,
   TEST_ID,
   testRequest,
@@ -86,17 +88,30 @@ export const scheduler: Scheduler = {
     });
   },
 
-  async apply(reminders, style, rearm) {
+  async switchedOffChannel(style) {
+    if (Platform.OS !== 'android') return null;
+    const channel = await Notifications.getNotificationChannelAsync(channelFor(style));
+    return channel?.importance === Notifications.AndroidImportance.NONE ? channel.name : null;
+  },
+
+  async pendingThatCanBeLate(style) {
+    if (Platform.OS !== 'android') return [];
+    const scheduled = await Notifications.getAllScheduledNotificationsAsync();
+    return scheduled.flatMap((request) => reminderIn(request, style) ?? []);
+  },
+
+  async apply({ reminders, leaveAlone, setAgain }, style, rearm) {
     if (rearm) armed.clear();
+    for (const id of setAgain) armed.delete(id);
     if (reminders.length) await prepare(style);
     const scheduled = await Notifications.getAllScheduledNotificationsAsync();
     const pending = new Set(scheduled.map(({ identifier }) => identifier));
-    const stale = [...pending].filter(
-      (id) => id !== TEST_ID && !reminders.some((own) => own.id === id),
-    );
+    const wanted = new Set([TEST_ID, ...leaveAlone, ...reminders.map(({ id }) => id)]);
+    const stale = [...pending].filter((id) => !wanted.has(id));
     const failures: unknown[] = [];
     // Add before removing, as far as the limit allows, so that being killed midway loses least.
     for (const reminder of reminders) {
+      if (leaveAlone.includes(reminder.id)) continue;
       const request = requestFor(reminder, style);
       const signature = JSON.stringify(request);
       if (pending.has(reminder.id) && armed.get(reminder.id) === signature) continue;

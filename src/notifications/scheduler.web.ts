@@ -6,6 +6,8 @@ const nothing = (): Promise<void> => Promise.resolve();
 export const scheduler: Scheduler = {
   permission: () => Promise.resolve('in-app'),
   askPermission: nothing,
+  switchedOffChannel: () => Promise.resolve(null),
+  pendingThatCanBeLate: () => Promise.resolve([]),
   apply: nothing,
   dismissWhere: nothing,
   sendTest: nothing,

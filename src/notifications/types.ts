@@ -1,3 +1,4 @@
+import type { PlanAroundLateAlarms } from '../domain/reminderLateness';
 import type { Reminder } from '../domain/reminderPlan';
 import type { ReminderTarget } from '../domain/reminderTarget';
 
@@ -23,8 +24,12 @@ export interface Press extends Delivery {
 export interface Scheduler {
   permission(): Promise<Permission>;
   askPermission(): Promise<void>;
-  /** Makes these the pending reminders. `rearm` also resets those that seem to be in place. */
-  apply(reminders: Reminder[], style: ReminderStyle, rearm: boolean): Promise<void>;
+  /** The name of the Android channel for this style, if the user has switched it off. */
+  switchedOffChannel(style: ReminderStyle): Promise<string | null>;
+  /** The pending reminders in this style. Empty where alarms are always on time. */
+  pendingThatCanBeLate(style: ReminderStyle): Promise<Reminder[]>;
+  /** Makes the plan's reminders the pending ones. `rearm` also resets those that seem to be in place. */
+  apply(plan: PlanAroundLateAlarms, style: ReminderStyle, rearm: boolean): Promise<void>;
   /** Takes delivered reminders off the screen. */
   dismissWhere(settled: (delivery: Delivery) => boolean): Promise<void>;
   sendTest(style: ReminderStyle): Promise<void>;

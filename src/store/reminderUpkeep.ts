@@ -13,12 +13,15 @@ export async function resumeReminders(): Promise<void> {
 
 /** Follows the diary and the notifications' buttons until the returned function is called. */
 export function keepRemindersInStep(): () => void {
-  let [inputs, usable] = [reminderInputs(), isDiaryUsable()];
+  let inputs = reminderInputs();
+  let usable = isDiaryUsable();
   if (usable) void resumeReminders();
   const stopPresses = scheduler.onPress((press) => void applyPress(press));
   const stopDiary = useDiary.subscribe(() => {
-    const [before, wasUsable] = [inputs, usable];
-    [inputs, usable] = [reminderInputs(), isDiaryUsable()];
+    const before = inputs;
+    const wasUsable = usable;
+    inputs = reminderInputs();
+    usable = isDiaryUsable();
     if (!usable || shallow(before, inputs)) return;
     void (wasUsable ? syncReminders() : resumeReminders());
   });

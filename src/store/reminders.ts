@@ -4,7 +4,7 @@ import { create } from 'zustand';
 
 import { isAnswered, isSnoozing } from '../domain/doses';
 import type { Diary } from '../domain/records';
-import { planReminders } from '../domain/reminderPlan';
+import { type PlanAroundLateAlarms, planAroundLateAlarms } from '../domain/reminderLateness';
 import { doseKeysFor } from '../domain/reminderTarget';
 import { scheduler } from '../notifications/scheduler';
 import type { Permission, ReminderStyle } from '../notifications/types';
@@ -14,6 +14,8 @@ import { dosesWithKeys } from './medications';
 interface ReminderState {
   /** Null until the phone has been asked. */
   permission: Permission | null;
+  /** The name of the channel in use, while it is off in the phone's settings. */
+  switchedOffChannel: string | null;
   coveredUntil: number | null;
   /** The phone refused the last attempt to set them. */
   failed: boolean;
@@ -21,11 +23,19 @@ interface ReminderState {
 
 export const useReminders = create<ReminderState>(() => ({
   permission: null,
+  switchedOffChannel: null,
   coveredUntil: null,
   failed: false,
 }));
 
 const oneAtATime = pLimit(1);
+
+const NO_REMINDERS: PlanAroundLateAlarms = {
+  reminders: [],
+  coveredUntil: null,
+  leaveAlone: [],
+  setAgain: [],
+};
 
 const styleOf = ({ settings }: Diary): ReminderStyle => ({
   sound: settings.reminderSound,
@@ -61,12 +71,14 @@ export const syncReminders = (rearm = false): Promise<void> =>
       const permission = await scheduler.permission();
       useReminders.setState({ permission });
       if (permission === 'in-app' || !isDiaryUsable()) return;
-      const [{ diary }, now] = [useDiary.getState(), Date.now()];
+      const { diary } = useDiary.getState();
+      const style = styleOf(diary);
+      useReminders.setState({ switchedOffChannel: await scheduler.switchedOffChannel(style) });
+      const pending = await scheduler.pendingThatCanBeLate(style);
+      const now = Date.now();
       const plan =
-        permission === 'granted'
-          ? planReminders(diary, now)
-          : { reminders: [], coveredUntil: null };
-      await scheduler.apply(plan.reminders, styleOf(diary), rearm);
+        permission === 'granted' ? planAroundLateAlarms(diary, now, pending) : NO_REMINDERS;
+      await scheduler.apply(plan, style, rearm);
       await scheduler.dismissWhere(({ target, deliveredAt }) =>
         dosesWithKeys(diary, doseKeysFor(target, deliveredAt), now).every(
           (dose) => isAnswered(dose) || isSnoozing(dose, now),

@@ -15,10 +15,12 @@ const openSettings = (): Promise<boolean> => attempt(Linking.openSettings());
 
 /** Whatever stands between the user and the reminders that they want. */
 export function ReminderNotices(): ReactElement | null {
-  const { permission, coveredUntil, failed } = useReminders();
+  const { permission, switchedOffChannel, coveredUntil, failed } = useReminders();
   const remindersOn = useSetting('remindersOn');
   const wanted = useDiary(({ diary }) =>
-    diary.medications.some((own) => own.active && own.times.length && !own.remindersOff),
+    diary.medications.some(
+      ({ active, times, remindersOff }) => active && times.length && !remindersOff,
+    ),
   );
   if (!remindersOn) return <Hint>Reminders are off. Settings can turn them on.</Hint>;
   if (permission === 'refused' || (permission === 'askable' && wanted)) {
@@ -42,6 +44,12 @@ export function ReminderNotices(): ReactElement | null {
     return <Hint>In a browser, reminders show only inside the app, while it is open.</Hint>;
   return (
     <>
+      {switchedOffChannel !== null && (
+        <Card title="Reminders are switched off on this phone">
+          <Text>{`They show only inside the app. In system settings, open Notifications and turn on “${switchedOffChannel}”.`}</Text>
+          <Button label="Open system settings" onPress={openSettings} />
+        </Card>
+      )}
       {failed && (
         <Card title="Some reminders could not be set">
           <Button label="Try again" onPress={() => syncReminders(true)} />

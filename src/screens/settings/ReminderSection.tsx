@@ -15,11 +15,13 @@ const SNOOZES = SNOOZE_MINUTES.map((minutes) => [minutes, `${minutes} min`] as c
 
 async function sendTest(): Promise<void> {
   await offerNotifications();
-  const { permission } = useReminders.getState();
+  const { permission, switchedOffChannel } = useReminders.getState();
   if (permission === 'in-app')
     return showToast('In a browser, reminders show only inside the app.');
   if (permission !== 'granted')
     return showToast("Notifications are off in your phone's system settings.");
+  if (switchedOffChannel !== null)
+    return showToast(`“${switchedOffChannel}” is off in your phone's notification settings.`);
   if (await attempt(sendTestReminder()))
     showToast('It should arrive in 5 seconds. Lock the phone to see it there.');
 }
