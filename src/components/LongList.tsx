@@ -1,10 +1,12 @@
 import { type ReactElement, type ReactNode, useCallback, useEffect, useRef } from 'react';
 import { FlatList, View } from 'react-native';
 
+import type { Collection } from '../domain/records';
 import type { NewestMonths } from '../hooks/useNewestMonths';
 import { themedStyles } from '../theme/themedStyles';
 import { radius, space } from '../theme/tokens';
 import { Button } from './Button';
+import { ListGap, useLostRecords } from './GapNotice';
 import { pageStyles } from './Page';
 import { RevealContext } from './Scroller';
 import { Heading, Text } from './Text';
@@ -18,6 +20,8 @@ interface Props<Item> extends Partial<Omit<NewestMonths, 'since'>> {
   renderRow: (item: Item) => ReactElement;
   header?: ReactNode;
   footer?: ReactNode;
+  /** The collections listed, so that a loss in any of them is shown. */
+  sources: readonly Collection[];
   empty: string;
 }
 
@@ -28,11 +32,13 @@ export function LongList<Item>({
   renderRow,
   header,
   footer,
+  sources,
   empty,
   loading,
   showEarlier,
 }: Props<Item>): ReactElement {
   const styles = useStyles();
+  const hasGap = useLostRecords(sources) !== '';
   const list = useRef<FlatList<Item | string>>(null);
   // Any field with a message is in the header.
   const showHeader = useCallback(
@@ -74,14 +80,15 @@ export function LongList<Item>({
       onEndReached={showEarlier}
       contentContainerStyle={[pageStyles.content, styles.content]}
       ListHeaderComponent={
-        header ? (
+        header || hasGap ? (
           <View style={styles.header}>
             <RevealContext value={showHeader}>{header}</RevealContext>
+            <ListGap sources={sources} />
           </View>
         ) : null
       }
       ListEmptyComponent={
-        loading || showEarlier ? null : (
+        loading || showEarlier || hasGap ? null : (
           <Text tone="muted" style={styles.heading}>
             {empty}
           </Text>

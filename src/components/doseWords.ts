@@ -1,7 +1,16 @@
 import { timeText } from '../device/clockFormat';
-import { clockAt, clockIn, dateAt, dateIn, type DateKey, type Stamp } from '../domain/days';
+import {
+  clockAt,
+  clockIn,
+  dateAt,
+  dateIn,
+  type DateKey,
+  shiftDate,
+  type Stamp,
+} from '../domain/days';
 import { isWaiting, LAST_TAKEN_DAYS, lastTaken, takenAt } from '../domain/doseDay';
 import { type Dose, snoozedUntil } from '../domain/doses';
+import { gapsIn } from '../domain/gaps';
 import { dayText, shortDate } from '../domain/words';
 import { useDiary } from '../store/diaryStore';
 
@@ -23,16 +32,22 @@ export function doseStatusText(dose: Dose, now: number): string {
   if (dose.status === 'skipped') return 'Skipped';
   if (until && until > now) return `Snoozed until ${timeText(clockAt(until))}`;
   if (dose.status === 'missed') return 'Missed: no answer recorded';
+  if (dose.status === 'unknown') return 'Unknown: records from this month could not be read';
   return isWaiting(dose, now) ? 'Due' : 'Not due yet';
 }
 
 export function useLastTaken(medicationId: string): string {
-  const [events, now] = [
-    useDiary((state) => state.diary.doseEvents),
-    useDiary((state) => state.now),
-  ];
+  const events = useDiary((state) => state.diary.doseEvents);
+  const gaps = useDiary((state) => state.diary.gaps);
+  const now = useDiary((state) => state.now);
+  const today = dateAt(now);
   const last = lastTaken(events, medicationId, now);
+  const from = last ? dateIn(last) : shiftDate(today, -LAST_TAKEN_DAYS);
+  // A later dose may have been among the lost records.
+  if (gapsIn(gaps, ['doseEvents'], { from, to: today }).length) {
+    return last ? `Last readable record: taken ${whenText(last, today)}` : 'Last taken: unknown';
+  }
   return last
-    ? `Last marked taken ${whenText(last, dateAt(now))}`
+    ? `Last marked taken ${whenText(last, today)}`
     : `None marked taken in the last ${LAST_TAKEN_DAYS} days`;
 }

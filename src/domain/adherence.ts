@@ -8,10 +8,13 @@ export interface Adherence {
   percent: number | null;
 }
 
-/** taken ÷ (taken + skipped + missed). Open doses and those taken as needed do not count. */
+/**
+ * taken ÷ (taken + skipped + missed). Open doses, those taken as needed and those in a month that
+ * lost records do not count.
+ */
 export function adherenceOf(doses: readonly Dose[]): Adherence {
-  const counts = { taken: 0, skipped: 0, missed: 0, pending: 0, snoozed: 0 };
-  for (const dose of doses) if (dose.slot) counts[dose.status] += 1;
+  const counts = { taken: 0, skipped: 0, missed: 0, pending: 0, snoozed: 0, unknown: 0 };
+  for (const dose of doses) if (dose.slot && !dose.uncounted) counts[dose.status] += 1;
   const { taken, skipped, missed } = counts;
   const total = taken + skipped + missed;
   return { taken, skipped, missed, percent: total ? Math.round((taken * 100) / total) : null };

@@ -3,6 +3,7 @@ import {
   type Clock,
   clockAt,
   clockIn,
+  dateAt,
   dateIn,
   type DateKey,
   type DateRange,
@@ -15,13 +16,16 @@ import {
   stampAt,
   weekdayOf,
 } from './days';
+import { gapsIn, touches } from './gaps';
 import { UNNAMED } from './libraries';
 import { compareText, groupBy } from './lists';
 import type { Diary, DoseEvent, Medication } from './records';
 
 export const LAPSES_AFTER = 12 * HOUR;
 
-export type DoseDiary = Pick<Diary, 'medications' | 'pastSchedules' | 'doseEvents'>;
+export const DOSE_SOURCES = ['medications', 'pastSchedules', 'doseEvents'] as const;
+
+export type DoseDiary = Pick<Diary, (typeof DOSE_SOURCES)[number]> & Partial<Pick<Diary, 'gaps'>>;
 export type Schedule = Pick<
   Medication,
   'name' | 'dose' | 'times' | 'slots' | 'weekdays' | 'since' | 'until'
@@ -38,8 +42,11 @@ export interface Dose {
   dueAt: number;
   name: string;
   dose: string;
-  status: DoseEvent['status'];
+  /** `unknown` takes the place of `missed` where the answer may have been lost. */
+  status: DoseEvent['status'] | 'unknown';
   event?: DoseEvent;
+  /** Its month lost dose records, so it is outside adherence. */
+  uncounted?: boolean;
 }
 
 export const slotKey = (medicationId: string, slot: string): string => `${medicationId}/${slot}`;
@@ -155,6 +162,15 @@ function recordedDose(event: DoseEvent, named: Schedule | undefined, now: number
   };
 }
 
+/**
+ * A dose in a month that lost records. The answers that survive are not counted either, since
+ * without the doses that had none they would flatter the figure. Today's still count.
+ */
+function withAnswersLost(dose: Dose, today: DateKey): Dose {
+  if (dose.status === 'missed') return { ...dose, status: 'unknown', uncounted: true };
+  return dose.date < today ? { ...dose, uncounted: true } : dose;
+}
+
 /** Every dose dated in the range, scheduled or recorded, in the order that they fall due. */
 export function dosesIn(diary: DoseDiary, range: DateRange, now: number): Dose[] {
   const doses = new Map<string, Dose>();
@@ -181,6 +197,11 @@ export function dosesIn(diary: DoseDiary, range: DateRange, now: number): Dose[]
       const rival = doses.get(dose.key)?.event;
       if (!rival || weightOf(event) >= weightOf(rival)) doses.set(dose.key, dose);
     }
+  }
+  const gaps = gapsIn(diary.gaps ?? [], ['doseEvents'], range);
+  for (const [key, dose] of doses) {
+    const isLost = gaps.some((gap) => touches(gap, { from: dose.date, to: dose.date }));
+    if (isLost) doses.set(key, withAnswersLost(dose, dateAt(now)));
   }
   return [...doses.values()].sort(
     (a, b) => a.dueAt - b.dueAt || compareText(a.name, b.name) || compareText(a.key, b.key),

@@ -7,7 +7,7 @@ import { listText, monthText } from './words';
 
 const MOST_MONTHS_NAMED = 6;
 
-const touches = ({ month }: Gap, { from, to }: DateRange): boolean =>
+export const touches = ({ month }: Gap, { from, to }: DateRange): boolean =>
   !month || (month >= monthIn(from) && month <= monthIn(to));
 
 /** The gaps in these collections: within a range, or at any time. */

@@ -12,8 +12,9 @@ import { scheduleText } from '../domain/medications';
 import { excerpt, oneDecimal, shortDate } from '../domain/words';
 import { isCrowded, overBudget, passage, roomTakenBy, timeline } from './coverParts';
 import { html, type Markup } from './markup';
+import { noMedicationText } from './medicationSection';
 import type { Report } from './request';
-import { adherenceText, crashSummary, daysText, MISSED_MEANS } from './sentences';
+import { adherenceText, crashSummary, daysText, MISSED_MEANS, uncountedText } from './sentences';
 import { sleepSummary } from './sleepSection';
 import { tables } from './table';
 
@@ -52,7 +53,7 @@ function worstSymptoms({ diary, days }: Period): Markup {
 
 function medications({ period, doses, timeText }: Report): Markup {
   const courses = medicationCourses(period.diary, period.range, timeText);
-  if (!courses.length) return html`<h2>Medications</h2><p>None in the diary for these dates.</p>`;
+  if (!courses.length) return html`<h2>Medications</h2><p>${noMedicationText(period)}</p>`;
   const changed = ({ changes }: MedicationCourse): number =>
     Number(changes.some(({ text }) => text !== ADDED));
   // Those that changed come first, since the page may not hold them all.
@@ -66,7 +67,7 @@ function medications({ period, doses, timeText }: Report): Markup {
       return html`<li>${change ? `${oneLine(now, 54)}. ${oneLine(change, 44)}` : oneLine(now, 98)}</li>`;
     });
   const more = courses.length - lines.length;
-  return html`<h2>Medications</h2><ul>${lines}</ul><p>${more > 0 && `The list continues under “Medications and adherence”, with ${more} more. `}Adherence: ${adherenceText(adherenceOf(doses))}. ${MISSED_MEANS}</p>`;
+  return html`<h2>Medications</h2><ul>${lines}</ul><p>${more > 0 && `The list continues under “Medications and adherence”, with ${more} more. `}Adherence: ${adherenceText(adherenceOf(doses))}. ${MISSED_MEANS} ${uncountedText(doses)}</p>`;
 }
 
 export function clinicianPage(report: Report): Markup {

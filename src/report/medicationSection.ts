@@ -1,12 +1,14 @@
 import { adherenceOf } from '../domain/adherence';
 import { type Dose, doseTitle } from '../domain/doses';
+import { gapsIn } from '../domain/gaps';
 import { medicationCourses } from '../domain/insights/medicationChanges';
+import type { Period } from '../domain/insights/period';
 import { compareText, groupBy } from '../domain/lists';
 import { scheduleText } from '../domain/medications';
 import { counted, fullDate } from '../domain/words';
 import type { Markup } from './markup';
 import type { Report } from './request';
-import { adherenceText, MISSED_MEANS, percentText } from './sentences';
+import { adherenceText, MISSED_MEANS, percentText, uncountedText } from './sentences';
 import { section, tables } from './table';
 
 const COLUMNS = [
@@ -35,6 +37,11 @@ function row(title: string, schedule: string, doses: readonly Dose[]): string[] 
   ];
 }
 
+export const noMedicationText = ({ diary }: Period): string =>
+  gapsIn(diary.gaps, ['medications']).length
+    ? 'The list of medications could not be read.'
+    : 'No medication is in the diary for these dates.';
+
 export function medicationSection({ period, doses, timeText }: Report): Markup {
   const courses = medicationCourses(period.diary, period.range, timeText);
   const byMedication = groupBy(doses, (dose) => dose.medicationId);
@@ -58,8 +65,8 @@ export function medicationSection({ period, doses, timeText }: Report): Markup {
     .sort((a, b) => compareText(a.date, b.date))
     .map(({ date, name, text }) => [fullDate(date), name, text]);
   const intro = rows.length
-    ? `Overall adherence: ${adherenceText(adherenceOf(doses))}. It is taken ÷ (taken + skipped + missed). ${MISSED_MEANS} Doses taken as needed are not counted.`
-    : 'No medication is in the diary for these dates.';
+    ? `Overall adherence: ${adherenceText(adherenceOf(doses))}. It is taken ÷ (taken + skipped + missed). ${MISSED_MEANS} Doses taken as needed are not counted. ${uncountedText(doses)}`.trim()
+    : noMedicationText(period);
   return section('Medications and adherence', intro, [
     ...tables(COLUMNS, rows),
     ...tables(CHANGE_COLUMNS, changes),

@@ -1,5 +1,6 @@
 import { dateAt } from '../domain/days';
 import { dosesIn } from '../domain/doses';
+import { gapNotice } from '../domain/gaps';
 import { hasEntries, periodOf } from '../domain/insights/period';
 import { present } from '../domain/lists';
 import type { Diary } from '../domain/records';
@@ -28,8 +29,10 @@ function body(report: Report): Markup {
     hasEntries(period) ||
     doses.some(({ event }) => event && event.status !== 'pending' && event.status !== 'missed') ||
     journalIn(period.diary.journalEntries, period.range).length > 0;
-  if (!recorded)
-    return cover(report, title, html`<p class="empty">No entries in this period</p>`, '');
+  if (!recorded) {
+    const kind = gapNotice(period.diary.gaps, period.range) ? 'readable entries' : 'entries';
+    return cover(report, title, html`<p class="empty">No ${kind} in this period</p>`, '');
+  }
 
   const sections = present([
     shows('budget') && budgetSection(report),

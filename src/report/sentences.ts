@@ -1,5 +1,6 @@
 // The figures in words, for Insights and the PDF alike. No praise, blame, cause or forecast.
 import type { Adherence } from '../domain/adherence';
+import type { Dose } from '../domain/doses';
 import { type AfterOverBudget, NEEDS } from '../domain/insights/afterOverBudget';
 import { crashFigures } from '../domain/insights/crashPattern';
 import { typicalBudget, type TypicalBudget, whatEnergyBuys } from '../domain/insights/energy';
@@ -128,6 +129,12 @@ export function timelineAlternative(
 
 export const percentText = ({ percent }: Adherence): string =>
   percent === null ? '–' : `${percent}%`;
+
+/** What adherence leaves out, or an empty string. */
+export function uncountedText(doses: readonly Dose[]): string {
+  const count = doses.filter((dose) => dose.slot && dose.uncounted).length;
+  return count ? `It leaves out ${counted(count, 'dose')} from months with lost records.` : '';
+}
 
 export const adherenceText = (adherence: Adherence): string =>
   `${percentText(adherence)} (${adherence.taken} taken, ${adherence.skipped} skipped, ${adherence.missed} missed)`;

@@ -62,6 +62,7 @@ export function BreatheScreen(): ReactElement {
     <Screen title="Breathe" isList footer={<Button look="main" label="Start" onPress={start} />}>
       <LongList
         {...paging}
+        sources={SOURCES}
         header={header}
         items={sessions.length ? ['Past sessions', ...newestFirst(sessions, ({ at }) => at)] : []}
         keyOf={(session) => session.id}

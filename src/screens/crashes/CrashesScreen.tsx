@@ -26,6 +26,7 @@ export function CrashesScreen(): ReactElement {
       footer={<Button look="main" label="Log a crash" onPress={() => open('CrashForm', {})} />}
     >
       <LongList
+        sources={['crashes']}
         items={newestFirst(crashes, (crash) => crash.start)}
         keyOf={(crash) => crash.id}
         empty="No crashes logged. If one comes, a severity is all that it needs."

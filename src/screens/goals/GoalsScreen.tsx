@@ -1,28 +1,31 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
+import { ListGap } from '../../components/GapNotice';
 import { GoalCard } from '../../components/GoalCard';
 import { Rows, Section } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { rangeEnding } from '../../domain/days';
 import { open } from '../../routes/routes';
 import { useDiary } from '../../store/diaryStore';
 
 export function GoalsScreen(): ReactElement {
   const goals = useDiary((state) => state.diary.goals);
-  const [active, archived] = [
-    goals.filter((goal) => !goal.archived),
-    goals.filter((goal) => goal.archived),
-  ];
+  const today = useDiary((state) => state.today);
+  const active = goals.filter((goal) => !goal.archived);
+  const archived = goals.filter((goal) => goal.archived);
   return (
     <Screen
       title="Goals"
       footer={<Button look="main" label="New goal" onPress={() => open('GoalForm', {})} />}
     >
-      {!active.length && (
-        <Text tone="muted">No goals here, and none are needed. Add one if it would help.</Text>
-      )}
+      <ListGap sources={['goals', 'goalProgress']} range={rangeEnding(today, 7)}>
+        {!active.length && (
+          <Text tone="muted">No goals here, and none are needed. Add one if it would help.</Text>
+        )}
+      </ListGap>
       {active.map((goal) => (
         <GoalCard key={goal.id} goal={goal} />
       ))}

@@ -7,6 +7,7 @@ import { Card } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { Hint, Text } from '../../components/Text';
 import { rangeEnding, shiftDate } from '../../domain/days';
+import { gapNotice } from '../../domain/gaps';
 import { hasEntries, type Period, periodOf } from '../../domain/insights/period';
 import type { Diary } from '../../domain/records';
 import { useSnapshot } from '../../hooks/useLoaded';
@@ -54,9 +55,11 @@ function Cards({ period, before }: { period: Period; before: Period }): ReactEle
           {settled?.days.length === period.days.length && <LowerCards period={settled} />}
         </>
       ) : (
-        <Card>
-          <Text tone="muted">Log for a few days to see trends</Text>
-        </Card>
+        !gapNotice(period.diary.gaps, period.range) && (
+          <Card>
+            <Text tone="muted">Log for a few days to see trends</Text>
+          </Card>
+        )
       )}
     </>
   );

@@ -38,6 +38,7 @@ export function JournalScreen(): ReactElement {
     >
       <LongList
         {...paging}
+        sources={[...SOURCES, 'journalDrafts']}
         items={entries}
         keyOf={(entry) => entry.id}
         empty="Nothing written yet. A line is plenty."

@@ -54,6 +54,7 @@ export function LibrariesScreen(): ReactElement {
   return (
     <Screen title="Libraries" footer={footer} isList>
       <LongList<ActivityType | SymptomType>
+        sources={[isActivities ? 'activityTypes' : 'symptomTypes']}
         header={
           <Segmented name="Library" options={LIBRARIES} value={library} onChange={setLibrary} />
         }

@@ -56,6 +56,7 @@ export function LogScreen(): ReactElement {
     <Screen title="Log" isList>
       <LongList
         {...paging}
+        sources={SOURCES}
         header={
           <Section title="Log a symptom">
             <SymptomButtons tiles />

@@ -4,7 +4,6 @@ import { Button } from '../../components/Button';
 import { answer, TakeAllButton } from '../../components/DoseCard';
 import { doseStatusText } from '../../components/doseWords';
 import { askToDelete } from '../../components/ask';
-import { GapNotice } from '../../components/GapNotice';
 import { LongList } from '../../components/LongList';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
@@ -12,7 +11,14 @@ import { openSheet } from '../../components/sheets';
 import { Hint } from '../../components/Text';
 import { timeText } from '../../device/clockFormat';
 import { dateAt, type DateKey, rangeEnding } from '../../domain/days';
-import { type Dose, dosesIn, doseTitle, isAnswered, shownTime } from '../../domain/doses';
+import {
+  type Dose,
+  DOSE_SOURCES,
+  dosesIn,
+  doseTitle,
+  isAnswered,
+  shownTime,
+} from '../../domain/doses';
 import { compareText, groupBy } from '../../domain/lists';
 import { dayText, shortDate, weekdayDate } from '../../domain/words';
 import { useLoaded } from '../../hooks/useLoaded';
@@ -78,7 +84,7 @@ export function DoseHistoryScreen(): ReactElement {
   return (
     <Screen title="Dose history" isList>
       <LongList
-        header={<GapNotice range={{ from, to: today }} sources={SOURCES} />}
+        sources={DOSE_SOURCES}
         items={items}
         loading={loading}
         showEarlier={hasEarlier && !loading ? () => setDays(days + PAGE_DAYS) : undefined}

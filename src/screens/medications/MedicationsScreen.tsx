@@ -3,13 +3,14 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { DoseList, TakeAllButton } from '../../components/DoseCard';
 import { useLastTaken } from '../../components/doseWords';
+import { ListGap } from '../../components/GapNotice';
 import { ButtonRow, Rows, Section } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { shieldLastTap } from '../../components/TapShield';
 import { Text } from '../../components/Text';
 import { timeText } from '../../device/clockFormat';
-import { dosesOfTheDay } from '../../domain/doseDay';
+import { currentRange, dosesOfTheDay } from '../../domain/doseDay';
 import { doseTitle, dueUnanswered } from '../../domain/doses';
 import { distinct, present } from '../../domain/lists';
 import { scheduleText, stateOf } from '../../domain/medications';
@@ -84,6 +85,13 @@ export function MedicationsScreen(): ReactElement {
   return (
     <Screen title="Medications" footer={footer}>
       <ReminderNotices />
+      <ListGap sources={['medications', 'doseEvents']} range={currentRange(now)}>
+        {!medications.length && (
+          <Text tone="muted">
+            No medications yet. Add one to get quiet reminders, and to see whether you took it.
+          </Text>
+        )}
+      </ListGap>
       <MedicationSection title="When needed" medications={asNeeded} />
       {doses.length > 0 && (
         <Section title="Today's doses">
@@ -95,11 +103,6 @@ export function MedicationsScreen(): ReactElement {
         title="Your medications"
         medications={others.sort((a, b) => Number(b.active) - Number(a.active))}
       />
-      {!medications.length && (
-        <Text tone="muted">
-          No medications yet. Add one to get quiet reminders, and to see whether you took it.
-        </Text>
-      )}
     </Screen>
   );
 }

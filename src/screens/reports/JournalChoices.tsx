@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { ListGap } from '../../components/GapNotice';
 import { Rows, Section } from '../../components/layout';
 import { Hint } from '../../components/Text';
 import { Tick } from '../../components/Toggle';
@@ -34,7 +35,9 @@ export function JournalChoices({ range, leftOut, onChange }: Props): ReactElemen
           />
         ))}
       </Rows>
-      {!entries.length && <Hint>There are none in these dates.</Hint>}
+      <ListGap sources={['journalEntries']} range={range}>
+        {!entries.length && <Hint>There are none in these dates.</Hint>}
+      </ListGap>
     </Section>
   );
 }

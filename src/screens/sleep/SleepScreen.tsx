@@ -32,6 +32,7 @@ export function SleepScreen(): ReactElement {
     <Screen title="Sleep" isList footer={footer}>
       <LongList
         {...paging}
+        sources={SOURCES}
         items={sleeps}
         keyOf={(sleep) => sleep.id}
         empty="No sleep logged yet. Nights and naps both go here."

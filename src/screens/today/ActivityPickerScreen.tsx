@@ -4,6 +4,7 @@ import useLatestCallback from 'use-latest-callback';
 import { overspendQuestion } from '../../components/ask';
 import { Button } from '../../components/Button';
 import { Segmented } from '../../components/choices';
+import { GapNotice } from '../../components/GapNotice';
 import { LongList } from '../../components/LongList';
 import { Screen, useGoBack } from '../../components/Screen';
 import { Hint } from '../../components/Text';
@@ -94,6 +95,7 @@ export function ActivityPickerScreen(): ReactElement {
         onChange={setSearch}
       />
       {known && <Hint>{status}</Hint>}
+      {known && <GapNotice range={{ from: date, to: date }} sources={BALANCE_SOURCES} />}
     </>
   );
   const add = (
@@ -107,6 +109,7 @@ export function ActivityPickerScreen(): ReactElement {
   return (
     <Screen title="Add activity" isList>
       <LongList
+        sources={['activityTypes']}
         header={header}
         footer={add}
         items={byCategory(matches).flatMap(([category, own]) => [category, ...own])}

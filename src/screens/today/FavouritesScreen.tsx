@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { ListGap } from '../../components/GapNotice';
 import { Rows, Section } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
@@ -15,6 +16,7 @@ export function FavouritesScreen(): ReactElement {
   return (
     <Screen title="Favourites">
       <Text>{`Up to ${FAVOURITES_LIMIT} sit on Today, and log in one tap.`}</Text>
+      <ListGap sources={['activityTypes']} />
       {byCategory(types).map(([category, own]) => (
         <Section key={category} title={category}>
           <Rows>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { AfterFirstFrame } from '../../components/AfterFirstFrame';
-import { GapNotice } from '../../components/GapNotice';
+import { GapNotice, ListGap } from '../../components/GapNotice';
 import { GoalCard } from '../../components/GoalCard';
 import { Section } from '../../components/layout';
 import { Screen } from '../../components/Screen';
@@ -15,11 +15,19 @@ import { NextDoses } from './NextDoses';
 import { SpoonCard } from './SpoonCard';
 import { TodaysActivities } from './TodaysActivities';
 
-const SOURCES = ['activityEntries', 'dayBudgets', 'doseEvents'] as const;
+const METER_SOURCES = ['activityEntries', 'dayBudgets'] as const;
+/** These sections are left out when they are empty, so their losses are told here. */
+const SECTION_SOURCES = ['crashes', 'medications', 'doseEvents', 'goals', 'goalProgress'] as const;
 
 function TodaysGaps(): ReactElement {
   const today = useDiary((state) => state.today);
-  return <GapNotice range={{ from: today, to: today }} sources={SOURCES} />;
+  const range = { from: today, to: today };
+  return (
+    <>
+      <GapNotice range={range} sources={METER_SOURCES} />
+      <ListGap range={range} sources={SECTION_SOURCES} />
+    </>
+  );
 }
 
 function ActiveGoals(): ReactElement | null {
@@ -44,13 +52,13 @@ export function TodayScreen(): ReactElement {
   return (
     <Screen title="Today">
       <SpoonCard />
+      <TodaysGaps />
       <FavouriteButtons />
       <Section title="How is it now?">
         <SymptomButtons />
       </Section>
       <CrashCard />
       <AfterFirstFrame>
-        <TodaysGaps />
         <NextDoses />
         <TodaysActivities />
         <ActiveGoals />

@@ -4,6 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { ActivityRow } from '../../components/ActivityRow';
 import { ask } from '../../components/ask';
 import { Button } from '../../components/Button';
+import { ListGap } from '../../components/GapNotice';
 import { Card, Rows, Section } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { shieldLastTap } from '../../components/TapShield';
@@ -50,22 +51,28 @@ const Entries = memo(function Entries({
   plans: Plan[];
 }): ReactElement {
   const nameOf = nameFinder(useDiary((state) => state.diary.activityTypes));
-  if (!entries.length && !plans.length) {
-    return (
-      <Card>
-        <Text tone="muted">No activities yet — rest counts too</Text>
-      </Card>
-    );
-  }
+  const today = useDiary((state) => state.today);
+  const isEmpty = !entries.length && !plans.length;
   return (
-    <Rows>
-      {plans.map((plan) => (
-        <PlanRow key={plan.id} plan={plan} name={nameOf(plan.typeId)} />
-      ))}
-      {newestFirst(entries, (entry) => entry.time).map((entry) => (
-        <ActivityRow key={entry.id} entry={entry} name={nameOf(entry.typeId)} />
-      ))}
-    </Rows>
+    <>
+      <ListGap sources={['activityEntries', 'plans']} range={{ from: today, to: today }}>
+        {isEmpty && (
+          <Card>
+            <Text tone="muted">No activities yet — rest counts too</Text>
+          </Card>
+        )}
+      </ListGap>
+      {!isEmpty && (
+        <Rows>
+          {plans.map((plan) => (
+            <PlanRow key={plan.id} plan={plan} name={nameOf(plan.typeId)} />
+          ))}
+          {newestFirst(entries, (entry) => entry.time).map((entry) => (
+            <ActivityRow key={entry.id} entry={entry} name={nameOf(entry.typeId)} />
+          ))}
+        </Rows>
+      )}
+    </>
   );
 });
 
