@@ -6,6 +6,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { useSheets } from './src/components/sheets';
 import { useAppLifecycle } from './src/hooks/useAppLifecycle';
+import { useSecondCopy } from './src/hooks/useSecondCopy';
 import { ErrorBoundary } from './src/navigation/ErrorBoundary';
 import { Root } from './src/navigation/Root';
 import { isOnPushedScreen } from './src/routes/routes';
@@ -19,6 +20,7 @@ const isFormOpen = (): boolean => isOnPushedScreen() || useSheets.getState().sta
 
 function Lifecycle(): null {
   useAppLifecycle(isFormOpen);
+  useSecondCopy();
   return null;
 }
 

@@ -2,10 +2,18 @@ import { madeUpDiary } from '../../scripts/madeUpDiary';
 import { freshId, put } from '../../src/domain/edits';
 import { gapNotice } from '../../src/domain/gaps';
 import { save } from '../../src/store/diaryStore';
-import { carryOn, restore } from '../../src/store/wholeDiary';
+import { carryOn } from '../../src/store/recovery';
 import { disk } from '../support/asyncStorage';
 import { activity, diaryWith, rating, sorted, stamp } from '../support/diaries';
-import { install, launch, settle, state, stored } from '../support/running';
+import {
+  install,
+  launch,
+  restoreDiary,
+  settle,
+  state,
+  stored,
+  troubleKind,
+} from '../support/running';
 
 const TODAY = '2027-01-06';
 const JANUARY = { from: '2027-01-01', to: TODAY };
@@ -22,7 +30,7 @@ async function spoil(match, change) {
 
 beforeEach(() => install(`${TODAY} 12:00`));
 
-test('B1: a huge month loads from a store that cannot read large values', async () => {
+test('a huge month loads from a store that cannot read large values', async () => {
   const symptomEntries = Array.from({ length: 20_000 }, () => rating(TODAY, 5));
   const texts = ['散'.repeat(10_000), '\u0001'.repeat(10_000), '😴'.repeat(10_000)];
   const journalEntries = Array.from({ length: 300 }, (_, index) => ({
@@ -31,14 +39,14 @@ test('B1: a huge month loads from a store that cannot read large values', async 
     at: stamp(`${TODAY} 09:00`),
     text: texts[index % 3],
   }));
-  await restore(diaryWith({ symptomEntries, journalEntries }), () => {});
+  await restoreDiary(diaryWith({ symptomEntries, journalEntries }));
   await save(
     put('symptomEntries', rating(TODAY, 6)),
     put('journalEntries', { ...journalEntries[0], id: 'one-more' }),
   );
   await launch();
   const diary = await stored();
-  expect([diary.symptomEntries.length, diary.journalEntries.length, state().trouble]).toEqual([
+  expect([diary.symptomEntries.length, diary.journalEntries.length, troubleKind()]).toEqual([
     20_001,
     301,
     null,
@@ -48,7 +56,7 @@ test('B1: a huge month loads from a store that cannot read large values', async 
 
 test('start-up reads as much with three years as with three months', async () => {
   const readsWith = async (days) => {
-    await restore(madeUpDiary({ seed: 1, days, lastDay: TODAY, missing: 0 }), () => {});
+    await restoreDiary(madeUpDiary({ seed: 1, days, lastDay: TODAY, missing: 0 }));
     disk.reads = [];
     await launch();
     return disk.reads.map((key) => key.split('/').slice(2, 4).join('/')).sort();
@@ -86,14 +94,14 @@ test.each([
     await log(1, 2, 3);
     const [key, damaged] = await spoil('activityEntries', change);
     await launch();
-    expect(state().trouble).toBe('damaged');
+    expect(troubleKind()).toBe('damaged');
     await expect(log(9)).rejects.toThrow();
     await carryOn();
     await log(4);
     await launch();
     await log(0);
     await settle();
-    expect([state().trouble, await costs(), disk.values.get(key)]).toEqual([
+    expect([troubleKind(), await costs(), disk.values.get(key)]).toEqual([
       null,
       [0, ...left],
       damaged,
@@ -107,7 +115,7 @@ test('a month that could not be read comes back beside what was logged since', a
   disk.failReads('errorThenNull', 'activityEntries');
   for (const attempt of [1, 2]) {
     await launch();
-    expect([attempt, state().trouble]).toEqual([attempt, 'unreadable']);
+    expect([attempt, troubleKind()]).toEqual([attempt, 'unreadable']);
   }
   disk.readFault = null;
   await carryOn();
@@ -121,24 +129,24 @@ test('one damaged catalogue is not noticed, and with both gone the diary is rebu
   await log(1, 2);
   await spoil('catalogue', () => 'garbage');
   await launch();
-  expect([state().trouble, await costs()]).toEqual([null, [1, 2]]);
+  expect([troubleKind(), await costs()]).toEqual([null, [1, 2]]);
   const before = sorted(await stored());
   await spoil('catalogue-copy', () => 'garbage');
   await launch();
-  expect(state().trouble).toBe('damaged');
+  expect(troubleKind()).toBe('damaged');
   await carryOn();
   await launch();
-  expect([state().trouble, sorted(await stored())]).toEqual([null, before]);
+  expect([troubleKind(), sorted(await stored())]).toEqual([null, before]);
 });
 
 test('a store that comes back empty is lost data, not a first run', async () => {
   disk.values.clear();
   await launch();
-  expect([state().trouble, disk.values.size]).toEqual(['lost', 0]);
+  expect([troubleKind(), disk.values.size]).toEqual(['lost', 0]);
 });
 
 test('a newer format is left untouched', async () => {
-  await spoil('catalogue', () => '{"format":2}');
+  await spoil('catalogue', () => '{"format":99}');
   const before = new Map(disk.values);
   await launch();
   await expect(log(1)).rejects.toThrow();

@@ -5,10 +5,11 @@ import { Platform } from 'react-native';
 import { put, remove } from '../../src/domain/edits';
 import { documentsFor } from '../../src/storage/documents';
 import { load, save } from '../../src/store/diaryStore';
-import { carryOn, putBack, restore } from '../../src/store/wholeDiary';
+import { carryOn } from '../../src/store/recovery';
+import { putBack } from '../../src/store/wholeDiary';
 import { disk } from '../support/asyncStorage';
 import { activity, diaryWith } from '../support/diaries';
-import { install, launch, settle, state, stored } from '../support/running';
+import { install, launch, restoreDiary, settle, state, stored } from '../support/running';
 
 /** Under each of the two presets, with a seed of its own. */
 const RUNS = 1000;
@@ -89,7 +90,7 @@ test(`${RUNS} runs of faults lose and double no confirmed entry`, async () => {
             const values = disk.values;
             disk.values = new Map();
             await launch();
-            expect(state().trouble).toBe('lost');
+            expect(state().trouble.kind).toBe('lost');
             disk.values = values;
           }
           // With both catalogues gone, a save that had just failed may reappear, so that is left out.
@@ -113,10 +114,7 @@ test(`${RUNS} runs of faults lose and double no confirmed entry`, async () => {
         if (action === 'restore') {
           const before = confirmed;
           if (
-            (await attempt(
-              () => restore(diaryWith({ activityEntries: [fresh] }), () => {}),
-              [fresh],
-            )) &&
+            (await attempt(() => restoreDiary(diaryWith({ activityEntries: [fresh] })), [fresh])) &&
             pick % 2
           )
             await attempt(putBack, before);

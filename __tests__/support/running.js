@@ -1,7 +1,10 @@
 // The app without its screens: the real stores and adapters, on stand-ins, under a set clock.
+import { blankDiary, COLLECTIONS, recordsOf } from '../../src/domain/records';
+import { FIRST_RUN_SETTINGS } from '../../src/domain/settings';
+import { DocumentCache } from '../../src/storage/documentCache';
 import { catchUp, inTurn, storage, useDiary } from '../../src/store/diaryStore';
 import { keepRemindersInStep, resumeReminders } from '../../src/store/reminderUpkeep';
-import { finishFirstRun, openDiary } from '../../src/store/wholeDiary';
+import { finishFirstRun, openDiary, restore } from '../../src/store/wholeDiary';
 import { disk } from './asyncStorage';
 import { at } from './diaries';
 import { device } from './files';
@@ -13,7 +16,18 @@ let stop = null;
 
 export const settle = () => new Promise((resolve) => setImmediate(resolve));
 export const state = () => useDiary.getState();
-export const stored = () => inTurn(() => storage().readAll());
+export const troubleKind = () => state().trouble?.kind ?? null;
+
+/** The whole stored diary, read without loading it into the app. */
+export const stored = () =>
+  inTurn(async () => {
+    const cache = new DocumentCache();
+    for (const name of storage().documents()) cache.set(await storage().peek(name));
+    return cache.refresh(blankDiary(FIRST_RUN_SETTINGS));
+  });
+
+export const restoreDiary = (diary) =>
+  restore(COLLECTIONS.map((collection) => ({ collection, records: recordsOf(diary, collection) })));
 
 export function resetDevice(permission) {
   setTimeZone();

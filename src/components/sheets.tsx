@@ -56,6 +56,12 @@ export function openSheet(
   return sheet;
 }
 
+/** Any question that is open is answered with no. */
+export function closeAllSheets(): void {
+  for (const { sheet } of useSheets.getState().stack) sheet.dismiss();
+  useSheets.setState({ stack: [] });
+}
+
 /** Keeps screen readers out of whatever a sheet covers. */
 export function BehindSheets({ children }: { children: ReactNode }): ReactElement {
   const covered = useSheets((state) => state.stack.length > 0);

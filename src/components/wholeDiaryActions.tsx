@@ -2,13 +2,13 @@
 import { type ReactElement, useState } from 'react';
 import { ProgressBar } from 'react-native-paper';
 
-import type { Extent } from '../domain/extent';
+import { extentText } from '../domain/extent';
 import { InputError } from '../domain/inputError';
-import { counted, rangeText } from '../domain/words';
 import { useForm } from '../hooks/useForm';
 import { showToast } from '../store/toast';
-import { chooseBackup, deleteAllData, restore } from '../store/wholeDiary';
-import { ask } from './ask';
+import { deleteAllData, restore } from '../store/wholeDiary';
+import { chooseBackup } from '../store/wholeFile';
+import { askToReplace } from './replaceQuestions';
 import { Button } from './Button';
 import { FieldError } from './Field';
 import { Stack } from './layout';
@@ -16,9 +16,6 @@ import { SheetActions } from './SheetActions';
 import { openSheet, type Sheet } from './sheets';
 import { Text } from './Text';
 import { TextField } from './TextField';
-
-const extentText = ({ entries, range }: Extent): string =>
-  range ? `${counted(entries, 'entry', 'entries')}, ${rangeText(range)}` : 'no entries';
 
 export function RestoreButton(): ReactElement {
   const form = useForm(() => ({}));
@@ -30,14 +27,9 @@ export function RestoreButton(): ReactElement {
         : new InputError({ file: 'This file could not be read.' });
     });
     if (!chosen) return;
-    const message = `The backup: ${extentText(chosen.incoming)}.\n\nThis diary: ${extentText(chosen.existing)}.\n\nSettings can put this diary back afterwards.`;
-    if (
-      chosen.existing.entries &&
-      !(await ask({ title: 'Replace this diary?', message, yes: 'Replace' }))
-    )
-      return;
+    if (!(await askToReplace(chosen.incoming))) return;
     setProgress(0);
-    await restore(chosen.diary, setProgress).finally(() => setProgress(null));
+    await restore(chosen.batches).finally(() => setProgress(null));
     showToast(`Restored ${extentText(chosen.incoming)}`);
   };
   const label =

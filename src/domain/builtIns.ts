@@ -1,3 +1,4 @@
+import { type Edit, put } from './edits';
 import type { ActivityType, Diary, SymptomKey, SymptomType } from './records';
 import { foldName } from './typed';
 
@@ -94,4 +95,12 @@ export function missingBuiltIns(diary: Pick<Diary, 'activityTypes' | 'symptomTyp
       (type) => !taken.has(type.id) && !diary.symptomTypes.some((own) => own.key === type.key),
     ),
   };
+}
+
+export function builtInEdits(diary: Diary): Edit[] {
+  const { activityTypes, symptomTypes } = missingBuiltIns(diary);
+  return [
+    ...activityTypes.map((type) => put('activityTypes', type)),
+    ...symptomTypes.map((type) => put('symptomTypes', type)),
+  ];
 }

@@ -41,7 +41,6 @@ export const settingsSchema = z.object(
     remindersOn: z._default(flag, true),
     namesInReminders: z._default(flag, false),
     snoozeMinutes: z._default(oneOf(SNOOZE_MINUTES), 10),
-    exactAlarmHintDismissed: z._default(flag, false),
     backupPreparedAt: z.optional(stamp),
     report: z.prefault(reportChoicesSchema, {}),
   },

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
 import { type FieldErrors, InputError } from '../domain/inputError';
-import { clearSaveError, showSaveError } from '../store/toast';
+import { clearFailure, showError } from '../store/toast';
 
 export interface Form<Draft> {
   draft: Draft;
@@ -53,12 +53,12 @@ export function useForm<Draft extends object>(start: () => Draft): Form<Draft> {
       running.current = true;
       setBusy(true);
       setErrors(NO_ERRORS);
-      clearSaveError();
+      clearFailure();
       try {
         return (await action()) !== null;
       } catch (error) {
         if (error instanceof InputError) setErrors(error.fields);
-        else showSaveError();
+        else showError(error);
         return false;
       } finally {
         running.current = false;

@@ -1,7 +1,7 @@
 import { Component, type ReactNode } from 'react';
 
 import { Button } from '../components/Button';
-import { useSheets } from '../components/sheets';
+import { closeAllSheets } from '../components/sheets';
 import { NoticeScreen } from '../screens/start/NoticeScreen';
 
 export class ErrorBoundary extends Component<{ children: ReactNode }, { failed: boolean }> {
@@ -12,8 +12,7 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { failed: 
   }
 
   override componentDidCatch(): void {
-    for (const { sheet } of useSheets.getState().stack) sheet.dismiss();
-    useSheets.setState({ stack: [] });
+    closeAllSheets();
   }
 
   override render(): ReactNode {

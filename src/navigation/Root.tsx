@@ -1,14 +1,23 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '../components/Button';
 import { BehindSheets, SheetHost } from '../components/sheets';
 import { TapShield } from '../components/TapShield';
 import { FirstRunScreen } from '../screens/start/FirstRunScreen';
 import { NoticeScreen } from '../screens/start/NoticeScreen';
 import { RecoveryScreen } from '../screens/start/RecoveryScreen';
 import { useDiary } from '../store/diaryStore';
+import { tryAgain } from '../store/recovery';
 import { useSetting } from '../store/settings';
+import { showToast } from '../store/toast';
 import { Navigator } from './Navigator';
+import { useSheetsInStep } from './useSheetsInStep';
+
+async function finishDeleting(): Promise<void> {
+  const isFinished = await tryAgain();
+  showToast(isFinished ? 'Everything has been deleted.' : 'Some of it is still there.');
+}
 
 /** Chooses between the diary and the screens that come before it. */
 export function Root(): ReactElement | null {
@@ -16,15 +25,28 @@ export function Root(): ReactElement | null {
   const trouble = useDiary((state) => state.trouble);
   const volume = useDiary((state) => state.volume);
   const onboarded = useSetting('onboarded');
+  const isRecoveryInSheet = useSheetsInStep();
   if (status === 'opening') return null;
+  if (status === 'half-erased') {
+    return (
+      <NoticeScreen about={status}>
+        <Button look="main" label="Try again" onPress={finishDeleting} />
+      </NoticeScreen>
+    );
+  }
   if (status === 'elsewhere' || status === 'newer') return <NoticeScreen about={status} />;
+  const showsRecovery = trouble !== null && !isRecoveryInSheet;
   return (
     <>
       <BehindSheets>
-        {trouble && <RecoveryScreen trouble={trouble} />}
+        {showsRecovery && <RecoveryScreen />}
         {/* Hidden, not closed, so that damage found later does not cost an open form. */}
         {status === 'open' && (
-          <View key={volume} style={trouble ? styles.hidden : styles.shown}>
+          <View
+            key={volume}
+            collapsable={false}
+            style={showsRecovery ? styles.hidden : styles.shown}
+          >
             {onboarded ? <Navigator /> : <FirstRunScreen />}
           </View>
         )}

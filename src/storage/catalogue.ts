@@ -1,61 +1,42 @@
 // The catalogue names the parts that make up the diary. Writing it is what commits a save.
 import * as z from 'zod/mini';
 
-import { freshId } from '../domain/edits';
 import { COLLECTIONS } from '../domain/records';
 import type { DocumentName } from './documents';
+import { CATALOGUE_KEYS, partKey, shelfKey, shortId } from './keys';
+import { CURRENT_FORMAT, FIRST_FORMAT, migrateRecord } from './migrations';
 import { parseOrUndefined } from './parts';
-import type { KeyValueStore } from './types';
-
-const FORMAT = 1;
-/** Two copies, so that losing one loses nothing. */
-const COPIES = ['catalogue', 'catalogue-copy'];
+import type { DeviceStorage, KeyValueStore } from './types';
 
 const texts = z.array(z.string());
+const formatSchema = z.object({ format: z.int().check(z.gte(FIRST_FORMAT)) });
 const catalogueSchema = z.object({
-  format: z.literal(FORMAT),
   revision: z.int(),
   /** Each restore starts a new volume. */
   volume: z.string(),
   /** Collection, then shard, then part ids with the newest first. */
   documents: z.record(z.string(), z.record(z.string(), texts)),
   /** Keys of failed parts that the user knows of. They are tried again at each load. */
-  excused: texts,
+  acknowledged: texts,
   /** Keys of damaged parts whose readable records were saved anew, and of parts with no owner. */
   keptAside: texts,
-  /** The volume that the last restore replaced. */
+  /** The volume that Put back returns to. */
   replaced: z.optional(z.string()),
+  /** Set from a restore until the user enters something. */
+  untouched: z.optional(z.boolean()),
+  /** When the second copy was made. Only that copy's catalogue has it. */
+  copiedAt: z.optional(z.string()),
 });
 
 export type Catalogue = z.infer<typeof catalogueSchema>;
 
-const shortId = (): string => freshId().slice(0, 6);
-
 export const emptyCatalogue = (): Catalogue => ({
-  format: FORMAT,
   revision: 0,
   volume: shortId(),
   documents: {},
-  excused: [],
+  acknowledged: [],
   keptAside: [],
 });
-
-/** No key is ever written twice, so a save cannot harm what is already stored. */
-export function partNamer(revision: number): (index: number) => string {
-  const tag = shortId();
-  return (index) => `${revision}-${tag}.${index}`;
-}
-
-export const partKey = (
-  volume: string,
-  { collection, shard }: DocumentName,
-  part: string,
-): string => `diary/${volume}/${collection}/${shard}/${part}`;
-
-/** Where a replaced volume's catalogue is kept. */
-export const shelfKey = (volume: string): string => `diary/${volume}/catalogue`;
-export const volumeOf = (key: string): string | undefined => key.split('/')[1];
-const revisionOf = (key: string): number => parseInt(key.split('/')[4] ?? '', 10);
 
 export const partsOf = (catalogue: Catalogue, { collection, shard }: DocumentName): string[] =>
   catalogue.documents[collection]?.[shard] ?? [];
@@ -77,65 +58,49 @@ export const documentsIn = (catalogue: Catalogue): DocumentName[] =>
       .map((shard) => ({ collection, shard })),
   );
 
-export const keysIn = (catalogue: Catalogue): string[] => [
-  ...documentsIn(catalogue).flatMap((name) =>
+export const partKeysIn = (catalogue: Catalogue): string[] =>
+  documentsIn(catalogue).flatMap((name) =>
     partsOf(catalogue, name).map((part) => partKey(catalogue.volume, name, part)),
-  ),
-  ...catalogue.keptAside,
-];
+  );
+
+const catalogueText = (catalogue: Catalogue): string =>
+  JSON.stringify({ format: CURRENT_FORMAT, ...catalogue });
 
 export function writeCatalogue(store: KeyValueStore, catalogue: Catalogue): Promise<void> {
-  const text = JSON.stringify(catalogue);
-  return store.write(COPIES.map((key) => [key, text]));
+  const text = catalogueText(catalogue);
+  return store.write(CATALOGUE_KEYS.map((key) => [key, text]));
 }
+
+export const writeShelf = (store: KeyValueStore, catalogue: Catalogue): Promise<void> =>
+  store.write([[shelfKey(catalogue.volume), catalogueText(catalogue)]]);
 
 type Reading = Catalogue | 'absent' | 'unreadable' | 'damaged' | 'newer';
 
-export async function readCatalogueAt(store: KeyValueStore, key: string): Promise<Reading> {
+async function readCatalogueAt(store: KeyValueStore, key: string): Promise<Reading> {
   const text = await store.read(key).catch(() => undefined);
-  if (typeof text !== 'string') return text === null ? 'absent' : 'unreadable';
-  const value = parseOrUndefined(text);
-  const result = catalogueSchema.safeParse(value);
-  if (result.success) return result.data;
-  const newer = z.object({ format: z.number().check(z.gt(FORMAT)) });
-  return newer.safeParse(value).success ? 'newer' : 'damaged';
+  if (text === undefined) return 'unreadable';
+  if (text === null) return 'absent';
+  const raw = parseOrUndefined(text);
+  const format = formatSchema.safeParse(raw).data?.format;
+  if (format === undefined) return 'damaged';
+  if (format > CURRENT_FORMAT) return 'newer';
+  return catalogueSchema.safeParse(migrateRecord('catalogue', raw, format)).data ?? 'damaged';
 }
 
 export async function readCatalogue(store: KeyValueStore): Promise<Reading> {
-  const copies = await Promise.all(COPIES.map((key) => readCatalogueAt(store, key)));
-  if (copies.includes('newer')) return 'newer';
-  const [latest] = copies
-    .filter((copy) => typeof copy === 'object')
+  const readings = await Promise.all(CATALOGUE_KEYS.map((key) => readCatalogueAt(store, key)));
+  if (readings.includes('newer')) return 'newer';
+  const [latest] = readings
+    .filter((reading) => typeof reading === 'object')
     .sort((a, b) => b.revision - a.revision);
-  return latest ?? copies.find((copy) => copy !== 'absent') ?? 'absent';
+  return latest ?? readings.find((reading) => reading !== 'absent') ?? 'absent';
 }
 
-/** With both copies gone, the keys themselves say what there is. */
-export function rebuildCatalogue(keys: readonly string[]): Catalogue {
-  const catalogue = emptyCatalogue();
-  const parts = keys
-    .filter((key) => revisionOf(key) >= 0)
-    .sort(
-      (a, b) => revisionOf(b) - revisionOf(a) || +(a.split('.')[1] ?? 0) - +(b.split('.')[1] ?? 0),
-    );
-  // A restore writes settings last, so a volume that has them is complete.
-  const complete = new Set(parts.filter((key) => key.includes('/settings/')).map(volumeOf));
-  const newest = parts.find((key) => complete.has(volumeOf(key))) ?? parts[0];
-  if (!newest) return catalogue;
-  catalogue.revision = revisionOf(parts[0] ?? newest);
-  catalogue.volume = volumeOf(newest) ?? catalogue.volume;
-  catalogue.replaced = [...complete].find(
-    (volume) => volume && volume !== catalogue.volume && keys.includes(shelfKey(volume)),
-  );
-  for (const key of parts) {
-    const [, volume, stored, shard = '', part = ''] = key.split('/');
-    const collection = COLLECTIONS.find((other) => other === stored);
-    if (volume !== catalogue.volume || !collection) {
-      if (volume !== catalogue.replaced) catalogue.keptAside.push(key);
-      continue;
-    }
-    const name = { collection, shard };
-    setParts(catalogue, name, [...partsOf(catalogue, name), part]);
+/** The catalogue of a replaced diary, or null if it cannot be read. */
+export async function readShelf(device: DeviceStorage, volume: string): Promise<Catalogue | null> {
+  for (const source of [device.store, device.secondCopy]) {
+    const reading = source && (await readCatalogueAt(source, shelfKey(volume)));
+    if (reading && typeof reading === 'object') return reading;
   }
-  return catalogue;
+  return null;
 }

@@ -1,5 +1,6 @@
 // A document is stored as one or more parts: JSON arrays with one record on each line.
 import { type Collection, type Records, schemaOf } from '../domain/records';
+import { CURRENT_FORMAT, migrateRecord } from './migrations';
 
 /** At three UTF-8 bytes a character, a part stays under 512 KB. */
 const PART_CHARACTERS = 170_000;
@@ -11,8 +12,8 @@ export function encodeParts(records: readonly object[]): string[] {
   const parts: string[][] = [];
   let room = 0;
   for (const record of records) {
-    let line = lines.get(record);
-    if (!line) lines.set(record, (line = JSON.stringify(record)));
+    const line = lines.get(record) ?? JSON.stringify(record);
+    lines.set(record, line);
     if (line.length > room) {
       parts.push([]);
       room = PART_CHARACTERS;
@@ -31,11 +32,17 @@ export function parseOrUndefined(text: string): unknown {
   }
 }
 
+export interface DecodedPart<C extends Collection = Collection> {
+  records: Records[C][];
+  damaged: boolean;
+}
+
 /** Every record that can be read. A bad one costs only its own line. */
 export function decodePart<C extends Collection>(
   collection: C,
   text: string,
-): { records: Records[C][]; damaged: boolean } {
+  format = CURRENT_FORMAT,
+): DecodedPart<C> {
   const whole = parseOrUndefined(text);
   const found: unknown[] = Array.isArray(whole)
     ? whole
@@ -43,7 +50,7 @@ export function decodePart<C extends Collection>(
   const schema = schemaOf(collection);
   const records: Records[C][] = [];
   for (const candidate of found) {
-    const result = schema.safeParse(candidate);
+    const result = schema.safeParse(migrateRecord(collection, candidate, format));
     if (result.success) records.push(result.data);
   }
   return { records, damaged: found !== whole || !found.length || records.length < found.length };

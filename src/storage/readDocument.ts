@@ -1,9 +1,10 @@
 import { keyOf } from '../domain/collections';
 import type { Collection, Gap, Records } from '../domain/records';
-import { type Catalogue, partKey, partsOf } from './catalogue';
+import { type Catalogue, partsOf } from './catalogue';
 import { type DocumentName, WHOLE } from './documents';
-import { decodePart } from './parts';
-import type { KeyValueStore } from './types';
+import { formatOfPart, partKey } from './keys';
+import { type DecodedPart, decodePart } from './parts';
+import type { DeviceStorage, KeyValueStore } from './types';
 
 export interface Fault {
   part: string;
@@ -28,12 +29,33 @@ export function withoutRepeats<C extends Collection>(
   records: readonly Records[C][],
 ): Records[C][] {
   const seen = new Set<string>();
-  return records.filter((record) => seen.size < seen.add(keyOf(collection, record)).size);
+  return records.filter((record) => {
+    const key = keyOf(collection, record);
+    const isFirst = !seen.has(key);
+    seen.add(key);
+    return isFirst;
+  });
+}
+
+/** A part never changes, so the second copy's is as good as the store's. Null if unreadable. */
+async function readPart(
+  { store, secondCopy }: DeviceStorage,
+  collection: Collection,
+  key: string,
+): Promise<DecodedPart | null> {
+  const readFrom = async (source: KeyValueStore): Promise<DecodedPart | null> => {
+    const text = await source.read(key).catch(() => null);
+    return text === null ? null : decodePart(collection, text, formatOfPart(key));
+  };
+  const stored = await readFrom(store);
+  if (!secondCopy || (stored && !stored.damaged)) return stored;
+  const copied = await readFrom(secondCopy);
+  return copied && !copied.damaged ? copied : (stored ?? copied);
 }
 
 /** Never throws: a part that the catalogue lists and the store does not return is a fault. */
 export async function readDocument(
-  store: KeyValueStore,
+  device: DeviceStorage,
   catalogue: Catalogue,
   name: DocumentName,
 ): Promise<LoadedDocument> {
@@ -41,13 +63,11 @@ export async function readDocument(
   const parts = await Promise.all(
     partsOf(catalogue, name).map(async (part) => {
       const key = partKey(catalogue.volume, name, part);
-      const text = await store.read(key).catch(() => null);
-      if (text === null) {
-        faults.push({ part, key, kind: 'unreadable', salvaged: false });
-        return [];
-      }
-      const { records, damaged } = decodePart(name.collection, text);
-      if (damaged) faults.push({ part, key, kind: 'damaged', salvaged: records.length > 0 });
+      const decoded = await readPart(device, name.collection, key);
+      const records = decoded?.records ?? [];
+      if (!decoded) faults.push({ part, key, kind: 'unreadable', salvaged: false });
+      if (decoded?.damaged)
+        faults.push({ part, key, kind: 'damaged', salvaged: records.length > 0 });
       return records;
     }),
   );

@@ -1,124 +1,119 @@
-// Whole-diary operations: open, replace, put back and erase.
-import { groupBy } from '../domain/lists';
-import { type Diary, LIST_COLLECTIONS, recordsOf } from '../domain/records';
-import {
-  type Catalogue,
-  emptyCatalogue,
-  partKey,
-  partNamer,
-  readCatalogue,
-  readCatalogueAt,
-  rebuildCatalogue,
-  setParts,
-  shelfKey,
-  volumeOf,
-} from './catalogue';
+// Restore and Put back. The store holds at most two diaries: the present one, and one on the shelf.
+import { put } from '../domain/edits';
+import { type Extent, extentOf, mergeExtents, NO_EXTENT } from '../domain/extent';
+import { Failure, SaveFailure } from '../domain/failures';
+import { type Catalogue, documentsIn, readShelf, writeShelf } from './catalogue';
 import { DiaryStorage } from './diaryStorage';
-import { shardOf, WHOLE } from './documents';
-import { encodeParts } from './parts';
-import type { KeyValueStore } from './types';
+import { WHOLE } from './documents';
+import { readDocument } from './readDocument';
+import type { DeviceStorage } from './types';
+import { type RecordBatches, writeVolume } from './writeVolume';
 
-const BATCH_CHARACTERS = 1_000_000;
+export interface VolumeContents {
+  extent: Extent;
+  /** False if some of it could not be read, and so was not counted. */
+  isWhole: boolean;
+}
 
-export type Trouble = 'damaged' | 'unreadable' | 'lost';
+const UNREAD: VolumeContents = { extent: NO_EXTENT, isWhole: false };
 
-/** Writes nothing. `newer` means that a later version of the app stored this diary. */
-export async function openStorage(
-  store: KeyValueStore,
-): Promise<{ storage: DiaryStorage; trouble: Trouble | null } | 'newer'> {
-  const reading = await readCatalogue(store);
-  if (reading === 'newer') return reading;
-  if (typeof reading === 'object')
-    return { storage: new DiaryStorage(store, reading), trouble: null };
-  if (reading === 'absent' && !store.wasUsed()) {
-    return { storage: new DiaryStorage(store, emptyCatalogue()), trouble: null };
+export const holdsSomething = ({ extent, isWhole }: VolumeContents): boolean =>
+  extent.entries > 0 || !isWhole;
+
+async function contentsOf(
+  device: DeviceStorage,
+  catalogue: Catalogue | null,
+  isEnough: (soFar: VolumeContents) => boolean = () => false,
+): Promise<VolumeContents> {
+  if (!catalogue) return UNREAD;
+  const contents = { extent: NO_EXTENT, isWhole: true };
+  for (const name of documentsIn(catalogue)) {
+    const { records, faults } = await readDocument(device, catalogue, name);
+    contents.extent = mergeExtents(contents.extent, extentOf(name.collection, records));
+    if (faults.length) contents.isWhole = false;
+    if (isEnough(contents)) break;
   }
-  const rebuilt = rebuildCatalogue(await store.keys());
-  const trouble = reading !== 'absent' ? reading : rebuilt.revision ? 'damaged' : 'lost';
-  return { storage: new DiaryStorage(store, rebuilt), trouble };
+  return contents;
 }
 
-async function removeWhere(
-  store: KeyValueStore,
-  unwanted: (key: string) => boolean,
-): Promise<void> {
-  const keys = (await store.keys()).filter(unwanted);
-  if (keys.length) await store.remove(keys);
+/** Whether a restore leaves the shelf as it is, and so erases the present diary. */
+async function keepsShelf({ device, catalogue }: DiaryStorage): Promise<boolean> {
+  if (!catalogue.replaced) return false;
+  const shelf = await readShelf(device, catalogue.replaced);
+  if (!holdsSomething(await contentsOf(device, shelf, holdsSomething))) return false;
+  // An untouched diary is only a copy of its file.
+  if (catalogue.untouched) return true;
+  return !holdsSomething(await contentsOf(device, catalogue, holdsSomething));
 }
 
-/** Shelves the present volume and makes another current, in one commit. */
-async function switchTo(storage: DiaryStorage, target: Catalogue): Promise<DiaryStorage> {
-  const { store, catalogue } = storage;
-  const revision = await storage.nextRevision();
-  const worthKeeping = Object.keys(catalogue.documents).length > 0;
-  if (worthKeeping) await store.write([[shelfKey(catalogue.volume), JSON.stringify(catalogue)]]);
-  const next = {
-    ...target,
-    revision,
-    keptAside: catalogue.keptAside,
-    replaced: worthKeeping ? catalogue.volume : undefined,
+export interface RestoreOutlook {
+  present: VolumeContents;
+  shelved: VolumeContents | null;
+  /** The diary that Put back would return afterwards. The other is erased. */
+  keeps: 'present' | 'shelved';
+}
+
+export async function restoreOutlook(storage: DiaryStorage): Promise<RestoreOutlook> {
+  return {
+    present: await contentsOf(storage.device, storage.catalogue),
+    shelved: await shelvedContents(storage),
+    keeps: (await keepsShelf(storage)) ? 'shelved' : 'present',
   };
-  await storage.commit(next);
-  const switched = new DiaryStorage(store, next);
-  switched.tidy([]);
-  return switched;
+}
+
+export async function shelvedContents({
+  device,
+  catalogue,
+}: DiaryStorage): Promise<VolumeContents | null> {
+  if (!catalogue.replaced) return null;
+  return contentsOf(device, await readShelf(device, catalogue.replaced));
+}
+
+/** Returns the shelved volume, if there was anything to shelve. */
+async function shelve({ committer, catalogue }: DiaryStorage): Promise<string | undefined> {
+  if (!documentsIn(catalogue).length) return undefined;
+  await writeShelf(committer.store, catalogue);
+  return catalogue.volume;
+}
+
+async function switchTo(
+  { device, committer, catalogue }: DiaryStorage,
+  target: Catalogue,
+): Promise<DiaryStorage> {
+  const revision = await committer.nextRevision();
+  const next = { ...target, revision, keptAside: catalogue.keptAside };
+  await committer.commit(next);
+  return new DiaryStorage(device, next);
 }
 
 /** All or nothing: the new diary is written beside the old one before it takes over. */
 export async function replaceDiary(
   storage: DiaryStorage,
-  diary: Diary,
-  onProgress: (share: number) => void,
+  batches: RecordBatches,
 ): Promise<DiaryStorage> {
-  const { store } = storage;
-  const target = emptyCatalogue();
-  const partName = partNamer(await storage.nextRevision());
-  const documents = [...LIST_COLLECTIONS, 'settings' as const].flatMap((collection) =>
-    [...groupBy(recordsOf(diary, collection), (record) => shardOf(collection, record))].map(
-      ([shard, records]) => ({ name: { collection, shard }, records }),
-    ),
-  );
+  const target = await writeVolume(storage, batches);
+  const replaced = (await keepsShelf(storage)) ? storage.catalogue.replaced : await shelve(storage);
+  return switchTo(storage, { ...target, replaced, untouched: true });
+}
+
+/** Swaps the two diaries, so that neither is lost. */
+export async function putBackDiary(storage: DiaryStorage): Promise<DiaryStorage> {
+  const { device, committer, catalogue } = storage;
+  const shelf = catalogue.replaced ? await readShelf(device, catalogue.replaced) : null;
+  if (!shelf) throw new Failure('The replaced diary could not be read. This one is unchanged.');
+
+  let returned: DiaryStorage;
   try {
-    let batch: [string, string][] = [];
-    let size = 0;
-    for (const [position, { name, records }] of documents.entries()) {
-      const texts = encodeParts(records);
-      setParts(
-        target,
-        name,
-        texts.map((_, index) => partName(index)),
-      );
-      texts.forEach((text, index) => {
-        batch.push([partKey(target.volume, name, partName(index)), text]);
-        size += text.length;
-      });
-      if (size < BATCH_CHARACTERS && position < documents.length - 1) continue;
-      await store.write(batch);
-      [batch, size] = [[], 0];
-      onProgress((position + 1) / documents.length);
-    }
+    // Waits for the last save's tidying, which would sweep away the new shelf.
+    await committer.nextRevision();
+    returned = await switchTo(storage, { ...shelf, replaced: await shelve(storage) });
   } catch (error) {
-    await removeWhere(store, (key) => volumeOf(key) === target.volume).catch(() => undefined);
-    throw error;
+    if (!(error instanceof SaveFailure)) throw error;
+    throw new Failure("Couldn't put it back. Both diaries are unchanged, so try again.");
   }
 
-  return switchTo(storage, target);
-}
-
-/** Swaps the two diaries, so that entries made since the restore are not lost either. */
-export async function putBackDiary(storage: DiaryStorage): Promise<DiaryStorage> {
-  const shelved = await readCatalogueAt(storage.store, shelfKey(storage.catalogue.replaced ?? ''));
-  if (typeof shelved !== 'object') throw new Error(`The replaced diary is ${shelved}.`);
-  const switched = await switchTo(storage, shelved);
-  // A rebuilt catalogue takes the volume with the newest part, so give this one a new part.
-  const settings = [{ collection: 'settings', shard: WHOLE } as const];
-  await switched.load(settings);
-  await switched.save([], settings).catch(() => undefined);
-  return switched;
-}
-
-export async function eraseDiary(store: KeyValueStore): Promise<DiaryStorage> {
-  store.markUsed(false);
-  await removeWhere(store, () => true);
-  return new DiaryStorage(store, emptyCatalogue());
+  // A rebuilt catalogue takes the volume with the newest part, so this one gets a new part.
+  const { name, records } = await returned.peek({ collection: 'settings', shard: WHOLE });
+  await returned.save(records.map((record) => put(name.collection, record))).catch(() => undefined);
+  return returned;
 }

@@ -6,11 +6,12 @@ import { dateAt, type DateKey, diaryDayAt, rangeAround } from '../domain/days';
 import { currentRange, LAST_TAKEN_DAYS } from '../domain/doseDay';
 import { type Dose, dosesIn } from '../domain/doses';
 import type { Edit } from '../domain/edits';
+import { requirePossibleClock } from '../domain/possibleClock';
 import { blankDiary, type Collection, type Diary } from '../domain/records';
 import { FIRST_RUN_SETTINGS } from '../domain/settings';
 import type { DiaryStorage } from '../storage/diaryStorage';
 import { type DocumentName, documentsFor, WHOLE_DOCUMENTS } from '../storage/documents';
-import type { Trouble } from '../storage/volumes';
+import type { Trouble } from '../storage/openStorage';
 
 export interface Moment {
   now: number;
@@ -19,8 +20,11 @@ export interface Moment {
 }
 
 interface DiaryState extends Moment {
-  /** `elsewhere`: open in another browser tab. `closed`: the store would not open at all. */
-  status: 'opening' | 'open' | 'elsewhere' | 'newer' | 'closed';
+  /**
+   * `elsewhere`: open in another browser tab. `closed`: the store would not open at all.
+   * `half-erased`: Delete all data has begun and could not finish.
+   */
+  status: 'opening' | 'open' | 'elsewhere' | 'newer' | 'closed' | 'half-erased';
   /** Set until the user has chosen a way out. */
   trouble: Trouble | null;
   /** Every small collection, and the months of the others that have been needed so far. */
@@ -72,9 +76,10 @@ function presentDocuments(): DocumentName[] {
 
 /** `now` moves only when something shown depends on it, so that a save redraws little. */
 function nextState(before: DiaryState, clockMoved: boolean): DiaryState {
-  const diary = storage().refresh(before.diary);
+  const diary = storage().cache.refresh(before.diary);
   const now = Date.now();
   const today = diaryDayAt(now, diary.settings.dayStartsAt);
+  const { newFault } = storage();
   const stale =
     clockMoved ||
     today !== before.today ||
@@ -84,7 +89,7 @@ function nextState(before: DiaryState, clockMoved: boolean): DiaryState {
     ...before,
     diary,
     revision: storage().catalogue.revision,
-    trouble: before.trouble ?? storage().untoldFault,
+    trouble: before.trouble ?? (newFault && { kind: newFault }),
     ...(stale && { now, today, doses: dosesIn(diary, currentRange(now), now) }),
   };
 }
@@ -109,7 +114,7 @@ export async function adopt(
 }
 
 export const isLoaded = (names: readonly DocumentName[]): boolean =>
-  names.every((name) => current?.has(name));
+  names.every((name) => current?.isLoaded(name));
 
 /** The months in which any of these collections has records, newest first. */
 export const monthsWith = (collections: readonly Collection[]): string[] =>
@@ -140,6 +145,7 @@ export const change = (
   needs: readonly DocumentName[] = [],
 ): Promise<Undo> =>
   inTurn(async () => {
+    requirePossibleClock(Date.now());
     const wanted = [...presentDocuments(), ...needs];
     if (!isLoaded(wanted)) {
       await storage().load(wanted);

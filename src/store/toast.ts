@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 
+import { Failure } from '../domain/failures';
 import { InputError } from '../domain/inputError';
 import { type Undo, useDiary } from './diaryStore';
 
@@ -7,6 +8,7 @@ interface ToastOptions {
   undo?: Undo;
   /** Stays until it is closed or replaced. */
   stays?: boolean;
+  isFailure?: boolean;
 }
 
 export const useToast = create<{ toast: (ToastOptions & { message: string }) | null }>(() => ({
@@ -21,17 +23,17 @@ export const hideToast = (): void => useToast.setState({ toast: null });
 // An Undo must never reach into a diary that has replaced its own.
 useDiary.subscribe((state, before) => state.volume !== before.volume && hideToast());
 
-const SAVE_ERROR = "Couldn't save — try again";
-
-export const showSaveError = (): void => showToast(SAVE_ERROR);
+const APP_FAULT = 'Something went wrong in the app. What you had saved is still in your diary.';
 
 /** Called as a save is tried again, so that a success is not shown beside the old failure. */
-export function clearSaveError(): void {
-  if (useToast.getState().toast?.message === SAVE_ERROR) hideToast();
+export function clearFailure(): void {
+  if (useToast.getState().toast?.isFailure) hideToast();
 }
 
-export const showError = (error: unknown): void =>
-  error instanceof InputError ? showToast(error.message) : showSaveError();
+export function showError(error: unknown): void {
+  const isExpected = error instanceof Failure || error instanceof InputError;
+  showToast(isExpected ? error.message : APP_FAULT, { isFailure: true });
+}
 
 /** Sees a one-tap action through: a failure is shown, and a change is offered for Undo. */
 export async function attempt(
@@ -39,7 +41,7 @@ export async function attempt(
   done?: string,
 ): Promise<boolean> {
   try {
-    clearSaveError();
+    clearFailure();
     const undo = await action;
     if (done && undo?.length) showToast(done, { undo });
     return undo !== null;

@@ -1,38 +1,58 @@
-// Opening, recovering, backing up, restoring and erasing the diary.
-import { missingBuiltIns } from '../domain/builtIns';
-import { dateAt, stampAt } from '../domain/days';
-import { type Edit, put } from '../domain/edits';
-import { type Extent, extentOf, mergeExtents, NO_EXTENT } from '../domain/extent';
-import { COLLECTIONS, type Diary, recordsOf } from '../domain/records';
+// Opening, replacing and erasing the diary.
+import { builtInEdits } from '../domain/builtIns';
+import { stampAt } from '../domain/days';
+import { put } from '../domain/edits';
+import { Failure } from '../domain/failures';
 import { files } from '../files/files';
 import { scheduler } from '../notifications/scheduler';
-import { backupText } from '../storage/backupFormat';
-import { keyValue } from '../storage/keyValue';
-import { readBackup, requireBackupSize } from '../storage/readBackup';
-import { eraseDiary, openStorage, putBackDiary, replaceDiary } from '../storage/volumes';
-import { adopt, change, inTurn, publish, storage, useDiary } from './diaryStore';
-import { changeSettings } from './settings';
+import { deviceStorage } from '../storage/deviceStorage';
+import { eraseDiary } from '../storage/eraseDiary';
+import { openStorage } from '../storage/openStorage';
+import {
+  putBackDiary,
+  replaceDiary,
+  type RestoreOutlook,
+  restoreOutlook,
+  shelvedContents,
+  type VolumeContents,
+} from '../storage/volumes';
+import type { RecordBatches } from '../storage/writeVolume';
+import { adopt, change, inTurn, storage, useDiary } from './diaryStore';
 
-export const openDiary = (): Promise<void> =>
-  inTurn(async () => {
-    try {
-      await adopt(null);
-      await keyValue.claim(() => useDiary.setState({ status: 'elsewhere' }));
-      const opened = await openStorage(keyValue);
-      if (opened === 'newer') useDiary.setState({ status: 'newer', trouble: null });
-      else await adopt(opened.storage, opened.trouble);
-    } catch {
-      useDiary.setState({ status: 'closed', trouble: 'unreadable' });
-    }
-  });
-
-function builtInEdits(diary: Diary): Edit[] {
-  const { activityTypes, symptomTypes } = missingBuiltIns(diary);
-  return [
-    ...activityTypes.map((type) => put('activityTypes', type)),
-    ...symptomTypes.map((type) => put('symptomTypes', type)),
-  ];
+async function eraseOtherTraces(): Promise<void> {
+  files.sweep();
+  // Should this fail, the empty diary's own plan cancels the reminders.
+  await scheduler.clearAll().catch(() => undefined);
 }
+
+/** True once nothing is left. Until then the diary stays shut, since the next launch will erase it. */
+async function finishErasing(): Promise<boolean> {
+  try {
+    await eraseDiary(deviceStorage, eraseOtherTraces);
+    return true;
+  } catch {
+    if (deviceStorage.hasMark('erasing'))
+      useDiary.setState({ status: 'half-erased', trouble: null });
+    return false;
+  }
+}
+
+/** Only for a caller whose turn it is. A thorough opening reads every month, to find any damage. */
+export async function openInTurn({ thorough = false } = {}): Promise<void> {
+  try {
+    await adopt(null);
+    await deviceStorage.claim(() => useDiary.setState({ status: 'elsewhere' }));
+    if (deviceStorage.hasMark('erasing') && !(await finishErasing())) return;
+    const opened = await openStorage(deviceStorage);
+    if (opened === 'newer') return useDiary.setState({ status: 'newer', trouble: null });
+    if (thorough) await opened.storage.findNewFaults();
+    await adopt(opened.storage, opened.trouble);
+  } catch {
+    useDiary.setState({ status: 'closed', trouble: { kind: 'unreadable' } });
+  }
+}
+
+export const openDiary = (): Promise<void> => inTurn(() => openInTurn());
 
 export async function finishFirstRun(defaultBudget: number): Promise<void> {
   await change((diary, { now }) => [
@@ -46,59 +66,23 @@ export async function finishFirstRun(defaultBudget: number): Promise<void> {
   ]);
 }
 
-/** Carries on with everything readable. If the settings were lost, first run asks for them again. */
-export const carryOn = (): Promise<void> =>
-  inTurn(async () => {
-    const { diary } = useDiary.getState();
-    await storage().carryOn(diary.settings.onboarded ? builtInEdits(diary) : []);
-    useDiary.setState({ trouble: null });
-    publish();
-  });
+export const previewRestore = (): Promise<RestoreOutlook> =>
+  inTurn(() => restoreOutlook(storage()));
 
-const readWholeDiary = (): Promise<Diary> =>
-  inTurn(async () => {
-    const diary = await storage().readAll();
-    publish();
-    return diary;
-  });
+export const restore = (batches: RecordBatches): Promise<void> =>
+  inTurn(async () => adopt(await replaceDiary(storage(), batches)));
 
-export async function saveBackup(): Promise<void> {
-  const now = Date.now();
-  const text = backupText(await readWholeDiary(), now);
-  await files.shareBackup(text, `Fatigue diary backup ${dateAt(now)}.json`);
-  await changeSettings({ backupPreparedAt: stampAt(now) });
-}
-
-export interface Restorable {
-  diary: Diary;
-  incoming: Extent;
-  existing: Extent;
-}
-
-/** Checks a file that the user picks, and changes nothing. Null if they cancel. */
-export async function chooseBackup(): Promise<Restorable | null> {
-  const file = await files.pickBackup();
-  if (!file) return null;
-  requireBackupSize(file.size);
-  const diary = readBackup(await file.bytes());
-  return { diary, incoming: wholeExtent(diary), existing: wholeExtent(await readWholeDiary()) };
-}
-
-const wholeExtent = (diary: Diary): Extent =>
-  COLLECTIONS.map((collection) => extentOf(collection, recordsOf(diary, collection))).reduce(
-    mergeExtents,
-    NO_EXTENT,
-  );
-
-export const restore = (diary: Diary, onProgress: (share: number) => void): Promise<void> =>
-  inTurn(async () => adopt(await replaceDiary(storage(), diary, onProgress)));
+export const previewPutBack = (): Promise<VolumeContents | null> =>
+  inTurn(() => shelvedContents(storage()));
 
 export const putBack = (): Promise<void> =>
   inTurn(async () => adopt(await putBackDiary(storage())));
 
 export const deleteAllData = (): Promise<void> =>
   inTurn(async () => {
-    files.sweep();
-    await adopt(await eraseDiary(keyValue));
-    await scheduler.clearAll();
+    if (await finishErasing()) return openInTurn();
+    if (!deviceStorage.hasMark('erasing')) {
+      throw new Failure("Couldn't start deleting, so your diary is still here. Try again.");
+    }
+    await adopt(null);
   });

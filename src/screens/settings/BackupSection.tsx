@@ -10,7 +10,8 @@ import { useForm } from '../../hooks/useForm';
 import { useDiary } from '../../store/diaryStore';
 import { useSetting } from '../../store/settings';
 import { attempt } from '../../store/toast';
-import { putBack, saveBackup } from '../../store/wholeDiary';
+import { putBack } from '../../store/wholeDiary';
+import { saveBackup } from '../../store/wholeFile';
 
 async function offerPutBack(): Promise<void> {
   const message =

@@ -13,6 +13,10 @@ const NOTICES = {
     'This diary needs a newer version of the app',
     'A later version stored it. It has been left untouched. Update the app to open it.',
   ],
+  'half-erased': [
+    'Not everything could be deleted',
+    'Part of your diary is still stored on this phone. The app will try again each time it starts.',
+  ],
   fault: [
     'Something went wrong on this screen',
     'Everything that you had saved is still in your diary.',

@@ -1,52 +1,122 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { Button } from '../../components/Button';
+import { FieldError } from '../../components/Field';
 import { Card } from '../../components/layout';
 import { Page } from '../../components/Page';
-import { Hint, Text } from '../../components/Text';
+import { Text } from '../../components/Text';
 import { DeleteAllButton, RestoreButton } from '../../components/wholeDiaryActions';
-import type { Trouble } from '../../storage/volumes';
+import { stampText } from '../../device/clockFormat';
+import { lostRecordsText } from '../../domain/gaps';
+import type { Gap } from '../../domain/records';
+import type { Trouble } from '../../storage/openStorage';
 import { useDiary } from '../../store/diaryStore';
-import { attempt } from '../../store/toast';
-import { carryOn, openDiary } from '../../store/wholeDiary';
+import { carryOn, findDamage, tryAgain } from '../../store/recovery';
+import { attempt, showError, showToast } from '../../store/toast';
 
-const MESSAGES: Record<Trouble, [string, string]> = {
-  damaged: [
-    'Part of your diary is damaged',
-    'You can carry on with everything that can still be read. The damaged part is kept aside and never overwritten.',
-  ],
-  unreadable: [
-    'Part of your diary could not be read',
-    'This may pass, so restart the phone before anything else. If you carry on, that part is never overwritten, but it may not come back.',
-  ],
-  lost: [
-    'Your diary is missing',
-    'The app has been used here, but its storage has come back empty. This also happens on a new phone, because the diary is left out of cloud backups.',
-  ],
-};
+interface Words {
+  heading: string;
+  advice: string;
+  carryOn: string;
+}
 
-export function RecoveryScreen({ trouble }: { trouble: Trouble }): ReactElement {
-  const isOpen = useDiary((state) => state.status === 'open');
-  const [heading, advice] = MESSAGES[trouble];
+function wordsFor(trouble: Trouble): Words {
+  switch (trouble.kind) {
+    case 'damaged':
+      return {
+        heading: 'Part of your diary is damaged',
+        advice:
+          'You can carry on with everything that can still be read. The damaged part is kept aside and never overwritten.',
+        carryOn: 'Carry on with what is readable',
+      };
+    case 'unreadable':
+      return {
+        heading: 'Part of your diary could not be read',
+        advice:
+          'This may pass, so restart the phone before anything else. If you carry on, that part is never overwritten, but it may not come back.',
+        carryOn: 'Carry on with what is readable',
+      };
+    case 'lost':
+      return {
+        heading: 'Your diary is missing',
+        advice:
+          'The app has been used here, but its storage has come back empty. This also happens on a new phone, because the diary is left out of cloud backups.',
+        carryOn: 'Start a new diary',
+      };
+    case 'refilled':
+      return {
+        heading: 'Your diary came back from its second copy',
+        advice: `The phone emptied the app's main storage. The copy holds everything up to ${stampText(trouble.copiedAt)}. Anything entered after that is missing.`,
+        carryOn: 'Carry on',
+      };
+  }
+}
+
+/** Names every affected kind of record and month, so that Recovery comes only once. */
+function Damage({ trouble }: { trouble: Trouble }): ReactElement | null {
+  const [gaps, setGaps] = useState<Gap[] | null>(null);
+  useEffect(() => {
+    findDamage().then(setGaps, showError);
+  }, [trouble]);
+  if (!gaps) return <Text tone="muted">Checking the rest of your diary…</Text>;
+  if (gaps.length) return <Text tone="warm">{`Affected: ${lostRecordsText(gaps)}.`}</Text>;
+  if (trouble.kind === 'lost' || trouble.kind === 'refilled') return null;
+  return <Text>Only its list of contents is affected. Every record found can be read.</Text>;
+}
+
+function TryAgainButton(): ReactElement {
+  const [outcome, setOutcome] = useState<string>();
+  const [isTrying, setIsTrying] = useState(false);
+  const run = async (): Promise<void> => {
+    setOutcome(undefined);
+    setIsTrying(true);
+    if (await tryAgain()) showToast('That worked. Your diary has opened.');
+    else setOutcome('Tried again, and the problem is still there.');
+    setIsTrying(false);
+  };
   return (
-    <Page title="Recovery">
-      <Card title={heading}>
+    <>
+      <Button label={isTrying ? 'Trying…' : 'Try again'} aria-busy={isTrying} onPress={run} />
+      <FieldError message={outcome} />
+    </>
+  );
+}
+
+/** What went wrong, and the ways out. It fills the Recovery screen, or a sheet over an open form. */
+export function RecoveryChoices(): ReactElement | null {
+  const trouble = useDiary((state) => state.trouble);
+  const isOpen = useDiary((state) => state.status === 'open');
+  if (!trouble) return null;
+  const words = wordsFor(trouble);
+  const isRefilled = trouble.kind === 'refilled';
+  return (
+    <>
+      <Card title={words.heading}>
+        {isOpen && <Damage trouble={trouble} />}
         <Text>
-          {isOpen ? advice : 'The storage would not open. Try again, or restart the phone.'}
+          {isOpen ? words.advice : 'The storage would not open. Try again, or restart the phone.'}
         </Text>
       </Card>
-      <Button label="Try again" onPress={openDiary} />
+      {!isRefilled && <TryAgainButton />}
       {isOpen && (
         <>
           <Button
-            label={trouble === 'lost' ? 'Start a new diary' : 'Carry on with what is readable'}
+            look={isRefilled ? 'main' : 'plain'}
+            label={words.carryOn}
             onPress={() => attempt(carryOn())}
           />
           <RestoreButton />
         </>
       )}
-      <Hint>Nothing has been deleted by the app.</Hint>
       <DeleteAllButton />
+    </>
+  );
+}
+
+export function RecoveryScreen(): ReactElement {
+  return (
+    <Page title="Recovery">
+      <RecoveryChoices />
     </Page>
   );
 }

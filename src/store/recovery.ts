@@ -1,0 +1,42 @@
+// The ways out of Recovery, and the second copy that often spares the user from it.
+import { builtInEdits } from '../domain/builtIns';
+import { stampAt } from '../domain/days';
+import type { Gap } from '../domain/records';
+import { refillStore, refreshSecondCopy } from '../storage/secondCopy';
+import { inTurn, publish, storage, useDiary } from './diaryStore';
+import { openInTurn } from './wholeDiary';
+
+const ignore = (): void => undefined;
+
+/** Reads the whole diary, so that all of its damage is told at once. */
+export const findDamage = (): Promise<Gap[]> =>
+  inTurn(async () => (useDiary.getState().status === 'open' ? storage().findNewFaults() : []));
+
+/** True if the diary now opens whole. */
+export const tryAgain = (): Promise<boolean> =>
+  inTurn(async () => {
+    await openInTurn({ thorough: true });
+    const { status, trouble } = useDiary.getState();
+    return status === 'open' && !trouble;
+  });
+
+/** Carries on with everything readable. If the settings were lost, first run asks for them again. */
+export const carryOn = (): Promise<void> =>
+  inTurn(async () => {
+    const { diary } = useDiary.getState();
+    await storage().carryOn(diary.settings.onboarded ? builtInEdits(diary) : []);
+    // Until this works, the second copy supplies whatever the store lacks.
+    await refillStore(storage().device, storage().catalogue).catch(ignore);
+    useDiary.setState({ trouble: null });
+    publish();
+  });
+
+/** For when the app is left. A failure keeps the earlier copy, and the next visit tries again. */
+export const keepSecondCopy = (): Promise<void> =>
+  inTurn(async () => {
+    const { status, trouble, revision } = useDiary.getState();
+    if (status !== 'open' || trouble || !revision) return;
+    const { device, catalogue } = storage();
+    await refreshSecondCopy(device, catalogue, stampAt(Date.now()));
+    await refillStore(device, catalogue);
+  }).catch(ignore);
