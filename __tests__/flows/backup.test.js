@@ -25,6 +25,8 @@ const schedule = {
   slots: ['night'],
   weekdays: [1],
   since: at,
+  sinceWas: at,
+  untilWas: at,
   until: at,
 };
 const report = {
@@ -53,6 +55,7 @@ const EVERYTHING = {
     snoozeMinutes: 60,
     exactAlarmHintDismissed: true,
     backupPreparedAt: at,
+    clockDoubt: { noticedAt: 1, lastDate: date, defaultBudget: 9, pastDefaultBudgets: [] },
     report,
   },
   pastDefaultBudgets: { until: date, budget: 9 },

@@ -1,4 +1,12 @@
+import { adherenceOf } from '../../src/domain/adherence';
+import { answerEdits } from '../../src/domain/doseAnswers';
+import { nextDoses } from '../../src/domain/doseDay';
+import { dosesIn } from '../../src/domain/doses';
 import { lostRecordsText } from '../../src/domain/gaps';
+import { medicationEdits } from '../../src/domain/medications';
+import { planReminders } from '../../src/domain/reminderPlan';
+import { reportHtml } from '../../src/report/reportHtml';
+import { at, diaryWith, edited, medicationDraft } from '../support/diaries';
 
 const lostDoses = (...months) => months.map((month) => ({ collection: 'doseEvents', month }));
 
@@ -19,4 +27,61 @@ test.each([
   ['other records', [{ collection: 'notKnown' }]],
 ])('each kind and month is named once: %s', (text, gaps) => {
   expect(lostRecordsText(gaps)).toBe(text);
+});
+
+describe('a month of lost doses', () => {
+  const NOW = at('2027-01-06 09:00');
+  const RANGE = { from: '2026-11-25', to: '2026-12-31' };
+  const taking = (diary, range) =>
+    edited(
+      diary,
+      dosesIn(diary, range, NOW).flatMap((dose) =>
+        answerEdits(dose, { status: 'taken' }, dose.dueAt),
+      ),
+    );
+  const started = () =>
+    edited(
+      diaryWith(),
+      medicationEdits(
+        diaryWith(),
+        medicationDraft('A', ['08:00', '20:00']),
+        at('2026-11-01 07:00'),
+      ),
+    );
+  /** Of December's answers, only the first day's survive. */
+  const damaged = () => ({
+    ...taking(started(), { from: '2026-11-27', to: '2026-12-01' }),
+    gaps: lostDoses('2026-12'),
+  });
+
+  test('gives the adherence of the range without that month', () => {
+    const november = adherenceOf(dosesIn(damaged(), { ...RANGE, to: '2026-11-30' }, NOW));
+    expect(november).toEqual({ taken: 8, skipped: 0, missed: 4, percent: 67 });
+    expect(adherenceOf(dosesIn(damaged(), RANGE, NOW))).toEqual(november);
+  });
+
+  test('is left out of the printed figure, which says so', () => {
+    const diary = damaged();
+    const request = { ...diary.settings.report, reader: 'clinician', range: RANGE, leftOut: [] };
+    const html = reportHtml(diary, request, {
+      now: NOW,
+      timeText: (clock) => clock,
+      paper: 'a4',
+      margin: 40,
+    });
+    expect(html).toContain('67% (8 taken, 0 skipped, 4 missed)');
+    expect(html).toContain('It leaves out 62 doses from months with lost records.');
+  });
+
+  test("still offers, rings and counts today's doses when it is the current month", () => {
+    const today = { from: '2027-01-06', to: '2027-01-06' };
+    const diary = { ...started(), gaps: lostDoses('2027-01') };
+    expect(nextDoses(dosesIn(diary, today, NOW), NOW).map(({ time }) => time)).toEqual(['08:00']);
+    expect(planReminders(diary, NOW)).toEqual(planReminders({ ...diary, gaps: [] }, NOW));
+    const month = { ...today, from: '2027-01-01' };
+    expect(adherenceOf(dosesIn(taking(diary, today), month, NOW))).toMatchObject({
+      taken: 2,
+      missed: 0,
+    });
+  });
 });

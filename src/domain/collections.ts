@@ -160,7 +160,7 @@ const FACTS: { [C in Collection]: CollectionFacts<Records[C]> } = {
     isContent: always,
     feedsFigures: true,
     requiredInBackup: true,
-    stampFields: ['since', 'until'],
+    stampFields: ['since', 'until', 'sinceWas', 'untilWas'],
     refersTo: {},
   },
   pastSchedules: {
@@ -171,7 +171,7 @@ const FACTS: { [C in Collection]: CollectionFacts<Records[C]> } = {
     isContent: never,
     feedsFigures: true,
     requiredInBackup: false,
-    stampFields: ['since', 'until'],
+    stampFields: ['since', 'until', 'sinceWas', 'untilWas'],
     refersTo: { medications: ({ medicationId }) => [medicationId] },
   },
   doseEvents: {

@@ -19,7 +19,7 @@ import {
 import { gapsIn, touches } from './gaps';
 import { UNNAMED } from './libraries';
 import { compareText, groupBy } from './lists';
-import type { Diary, DoseEvent, Medication } from './records';
+import type { Diary, DoseEvent, Medication, PastSchedule } from './records';
 
 export const LAPSES_AFTER = 12 * HOUR;
 
@@ -74,11 +74,14 @@ export const dueUnanswered = (doses: readonly Dose[], now: number): Dose[] =>
 export const doseTitle = ({ name, dose }: { name: string; dose: string }): string =>
   dose ? `${name} ${dose}` : name;
 
-/** Every schedule that a medication has had, oldest first. */
-export function schedulesOf(diary: DoseDiary, medication: Medication): Schedule[] {
-  const past = diary.pastSchedules
+export const pastSchedulesOf = (diary: DoseDiary, medication: Medication): PastSchedule[] =>
+  diary.pastSchedules
     .filter((schedule) => schedule.medicationId === medication.id)
     .sort((a, b) => a.order - b.order);
+
+/** Every schedule that a medication has had, oldest first. */
+export function schedulesOf(diary: DoseDiary, medication: Medication): Schedule[] {
+  const past = pastSchedulesOf(diary, medication);
   return medication.active || medication.until ? [...past, medication] : past;
 }
 

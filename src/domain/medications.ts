@@ -58,9 +58,32 @@ const scheduleFacts = (schedule: Schedule): string =>
   JSON.stringify([schedule.name, schedule.dose, slotsOf(schedule), [...schedule.weekdays].sort()]);
 
 function filed(diary: DoseDiary, medication: Medication, until: string): PastSchedule {
-  const { id: medicationId, name, dose, times, slots, weekdays, since } = medication;
+  const {
+    id: medicationId,
+    name,
+    dose,
+    times,
+    slots,
+    weekdays,
+    since,
+    sinceWas,
+    untilWas,
+  } = medication;
   const order = diary.pastSchedules.filter((past) => past.medicationId === medicationId).length;
-  return { id: freshId(), medicationId, name, dose, times, slots, weekdays, since, until, order };
+  return {
+    id: freshId(),
+    medicationId,
+    name,
+    dose,
+    times,
+    slots,
+    weekdays,
+    since,
+    sinceWas,
+    until,
+    untilWas,
+    order,
+  };
 }
 
 /** An early snooze is dropped when its dose has moved or gone. */
@@ -120,7 +143,8 @@ export function medicationEdits(diary: DoseDiary, draft: MedicationDraft, now: n
   // Without `until`, an inactive medication's schedule yields no doses.
   const ended = before.active ? stamp : before.until;
   if (scheduleFacts(before) === scheduleFacts(next) && (before.active || !next.active)) {
-    const kept = { ...next, since: before.since, until: next.active ? undefined : ended };
+    const end = next.active ? {} : { until: ended, untilWas: before.untilWas };
+    const kept = { ...next, since: before.since, sinceWas: before.sinceWas, ...end };
     return withStaleSnoozesDropped(diary, kept, [], now);
   }
   return withStaleSnoozesDropped(diary, next, ended ? [filed(diary, before, ended)] : [], now);

@@ -53,12 +53,27 @@ const schedule = {
   slots: z.optional(listOf(id, TIMES_LIMIT)),
   weekdays: listOf(whole(1, 7), 7),
   since: stamp,
+  /** The dates that `since` and `until` go back to if a doubted clock turns out to be behind. */
+  sinceWas: z.optional(stamp),
+  untilWas: z.optional(stamp),
 };
+
+const pastDefaultBudget = record({ until: date, budget });
+
+/** Kept while the clock is earlier than the diary's last date. See wrongClock.ts. */
+const clockDoubt = record({
+  /** In milliseconds, by the doubted clock. */
+  noticedAt: whole(0, Number.MAX_SAFE_INTEGER),
+  lastDate: date,
+  /** The usual budgets as they stood before. */
+  defaultBudget: budget,
+  pastDefaultBudgets: listOf(pastDefaultBudget, 10_000),
+});
 
 /** Every kind of record that the diary holds, by the name of its collection. */
 export const recordSchemas = {
-  settings: settingsSchema,
-  pastDefaultBudgets: record({ until: date, budget }),
+  settings: z.extend(settingsSchema, { clockDoubt: z.optional(clockDoubt) }),
+  pastDefaultBudgets: pastDefaultBudget,
   dayBudgets: record({ date, budget }),
   activityTypes: record({
     id,
@@ -161,7 +176,9 @@ export const recordSchemas = {
 export type Collection = keyof typeof recordSchemas;
 export type Records = { [C in Collection]: z.infer<(typeof recordSchemas)[C]> };
 export type ListCollection = Exclude<Collection, 'settings'>;
-export type Diary = { settings: Settings } & { [C in ListCollection]: readonly Records[C][] };
+export type Diary = { settings: Records['settings'] } & {
+  [C in ListCollection]: readonly Records[C][];
+};
 
 export const COLLECTIONS = Object.keys(recordSchemas) as Collection[];
 export const LIST_COLLECTIONS = COLLECTIONS.filter((other) => other !== 'settings');
@@ -190,4 +207,5 @@ export type JournalEntry = Records['journalEntries'];
 export type JournalDraft = Records['journalDrafts'];
 export type Goal = Records['goals'];
 export type BreathSession = Records['breathSessions'];
+export type ClockDoubt = z.infer<typeof clockDoubt>;
 export type Gap = Records['gaps'];

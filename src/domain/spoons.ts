@@ -1,7 +1,8 @@
 import { type DateKey, shiftDate } from './days';
-import { type Edit, put, remove } from './edits';
+import { type Edit, put } from './edits';
 import { sum } from './lists';
 import type { ActivityEntry, Diary } from './records';
+import { replacementEdits } from './replacement';
 
 type Budgets = Pick<Diary, 'settings' | 'pastDefaultBudgets' | 'dayBudgets'>;
 
@@ -50,14 +51,20 @@ export function overspendWarning(
   return added > 0 && left < 0 ? left : null;
 }
 
+/** The past defaults, cut off so that the current one applies after `lastDate`. */
+export const defaultBudgetsUpTo = (
+  diary: Budgets,
+  lastDate: DateKey,
+): Diary['pastDefaultBudgets'] => [
+  ...diary.pastDefaultBudgets.filter(({ until }) => until < lastDate),
+  { until: lastDate, budget: defaultBudgetOn(diary, lastDate) },
+];
+
 /** A new default applies from today; earlier days keep theirs. */
 export function defaultBudgetEdits(diary: Budgets, defaultBudget: number, today: DateKey): Edit[] {
-  const yesterday = shiftDate(today, -1);
+  const past = defaultBudgetsUpTo(diary, shiftDate(today, -1));
   return [
-    ...diary.pastDefaultBudgets
-      .filter((past) => past.until > yesterday)
-      .map((past) => remove('pastDefaultBudgets', past)),
-    put('pastDefaultBudgets', { until: yesterday, budget: defaultBudgetOn(diary, yesterday) }),
+    ...replacementEdits('pastDefaultBudgets', diary.pastDefaultBudgets, past),
     put('settings', { ...diary.settings, defaultBudget }),
   ];
 }

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { rereadClockFormat } from '../device/clockFormat';
 import { dateAt, momentOf, shiftDate } from '../domain/days';
 import { doseTurningPoints } from '../domain/doseDay';
+import { followClock } from '../store/clock';
 import { catchUp, useDiary } from '../store/diaryStore';
 import { useSetting } from '../store/settings';
 import { useForeground } from './useForeground';
@@ -17,7 +18,13 @@ export function useDiaryClock(): void {
   const now = useDiary((state) => state.now);
   const doses = useDiary((state) => state.doses);
   const dayStartsAt = useSetting('dayStartsAt');
+  const volume = useDiary((state) => state.volume);
+  const isUsable = useDiary(({ status, trouble }) => status === 'open' && !trouble);
   useForeground(resume);
+  useEffect(() => {
+    // The user asked for no save, so a failure is not shown. The next turn or edit tries again.
+    if (isUsable) followClock().catch(() => undefined);
+  }, [now, volume, isUsable]);
   useEffect(() => {
     const date = dateAt(now);
     const points = [

@@ -6,11 +6,12 @@ import { InputError } from '../domain/inputError';
 import { type MedicationDraft, medicationEdits } from '../domain/medications';
 import type { Diary, Medication } from '../domain/records';
 import { type DocumentName, documentsFor } from '../storage/documents';
+import { changeHistory } from './clock';
 import { change, type Undo } from './diaryStore';
 import { isReferredTo } from './references';
 
 export const saveMedication = (draft: MedicationDraft): Promise<Undo> =>
-  change((diary, { now }) => medicationEdits(diary, draft, now));
+  changeHistory((diary, { now }) => medicationEdits(diary, draft, now));
 
 /** For one added by mistake. Once a dose is recorded it is part of the history, and can only stop. */
 export const deleteMedication = (medication: Medication): Promise<Undo> =>

@@ -1,6 +1,7 @@
 import { put } from '../domain/edits';
 import type { ReportChoices, Settings } from '../domain/settings';
 import { defaultBudgetEdits } from '../domain/spoons';
+import { changeHistory } from './clock';
 import { change, changeToLatest, type Undo, useDiary } from './diaryStore';
 
 export const useSetting = <K extends keyof Settings>(key: K): Settings[K] =>
@@ -10,7 +11,7 @@ export const changeSettings = (changes: Partial<Omit<Settings, 'defaultBudget'>>
   change(({ settings }) => [put('settings', { ...settings, ...changes })]);
 
 export const setDefaultBudget = (budget: number): Promise<Undo> =>
-  change((diary, { today }) => defaultBudgetEdits(diary, budget, today));
+  changeHistory((diary, { today }) => defaultBudgetEdits(diary, budget, today));
 
 export const keepReportChoices = (report: ReportChoices): Promise<Undo> =>
   changeToLatest('report', ({ settings }) => [put('settings', { ...settings, report })]);
