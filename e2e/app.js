@@ -1,7 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 
+import { backupText } from '../scripts/backupFiles';
 import { madeUpDiary } from '../scripts/madeUpDiary';
-import { backupText } from '../src/storage/backupFormat';
 
 process.env.TZ = 'Europe/London';
 

@@ -11,7 +11,7 @@ const DATED_ROW = /^\s*(Mon|Tue|Wed|Thu|Fri|Sat|Sun) \d+ \w+ \d{4}/;
 test("the printed sample holds the sample's figures", async ({ page }, info) => {
   const pages = await printedPages(
     page,
-    htmlFor('sample', 'clinician', 'a4'),
+    await htmlFor('sample', 'clinician', 'a4'),
     info.outputPath('sample.pdf'),
   );
   const text = pages.join('\n').replace(/ +/g, ' ');
@@ -44,7 +44,7 @@ for (const name of Object.keys(REPORTS)) {
     ])) {
       const pages = await printedPages(
         page,
-        htmlFor(name, reader, paper),
+        await htmlFor(name, reader, paper),
         info.outputPath('report.pdf'),
       );
       expect(pages[0], `${reader} on ${paper}`).toContain('not a medical device');

@@ -1,12 +1,11 @@
 import { execFileSync } from 'node:child_process';
-import { readFileSync } from 'node:fs';
 
+import { readBackup, sourceAt } from '../scripts/backupFiles';
 import { madeUpDiary } from '../scripts/madeUpDiary';
 import { EVERY_WEEKDAY, rangeEnding } from '../src/domain/days';
 import { clockText } from '../src/domain/words';
 import { PAGE_MARGIN } from '../src/files/types';
 import { reportHtml } from '../src/report/reportHtml';
-import { readBackup } from '../src/storage/readBackup';
 import { NOW, SAMPLE } from './app';
 
 const lastDay = '2027-01-05';
@@ -63,8 +62,8 @@ function crowded(unit, passage = 400) {
 
 /** Each gives a diary and the choices for its report. */
 export const REPORTS = {
-  sample: () => [
-    readBackup(readFileSync(SAMPLE)),
+  sample: async () => [
+    await readBackup(sourceAt(SAMPLE)),
     { range: { from: '2026-12-21', to: '2027-01-03' } },
   ],
   '1 day': () => [diaryOf({ days: 30, missing: 0 }), last(1)],
@@ -79,8 +78,8 @@ export const REPORTS = {
   empty: () => [diaryOf({ days: 30 }), { range: { from: '2026-01-01', to: '2026-01-31' } }],
 };
 
-export function htmlFor(name, reader, paper) {
-  const [diary, choices] = REPORTS[name]();
+export async function htmlFor(name, reader, paper) {
+  const [diary, choices] = await REPORTS[name]();
   const request = {
     ...diary.settings.report,
     reader,

@@ -27,7 +27,14 @@ test('five years go through restore and backup unchanged', async ({ app, page })
   await app.go('Settings');
   const download = page.waitForEvent('download');
   await app.tap('Save a backup');
-  const diaryIn = (text) => sorted({ ...JSON.parse(text), exportedAt: null });
+  const diaryIn = (text) => {
+    const { settings, ...lists } = JSON.parse(text);
+    return sorted({
+      ...lists,
+      exportedAt: null,
+      settings: { ...settings, backupPreparedAt: null },
+    });
+  };
   const saved = readFileSync(await (await download).path(), 'utf8');
   expect(isDeepStrictEqual(diaryIn(saved), diaryIn(file.buffer.toString()))).toBe(true);
   await expect(page.getByText(/^Last prepared 6 Jan 2027/)).toBeVisible();

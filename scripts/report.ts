@@ -1,5 +1,4 @@
 // Prints a backup file's report, or its figures, with the code that the app runs.
-import { readFileSync, statSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
 import { adherenceOf } from '../src/domain/adherence';
@@ -16,7 +15,7 @@ import { requireDate } from '../src/domain/typed';
 import { PAGE_MARGIN } from '../src/files/types';
 import { reportHtml } from '../src/report/reportHtml';
 import { requireReportRange } from '../src/report/request';
-import { readBackup, requireBackupSize } from '../src/storage/readBackup';
+import { readBackup, sourceAt } from './backupFiles';
 
 const USAGE =
   'Usage: npm run -s report -- FILE... --from DATE --to DATE [--now ISO] [--format html|json] [--reader family|clinician]';
@@ -46,7 +45,7 @@ function fail(error: unknown, prefix = ''): void {
   process.exitCode = 1;
 }
 
-function main(): void {
+async function main(): Promise<void> {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
     options: {
@@ -93,8 +92,7 @@ function main(): void {
     );
   for (const path of positionals) {
     try {
-      requireBackupSize(statSync(path).size);
-      const diary = readBackup(readFileSync(path));
+      const diary = await readBackup(sourceAt(path));
       console.log(
         values.format === 'json' ? JSON.stringify(figures(diary, range, now)) : htmlOf(diary),
       );
@@ -104,8 +102,4 @@ function main(): void {
   }
 }
 
-try {
-  main();
-} catch (error) {
-  fail(error);
-}
+main().catch(fail);

@@ -1,12 +1,16 @@
 import * as fc from 'fast-check';
 
+import { readBackup, sourceAt } from '../../scripts/backupFiles';
 import { FIGURE_SECTIONS } from '../../src/domain/settings';
 import { reportHtml } from '../../src/report/reportHtml';
 import { paperFor } from '../../src/report/request';
-import { readBackup } from '../../src/storage/readBackup';
-import { bytesOf, SAMPLE_TEXT, SEEDED } from '../support/diaries';
+import { SEEDED } from '../support/diaries';
 
-const SAMPLE = readBackup(bytesOf(SAMPLE_TEXT));
+let SAMPLE;
+beforeAll(async () => {
+  SAMPLE = await readBackup(sourceAt('__tests__/fixtures/fortnight.json'));
+});
+
 const SETTING = {
   now: Date.parse('2027-01-05T12:00:00Z'),
   timeText: (clock) => clock,

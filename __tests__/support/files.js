@@ -227,7 +227,7 @@ export const print = {
 export const sharing = {
   async shareAsync(uri, options) {
     if (device.shareError) throw device.shareError;
-    device.shared.push({ uri, content: contentOf(uri), ...options });
+    device.shared.push({ uri, content: contentOf(uri).toString(), ...options });
   },
 };
 

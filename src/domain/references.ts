@@ -1,81 +1,75 @@
-// Which records point at which.
+// Which records point at which, tallied as a diary goes by in pieces.
+import { factsOf, keyOf, type Owner, OWNERS } from './collections';
 import { UNNAMED } from './libraries';
-import { distinct, present } from './lists';
-import type { Diary } from './records';
+import type { Collection, Records, SymptomEntry } from './records';
 
-export const REFERRED_TO = ['activityTypes', 'symptomTypes', 'medications', 'goals'] as const;
-export type ReferredTo = (typeof REFERRED_TO)[number];
+const TOP_OF_SCALE = 10;
 
-export function idsInUse(diary: Diary, collection: ReferredTo): string[] {
-  switch (collection) {
-    case 'activityTypes':
-      return distinct([
-        ...[...diary.activityEntries, ...diary.plans].map((entry) => entry.typeId),
-        ...present(diary.crashes.map((crash) => crash.triggerTypeId)),
-      ]);
-    case 'symptomTypes':
-      return distinct([
-        ...diary.symptomEntries.map((entry) => entry.typeId),
-        ...diary.crashes.flatMap((crash) => crash.symptomIds),
-      ]);
-    case 'medications':
-      return distinct([...diary.doseEvents, ...diary.pastSchedules].map((own) => own.medicationId));
-    case 'goals':
-      return distinct(diary.goalProgress.map((progress) => progress.goalId));
+export const isOwner = (collection: Collection): collection is Owner =>
+  OWNERS.some((owner) => owner === collection);
+
+interface Clues {
+  since: string;
+  isHeartRate: boolean;
+}
+
+const HIDDEN_TYPE = { name: UNNAMED, builtIn: false, hidden: true };
+
+const STAND_INS: { [O in Owner]: (id: string, clues: Clues) => Records[O] } = {
+  activityTypes: (id) => ({ id, ...HIDDEN_TYPE, cost: 0, category: '' }),
+  symptomTypes: (id, { isHeartRate }) => ({
+    id,
+    ...HIDDEN_TYPE,
+    kind: isHeartRate ? 'bpm' : 'scale',
+  }),
+  medications: (id, { since }) => ({
+    id,
+    name: UNNAMED,
+    dose: '',
+    times: [],
+    weekdays: [],
+    since,
+    active: false,
+  }),
+  goals: (id, { since }) => ({
+    id,
+    title: UNNAMED,
+    period: 'once',
+    target: 1,
+    createdAt: since,
+    archived: true,
+  }),
+};
+
+const setForEachOwner = (): Record<Owner, Set<string>> =>
+  Object.fromEntries(OWNERS.map((owner) => [owner, new Set()])) as Record<Owner, Set<string>>;
+
+export class ReferenceTally {
+  private readonly referredTo = setForEachOwner();
+  private readonly present = setForEachOwner();
+  private readonly ratedAboveScale = new Set<string>();
+
+  note<C extends Collection>(collection: C, record: Records[C]): void {
+    const { refersTo } = factsOf(collection);
+    for (const owner of OWNERS) {
+      if (owner === collection) this.present[owner].add(keyOf(collection, record));
+      refersTo[owner]?.(record).forEach((id) => this.referredTo[owner].add(id));
+    }
+    if (collection === 'symptomEntries') {
+      const { typeId, value } = record as SymptomEntry;
+      if (value > TOP_OF_SCALE) this.ratedAboveScale.add(typeId);
+    }
   }
-}
 
-export function danglingIds(diary: Diary, collection: ReferredTo): string[] {
-  const known = new Set(diary[collection].map(({ id }) => id));
-  return idsInUse(diary, collection).filter((id) => !known.has(id));
-}
+  /** The ids that records point at and that the collection lacks. */
+  missingFrom(owner: Owner): string[] {
+    return [...this.referredTo[owner]].filter((id) => !this.present[owner].has(id));
+  }
 
-/** Gives a hidden, unnamed owner to entries whose own was lost, so that they can be restored. */
-export function withOwners(diary: Diary, since: string): Diary {
-  const owners = <T>(collection: ReferredTo, make: (id: string) => T): T[] =>
-    danglingIds(diary, collection).map(make);
-  const lost = { name: UNNAMED, builtIn: false, hidden: true };
-  const isBpm = (id: string): boolean =>
-    diary.symptomEntries.some((entry) => entry.typeId === id && entry.value > 10);
-  return {
-    ...diary,
-    activityTypes: [
-      ...diary.activityTypes,
-      ...owners('activityTypes', (id) => ({ id, ...lost, cost: 0, category: '' })),
-    ],
-    symptomTypes: [
-      ...diary.symptomTypes,
-      ...owners(
-        'symptomTypes',
-        (id) => ({ id, ...lost, kind: isBpm(id) ? 'bpm' : 'scale' }) as const,
-      ),
-    ],
-    medications: [
-      ...diary.medications,
-      ...owners('medications', (id) => ({
-        id,
-        name: UNNAMED,
-        dose: '',
-        times: [],
-        weekdays: [],
-        since,
-        active: false,
-      })),
-    ],
-    goals: [
-      ...diary.goals,
-      ...owners(
-        'goals',
-        (id) =>
-          ({
-            id,
-            title: UNNAMED,
-            period: 'once',
-            target: 1,
-            createdAt: since,
-            archived: true,
-          }) as const,
-      ),
-    ],
-  };
+  /** Hidden, unnamed owners for entries whose owner was lost, so that they can be restored. */
+  standInsFor<O extends Owner>(owner: O, since: string): Records[O][] {
+    return this.missingFrom(owner).map((id) =>
+      STAND_INS[owner](id, { since, isHeartRate: this.ratedAboveScale.has(id) }),
+    );
+  }
 }

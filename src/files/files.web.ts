@@ -2,22 +2,30 @@ import { getDocumentAsync } from 'expo-document-picker';
 
 import type { Files } from './types';
 
+const CHUNK_BYTES = 64 * 1024;
+
 let frame: HTMLIFrameElement | undefined;
 
 /** Prints the report itself from a hidden frame. The browser's dialog can save it as a PDF. */
 function print(html: string): Promise<void> {
   frame?.remove();
-  const own = (frame = document.createElement('iframe'));
-  own.title = 'Report';
-  own.hidden = true;
-  own.srcdoc = html;
+  const report = document.createElement('iframe');
+  frame = report;
+  report.title = 'Report';
+  report.hidden = true;
+  report.srcdoc = html;
   return new Promise((resolve) => {
-    own.onload = () => {
+    report.onload = () => {
       resolve();
-      own.contentWindow?.print();
+      report.contentWindow?.print();
     };
-    document.body.append(own);
+    document.body.append(report);
   });
+}
+
+async function* chunksOf(file: Blob): AsyncGenerator<Uint8Array> {
+  for (let start = 0; start < file.size; start += CHUNK_BYTES)
+    yield new Uint8Array(await file.slice(start, start + CHUNK_BYTES).arrayBuffer());
 }
 
 let download: string | undefined;
@@ -27,17 +35,27 @@ export const files: Files = {
   sharePdf: print,
   print,
 
-  async shareBackup(text, fileName) {
-    files.sweep();
-    download = URL.createObjectURL(new Blob([text], { type: 'application/json' }));
-    Object.assign(document.createElement('a'), { href: download, download: fileName }).click();
+  offersFolder: false,
+
+  startBackup(fileName) {
+    // The browser keeps a Blob's bytes outside the page's memory.
+    const parts: Blob[] = [];
+    return {
+      append: (bytes) => void parts.push(new Blob([bytes])),
+      async send() {
+        files.sweep();
+        download = URL.createObjectURL(new Blob(parts, { type: 'application/json' }));
+        Object.assign(document.createElement('a'), { href: download, download: fileName }).click();
+        return true;
+      },
+      discard: () => void parts.splice(0),
+    };
   },
 
   async pickBackup() {
     const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
-    return file
-      ? { size: file.size, bytes: async () => new Uint8Array(await file.arrayBuffer()) }
-      : null;
+    if (!file) return null;
+    return { size: file.size, chunks: () => chunksOf(file), discard: () => undefined };
   },
 
   sweep() {

@@ -2,7 +2,22 @@ export type Paper = 'a4' | 'letter';
 
 export interface PickedFile {
   size: number;
-  bytes(): Promise<Uint8Array>;
+  /** Reads from the start each time. */
+  chunks(): AsyncIterable<Uint8Array>;
+  /** Deletes any copy that the app made. Never throws. */
+  discard(): void;
+}
+
+/** `share`: the share sheet, or a download in the browser. `folder`: one that the user picks. */
+export type BackupDestination = 'share' | 'folder';
+
+/** A backup that stays private to the app until it is sent. */
+export interface OutgoingBackup {
+  append(bytes: Uint8Array<ArrayBuffer>): void;
+  /** False if the user is known to have cancelled. */
+  send(destination: BackupDestination): Promise<boolean>;
+  /** Never throws. */
+  discard(): void;
 }
 
 export interface Files {
@@ -10,7 +25,9 @@ export interface Files {
   printerSetsMargins: boolean;
   sharePdf(html: string, paper: Paper, fileName: string): Promise<void>;
   print(html: string, paper: Paper): Promise<void>;
-  shareBackup(text: string, fileName: string): Promise<void>;
+  /** Set where the share sheet may offer nowhere on the phone itself. */
+  offersFolder: boolean;
+  startBackup(fileName: string): OutgoingBackup;
   /** Null if the user cancels. */
   pickBackup(): Promise<PickedFile | null>;
   /** Deletes the PDFs and backups left in the cache. */

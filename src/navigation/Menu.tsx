@@ -9,6 +9,7 @@ import { Text } from '../components/Text';
 import type { Destination } from '../routes/routes';
 import { themedStyles } from '../theme/themedStyles';
 import { radius, space } from '../theme/tokens';
+import { BackupLine } from './BackupLine';
 import { DESTINATION_NAMES, DESTINATIONS } from './destinations';
 
 interface ItemProps {
@@ -35,7 +36,8 @@ const MenuItem = memo(function MenuItem({ name, isCurrent, onChoose }: ItemProps
 });
 
 export function Menu({ state, navigation }: DrawerContentComponentProps): ReactElement | null {
-  const [styles, insets] = [useStyles(), useSafeAreaInsets()];
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const isOpen = useDrawerStatus() === 'open';
   const [wasOpened, setWasOpened] = useState(false);
   if (isOpen && !wasOpened) setWasOpened(true);
@@ -56,6 +58,7 @@ export function Menu({ state, navigation }: DrawerContentComponentProps): ReactE
           onChoose={navigation.navigate}
         />
       ))}
+      {isOpen && <BackupLine onPress={() => navigation.navigate('Settings')} />}
     </ScrollView>
   );
 }

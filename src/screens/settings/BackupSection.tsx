@@ -1,29 +1,49 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { Platform } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
 
 import { ask } from '../../components/ask';
 import { Button } from '../../components/Button';
 import { Card, Section } from '../../components/layout';
+import { offerPutBack } from '../../components/replaceQuestions';
+import { RestoreButton } from '../../components/RestoreButton';
 import { Hint, Text } from '../../components/Text';
-import { RestoreButton } from '../../components/wholeDiaryActions';
 import { stampText } from '../../device/clockFormat';
+import { lostRecordsText } from '../../domain/gaps';
+import type { Gap } from '../../domain/records';
+import { files } from '../../files/files';
+import type { BackupDestination } from '../../files/types';
 import { useForm } from '../../hooks/useForm';
+import { saveBackup } from '../../store/backups';
 import { useDiary } from '../../store/diaryStore';
 import { useSetting } from '../../store/settings';
-import { attempt } from '../../store/toast';
-import { putBack } from '../../store/wholeDiary';
-import { saveBackup } from '../../store/wholeFile';
+import { showToast } from '../../store/toast';
 
-async function offerPutBack(): Promise<void> {
-  const message =
-    'The two diaries swap places, so you can swap again. Both are kept until the next restore or Delete all data.';
-  if (await ask({ title: 'Put back the replaced diary?', message, yes: 'Put back' }))
-    await attempt(putBack());
+const DIALOG_CLOSING_MILLISECONDS = 400;
+
+async function goAheadWithout(unread: Gap[]): Promise<boolean> {
+  const agreed = await ask({
+    title: 'Save an incomplete backup?',
+    message: `Some records could not be read, so this backup would lack some or all of these: ${lostRecordsText(unread)}.\n\nKeep any older backup as well.`,
+    yes: 'Save anyway',
+  });
+  // iOS opens the share sheet from the topmost view, and would close it along with the dialog.
+  if (agreed && Platform.OS === 'ios')
+    await new Promise((resolve) => setTimeout(resolve, DIALOG_CLOSING_MILLISECONDS));
+  return agreed;
 }
 
 export function BackupSection(): ReactElement {
   const preparedAt = useSetting('backupPreparedAt');
   const canPutBack = useDiary((state) => state.canPutBack);
   const form = useForm(() => ({}));
+  const [progress, setProgress] = useState<number | null>(null);
+  const saveTo = (destination: BackupDestination): Promise<boolean> =>
+    form.submit(async () => {
+      const options = { destination, goAheadWithout, onProgress: setProgress };
+      const sent = await saveBackup(options).finally(() => setProgress(null));
+      if (sent && destination === 'folder') showToast('Backup saved in that folder');
+    });
   return (
     <Section title="Backup">
       <Card>
@@ -35,8 +55,18 @@ export function BackupSection(): ReactElement {
           look="main"
           label={form.busy ? 'Preparing…' : 'Save a backup'}
           aria-busy={form.busy}
-          onPress={() => form.submit(saveBackup)}
+          onPress={() => saveTo('share')}
         />
+        {files.offersFolder && (
+          <Button
+            look="link"
+            label="Save to a folder on this phone"
+            onPress={() => saveTo('folder')}
+          />
+        )}
+        {progress !== null && (
+          <ProgressBar aria-label="Preparing the backup" animatedValue={progress} />
+        )}
         {preparedAt && <Hint>{`Last prepared ${stampText(preparedAt)}`}</Hint>}
         <RestoreButton />
         {canPutBack && <Button label="Put back the replaced diary" onPress={offerPutBack} />}

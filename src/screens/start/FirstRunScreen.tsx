@@ -6,7 +6,7 @@ import { Page } from '../../components/Page';
 import { NumberField } from '../../components/Stepper';
 import { shieldLastTap } from '../../components/TapShield';
 import { Text } from '../../components/Text';
-import { RestoreButton } from '../../components/wholeDiaryActions';
+import { RestoreButton } from '../../components/RestoreButton';
 import { BUDGET } from '../../domain/settings';
 import { readWhole } from '../../domain/typed';
 import { DISCLAIMER } from '../../domain/words';

@@ -1,0 +1,120 @@
+// The first reading of a file: checks all of it, and keeps only its small collections.
+import { missingBuiltIns } from '../../domain/builtIns';
+import { factsOf, keyOf, OWNERS } from '../../domain/collections';
+import { type Extent, extentOf, mergeExtents, NO_EXTENT } from '../../domain/extent';
+import { stamp } from '../../domain/fields';
+import { InputError } from '../../domain/inputError';
+import { indexById } from '../../domain/lists';
+import {
+  blankDiary,
+  type Diary,
+  LIST_COLLECTIONS,
+  type ListCollection,
+  type Records,
+  type SymptomEntry,
+} from '../../domain/records';
+import { ReferenceTally } from '../../domain/references';
+import { backupMembers, isList } from './backupMembers';
+import { checkAt } from './faults';
+import { type BackupSource, type OnProgress, refuse } from './format';
+import type { Member } from './members';
+import { inOneSpelling, readRecord } from './readRecord';
+import { RatingsSeen, requireSound } from './recordRules';
+import { readVersion } from './version';
+
+export interface CheckedBackup {
+  source: BackupSource;
+  version: number;
+  exportedAt: string | undefined;
+  extent: Extent;
+  /** The settings and every collection that is not split by month, with the built-ins added. */
+  smallCollections: Diary;
+}
+
+class FileCheck {
+  private readonly topLevel = new Map<string, unknown>();
+  private readonly kept = new Map<ListCollection, Records[ListCollection][]>();
+  private readonly keysInList = new Set<string>();
+  private readonly references = new ReferenceTally();
+  private readonly ratings = new RatingsSeen();
+  private extent = NO_EXTENT;
+
+  constructor(private readonly version: number) {}
+
+  take({ key, value, isItem }: Member): void {
+    if (isItem) {
+      if (isList(key)) this.takeRecord(key, value);
+      return;
+    }
+    // Which of the two was meant cannot be known.
+    if (isList(key) && this.topLevel.has(key)) refuse(`This backup has two “${key}” lists.`);
+    this.topLevel.set(key, value);
+    this.keysInList.clear();
+  }
+
+  finish(): Omit<CheckedBackup, 'source'> {
+    const smallCollections = this.smallCollections();
+    for (const collection of LIST_COLLECTIONS) this.requireList(collection);
+    for (const owner of OWNERS) {
+      for (const record of smallCollections[owner]) this.references.note(owner, record);
+      const [id] = this.references.missingFrom(owner);
+      if (id) refuse(`This backup refers to ${id}, which is missing from its “${owner}”.`);
+    }
+    this.ratings.requireOnScale(indexById(smallCollections.symptomTypes));
+    const exportedAt = stamp.safeParse(inOneSpelling(`${this.topLevel.get('exportedAt')}`)).data;
+    return { version: this.version, exportedAt, extent: this.extent, smallCollections };
+  }
+
+  private takeRecord(collection: ListCollection, raw: unknown): void {
+    const number = this.keysInList.size + 1;
+    const record = checkAt(collection, number, () => {
+      const read = readRecord(collection, raw, this.version);
+      const key = keyOf(collection, read);
+      if (this.keysInList.has(key)) throw new InputError({ '': `${key} appears twice.` });
+      this.keysInList.add(key);
+      requireSound(collection, read);
+      return read;
+    });
+    this.references.note(collection, record);
+    this.extent = mergeExtents(this.extent, extentOf(collection, [record]));
+    if (collection === 'symptomEntries') this.ratings.note(record as SymptomEntry, number);
+    if (factsOf(collection).storedAs === 'monthly') return;
+    const records = this.kept.get(collection) ?? [];
+    records.push(record);
+    this.kept.set(collection, records);
+  }
+
+  private requireList(collection: ListCollection): void {
+    const list = this.topLevel.get(collection);
+    if (list === undefined && !factsOf(collection).requiredInBackup) return;
+    if (!Array.isArray(list)) refuse(`This backup has no “${collection}” list.`);
+  }
+
+  private smallCollections(): Diary {
+    const settings = checkAt('settings', null, () =>
+      readRecord('settings', this.topLevel.get('settings'), this.version),
+    );
+    const diary: Diary = {
+      ...blankDiary({ ...settings, onboarded: true }),
+      ...Object.fromEntries(this.kept),
+    };
+    const added = missingBuiltIns(diary);
+    return {
+      ...diary,
+      activityTypes: [...diary.activityTypes, ...added.activityTypes],
+      symptomTypes: [...diary.symptomTypes, ...added.symptomTypes],
+    };
+  }
+}
+
+/** Changes nothing. Throws an InputError that names what is wrong with the file. */
+export async function checkBackup(
+  source: BackupSource,
+  onProgress?: OnProgress,
+): Promise<CheckedBackup> {
+  const check = new FileCheck(await readVersion(source, onProgress));
+  for await (const members of backupMembers(source, onProgress)) {
+    for (const member of members) check.take(member);
+  }
+  return { source, ...check.finish() };
+}

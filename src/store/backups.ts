@@ -1,0 +1,105 @@
+// Saving a backup file, and restoring one.
+import { dateAt, stampAt } from '../domain/days';
+import type { Extent } from '../domain/extent';
+import { Failure } from '../domain/failures';
+import type { Gap } from '../domain/records';
+import { failingAs } from '../files/failingAs';
+import { files } from '../files/files';
+import type { BackupDestination, OutgoingBackup, PickedFile } from '../files/types';
+import { batchesOf } from '../storage/backup/batches';
+import { checkBackup, type CheckedBackup } from '../storage/backup/checkBackup';
+import { type BackupSource, type OnProgress, refuse } from '../storage/backup/format';
+import { writeBackup } from '../storage/backup/writeBackup';
+import { inTurn, storage } from './diaryStore';
+import { changeSettings } from './settings';
+import { restore } from './wholeDiary';
+
+const NOT_WRITTEN = "Couldn't write the backup. Check that the phone has free space.";
+const NOT_SENT = "Couldn't hand over the backup — try again";
+const NOT_READ = 'This file could not be read.';
+
+interface SaveOptions {
+  destination: BackupDestination;
+  /** Asked before anything leaves the app, if part of the diary could not be read. */
+  goAheadWithout: (unread: Gap[]) => Promise<boolean>;
+  onProgress?: OnProgress;
+}
+
+/** Takes one turn for the whole diary, so that no save falls between two of its months. */
+function fill(file: OutgoingBackup, now: number, onProgress?: OnProgress): Promise<Gap[]> {
+  const append: OutgoingBackup['append'] = (bytes) => {
+    try {
+      file.append(bytes);
+    } catch {
+      throw new Failure(NOT_WRITTEN);
+    }
+  };
+  return inTurn(() => writeBackup(storage(), { exportedAt: stampAt(now), append, onProgress }));
+}
+
+async function notePrepared(now: number): Promise<void> {
+  try {
+    await changeSettings({ backupPreparedAt: stampAt(now) });
+  } catch (error) {
+    // The file is out. A store too full or damaged to note that must not cast doubt on it.
+    if (!(error instanceof Failure)) throw error;
+  }
+}
+
+/** False if the user called it off. */
+export async function saveBackup(options: SaveOptions): Promise<boolean> {
+  const now = Date.now();
+  const fileName = `Fatigue diary backup ${dateAt(now)}.json`;
+  const file = await failingAs(NOT_WRITTEN, () => files.startBackup(fileName));
+  let sent = false;
+  try {
+    const unread = await fill(file, now, options.onProgress);
+    if (unread.length && !(await options.goAheadWithout(unread))) return false;
+    sent = await failingAs(NOT_SENT, () => file.send(options.destination));
+  } finally {
+    if (!sent) file.discard();
+  }
+  if (sent) await notePrepared(now);
+  return sent;
+}
+
+interface RestoreOptions {
+  /** Asked once the file has passed its check, with the records that it is known to lack. */
+  goAheadWith: (incoming: Extent, gaps: readonly Gap[]) => Promise<boolean>;
+  onChecking?: OnProgress;
+  onRestoring?: OnProgress;
+}
+
+const sourceOf = (file: PickedFile): BackupSource => ({
+  size: file.size,
+  async *chunks() {
+    try {
+      yield* file.chunks();
+    } catch {
+      refuse(NOT_READ);
+    }
+  },
+});
+
+/** A file records the backup before itself, but a restored diary's latest is that file. */
+function asLatestBackup(backup: CheckedBackup): CheckedBackup {
+  const { smallCollections, exportedAt } = backup;
+  if (!exportedAt) return backup;
+  const settings = { ...smallCollections.settings, backupPreparedAt: exportedAt };
+  return { ...backup, smallCollections: { ...smallCollections, settings } };
+}
+
+/** Restores a file that the user picks, and says how much it held. Null if they call it off. */
+export async function restoreBackup(options: RestoreOptions): Promise<Extent | null> {
+  const file = await files.pickBackup().catch(() => refuse(NOT_READ));
+  if (!file) return null;
+  try {
+    const backup = await checkBackup(sourceOf(file), options.onChecking);
+    if (!(await options.goAheadWith(backup.extent, backup.smallCollections.gaps))) return null;
+    options.onRestoring?.(0);
+    await restore(batchesOf(asLatestBackup(backup), options.onRestoring));
+    return backup.extent;
+  } finally {
+    file.discard();
+  }
+}
