@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { shiftDate } from '../../src/domain/days';
@@ -16,6 +16,11 @@ const logOn = (dates) =>
   act(() => save(...dates.map((date) => put('activityEntries', activity(date, 1)))));
 const daysEnding = (last, count) =>
   Array.from({ length: count }, (_, index) => shiftDate(last, -index));
+
+function onNewPhone(content) {
+  screen.unmount();
+  return startFrom(content);
+}
 
 async function reopenMenu() {
   await relaunch();
@@ -51,7 +56,7 @@ describe('a backup while one month fails to read', () => {
     seesNo(/Couldn't/);
     const [{ content }] = device.shared;
     expect(JSON.parse(content).activityEntries).toMatchObject([{ date: '2026-04-10' }]);
-    await startFrom(content);
+    await onNewPhone(content);
     sees(/This backup is incomplete/);
     sees(MISSING);
   });
@@ -92,7 +97,7 @@ describe("the menu's line about backups", () => {
     await logOn(daysEnding('2027-01-05', 40));
     await go('Settings');
     await tap('Save a backup');
-    await startFrom(device.shared[0].content);
+    await onNewPhone(device.shared[0].content);
     await tap('Open menu');
     seesNo(QUIET_LINE);
   });
