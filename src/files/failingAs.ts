@@ -1,7 +1,7 @@
 import { Failure } from '../domain/failures';
 import { InputError } from '../domain/inputError';
 
-/** The phone's print, share and file errors mean nothing to the user, so they get this message. */
+/** The phone's share and file errors mean nothing to the user, so they get this message. */
 export async function failingAs<T>(message: string, action: () => T | Promise<T>): Promise<T> {
   try {
     return await action();

@@ -1,6 +1,6 @@
 import { timeText } from '../device/clockFormat';
 import { region } from '../device/region';
-import { failingAs } from '../files/failingAs';
+import { SaveFailure } from '../domain/failures';
 import { files } from '../files/files';
 import { PAGE_MARGIN } from '../files/types';
 import { reportHtml } from '../report/reportHtml';
@@ -26,10 +26,10 @@ export async function createReport(
   const paper = paperFor(region.country());
   const margin = files.printerSetsMargins ? 0 : PAGE_MARGIN;
   const html = reportHtml(diary, request, { now: Date.now(), timeText, paper, margin });
-  if (output === 'print')
-    await failingAs("Couldn't print — try again", () => files.print(html, paper));
-  else
-    await failingAs("Couldn't create the PDF — try again", () =>
-      files.sharePdf(html, paper, reportFileName(request)),
-    );
+  try {
+    if (output === 'print') await files.print(html, paper);
+    else await files.sharePdf(html, paper, reportFileName(request));
+  } catch (error) {
+    throw new SaveFailure(error);
+  }
 }
