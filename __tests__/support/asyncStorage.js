@@ -18,7 +18,14 @@ export const disk = {
   },
   /** A new process: passing faults are gone. */
   heal() {
-    Object.assign(disk, { writeFault: null, readFault: null, dead: false, forgotten: new Set() });
+    Object.assign(disk, {
+      writeFault: null,
+      readFault: null,
+      removeFault: null,
+      openFails: false,
+      dead: false,
+      forgotten: new Set(),
+    });
   },
   /** `how` is refuse, half (some pairs land), shows (all land, yet it reports failure) or die. */
   failWrite(how, after = 0, times = 1) {
@@ -27,6 +34,14 @@ export const disk = {
   /** `how` is error, errorThenNull or garbage, for keys that hold `match`. */
   failReads(how, match = '') {
     disk.readFault = { how, match };
+  },
+  /** `how` is refuse, or die with half of the keys removed. */
+  failRemoves(how) {
+    disk.removeFault = how;
+  },
+  /** Android's library answers a failed open by deleting the database, and reports nothing. */
+  failNextOpen() {
+    disk.openFails = true;
   },
   keysWith: (match) => [...disk.values.keys()].filter((key) => key.includes(match)),
   size: () => [...disk.values.values()].reduce((total, value) => total + value.length, 0),
@@ -37,6 +52,8 @@ async function enter() {
   disk.calls += 1;
   if (disk.delay) await disk.delay();
   if (disk.dead) fail('the app has died');
+  if (disk.openFails) disk.values.clear();
+  disk.openFails = false;
 }
 
 export const AsyncStorage = {
@@ -58,7 +75,8 @@ export const AsyncStorage = {
     const how = fault && (fault.after -= 1) < 0 && (fault.times -= 1) >= 0 && fault.how;
     const added = pairs.reduce((total, [, value]) => total + value.length, 0);
     if (how === 'refuse') fail('write refused');
-    if (disk.capacity < Infinity && disk.size() + added > disk.capacity) fail('disk is full');
+    if (disk.capacity < Infinity && disk.size() + added > disk.capacity)
+      fail('database or disk is full (code 13 SQLITE_FULL)');
     for (const [key, value] of how === 'half' || how === 'die'
       ? pairs.slice(0, pairs.length >> 1)
       : pairs) {
@@ -72,7 +90,10 @@ export const AsyncStorage = {
 
   async multiRemove(keys) {
     await enter();
-    for (const key of keys) disk.values.delete(key);
+    if (disk.removeFault === 'refuse') fail('remove refused');
+    disk.dead = disk.removeFault === 'die';
+    for (const key of disk.dead ? keys.slice(0, keys.length >> 1) : keys) disk.values.delete(key);
+    if (disk.dead) fail('the app has died');
   },
 
   async getAllKeys() {

@@ -2,6 +2,7 @@
 import { blankDiary, COLLECTIONS, recordsOf } from '../../src/domain/records';
 import { FIRST_RUN_SETTINGS } from '../../src/domain/settings';
 import { DocumentCache } from '../../src/storage/documentCache';
+import { restoreBackup } from '../../src/store/backups';
 import { catchUp, inTurn, storage, useDiary } from '../../src/store/diaryStore';
 import { keepRemindersInStep, resumeReminders } from '../../src/store/reminderUpkeep';
 import { finishFirstRun, openDiary, restore } from '../../src/store/wholeDiary';
@@ -28,6 +29,12 @@ export const stored = () =>
 
 export const restoreDiary = (diary) =>
   restore(COLLECTIONS.map((collection) => ({ collection, records: recordsOf(diary, collection) })));
+
+export async function restoreFile(text) {
+  device.offer(text);
+  await restoreBackup({ goAheadWith: async () => true });
+  await settle();
+}
 
 export function resetDevice(permission) {
   setTimeZone();

@@ -21,12 +21,14 @@ export function rebuildCatalogue(keys: readonly string[]): Catalogue {
   const [newest] = parts;
   if (!newest) return emptyCatalogue();
 
-  const [volume = newest.volume, ...olderVolumes] = completeVolumes(parts);
+  const isShelved = (volume: string): boolean => keys.includes(shelfKey(volume));
+  const complete = completeVolumes(parts);
+  const volume = complete.find((other) => !isShelved(other)) ?? complete[0] ?? newest.volume;
   const catalogue: Catalogue = {
     ...emptyCatalogue(),
     revision: newest.revision,
     volume,
-    replaced: olderVolumes.find((older) => keys.includes(shelfKey(older))),
+    replaced: complete.find((other) => other !== volume && isShelved(other)),
   };
   for (const address of parts) {
     if (address.volume === volume && address.name) {

@@ -1,8 +1,16 @@
 // The second copy outlives a store that has emptied. Parts never change, so only new ones are copied.
 import type { Stamp } from '../domain/days';
-import { type Catalogue, partKeysIn, readShelf, writeCatalogue, writeShelf } from './catalogue';
-import { CATALOGUE_KEYS, shelfKey } from './keys';
+import {
+  type Catalogue,
+  partKeysIn,
+  readCatalogue,
+  readShelf,
+  writeCatalogue,
+  writeShelf,
+} from './catalogue';
+import { CATALOGUE_KEYS, type PartAddress, shelfKey } from './keys';
 import { parseOrUndefined } from './parts';
+import { partsAmong } from './rebuildCatalogue';
 import { removeWhere } from './sweeper';
 import type { DeviceStorage, KeyValueStore } from './types';
 
@@ -34,7 +42,8 @@ async function withShelf(
 /** Returns to the store whatever it has lost and the second copy still has. */
 export async function refillStore(device: DeviceStorage, catalogue: Catalogue): Promise<void> {
   const { store, secondCopy } = device;
-  if (!secondCopy) return;
+  // A store with no catalogue must stay empty, so that the next launch turns to the whole copy.
+  if (!secondCopy || typeof (await readCatalogue(store)) !== 'object') return;
   const { shelf, partKeys } = await withShelf(device, catalogue);
   await copyMissing(partKeys, secondCopy, store);
   if (shelf && !(await store.keys()).includes(shelfKey(shelf.volume))) {
@@ -50,13 +59,16 @@ export async function refreshSecondCopy(
 ): Promise<void> {
   const { store, secondCopy } = device;
   if (!secondCopy) return;
-  const hasEarlierCopy = (await secondCopy.keys()).some((key) => CATALOGUE_KEYS.includes(key));
+  const earlier = await readCatalogue(secondCopy);
   const { shelf, partKeys } = await withShelf(device, catalogue);
   const unread = await copyMissing(partKeys, store, secondCopy);
 
-  // The earlier copy may hold the last readable version of a month that has just been damaged.
+  // The earlier copy may hold the last readable version of a month that was saved since.
   const acknowledged = [...catalogue.acknowledged, ...(shelf?.acknowledged ?? [])];
-  if (hasEarlierCopy && unread.some((key) => !acknowledged.includes(key))) return;
+  const newlyUnread = partsAmong(unread.filter((key) => !acknowledged.includes(key)));
+  const isSavedSinceEarlier = ({ revision }: PartAddress): boolean =>
+    typeof earlier === 'object' && revision > earlier.revision;
+  if (newlyUnread.some(isSavedSinceEarlier)) return;
 
   if (shelf) await writeShelf(secondCopy, shelf);
   await writeCatalogue(secondCopy, { ...catalogue, copiedAt });

@@ -1,10 +1,8 @@
 // Restore and Put back. The store holds at most two diaries: the present one, and one on the shelf.
-import { put } from '../domain/edits';
 import { type Extent, extentOf, mergeExtents, NO_EXTENT } from '../domain/extent';
 import { Failure, SaveFailure } from '../domain/failures';
 import { type Catalogue, documentsIn, readShelf, writeShelf } from './catalogue';
 import { DiaryStorage } from './diaryStorage';
-import { WHOLE } from './documents';
 import { readDocument } from './readDocument';
 import type { DeviceStorage } from './types';
 import { type RecordBatches, writeVolume } from './writeVolume';
@@ -102,18 +100,12 @@ export async function putBackDiary(storage: DiaryStorage): Promise<DiaryStorage>
   const shelf = catalogue.replaced ? await readShelf(device, catalogue.replaced) : null;
   if (!shelf) throw new Failure('The replaced diary could not be read. This one is unchanged.');
 
-  let returned: DiaryStorage;
   try {
     // Waits for the last save's tidying, which would sweep away the new shelf.
     await committer.nextRevision();
-    returned = await switchTo(storage, { ...shelf, replaced: await shelve(storage) });
+    return await switchTo(storage, { ...shelf, replaced: await shelve(storage) });
   } catch (error) {
     if (!(error instanceof SaveFailure)) throw error;
     throw new Failure("Couldn't put it back. Both diaries are unchanged, so try again.");
   }
-
-  // A rebuilt catalogue takes the volume with the newest part, so this one gets a new part.
-  const { name, records } = await returned.peek({ collection: 'settings', shard: WHOLE });
-  await returned.save(records.map((record) => put(name.collection, record))).catch(() => undefined);
-  return returned;
 }

@@ -17,6 +17,27 @@ export function activityNow(typeId: string, cost: number): ActivityEntry {
   return { id: freshId(), typeId, date: today, time: stampAt(now), cost };
 }
 
+/** Saves the entry, unless it calls for a warning other than the one that was accepted. */
+async function saveUnlessWarned(
+  entry: ActivityEntry,
+  plan: Plan | undefined,
+  acceptedLeft: number | null,
+): Promise<{ undo: Undo; warnedLeft: number | null }> {
+  let warnedLeft: number | null = null;
+  const undo = await change((diary, { today }) => {
+    checked(recordSchemas.activityEntries, entry);
+    const isPlanAlreadyDone = plan && !diary.plans.some(({ id }) => id === plan.id);
+    if (isPlanAlreadyDone) return [];
+    const left = overspendWarning(diary, entry, today);
+    if (left !== null && left !== acceptedLeft) {
+      warnedLeft = left;
+      return [];
+    }
+    return [put('activityEntries', entry), ...(plan ? [remove('plans', plan)] : [])];
+  });
+  return { undo, warnedLeft };
+}
+
 /**
  * The one way to save an activity, so that the warning guards every path. Entries wait for each
  * other, so each is checked against the true remainder. Null if nothing was saved.
@@ -27,23 +48,13 @@ export const spendSpoons = (
   plan?: Plan,
 ): Promise<Undo | null> =>
   oneAtATime(async () => {
-    checked(recordSchemas.activityEntries, entry);
-    const warning: { left: number | null; accepted: number | null } = {
-      left: null,
-      accepted: null,
-    };
-    for (;;) {
-      const undo = await change((diary, { today }) => {
-        const alreadyDone = plan && !diary.plans.some(({ id }) => id === plan.id);
-        const left = alreadyDone ? null : overspendWarning(diary, entry, today);
-        warning.left = left === warning.accepted ? null : left;
-        if (alreadyDone || warning.left !== null) return [];
-        return [put('activityEntries', entry), ...(plan ? [remove('plans', plan)] : [])];
-      });
-      if (warning.left === null) return undo.length ? undo : null;
-      if (!(await ask(warning.left))) return null;
-      warning.accepted = warning.left;
+    let outcome = await saveUnlessWarned(entry, plan, null);
+    // The remainder can change while the question is open, and then it is asked again.
+    while (outcome.warnedLeft !== null) {
+      if (!(await ask(outcome.warnedLeft))) return null;
+      outcome = await saveUnlessWarned(entry, plan, outcome.warnedLeft);
     }
+    return outcome.undo.length ? outcome.undo : null;
   });
 
 export const planActivity = (typeId: string, cost: number): Promise<Undo> =>

@@ -9,7 +9,7 @@ import { SheetActions } from '../../components/SheetActions';
 import { openSheet, type Sheet } from '../../components/sheets';
 import { Text } from '../../components/Text';
 import { TimeField } from '../../components/timeFields';
-import { DeleteAllButton } from '../../components/wholeDiaryActions';
+import { DeleteAllButton } from '../../components/DeleteAllButton';
 import { timeText } from '../../device/clockFormat';
 import { THEME_NAMES } from '../../domain/settings';
 import { requireClock } from '../../domain/typed';

@@ -6,7 +6,7 @@ import { Card } from '../../components/layout';
 import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
 import { RestoreButton } from '../../components/RestoreButton';
-import { DeleteAllButton } from '../../components/wholeDiaryActions';
+import { DeleteAllButton } from '../../components/DeleteAllButton';
 import { stampText } from '../../device/clockFormat';
 import { lostRecordsText } from '../../domain/gaps';
 import type { Gap } from '../../domain/records';
