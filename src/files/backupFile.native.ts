@@ -74,7 +74,6 @@ export async function pickBackup(): Promise<PickedFile | null> {
   const copy = cacheFile(INBOX, 'backup.json');
   return {
     size: assets[0].size ?? original.size,
-    bytes: () => original.bytes(),
     async *chunks() {
       // Another app's file may not open as a handle, or may change between check and restore.
       if (!copy.exists) await original.copy(copy);

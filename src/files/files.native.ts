@@ -38,11 +38,6 @@ export const files: Files = {
     }
   },
 
-  async shareBackup(text, fileName) {
-    const file = files.startBackup(fileName);
-    file.append(new TextEncoder().encode(text));
-    await file.send('share');
-  },
   startBackup,
   pickBackup,
   sweep: sweepCache,

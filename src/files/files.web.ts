@@ -37,11 +37,6 @@ export const files: Files = {
 
   offersFolder: false,
 
-  async shareBackup(text, fileName) {
-    const file = files.startBackup(fileName);
-    file.append(new TextEncoder().encode(text));
-    await file.send('share');
-  },
   startBackup(fileName) {
     // The browser keeps a Blob's bytes outside the page's memory.
     const parts: Blob[] = [];
@@ -60,12 +55,7 @@ export const files: Files = {
   async pickBackup() {
     const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
     if (!file) return null;
-    return {
-      size: file.size,
-      bytes: async () => new Uint8Array(await file.arrayBuffer()),
-      chunks: () => chunksOf(file),
-      discard: () => undefined,
-    };
+    return { size: file.size, chunks: () => chunksOf(file), discard: () => undefined };
   },
 
   sweep() {

@@ -2,7 +2,6 @@ export type Paper = 'a4' | 'letter';
 
 export interface PickedFile {
   size: number;
-  bytes(): Promise<Uint8Array>;
   /** Reads from the start each time. */
   chunks(): AsyncIterable<Uint8Array>;
   /** Deletes any copy that the app made. Never throws. */
@@ -28,7 +27,6 @@ export interface Files {
   print(html: string, paper: Paper): Promise<void>;
   /** Set where the share sheet may offer nowhere on the phone itself. */
   offersFolder: boolean;
-  shareBackup(text: string, fileName: string): Promise<void>;
   startBackup(fileName: string): OutgoingBackup;
   /** Null if the user cancels. */
   pickBackup(): Promise<PickedFile | null>;
