@@ -48,7 +48,7 @@ test('a restore checks, compares, asks, ends on Today and can be put back', asyn
   await app.sees('This file is cut off or damaged: it is not complete, valid JSON.');
   await app.pick(SAMPLE);
   await app.sees(
-    /The backup: 121 entries, 21 December 2026 to 3 January 2027\.\s+This diary: 1 entry, 6 January 2027\./,
+    /The backup: 131 entries, 21 December 2026 to 3 January 2027\.\s+This diary: 1 entry, 6 January 2027\./,
   );
   await app.tap('Replace');
   await app.sees('8 of 8 remaining');
