@@ -68,6 +68,18 @@ test('once something is entered in a restored diary, erasing the earlier one ask
   sees('8 of 10 remaining');
 });
 
+test('the repair of a file dated ahead of the clock is not the user entering something', async () => {
+  const since = '2028-01-01T08:00:00+00:00';
+  const medications = SAMPLE.medications.map((medication) => ({ ...medication, since }));
+  await startOwnDiary();
+  await pick(JSON.stringify({ ...SAMPLE, medications }));
+  await tap('Replace');
+  await relaunch();
+  expect((await stored()).medications[0].since).not.toBe(since);
+  await pick(OTHER_FILE);
+  sees(/This diary will be erased/);
+});
+
 test('on a new phone, the first backup outlasts two wrong files', async () => {
   await startFrom(SAMPLE_TEXT);
   await pick(OTHER_FILE);

@@ -7,6 +7,8 @@ export interface Edit<C extends Collection = Collection> {
   collection: C;
   record: Records[C];
   removes: boolean;
+  /** Made by the app itself, so it does not count as the user entering something. */
+  isUpkeep?: boolean;
 }
 
 /** Adds a record, or replaces the one with the same key. */

@@ -128,9 +128,9 @@ export function clockRepairEdits(
   // Stamps hold whole seconds.
   const after = repaired(diary, { ...reading, now: reading.now - (reading.now % 1000) });
   const lists = ['pastDefaultBudgets', 'medications', 'pastSchedules'] as const;
-  return [
+  const repairs = [
     ...replacementEdits('settings', [diary.settings], [after.settings]),
     ...lists.flatMap((list) => replacementEdits(list, diary[list], after[list])),
-    ...thenEdit(after),
   ];
+  return [...repairs.map((edit) => ({ ...edit, isUpkeep: true })), ...thenEdit(after)];
 }

@@ -14,10 +14,10 @@ import { homeOf, Transaction } from './transaction';
 import type { DeviceStorage } from './types';
 
 const validated = (edit: Edit): Edit =>
-  edit.removes ? edit : put(edit.collection, checked(schemaOf(edit.collection), edit.record));
+  edit.removes ? edit : { ...edit, record: checked(schemaOf(edit.collection), edit.record) };
 
-const isUserEntry = ({ collection, record }: Edit): boolean =>
-  factsOf(collection).isContent(record) && collection !== 'settings';
+const isUserEntry = ({ collection, record, isUpkeep }: Edit): boolean =>
+  !isUpkeep && factsOf(collection).isContent(record) && collection !== 'settings';
 
 export class DiaryStorage {
   readonly cache = new DocumentCache();

@@ -18,7 +18,8 @@ const PRESSES_KEPT = 50;
 function outcomeText(doses: Dose[]): string {
   const outcome = (dose: Dose): string => {
     const until = snoozedUntil(dose);
-    if (dose.status === 'missed') return 'over 12 hours old, so not snoozed';
+    if (dose.status === 'missed' || dose.status === 'unknown')
+      return 'over 12 hours old, so not snoozed';
     return until ? `snoozed until ${timeText(clockAt(until))}` : dose.status;
   };
   return listText(doses.map((dose) => `${doseTitle(dose)}: ${outcome(dose)}`));
