@@ -320,7 +320,7 @@ test('an unreadable diary does not cancel the reminders in place', async () => {
   await medication('A', ['08:00']);
   disk.failReads('error', 'medications');
   await launch();
-  expect([state().trouble, phone.pending.size]).toEqual(['unreadable', 1]);
+  expect([state().trouble.kind, phone.pending.size]).toEqual(['unreadable', 1]);
 });
 
 test('a press after a long flight finds its own date', async () => {
