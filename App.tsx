@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { useSheets } from './src/components/sheets';
+import { useSheets } from './src/components/overlays/sheets';
 import { useAppLifecycle } from './src/hooks/useAppLifecycle';
 import { useSecondCopy } from './src/hooks/useSecondCopy';
 import { ErrorBoundary } from './src/navigation/ErrorBoundary';

@@ -1,5 +1,6 @@
 const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
+const importSort = require('eslint-plugin-simple-import-sort');
 
 /** From the top. A folder imports only from folders below it. */
 const LAYERS = [
@@ -10,6 +11,7 @@ const LAYERS = [
   'routes',
   'store',
   'report',
+  'wording',
   'charts',
   'storage',
   'notifications',
@@ -18,6 +20,9 @@ const LAYERS = [
   'theme',
   'domain',
 ];
+const STORE_AWARE_COMPONENTS = ['diary', 'doses', 'forms', 'overlays'].map(
+  (folder) => `./src/components/${folder}`,
+);
 const NETWORK_GLOBALS = [
   'fetch',
   'XMLHttpRequest',
@@ -67,6 +72,8 @@ module.exports = defineConfig([
   { ignores: ['dist', 'dist-phone', 'android', 'ios', '.expo', 'test-results'] },
   expo,
   {
+    plugins: { 'simple-import-sort': importSort },
+    rules: { 'simple-import-sort/imports': 'error' },
     settings: {
       'import/resolver': {
         node: { extensions: EXTENSIONS },
@@ -88,10 +95,17 @@ module.exports = defineConfig([
       'import/no-restricted-paths': [
         'error',
         {
-          zones: LAYERS.slice(1).map((layer, index) => ({
-            target: `./src/${layer}`,
-            from: LAYERS.slice(0, index + 1).map((above) => `./src/${above}`),
-          })),
+          zones: [
+            ...LAYERS.slice(1).map((layer, index) => ({
+              target: `./src/${layer}`,
+              from: LAYERS.slice(0, index + 1).map((above) => `./src/${above}`),
+            })),
+            {
+              target: './src/components/ui',
+              from: ['./src/store', './src/routes', ...STORE_AWARE_COMPONENTS],
+              message: 'These wrappers know nothing of the diary.',
+            },
+          ],
         },
       ],
       'no-restricted-globals': [
@@ -108,11 +122,15 @@ module.exports = defineConfig([
           selector: `JSXOpeningElement${IS_VIEW}:has(${NEEDS_A_NATIVE_VIEW}):not(:has(${KEEPS_ITS_VIEW}))`,
           message: 'Add collapsable={false}, or a phone may flatten this View away.',
         },
+        {
+          selector: 'VariableDeclarator[id.type="ArrayPattern"][init.type="ArrayExpression"]',
+          message: 'Write one declaration a line.',
+        },
       ],
     },
   },
   {
-    files: ['src/domain/**', 'src/charts/**', 'src/report/**'],
+    files: ['src/domain/**', 'src/charts/**', 'src/wording/**', 'src/report/**'],
     rules: {
       'no-restricted-imports': [
         'error',

@@ -28,7 +28,8 @@ export function audit() {
 
   const faults = [];
   for (const node of [...root.querySelectorAll('*')].filter(shown)) {
-    const [style, box] = [getComputedStyle(node), node.getBoundingClientRect()];
+    const style = getComputedStyle(node);
+    const box = node.getBoundingClientRect();
     const fault = (what) =>
       faults.push(`${what}: ${(node.ariaLabel ?? node.textContent).slice(0, 40)}`);
     const isControl = node.matches(

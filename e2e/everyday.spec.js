@@ -97,7 +97,8 @@ test('bad input gets a message, and nothing typed is lost', async ({ app }) => {
 });
 
 test('B3: text shows as typed, on screen and in the report', async ({ app, page }) => {
-  const [trigger, note] = ['<5 min walk & "chat"', 'Line one\nLine two 😴'];
+  const trigger = '<5 min walk & "chat"';
+  const note = 'Line one\nLine two 😴';
   await app.start();
   await app.tap('Add activity');
   await app.type('Search', '散歩');

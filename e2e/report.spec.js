@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 
-import { durationText, oneDecimal, weekdayDate } from '../src/domain/words';
+import { durationText, weekdayDate } from '../src/domain/time/dateText';
+import { oneDecimal } from '../src/wording/words';
 import { expect, test } from './app';
 import { htmlFor, printedPages, REPORTS } from './reports';
 

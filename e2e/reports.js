@@ -2,8 +2,8 @@ import { execFileSync } from 'node:child_process';
 
 import { readBackup, sourceAt } from '../scripts/backupFiles';
 import { madeUpDiary } from '../scripts/madeUpDiary';
-import { EVERY_WEEKDAY, rangeEnding } from '../src/domain/days';
-import { clockText } from '../src/domain/words';
+import { clockText } from '../src/domain/time/dateText';
+import { EVERY_WEEKDAY, rangeEnding } from '../src/domain/time/days';
 import { PAGE_MARGIN } from '../src/files/types';
 import { reportHtml } from '../src/report/reportHtml';
 import { NOW, SAMPLE } from './app';

@@ -1,8 +1,8 @@
 // Whole diaries to and from backup files, for commands and tests. The app never holds one whole.
 import { createReadStream, statSync } from 'node:fs';
 
-import { stampAt } from '../src/domain/days';
-import { blankDiary, type Collection, type Diary, recordsOf } from '../src/domain/records';
+import { blankDiary, type Collection, type Diary, recordsOf } from '../src/domain/records/records';
+import { stampAt } from '../src/domain/time/days';
 import { batchesOf } from '../src/storage/backup/batches';
 import { checkBackup } from '../src/storage/backup/checkBackup';
 import { BACKUP_FORMAT, type BackupSource } from '../src/storage/backup/format';

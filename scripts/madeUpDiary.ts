@@ -1,5 +1,13 @@
 // Seeded, made-up diaries for tests, screenshots and the benchmark. None of this is patient data.
-import { missingBuiltIns } from '../src/domain/builtIns';
+import { sum } from '../src/domain/lists';
+import { missingBuiltIns } from '../src/domain/records/builtIns';
+import {
+  blankDiary,
+  type Diary,
+  type ListCollection,
+  type Records,
+} from '../src/domain/records/records';
+import { FIRST_RUN_SETTINGS } from '../src/domain/records/settings';
 import {
   clockFromMinutes,
   type DateKey,
@@ -10,10 +18,7 @@ import {
   shiftDate,
   stampAt,
   weekdayOf,
-} from '../src/domain/days';
-import { sum } from '../src/domain/lists';
-import { blankDiary, type Diary, type ListCollection, type Records } from '../src/domain/records';
-import { FIRST_RUN_SETTINGS } from '../src/domain/settings';
+} from '../src/domain/time/days';
 
 export interface Recipe {
   seed: number;
@@ -113,7 +118,8 @@ export function madeUpDiary({
     });
 
   const over: boolean[] = [];
-  let [drift, crashEnds] = [normal(), -1];
+  let drift = normal();
+  let crashEnds = -1;
   dates.forEach((date, index) => {
     const at = (minutes: number): string => stampAt(momentOf(date, clockFromMinutes(minutes)));
     const budget = budgetAt(index);
@@ -184,10 +190,8 @@ export function madeUpDiary({
     const bedtime = stampAt(
       momentOf(shiftDate(date, -1), clockFromMinutes(1320 + Math.floor(random() * 8) * 15)),
     );
-    const [wake, refreshment] = [
-      at(390 + rating(fatigue) * 15),
-      rating(10 - fatigue + 1.5 * normal()),
-    ];
+    const wake = at(390 + rating(fatigue) * 15);
+    const refreshment = rating(10 - fatigue + 1.5 * normal());
     add('sleepEntries', {
       id: id(),
       bedtime,

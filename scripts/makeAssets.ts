@@ -32,7 +32,10 @@ async function drawIcons(): Promise<void> {
 
 /** One low note with a slow start and a long fade, as 16-bit mono WAV. */
 function chime(): Buffer {
-  const [rate, seconds, pitch, loudness] = [22_050, 1.2, 440, 0.16];
+  const rate = 22_050;
+  const seconds = 1.2;
+  const pitch = 440;
+  const loudness = 0.16;
   const count = Math.round(rate * seconds);
   const wav = Buffer.alloc(44 + count * 2);
   wav.write('RIFF....WAVEfmt ');

@@ -1,17 +1,17 @@
 // Prints a backup file's report, or its figures, with the code that the app runs.
 import { parseArgs } from 'node:util';
 
-import { adherenceOf } from '../src/domain/adherence';
-import { dateAt, type DateRange } from '../src/domain/days';
-import { dosesIn } from '../src/domain/doses';
-import { stamp } from '../src/domain/fields';
 import { afterOverBudget } from '../src/domain/insights/afterOverBudget';
 import { crashFigures } from '../src/domain/insights/crashPattern';
 import { periodOf } from '../src/domain/insights/period';
 import { symptomFigures } from '../src/domain/insights/symptoms';
-import type { Diary } from '../src/domain/records';
-import { FIGURE_SECTIONS, READERS } from '../src/domain/settings';
-import { requireDate } from '../src/domain/typed';
+import { adherenceOf } from '../src/domain/medications/adherence';
+import { dosesIn } from '../src/domain/medications/doses';
+import { stamp } from '../src/domain/records/fields';
+import type { Diary } from '../src/domain/records/records';
+import { FIGURE_SECTIONS, READERS } from '../src/domain/records/settings';
+import { dateAt, type DateRange } from '../src/domain/time/days';
+import { requireDate } from '../src/domain/time/typed';
 import { PAGE_MARGIN } from '../src/files/types';
 import { reportHtml } from '../src/report/reportHtml';
 import { requireReportRange } from '../src/report/request';

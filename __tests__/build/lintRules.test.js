@@ -16,7 +16,7 @@ function problemsIn(file, input) {
 test('lint forbids upward imports and network calls', () => {
   const source =
     "import { save } from '../store/diaryStore';\nexport const leaks = [save, fetch, globalThis.WebSocket];\n";
-  expect(problemsIn('src/domain/days.ts', source).map(({ ruleId }) => ruleId)).toEqual(
+  expect(problemsIn('src/domain/time/days.ts', source).map(({ ruleId }) => ruleId)).toEqual(
     expect.arrayContaining([
       'import/no-restricted-paths',
       'no-restricted-globals',
@@ -40,7 +40,7 @@ test('lint refuses a View that Fabric would flatten, or would flatten only somet
   ];
   const sound = ['<View role="alert" collapsable={false} />', '<View><Text role="alert" /></View>'];
   const source = `export const views = [\n${[...flattened, ...sound].join(',\n')}\n];`;
-  const refused = problemsIn('src/components/layout.tsx', source)
+  const refused = problemsIn('src/components/ui/layout.tsx', source)
     .filter(({ message }) => message.includes('collapsable={false}'))
     .map(({ line }) => source.split('\n')[line - 1].replace(/,$/, ''));
   expect(refused).toEqual(flattened);

@@ -1,5 +1,5 @@
-import { put } from '../../src/domain/edits';
-import { COLLECTIONS, recordSchemas, recordsOf } from '../../src/domain/records';
+import { put } from '../../src/domain/records/edits';
+import { COLLECTIONS, recordSchemas, recordsOf } from '../../src/domain/records/records';
 import { save } from '../../src/store/diaryStore';
 import { carryOn } from '../../src/store/recovery';
 import { createReport } from '../../src/store/reports';

@@ -1,10 +1,10 @@
 // The files under fixtures/format-1 were written by the first release. They never change.
 
-import { adherenceOf } from '../../src/domain/adherence';
-import { missingBuiltIns } from '../../src/domain/builtIns';
-import { dosesIn } from '../../src/domain/doses';
-import { put } from '../../src/domain/edits';
-import { blankDiary } from '../../src/domain/records';
+import { adherenceOf } from '../../src/domain/medications/adherence';
+import { dosesIn } from '../../src/domain/medications/doses';
+import { missingBuiltIns } from '../../src/domain/records/builtIns';
+import { put } from '../../src/domain/records/edits';
+import { blankDiary } from '../../src/domain/records/records';
 import { MIGRATIONS } from '../../src/storage/migrations';
 import { save } from '../../src/store/diaryStore';
 import { carryOn } from '../../src/store/recovery';

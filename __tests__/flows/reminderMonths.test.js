@@ -2,8 +2,8 @@
 import * as fc from 'fast-check';
 import { Platform } from 'react-native';
 
-import { dateAt, DAY, EVERY_WEEKDAY, MINUTE } from '../../src/domain/days';
-import { dosesIn, isAnswered, isOpen, snoozedUntil } from '../../src/domain/doses';
+import { dosesIn, isAnswered, isOpen, snoozedUntil } from '../../src/domain/medications/doses';
+import { dateAt, DAY, EVERY_WEEKDAY, MINUTE } from '../../src/domain/time/days';
 import { answerDoses, saveMedication } from '../../src/store/medications';
 import { changeSettings } from '../../src/store/settings';
 import { medicationDraft } from '../support/diaries';
@@ -70,7 +70,9 @@ const dosesAround = (diary, from, to) =>
 /** Lets time pass, and checks that each group of doses rang once, and nothing else did. */
 async function stayAway(milliseconds, meantFor) {
   await settle();
-  const [diary, from, to] = [await stored(), Date.now(), Date.now() + milliseconds];
+  const diary = await stored();
+  const from = Date.now();
+  const to = Date.now() + milliseconds;
   const active = diary.medications.filter((own) => own.active).map(({ id }) => id);
   const due = new Map();
   for (const dose of dosesAround(diary, from, to)) {

@@ -1,9 +1,9 @@
 import { Platform } from 'react-native';
 
-import { adherenceOf } from '../../src/domain/adherence';
-import { DAY, MINUTE, stampAt } from '../../src/domain/days';
-import { nextDoses } from '../../src/domain/doseDay';
-import { dosesIn } from '../../src/domain/doses';
+import { adherenceOf } from '../../src/domain/medications/adherence';
+import { nextDoses } from '../../src/domain/medications/doseDay';
+import { dosesIn } from '../../src/domain/medications/doses';
+import { DAY, MINUTE, stampAt } from '../../src/domain/time/days';
 import { save } from '../../src/store/diaryStore';
 import {
   answerDoses,

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-import { put } from '../../src/domain/edits';
+import { put } from '../../src/domain/records/edits';
 import { save } from '../../src/store/diaryStore';
 import { carryOn, keepSecondCopy } from '../../src/store/recovery';
 import { deleteAllData, putBack } from '../../src/store/wholeDiary';

@@ -1,5 +1,5 @@
-import { freshId, put } from '../../src/domain/edits';
-import { balanceOn } from '../../src/domain/spoons';
+import { freshId, put } from '../../src/domain/records/edits';
+import { balanceOn } from '../../src/domain/spoons/spoons';
 import { save } from '../../src/store/diaryStore';
 import { addToGoal, saveSleep } from '../../src/store/entries';
 import { deleteType, saveActivityType } from '../../src/store/libraries';

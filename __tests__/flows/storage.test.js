@@ -1,8 +1,8 @@
 import { madeUpDiary } from '../../scripts/madeUpDiary';
-import { freshId, put } from '../../src/domain/edits';
-import { gapNotice } from '../../src/domain/gaps';
+import { freshId, put } from '../../src/domain/records/edits';
 import { save } from '../../src/store/diaryStore';
 import { carryOn } from '../../src/store/recovery';
+import { gapNotice } from '../../src/wording/losses';
 import { disk } from '../support/asyncStorage';
 import { activity, diaryWith, rating, sorted, stamp } from '../support/diaries';
 import {

@@ -3,7 +3,7 @@
 import * as fc from 'fast-check';
 import { Platform } from 'react-native';
 
-import { put, remove } from '../../src/domain/edits';
+import { put, remove } from '../../src/domain/records/edits';
 import { documentsFor } from '../../src/storage/documents';
 import { catchUp, load, save } from '../../src/store/diaryStore';
 import { carryOn, keepSecondCopy } from '../../src/store/recovery';

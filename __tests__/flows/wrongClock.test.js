@@ -1,10 +1,18 @@
 // The real store under a clock that jumps. The model knows the true time, which the app never does.
 import * as fc from 'fast-check';
 
-import { dateAt, datesOf, DAY, HOUR, MINUTE, momentOf, shiftDate } from '../../src/domain/days';
-import { dosesIn } from '../../src/domain/doses';
-import { medicationEdits } from '../../src/domain/medications';
-import { budgetOn, defaultBudgetEdits } from '../../src/domain/spoons';
+import { dosesIn } from '../../src/domain/medications/doses';
+import { medicationEdits } from '../../src/domain/medications/medications';
+import { budgetOn, defaultBudgetEdits } from '../../src/domain/spoons/spoons';
+import {
+  dateAt,
+  datesOf,
+  DAY,
+  HOUR,
+  MINUTE,
+  momentOf,
+  shiftDate,
+} from '../../src/domain/time/days';
 import { followClock } from '../../src/store/clock';
 import { change } from '../../src/store/diaryStore';
 import { logSymptom } from '../../src/store/entries';

@@ -1,8 +1,8 @@
 import { findingRate } from '../../bench/findingRate';
 import { madeUpDiary } from '../../scripts/madeUpDiary';
-import { rangeEnding } from '../../src/domain/days';
 import { afterOverBudget } from '../../src/domain/insights/afterOverBudget';
 import { periodOf } from '../../src/domain/insights/period';
+import { rangeEnding } from '../../src/domain/time/days';
 
 const lastDay = '2027-01-05';
 const daysOf = (recipe) =>

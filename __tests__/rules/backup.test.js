@@ -2,9 +2,9 @@ import * as fc from 'fast-check';
 
 import { readBackup } from '../../scripts/backupFiles';
 import { madeUpDiary } from '../../scripts/madeUpDiary';
-import { dosesIn } from '../../src/domain/doses';
 import { groupBy } from '../../src/domain/lists';
-import { COLLECTIONS, recordsOf } from '../../src/domain/records';
+import { dosesIn } from '../../src/domain/medications/doses';
+import { COLLECTIONS, recordsOf } from '../../src/domain/records/records';
 import { batchesOf } from '../../src/storage/backup/batches';
 import { checkBackup } from '../../src/storage/backup/checkBackup';
 import { SIZE_LIMIT } from '../../src/storage/backup/format';

@@ -1,5 +1,8 @@
 import * as fc from 'fast-check';
 
+import { date as dateField } from '../../src/domain/records/fields';
+import { periodKeyOf } from '../../src/domain/records/goals';
+import { sleepMinutes, sleepTimes } from '../../src/domain/records/sleep';
 import {
   dateAt,
   dateFromDayNumber,
@@ -16,10 +19,7 @@ import {
   stampAt,
   weekdayOf,
   weekKeyOf,
-} from '../../src/domain/days';
-import { date as dateField } from '../../src/domain/fields';
-import { periodKeyOf } from '../../src/domain/goals';
-import { sleepMinutes, sleepTimes } from '../../src/domain/sleep';
+} from '../../src/domain/time/days';
 import { at, SEEDED } from '../support/diaries';
 
 const dates = fc.integer({ min: 18_000, max: 24_000 }).map(dateFromDayNumber);
@@ -119,10 +119,8 @@ test('S1: sleep across a clock change is real elapsed time', () => {
 });
 
 test('S2: moving bedtime past midnight keeps the wake date', () => {
-  const [before, after] = [
-    sleepTimes('2027-01-06', '23:00', '11:00'),
-    sleepTimes('2027-01-06', '05:00', '11:00'),
-  ];
+  const before = sleepTimes('2027-01-06', '23:00', '11:00');
+  const after = sleepTimes('2027-01-06', '05:00', '11:00');
   expect([sleepMinutes(before), sleepMinutes(after), after.wake]).toEqual([720, 360, before.wake]);
   expect(() => sleepTimes('2027-01-06', '07:00', '07:00')).toThrow('are the same');
 });

@@ -1,13 +1,13 @@
 import * as fc from 'fast-check';
 
-import { adherenceOf } from '../../src/domain/adherence';
-import { dateAt, DAY, EVERY_WEEKDAY, HOUR, MINUTE, rangeAround } from '../../src/domain/days';
-import { answerEdits } from '../../src/domain/doseAnswers';
-import { lastTaken, nextDoses } from '../../src/domain/doseDay';
-import { dosesIn } from '../../src/domain/doses';
 import { medicationCourses } from '../../src/domain/insights/medicationChanges';
-import { medicationEdits } from '../../src/domain/medications';
-import { planReminders } from '../../src/domain/reminderPlan';
+import { adherenceOf } from '../../src/domain/medications/adherence';
+import { answerEdits } from '../../src/domain/medications/doseAnswers';
+import { lastTaken, nextDoses } from '../../src/domain/medications/doseDay';
+import { dosesIn } from '../../src/domain/medications/doses';
+import { medicationEdits } from '../../src/domain/medications/medications';
+import { planReminders } from '../../src/domain/reminders/reminderPlan';
+import { dateAt, DAY, EVERY_WEEKDAY, HOUR, MINUTE, rangeAround } from '../../src/domain/time/days';
 import { at, diaryWith, edited, medicationDraft, SEEDED, stamp } from '../support/diaries';
 
 const START = '2027-01-04 07:00';

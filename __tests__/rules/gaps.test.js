@@ -1,11 +1,11 @@
-import { adherenceOf } from '../../src/domain/adherence';
-import { answerEdits } from '../../src/domain/doseAnswers';
-import { nextDoses } from '../../src/domain/doseDay';
-import { dosesIn } from '../../src/domain/doses';
-import { lostRecordsText } from '../../src/domain/gaps';
-import { medicationEdits } from '../../src/domain/medications';
-import { planReminders } from '../../src/domain/reminderPlan';
+import { adherenceOf } from '../../src/domain/medications/adherence';
+import { answerEdits } from '../../src/domain/medications/doseAnswers';
+import { nextDoses } from '../../src/domain/medications/doseDay';
+import { dosesIn } from '../../src/domain/medications/doses';
+import { medicationEdits } from '../../src/domain/medications/medications';
+import { planReminders } from '../../src/domain/reminders/reminderPlan';
 import { reportHtml } from '../../src/report/reportHtml';
+import { lostRecordsText } from '../../src/wording/losses';
 import { at, diaryWith, edited, medicationDraft } from '../support/diaries';
 
 const lostDoses = (...months) => months.map((month) => ({ collection: 'doseEvents', month }));

@@ -4,7 +4,6 @@ import { madeUpDiary } from '../../scripts/madeUpDiary';
 import { textWidth } from '../../src/charts/drawing';
 import { lineChart } from '../../src/charts/lineChart';
 import { timelineChart } from '../../src/charts/timeline';
-import { datesOf, rangeEnding, shiftDate } from '../../src/domain/days';
 import {
   crashFigures,
   crashPattern,
@@ -15,7 +14,8 @@ import { averageOf, periodOf } from '../../src/domain/insights/period';
 import { sleepAndNextDay } from '../../src/domain/insights/sleepAndNextDay';
 import { fatigueChange, symptomFigures } from '../../src/domain/insights/symptoms';
 import { goodAndBadWeeks, weeksOf } from '../../src/domain/insights/weeks';
-import { plainWords } from '../../src/report/sentences';
+import { datesOf, rangeEnding, shiftDate } from '../../src/domain/time/days';
+import { plainWords } from '../../src/wording/sentences';
 import {
   activity,
   activityType,

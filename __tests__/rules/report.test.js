@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { readBackup, sourceAt } from '../../scripts/backupFiles';
-import { FIGURE_SECTIONS } from '../../src/domain/settings';
+import { FIGURE_SECTIONS } from '../../src/domain/records/settings';
 import { reportHtml } from '../../src/report/reportHtml';
 import { paperFor } from '../../src/report/request';
 import { SEEDED } from '../support/diaries';

@@ -1,9 +1,14 @@
 import * as fc from 'fast-check';
 
 import { spoonMeter } from '../../src/charts/spoons';
-import { phaseAt } from '../../src/domain/breathing';
-import { datesOf, rangeEnding, shiftDate } from '../../src/domain/days';
-import { balanceOn, budgetOn, defaultBudgetEdits, overspendWarning } from '../../src/domain/spoons';
+import { phaseAt } from '../../src/domain/records/breathing';
+import {
+  balanceOn,
+  budgetOn,
+  defaultBudgetEdits,
+  overspendWarning,
+} from '../../src/domain/spoons/spoons';
+import { datesOf, rangeEnding, shiftDate } from '../../src/domain/time/days';
 import { activity, diaryWith, edited, SEEDED } from '../support/diaries';
 
 const TODAY = '2027-01-06';
@@ -34,7 +39,8 @@ test('the warning comes exactly when added cost takes today below zero', () => {
 });
 
 test('an edit warns only for the cost that it adds to today', () => {
-  const [today, yesterday] = [activity(TODAY, 6), activity('2027-01-05', 2)];
+  const today = activity(TODAY, 6);
+  const yesterday = activity('2027-01-05', 2);
   const diary = diaryWith({ settings: { defaultBudget: 5 }, activityEntries: [today, yesterday] });
   expect(overspendWarning(diary, { ...today, note: 'Slowly' }, TODAY)).toBeNull();
   expect(overspendWarning(diary, { ...today, cost: 7 }, TODAY)).toBe(-2);
@@ -52,7 +58,8 @@ test('no run of new defaults rewrites a past day', () => {
     fc.property(
       fc.array(fc.tuple(fc.integer({ min: -1, max: 3 }), budgets), { maxLength: 8 }),
       (changes) => {
-        let [diary, today] = [diaryWith(), TODAY];
+        let diary = diaryWith();
+        let today = TODAY;
         for (const [days, budget] of changes) {
           today = shiftDate(today, days);
           const past = (own) =>

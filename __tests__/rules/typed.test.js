@@ -1,9 +1,10 @@
 import * as fc from 'fast-check';
 
-import { clockFromMinutes, dateFromDayNumber } from '../../src/domain/days';
-import { searchActivities } from '../../src/domain/libraries';
-import { datesMeantBy, readClock, readWhole, requireDate } from '../../src/domain/typed';
-import { clockText, excerpt, fullDate, weekdayDate } from '../../src/domain/words';
+import { searchActivities } from '../../src/domain/records/libraries';
+import { clockText, fullDate, weekdayDate } from '../../src/domain/time/dateText';
+import { clockFromMinutes, dateFromDayNumber } from '../../src/domain/time/days';
+import { datesMeantBy, readClock, readWhole, requireDate } from '../../src/domain/time/typed';
+import { excerpt } from '../../src/wording/words';
 import { SEEDED } from '../support/diaries';
 
 const TODAY = '2027-01-06';

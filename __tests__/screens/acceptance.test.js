@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { MINUTE } from '../../src/domain/days';
+import { MINUTE } from '../../src/domain/time/days';
 import { disk } from '../support/asyncStorage';
 import { SAMPLE_TEXT } from '../support/diaries';
 import { device } from '../support/files';

@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { shiftDate } from '../../src/domain/days';
-import { put } from '../../src/domain/edits';
+import { put } from '../../src/domain/records/edits';
+import { shiftDate } from '../../src/domain/time/days';
 import { save } from '../../src/store/diaryStore';
 import { AsyncStorage, disk } from '../support/asyncStorage';
 import { activity } from '../support/diaries';

@@ -4,7 +4,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { AccessibilityInfo, KeyboardAvoidingView, Modal, Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { HOUR, MINUTE } from '../../src/domain/days';
+import { HOUR, MINUTE } from '../../src/domain/time/days';
 import { useDiary } from '../../src/store/diaryStore';
 import { disk } from '../support/asyncStorage';
 import { SAMPLE_TEXT } from '../support/diaries';

@@ -1,8 +1,8 @@
 // After carrying on from damage, no list passes itself off as complete or as never used.
 import { act } from '@testing-library/react-native';
 
-import { DAY, HOUR } from '../../src/domain/days';
-import { put } from '../../src/domain/edits';
+import { put } from '../../src/domain/records/edits';
+import { DAY, HOUR } from '../../src/domain/time/days';
 import { save } from '../../src/store/diaryStore';
 import { disk } from '../support/asyncStorage';
 import { activity, crash, rating, sleep, stamp } from '../support/diaries';

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 
 import { rereadClockFormat } from '../../src/device/clockFormat';
 import { region } from '../../src/device/region';
-import { HOUR } from '../../src/domain/days';
+import { HOUR } from '../../src/domain/time/days';
 import { disk } from '../support/asyncStorage';
 import { phone } from '../support/notifications';
 import { state, stored } from '../support/running';

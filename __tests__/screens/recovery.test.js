@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
 
-import { HOUR } from '../../src/domain/days';
+import { HOUR } from '../../src/domain/time/days';
 import { attempt } from '../../src/store/toast';
 import { disk } from '../support/asyncStorage';
 import { SAMPLE_TEXT } from '../support/diaries';

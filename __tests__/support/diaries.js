@@ -1,12 +1,12 @@
 // Small diaries for rule tests.
 import { readFileSync } from 'node:fs';
 
-import { missingBuiltIns } from '../../src/domain/builtIns';
-import { keyOf } from '../../src/domain/collections';
-import { EVERY_WEEKDAY, momentOf, stampAt } from '../../src/domain/days';
-import { freshId } from '../../src/domain/edits';
-import { blankDiary } from '../../src/domain/records';
-import { FIRST_RUN_SETTINGS } from '../../src/domain/settings';
+import { missingBuiltIns } from '../../src/domain/records/builtIns';
+import { keyOf } from '../../src/domain/records/collections';
+import { freshId } from '../../src/domain/records/edits';
+import { blankDiary } from '../../src/domain/records/records';
+import { FIRST_RUN_SETTINGS } from '../../src/domain/records/settings';
+import { EVERY_WEEKDAY, momentOf, stampAt } from '../../src/domain/time/days';
 
 export const SEEDED = { seed: 20270106, numRuns: 200 };
 export const SAMPLE_TEXT = readFileSync('__tests__/fixtures/fortnight.json', 'utf8');

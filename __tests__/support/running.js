@@ -1,6 +1,6 @@
 // The app without its screens: the real stores and adapters, on stand-ins, under a set clock.
-import { blankDiary, COLLECTIONS, recordsOf } from '../../src/domain/records';
-import { FIRST_RUN_SETTINGS } from '../../src/domain/settings';
+import { blankDiary, COLLECTIONS, recordsOf } from '../../src/domain/records/records';
+import { FIRST_RUN_SETTINGS } from '../../src/domain/records/settings';
 import { DocumentCache } from '../../src/storage/documentCache';
 import { restoreBackup } from '../../src/store/backups';
 import { catchUp, inTurn, storage, useDiary } from '../../src/store/diaryStore';

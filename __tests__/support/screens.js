@@ -3,7 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import App from '../../App';
-import { useSheets } from '../../src/components/sheets';
+import { useSheets } from '../../src/components/overlays/sheets';
 import { useDiary } from '../../src/store/diaryStore';
 import { hideToast } from '../../src/store/toast';
 import { at } from './diaries';

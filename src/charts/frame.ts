@@ -1,6 +1,6 @@
 // The axes and marks that every chart shares.
-import type { DateKey } from '../domain/days';
-import { shortDate } from '../domain/words';
+import { shortDate } from '../domain/time/dateText';
+import type { DateKey } from '../domain/time/days';
 import { type Canvas, dot, label, round, type Shape, textWidth } from './drawing';
 
 /** One column for each date, across the canvas. */
@@ -81,10 +81,12 @@ export function dottedLine(
   values: readonly (number | null)[],
 ): Shape[] {
   const radius = columns.step > 20 ? 3.5 : columns.step > 6 ? 2.5 : 1.5;
-  let [line, dots] = ['', ''];
+  let line = '';
+  let dots = '';
   values.forEach((value, index) => {
     if (value === null) return;
-    const [x, y] = [columns.centre(index), panel.y(value)];
+    const x = columns.centre(index);
+    const y = panel.y(value);
     line += `${(values[index - 1] ?? null) === null ? 'M' : 'L'}${round(x)} ${round(y)}`;
     dots += dot(x, y, radius);
   });

@@ -1,4 +1,4 @@
-import type { DateKey } from '../domain/days';
+import type { DateKey } from '../domain/time/days';
 import { box, type Canvas, type Drawing, type Shape } from './drawing';
 import { columnsFor, dateAxis, dateAxisHeight, dottedLine, panelFor, valueAxis } from './frame';
 

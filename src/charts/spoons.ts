@@ -1,4 +1,4 @@
-import type { SpoonBalance } from '../domain/spoons';
+import type { SpoonBalance } from '../domain/spoons/spoons';
 import { type Drawing, round } from './drawing';
 
 const SPOON = { width: 18, height: 44 };

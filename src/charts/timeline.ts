@@ -32,7 +32,10 @@ export interface TimelineOptions {
 
 function spoonBars(days: readonly Day[], columns: Columns, panel: Panel): Shape[] {
   const width = Math.min(columns.step * 0.68, 28);
-  let [within, over, unlogged, budgetLine] = ['', '', '', ''];
+  let within = '';
+  let over = '';
+  let unlogged = '';
+  let budgetLine = '';
   days.forEach(({ used, budget }, index) => {
     const centre = columns.centre(index);
     if (budget !== days[index - 1]?.budget) {
@@ -70,11 +73,15 @@ function crashBands(days: readonly Day[], columns: Columns, top: number, bottom:
   const { left, step, fontSize, width } = columns;
   const room = textWidth('crash', fontSize);
   const labels: Shape[] = [];
-  let [bands, caps, start, clearFrom] = ['', '', 0, 0];
+  let bands = '';
+  let caps = '';
+  let start = 0;
+  let clearFrom = 0;
   days.forEach(({ inCrash }, index) => {
     if (!inCrash) start = index + 1;
     if (!inCrash || days[index + 1]?.inCrash) return;
-    const [x, span] = [left + start * step, (index + 1 - start) * step];
+    const x = left + start * step;
+    const span = (index + 1 - start) * step;
     bands += box(x, top, span, bottom - top);
     caps += box(x, top, span, 2);
     const centre = Math.min(width - room / 2, x + span / 2);

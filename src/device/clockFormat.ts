@@ -1,5 +1,5 @@
-import type { Clock, Stamp } from '../domain/days';
-import { clockText, momentText } from '../domain/words';
+import { clockText, momentText } from '../domain/time/dateText';
+import type { Clock, Stamp } from '../domain/time/days';
 import { region } from './region';
 
 let twelveHour: boolean | undefined;

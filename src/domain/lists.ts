@@ -14,7 +14,7 @@ export const indexById = <T extends { id: string }>(items: readonly T[]): Map<st
 
 export const distinct = <T>(items: Iterable<T>): T[] => [...new Set(items)];
 
-export const present = <T>(items: readonly (T | null | undefined | false)[]): T[] =>
+export const withoutBlanks = <T>(items: readonly (T | null | undefined | false)[]): T[] =>
   items.filter((item): item is T => item !== null && item !== undefined && item !== false);
 
 export const toggled = <T>(items: readonly T[], item: T): T[] =>

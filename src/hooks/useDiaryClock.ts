@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 
 import { rereadClockFormat } from '../device/clockFormat';
-import { dateAt, momentOf, shiftDate } from '../domain/days';
-import { doseTurningPoints } from '../domain/doseDay';
+import { doseTurningPoints } from '../domain/medications/doseDay';
+import { dateAt, momentOf, shiftDate } from '../domain/time/days';
 import { followClock } from '../store/clock';
 import { catchUp, useDiary } from '../store/diaryStore';
 import { useSetting } from '../store/settings';

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 
-import type { DateRange } from '../domain/days';
-import type { Collection, Diary } from '../domain/records';
+import type { Collection, Diary } from '../domain/records/records';
+import type { DateRange } from '../domain/time/days';
 import { type DocumentName, documentsFor } from '../storage/documents';
 import { isLoaded, load, useDiary } from '../store/diaryStore';
 import { showError } from '../store/toast';

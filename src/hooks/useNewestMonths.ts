@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import type { Collection } from '../domain/records';
+import type { Collection } from '../domain/records/records';
 import { isLoaded, monthsWith, useDiary } from '../store/diaryStore';
 import { useLoadedDocuments } from './useLoaded';
 

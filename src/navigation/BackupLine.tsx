@@ -1,8 +1,8 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Tappable } from '../components/Tappable';
-import { Hint } from '../components/Text';
+import { Tappable } from '../components/ui/Tappable';
+import { Hint } from '../components/ui/Text';
 import { DAYS_WITHOUT_BACKUP, isBackupBehind } from '../store/backupAge';
 import { showError } from '../store/toast';
 import { space } from '../theme/tokens';

@@ -1,7 +1,7 @@
 import { Component, type ReactNode } from 'react';
 
-import { Button } from '../components/Button';
-import { closeAllSheets } from '../components/sheets';
+import { closeAllSheets } from '../components/overlays/sheets';
+import { Button } from '../components/ui/Button';
 import { NoticeScreen } from '../screens/start/NoticeScreen';
 
 export class ErrorBoundary extends Component<{ children: ReactNode }, { failed: boolean }> {

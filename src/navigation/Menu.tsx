@@ -3,9 +3,9 @@ import { memo, type ReactElement, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon } from '../components/Icon';
-import { Tappable } from '../components/Tappable';
-import { Text } from '../components/Text';
+import { Icon } from '../components/ui/Icon';
+import { Tappable } from '../components/ui/Tappable';
+import { Text } from '../components/ui/Text';
 import type { Destination } from '../routes/routes';
 import { themedStyles } from '../theme/themedStyles';
 import { radius, space } from '../theme/tokens';

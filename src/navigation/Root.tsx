@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../components/Button';
-import { BehindSheets, SheetHost } from '../components/sheets';
-import { TapShield } from '../components/TapShield';
+import { BehindSheets, SheetHost } from '../components/overlays/sheets';
+import { Button } from '../components/ui/Button';
+import { TapShield } from '../components/ui/TapShield';
 import { FirstRunScreen } from '../screens/start/FirstRunScreen';
 import { NoticeScreen } from '../screens/start/NoticeScreen';
 import { RecoveryScreen } from '../screens/start/RecoveryScreen';

@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 
-import type { IconName } from '../components/Icon';
+import type { IconName } from '../components/ui/Icon';
 import type { Destination } from '../routes/routes';
 import { BreatheScreen } from '../screens/breathe/BreatheScreen';
 import { CrashesScreen } from '../screens/crashes/CrashesScreen';

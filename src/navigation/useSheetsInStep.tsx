@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { closeAllSheets, openSheet, type Sheet, useSheets } from '../components/sheets';
+import { closeAllSheets, openSheet, type Sheet, useSheets } from '../components/overlays/sheets';
 import { RecoveryChoices } from '../screens/start/RecoveryScreen';
 import { useDiary } from '../store/diaryStore';
 

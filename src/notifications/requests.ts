@@ -2,8 +2,12 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { type Reminder, reminderSchema, type ReminderTrigger } from '../domain/reminderPlan';
-import { reminderTargetSchema } from '../domain/reminderTarget';
+import {
+  type Reminder,
+  reminderSchema,
+  type ReminderTrigger,
+} from '../domain/reminders/reminderPlan';
+import { reminderTargetSchema } from '../domain/reminders/reminderTarget';
 import type { Delivery, Press, ReminderStyle } from './types';
 
 export const CATEGORY = 'dose';

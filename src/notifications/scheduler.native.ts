@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { PENDING_LIMIT } from '../domain/reminderPlan';
+import { PENDING_LIMIT } from '../domain/reminders/reminderPlan';
 import {
   CATEGORY,
   channelFor,

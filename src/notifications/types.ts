@@ -1,6 +1,6 @@
-import type { PlanAroundLateAlarms } from '../domain/reminderLateness';
-import type { Reminder } from '../domain/reminderPlan';
-import type { ReminderTarget } from '../domain/reminderTarget';
+import type { PlanAroundLateAlarms } from '../domain/reminders/reminderLateness';
+import type { Reminder } from '../domain/reminders/reminderPlan';
+import type { ReminderTarget } from '../domain/reminders/reminderTarget';
 
 /** `in-app` means that this platform has no notifications. */
 export type Permission = 'granted' | 'askable' | 'refused' | 'in-app';

@@ -1,5 +1,3 @@
-import { adherenceOf } from '../domain/adherence';
-import { doseTitle } from '../domain/doses';
 import {
   ADDED,
   type MedicationCourse,
@@ -7,14 +5,23 @@ import {
 } from '../domain/insights/medicationChanges';
 import type { Day, Period } from '../domain/insights/period';
 import { isComparable, symptomFigures, worstFirst } from '../domain/insights/symptoms';
-import { higherIsBetter } from '../domain/libraries';
-import { scheduleText } from '../domain/medications';
-import { excerpt, oneDecimal, shortDate } from '../domain/words';
+import { adherenceOf } from '../domain/medications/adherence';
+import { doseTitle } from '../domain/medications/doses';
+import { higherIsBetter } from '../domain/records/libraries';
+import { shortDate } from '../domain/time/dateText';
+import { scheduleText } from '../wording/schedules';
+import {
+  adherenceText,
+  crashSummary,
+  daysText,
+  MISSED_MEANS,
+  uncountedText,
+} from '../wording/sentences';
+import { excerpt, oneDecimal } from '../wording/words';
 import { isCrowded, overBudget, passage, roomTakenBy, timeline } from './coverParts';
 import { html, type Markup } from './markup';
 import { noMedicationText } from './medicationSection';
 import type { Report } from './request';
-import { adherenceText, crashSummary, daysText, MISSED_MEANS, uncountedText } from './sentences';
 import { sleepSummary } from './sleepSection';
 import { tables } from './table';
 

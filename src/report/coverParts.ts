@@ -1,12 +1,18 @@
 // What both readers' first pages share.
 import { timelineChart } from '../charts/timeline';
-import { gapNotice } from '../domain/gaps';
 import { afterOverBudget } from '../domain/insights/afterOverBudget';
-import { present } from '../domain/lists';
-import { DISCLAIMER, rangeText } from '../domain/words';
+import { withoutBlanks } from '../domain/lists';
+import { rangeText } from '../domain/time/dateText';
+import { gapNotice } from '../wording/losses';
+import {
+  loggedText,
+  overBudgetBasis,
+  overBudgetFinding,
+  timelineAlternative,
+} from '../wording/sentences';
+import { DISCLAIMER } from '../wording/words';
 import { type Content, html, type Markup, svg } from './markup';
 import { passagesFor, type Report } from './request';
-import { loggedText, overBudgetBasis, overBudgetFinding, timelineAlternative } from './sentences';
 
 const CHART = { width: 686, fontSize: 13.4 };
 const MOST_BULLETS = 6;
@@ -22,7 +28,7 @@ export const isCrowded = ({ request, period }: Report): boolean =>
 export function cover(report: Report, title: string, body: Content, footer: string): Markup {
   const { period, request } = report;
   const notice = gapNotice(period.diary.gaps, period.range);
-  const subtitle = present([
+  const subtitle = withoutBlanks([
     request.name.trim() || 'Energy and symptom diary',
     rangeText(period.range),
     loggedText(period),
@@ -55,7 +61,7 @@ export function timeline(
 ): Markup | null {
   const parts = { spoons: shows('budget'), fatigue: shows('symptoms'), crashes: shows('crashes') };
   if (!parts.spoons && !parts.fatigue) return null;
-  const key = present([
+  const key = withoutBlanks([
     parts.spoons && 'Dark tips are over budget; a dot is a day with no activity logged.',
     parts.crashes && period.crashes.length > 0 && 'Shading is a crash.',
   ]);

@@ -2,10 +2,6 @@ import { spoonRow } from '../charts/spoons';
 import { crashFigures } from '../domain/insights/crashPattern';
 import { typicalBudget, whatEnergyBuys } from '../domain/insights/energy';
 import { averageOf, type Period } from '../domain/insights/period';
-import { excerpt } from '../domain/words';
-import { isCrowded, overBudget, passage, roomTakenBy, timeline } from './coverParts';
-import { html, type Markup, svg } from './markup';
-import type { Report } from './request';
 import {
   budgetSpread,
   daysText,
@@ -14,7 +10,11 @@ import {
   outOfTen,
   sparseCaveat,
   spoonsText,
-} from './sentences';
+} from '../wording/sentences';
+import { excerpt } from '../wording/words';
+import { isCrowded, overBudget, passage, roomTakenBy, timeline } from './coverParts';
+import { html, type Markup, svg } from './markup';
+import type { Report } from './request';
 
 const headline = (figure: string, meaning: string): Markup =>
   html`<div class="headline"><p class="figure">${figure}</p><p>${meaning}</p></div>`;

@@ -1,13 +1,14 @@
 // The budget, symptom and crash tables.
-import { crashDays, SEVERITY_ENDS, triggerOf } from '../domain/crashes';
 import { averageOf, type Day, isOverBudget } from '../domain/insights/period';
 import { type SymptomFigures, symptomFigures } from '../domain/insights/symptoms';
-import { higherIsBetter, nameFinder } from '../domain/libraries';
-import { excerpt, momentText, oneDecimal } from '../domain/words';
+import { crashDays, SEVERITY_ENDS, triggerOf } from '../domain/records/crashes';
+import { higherIsBetter, nameFinder } from '../domain/records/libraries';
+import { momentText } from '../domain/time/dateText';
+import { crashSummary, daysText, NOT_ENDED, NOT_LOGGED } from '../wording/sentences';
+import { excerpt, oneDecimal } from '../wording/words';
 import { dayRows } from './dayRows';
 import type { Markup } from './markup';
 import type { Report } from './request';
-import { crashSummary, daysText, NOT_ENDED, NOT_LOGGED } from './sentences';
 import { section, tables } from './table';
 
 export function budgetSection({ period: { days }, shows }: Report): Markup {
@@ -73,10 +74,8 @@ export function symptomSection({ period: { diary, days } }: Report): Markup {
 
 export function crashSection({ period, timeText }: Report): Markup {
   const { diary, crashes, today } = period;
-  const [activityName, symptomName] = [
-    nameFinder(diary.activityTypes),
-    nameFinder(diary.symptomTypes),
-  ];
+  const activityName = nameFinder(diary.activityTypes);
+  const symptomName = nameFinder(diary.symptomTypes);
 
   const columns = [
     { title: 'Start', width: 21 },

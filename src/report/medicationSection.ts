@@ -1,14 +1,15 @@
-import { adherenceOf } from '../domain/adherence';
-import { type Dose, doseTitle } from '../domain/doses';
-import { gapsIn } from '../domain/gaps';
 import { medicationCourses } from '../domain/insights/medicationChanges';
 import type { Period } from '../domain/insights/period';
 import { compareText, groupBy } from '../domain/lists';
-import { scheduleText } from '../domain/medications';
-import { counted, fullDate } from '../domain/words';
+import { adherenceOf } from '../domain/medications/adherence';
+import { type Dose, doseTitle } from '../domain/medications/doses';
+import { gapsIn } from '../domain/records/gaps';
+import { fullDate } from '../domain/time/dateText';
+import { scheduleText } from '../wording/schedules';
+import { adherenceText, MISSED_MEANS, percentText, uncountedText } from '../wording/sentences';
+import { counted } from '../wording/words';
 import type { Markup } from './markup';
 import type { Report } from './request';
-import { adherenceText, MISSED_MEANS, percentText, uncountedText } from './sentences';
 import { section, tables } from './table';
 
 const COLUMNS = [

@@ -1,9 +1,9 @@
-import { dateAt } from '../domain/days';
-import { dosesIn } from '../domain/doses';
-import { gapNotice } from '../domain/gaps';
 import { hasEntries, periodOf } from '../domain/insights/period';
-import { present } from '../domain/lists';
-import type { Diary } from '../domain/records';
+import { withoutBlanks } from '../domain/lists';
+import { dosesIn } from '../domain/medications/doses';
+import type { Diary } from '../domain/records/records';
+import { dateAt } from '../domain/time/days';
+import { gapNotice } from '../wording/losses';
 import { clinicianPage } from './clinicianCover';
 import { cover } from './coverParts';
 import { familyPage, familyTitle } from './familyCover';
@@ -34,7 +34,7 @@ function body(report: Report): Markup {
     return cover(report, title, html`<p class="empty">No ${kind} in this period</p>`, '');
   }
 
-  const sections = present([
+  const sections = withoutBlanks([
     shows('budget') && budgetSection(report),
     shows('symptoms') && symptomSection(report),
     shows('crashes') && crashSection(report),

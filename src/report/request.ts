@@ -1,9 +1,15 @@
-import { type Clock, type DateKey, type DateRange, lengthOf, rangeEnding } from '../domain/days';
-import type { Dose } from '../domain/doses';
-import { fits, tooLong } from '../domain/fields';
 import { type FieldErrors, InputError } from '../domain/inputError';
 import type { Period } from '../domain/insights/period';
-import { PASSAGE_LIMIT, type ReportChoices } from '../domain/settings';
+import type { Dose } from '../domain/medications/doses';
+import { fits, tooLong } from '../domain/records/fields';
+import { PASSAGE_LIMIT, type ReportChoices } from '../domain/records/settings';
+import {
+  type Clock,
+  type DateKey,
+  type DateRange,
+  lengthOf,
+  rangeEnding,
+} from '../domain/time/days';
 import type { Paper } from '../files/types';
 
 const LONGEST_RANGE = 366;

@@ -1,11 +1,11 @@
 import { averageOf, type Day, type Period } from '../domain/insights/period';
 import { sum } from '../domain/lists';
-import { sleepSpanText } from '../domain/sleep';
-import { durationText } from '../domain/words';
+import { sleepSpanText } from '../domain/records/sleep';
+import { durationText } from '../domain/time/dateText';
+import { daysText, NOT_LOGGED, outOfTen } from '../wording/sentences';
 import { dayRows } from './dayRows';
 import type { Markup } from './markup';
 import type { Report } from './request';
-import { daysText, NOT_LOGGED, outOfTen } from './sentences';
 import { section, tables } from './table';
 
 const COLUMNS = [
@@ -17,7 +17,8 @@ const COLUMNS = [
 ];
 
 export function sleepSummary({ days }: Period): string {
-  const [minutes, refreshment] = [averageOf(days, 'sleepMinutes'), averageOf(days, 'refreshment')];
+  const minutes = averageOf(days, 'sleepMinutes');
+  const refreshment = averageOf(days, 'refreshment');
   if (!minutes || !refreshment) return 'Sleep was not logged.';
   return `Averaged ${durationText(minutes.value)} from bed to waking, on the ${daysText(minutes.days)} logged. Refreshment averaged ${outOfTen(refreshment)}, where 10 is the best.`;
 }

@@ -1,9 +1,10 @@
 // The user's own words, which appear only when ticked.
-import { dateIn, type DateRange, isWithin, newestFirst, type Stamp } from '../domain/days';
-import { JOURNAL_KINDS } from '../domain/journal';
-import { nameFinder } from '../domain/libraries';
-import type { Diary, JournalEntry } from '../domain/records';
-import { excerpt, weekdayDate } from '../domain/words';
+import { JOURNAL_KINDS } from '../domain/records/journal';
+import { nameFinder } from '../domain/records/libraries';
+import type { Diary, JournalEntry } from '../domain/records/records';
+import { weekdayDate } from '../domain/time/dateText';
+import { dateIn, type DateRange, isWithin, newestFirst, type Stamp } from '../domain/time/days';
+import { excerpt } from '../wording/words';
 import { html, type Markup } from './markup';
 import type { Report } from './request';
 import { section } from './table';
@@ -27,10 +28,8 @@ export function journalSection({ period, request }: Report): Markup {
 }
 
 export function notesSection({ period: { diary, days, crashes }, shows }: Report): Markup {
-  const [activityName, symptomName] = [
-    nameFinder(diary.activityTypes),
-    nameFinder(diary.symptomTypes),
-  ];
+  const activityName = nameFinder(diary.activityTypes);
+  const symptomName = nameFinder(diary.symptomTypes);
   const notes = [
     ...days.flatMap(({ activities, symptoms, sleeps }) => [
       ...(shows('budget') ? activities : []).map(({ time, typeId, note }) => ({

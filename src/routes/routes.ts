@@ -16,7 +16,7 @@ import type {
   SleepEntry,
   SymptomEntry,
   SymptomType,
-} from '../domain/records';
+} from '../domain/records/records';
 import { hideToast } from '../store/toast';
 
 export type Destination =

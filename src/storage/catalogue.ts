@@ -1,7 +1,7 @@
 // The catalogue names the parts that make up the diary. Writing it is what commits a save.
 import * as z from 'zod/mini';
 
-import { COLLECTIONS } from '../domain/records';
+import { COLLECTIONS } from '../domain/records/records';
 import type { DocumentName } from './documents';
 import { CATALOGUE_KEYS, partKey, shelfKey, shortId } from './keys';
 import { CURRENT_FORMAT, FIRST_FORMAT, migrateRecord } from './migrations';

@@ -1,9 +1,9 @@
 // One stored diary: loading its documents and saving edits. Callers run one call at a time.
-import { factsOf } from '../domain/collections';
-import { type Edit, put } from '../domain/edits';
 import { SaveFailure } from '../domain/failures';
-import { checked } from '../domain/fields';
-import { type Collection, type Gap, schemaOf } from '../domain/records';
+import { factsOf } from '../domain/records/collections';
+import { type Edit, put } from '../domain/records/edits';
+import { checked } from '../domain/records/fields';
+import { type Collection, type Gap, schemaOf } from '../domain/records/records';
 import { type Catalogue, documentsIn, partsOf } from './catalogue';
 import { Committer } from './committer';
 import { DocumentCache } from './documentCache';

@@ -1,6 +1,6 @@
 // The documents that are in memory, and the diary's lists that they add up to.
-import type { Collection, Diary, Gap, Records } from '../domain/records';
-import { FIRST_RUN_SETTINGS } from '../domain/settings';
+import type { Collection, Diary, Gap, Records } from '../domain/records/records';
+import { FIRST_RUN_SETTINGS } from '../domain/records/settings';
 import { type DocumentName, nameText } from './documents';
 import { gapFor, type LoadedDocument, withoutRepeats } from './readDocument';
 

@@ -1,7 +1,7 @@
 // Which document a record lives in.
-import { factsOf } from '../domain/collections';
-import { type DateRange, monthIn, shiftDate } from '../domain/days';
-import { type Collection, COLLECTIONS, type Records } from '../domain/records';
+import { factsOf } from '../domain/records/collections';
+import { type Collection, COLLECTIONS, type Records } from '../domain/records/records';
+import { type DateRange, monthIn, shiftDate } from '../domain/time/days';
 
 /** The shard of a collection that is not split by month. */
 export const WHOLE = 'all';

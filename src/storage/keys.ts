@@ -1,6 +1,6 @@
 // The keys of the store. Released diaries are found by them, so their shapes never change.
-import { isCollection } from '../domain/collections';
-import { freshId } from '../domain/edits';
+import { isCollection } from '../domain/records/collections';
+import { freshId } from '../domain/records/edits';
 import type { DocumentName } from './documents';
 import { CURRENT_FORMAT, FIRST_FORMAT } from './migrations';
 

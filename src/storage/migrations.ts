@@ -1,6 +1,6 @@
 // Numbered changes of format, for stored parts and backup files alike. A record is migrated as it
 // is read and stored anew with its next save, so a migration has no write that could be cut short.
-import type { Collection } from '../domain/records';
+import type { Collection } from '../domain/records/records';
 
 export type RawFields = Record<string, unknown>;
 export type Migration = {

@@ -1,5 +1,5 @@
 // A document is stored as one or more parts: JSON arrays with one record on each line.
-import { type Collection, type Records, schemaOf } from '../domain/records';
+import { type Collection, type Records, schemaOf } from '../domain/records/records';
 import { CURRENT_FORMAT, migrateRecord } from './migrations';
 
 /** At three UTF-8 bytes a character, a part stays under 512 KB. */

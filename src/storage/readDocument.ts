@@ -1,5 +1,5 @@
-import { keyOf } from '../domain/collections';
-import type { Collection, Gap, Records } from '../domain/records';
+import { keyOf } from '../domain/records/collections';
+import type { Collection, Gap, Records } from '../domain/records/records';
 import { type Catalogue, partsOf } from './catalogue';
 import { type DocumentName, WHOLE } from './documents';
 import { formatOfPart, partKey } from './keys';

@@ -1,5 +1,5 @@
 // The second copy outlives a store that has emptied. Parts never change, so only new ones are copied.
-import type { Stamp } from '../domain/days';
+import type { Stamp } from '../domain/time/days';
 import {
   type Catalogue,
   partKeysIn,

@@ -1,7 +1,7 @@
 // One save: edits are made to copies of their documents, which become parts of the next catalogue.
-import { keyOf } from '../domain/collections';
-import { type Edit, put, remove } from '../domain/edits';
 import { distinct } from '../domain/lists';
+import { keyOf } from '../domain/records/collections';
+import { type Edit, put, remove } from '../domain/records/edits';
 import { type Catalogue, partsOf, setParts } from './catalogue';
 import type { DocumentCache } from './documentCache';
 import { type DocumentName, nameText, shardOf } from './documents';

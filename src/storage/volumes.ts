@@ -1,6 +1,6 @@
 // Restore and Put back. The store holds at most two diaries: the present one, and one on the shelf.
-import { type Extent, extentOf, mergeExtents, NO_EXTENT } from '../domain/extent';
 import { Failure, SaveFailure } from '../domain/failures';
+import { type Extent, extentOf, mergeExtents, NO_EXTENT } from '../domain/records/extent';
 import { type Catalogue, documentsIn, readShelf, writeShelf } from './catalogue';
 import { DiaryStorage } from './diaryStorage';
 import { readDocument } from './readDocument';

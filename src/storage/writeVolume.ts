@@ -1,6 +1,6 @@
 // Writes a restored diary beside the present one. Nothing lists it until it is committed.
 import { groupBy } from '../domain/lists';
-import type { Collection, Records } from '../domain/records';
+import type { Collection, Records } from '../domain/records/records';
 import { type Catalogue, documentsIn, emptyCatalogue, partsOf, setParts } from './catalogue';
 import type { DiaryStorage } from './diaryStorage';
 import { type DocumentName, shardOf, WHOLE } from './documents';

@@ -1,7 +1,7 @@
 // Whether much of the diary is in no backup. Worked out only when the menu is opened.
-import { dateIn, monthIn } from '../domain/days';
-import { extentOf } from '../domain/extent';
 import { compareText } from '../domain/lists';
+import { extentOf } from '../domain/records/extent';
+import { dateIn, monthIn } from '../domain/time/days';
 import { WHOLE } from '../storage/documents';
 import { inTurn, storage, useDiary } from './diaryStore';
 

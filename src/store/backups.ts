@@ -1,8 +1,8 @@
 // Saving a backup file, and restoring one.
-import { dateAt, stampAt } from '../domain/days';
-import type { Extent } from '../domain/extent';
 import { Failure } from '../domain/failures';
-import type { Gap } from '../domain/records';
+import type { Extent } from '../domain/records/extent';
+import type { Gap } from '../domain/records/records';
+import { dateAt, stampAt } from '../domain/time/days';
 import { failingAs } from '../files/failingAs';
 import { files } from '../files/files';
 import type { BackupDestination, OutgoingBackup, PickedFile } from '../files/types';

@@ -1,8 +1,8 @@
 // Changes to what is kept as a history: the usual budget, and medication schedules.
-import { MONTHLY_COLLECTIONS } from '../domain/clockEvidence';
-import type { Edit } from '../domain/edits';
-import type { Diary } from '../domain/records';
-import { clockRepairEdits } from '../domain/wrongClock';
+import type { Edit } from '../domain/records/edits';
+import type { Diary } from '../domain/records/records';
+import { MONTHLY_COLLECTIONS } from '../domain/time/clockEvidence';
+import { clockRepairEdits } from '../domain/time/wrongClock';
 import { change, type Moment, monthsWith, type Undo } from './diaryStore';
 
 /** Like `change`, but any jump of the clock is allowed for first, in the same save. */

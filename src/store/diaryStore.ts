@@ -2,13 +2,13 @@
 import pLimit from 'p-limit';
 import { create } from 'zustand';
 
-import { dateAt, type DateKey, diaryDayAt, rangeAround } from '../domain/days';
-import { currentRange, LAST_TAKEN_DAYS } from '../domain/doseDay';
-import { type Dose, dosesIn } from '../domain/doses';
-import type { Edit } from '../domain/edits';
-import { requirePossibleClock } from '../domain/possibleClock';
-import { blankDiary, type Collection, type Diary } from '../domain/records';
-import { FIRST_RUN_SETTINGS } from '../domain/settings';
+import { currentRange, LAST_TAKEN_DAYS } from '../domain/medications/doseDay';
+import { type Dose, dosesIn } from '../domain/medications/doses';
+import type { Edit } from '../domain/records/edits';
+import { blankDiary, type Collection, type Diary } from '../domain/records/records';
+import { FIRST_RUN_SETTINGS } from '../domain/records/settings';
+import { dateAt, type DateKey, diaryDayAt, rangeAround } from '../domain/time/days';
+import { requirePossibleClock } from '../domain/time/possibleClock';
 import type { DiaryStorage } from '../storage/diaryStorage';
 import { type DocumentName, documentsFor, WHOLE_DOCUMENTS } from '../storage/documents';
 import type { Trouble } from '../storage/openStorage';
@@ -62,7 +62,7 @@ let presentFor = '';
 let present: DocumentName[] = [];
 
 /** What Today and the reminders need, however long the diary is. */
-function presentDocuments(): DocumentName[] {
+function documentsForToday(): DocumentName[] {
   const date = dateAt(Date.now());
   if (date === presentFor) return present;
   presentFor = date;
@@ -102,7 +102,7 @@ export async function adopt(
   next: DiaryStorage | null,
   trouble: Trouble | null = null,
 ): Promise<void> {
-  await next?.load(presentDocuments());
+  await next?.load(documentsForToday());
   current = next;
   if (!next) return;
   const diary = blankDiary(FIRST_RUN_SETTINGS);
@@ -133,7 +133,7 @@ export const load = (names: readonly DocumentName[]): Promise<Diary> =>
 export const catchUp = (): Promise<void> =>
   inTurn(async () => {
     if (!current) return;
-    await current.load(presentDocuments());
+    await current.load(documentsForToday());
     publish(true);
   });
 
@@ -146,7 +146,7 @@ export const change = (
 ): Promise<Undo> =>
   inTurn(async () => {
     requirePossibleClock(Date.now());
-    const wanted = [...presentDocuments(), ...needs];
+    const wanted = [...documentsForToday(), ...needs];
     if (!isLoaded(wanted)) {
       await storage().load(wanted);
       publish();

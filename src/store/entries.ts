@@ -1,10 +1,9 @@
 // Symptoms, crashes, sleep, journal and goals.
 import { timeText } from '../device/clockFormat';
-import { requireCrashInOrder } from '../domain/crashes';
-import { dateIn, rangeAround, stampAt } from '../domain/days';
-import { freshId, put, remove } from '../domain/edits';
-import { isDone, periodKeyOf, progressIn } from '../domain/goals';
-import { requireRating } from '../domain/libraries';
+import { requireCrashInOrder } from '../domain/records/crashes';
+import { freshId, put, remove } from '../domain/records/edits';
+import { isDone, periodKeyOf, progressIn } from '../domain/records/goals';
+import { requireRating } from '../domain/records/libraries';
 import type {
   Crash,
   Goal,
@@ -13,8 +12,9 @@ import type {
   SleepEntry,
   SymptomEntry,
   SymptomType,
-} from '../domain/records';
-import { requireNoOverlap, requireSleepInOrder } from '../domain/sleep';
+} from '../domain/records/records';
+import { requireNoOverlap, requireSleepInOrder } from '../domain/records/sleep';
+import { dateIn, rangeAround, stampAt } from '../domain/time/days';
 import { documentsFor } from '../storage/documents';
 import { change, changeToLatest, rightNow, save, type Undo } from './diaryStore';
 

@@ -1,7 +1,7 @@
-import { put, remove } from '../domain/edits';
 import { InputError } from '../domain/inputError';
-import { FAVOURITES_LIMIT, requireUnusedName } from '../domain/libraries';
-import type { ActivityType, SymptomType } from '../domain/records';
+import { put, remove } from '../domain/records/edits';
+import { FAVOURITES_LIMIT, requireUnusedName } from '../domain/records/libraries';
+import type { ActivityType, SymptomType } from '../domain/records/records';
 import { change, type Undo } from './diaryStore';
 import { isReferredTo } from './references';
 

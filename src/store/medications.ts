@@ -1,10 +1,10 @@
-import type { DateRange } from '../domain/days';
-import { type Answer, answerEdits, asNeededIntake } from '../domain/doseAnswers';
-import { dateInDoseKey, type Dose, dosesIn } from '../domain/doses';
-import { put, remove } from '../domain/edits';
 import { InputError } from '../domain/inputError';
-import { type MedicationDraft, medicationEdits } from '../domain/medications';
-import type { Diary, Medication } from '../domain/records';
+import { type Answer, answerEdits, asNeededIntake } from '../domain/medications/doseAnswers';
+import { dateInDoseKey, type Dose, dosesIn } from '../domain/medications/doses';
+import { type MedicationDraft, medicationEdits } from '../domain/medications/medications';
+import { put, remove } from '../domain/records/edits';
+import type { Diary, Medication } from '../domain/records/records';
+import type { DateRange } from '../domain/time/days';
 import { type DocumentName, documentsFor } from '../storage/documents';
 import { changeHistory } from './clock';
 import { change, type Undo } from './diaryStore';
@@ -30,7 +30,8 @@ export const takeAsNeeded = (medication: Medication): Promise<Undo> =>
 
 function rangeOf(keys: readonly string[]): DateRange | null {
   const dates = keys.map(dateInDoseKey).sort();
-  const [from, to] = [dates[0], dates.at(-1)];
+  const from = dates[0];
+  const to = dates.at(-1);
   return from && to ? { from, to } : null;
 }
 

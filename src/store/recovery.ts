@@ -1,7 +1,7 @@
 // The ways out of Recovery, and the second copy that often spares the user from it.
-import { builtInEdits } from '../domain/builtIns';
-import { stampAt } from '../domain/days';
-import type { Gap } from '../domain/records';
+import { builtInEdits } from '../domain/records/builtIns';
+import type { Gap } from '../domain/records/records';
+import { stampAt } from '../domain/time/days';
 import { refillStore, refreshSecondCopy } from '../storage/secondCopy';
 import { inTurn, publish, storage, useDiary } from './diaryStore';
 import { openInTurn } from './wholeDiary';

@@ -1,5 +1,5 @@
-import { factsOf, isCollection, type Owner } from '../domain/collections';
-import type { Collection, Records } from '../domain/records';
+import { factsOf, isCollection, type Owner } from '../domain/records/collections';
+import type { Collection, Records } from '../domain/records/records';
 import { storage, useDiary } from './diaryStore';
 
 function idsIn<C extends Collection>(

@@ -1,13 +1,13 @@
 // Applies a button pressed on a notification, exactly once.
 import { timeText } from '../device/clockFormat';
-import { clockAt } from '../domain/days';
-import { type Answer, answerEdits } from '../domain/doseAnswers';
-import { type Dose, doseTitle, isAnswered, snoozedUntil } from '../domain/doses';
-import { put, remove } from '../domain/edits';
-import { doseKeysFor } from '../domain/reminderTarget';
-import { listText } from '../domain/words';
+import { type Answer, answerEdits } from '../domain/medications/doseAnswers';
+import { type Dose, doseTitle, isAnswered, snoozedUntil } from '../domain/medications/doses';
+import { put, remove } from '../domain/records/edits';
+import { doseKeysFor } from '../domain/reminders/reminderTarget';
+import { clockAt } from '../domain/time/days';
 import { scheduler } from '../notifications/scheduler';
 import type { Press } from '../notifications/types';
+import { listText } from '../wording/words';
 import { change, useDiary } from './diaryStore';
 import { documentsForDoses, dosesWithKeys } from './medications';
 import { isDiaryUsable } from './reminders';

@@ -2,10 +2,13 @@
 import pLimit from 'p-limit';
 import { create } from 'zustand';
 
-import { isAnswered, isSnoozing } from '../domain/doses';
-import type { Diary } from '../domain/records';
-import { type PlanAroundLateAlarms, planAroundLateAlarms } from '../domain/reminderLateness';
-import { doseKeysFor } from '../domain/reminderTarget';
+import { isAnswered, isSnoozing } from '../domain/medications/doses';
+import type { Diary } from '../domain/records/records';
+import {
+  type PlanAroundLateAlarms,
+  planAroundLateAlarms,
+} from '../domain/reminders/reminderLateness';
+import { doseKeysFor } from '../domain/reminders/reminderTarget';
 import { scheduler } from '../notifications/scheduler';
 import type { Permission, ReminderStyle } from '../notifications/types';
 import { useDiary } from './diaryStore';

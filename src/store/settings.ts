@@ -1,6 +1,6 @@
-import { put } from '../domain/edits';
-import type { ReportChoices, Settings } from '../domain/settings';
-import { defaultBudgetEdits } from '../domain/spoons';
+import { put } from '../domain/records/edits';
+import type { ReportChoices, Settings } from '../domain/records/settings';
+import { defaultBudgetEdits } from '../domain/spoons/spoons';
 import { changeHistory } from './clock';
 import { change, changeToLatest, type Undo, useDiary } from './diaryStore';
 

@@ -1,10 +1,10 @@
 import pLimit from 'p-limit';
 
-import { stampAt } from '../domain/days';
-import { freshId, put, remove } from '../domain/edits';
-import { checked } from '../domain/fields';
-import { type ActivityEntry, type Plan, recordSchemas } from '../domain/records';
-import { overspendWarning } from '../domain/spoons';
+import { freshId, put, remove } from '../domain/records/edits';
+import { checked } from '../domain/records/fields';
+import { type ActivityEntry, type Plan, recordSchemas } from '../domain/records/records';
+import { overspendWarning } from '../domain/spoons/spoons';
+import { stampAt } from '../domain/time/days';
 import { change, rightNow, type Undo } from './diaryStore';
 
 /** Asks whether to log an entry that would leave this many spoons. */

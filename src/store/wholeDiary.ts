@@ -1,8 +1,8 @@
 // Opening, replacing and erasing the diary.
-import { builtInEdits } from '../domain/builtIns';
-import { stampAt } from '../domain/days';
-import { put } from '../domain/edits';
 import { Failure } from '../domain/failures';
+import { builtInEdits } from '../domain/records/builtIns';
+import { put } from '../domain/records/edits';
+import { stampAt } from '../domain/time/days';
 import { files } from '../files/files';
 import { scheduler } from '../notifications/scheduler';
 import { deviceStorage } from '../storage/deviceStorage';

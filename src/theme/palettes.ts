@@ -1,4 +1,4 @@
-import type { ThemeName } from '../domain/settings';
+import type { ThemeName } from '../domain/records/settings';
 
 export interface Palette {
   label: string;

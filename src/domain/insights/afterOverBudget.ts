@@ -1,6 +1,6 @@
 // Was fatigue higher in the three days after going over budget? docs/numbers.md gives the method.
-import { EVERY_WEEKDAY, weekdayOf } from '../days';
-import { mean, present } from '../lists';
+import { mean, withoutBlanks } from '../lists';
+import { EVERY_WEEKDAY, weekdayOf } from '../time/days';
 import { type Day, isOverBudget } from './period';
 
 export const NEEDS = { span: 60, days: 26, eachSide: 5 };
@@ -36,7 +36,7 @@ const isZero = (column: number[]): boolean => dot(column, column) < EPSILON;
 
 export function afterOverBudget(days: readonly Day[]): AfterOverBudget {
   const fatigueIn = (from: number, to: number): number[] =>
-    present(days.slice(Math.max(0, from), to).map((day) => day.fatigue));
+    withoutBlanks(days.slice(Math.max(0, from), to).map((day) => day.fatigue));
   const rows = days.slice(0, -3).flatMap((day, index) => {
     const after = fatigueIn(index + 1, index + 4);
     if (day.used === null || day.fatigue === null || after.length < 2) return [];
@@ -82,7 +82,8 @@ export function afterOverBudget(days: readonly Day[]): AfterOverBudget {
 
   // Rotating keeps both lengths, so dot products rank as the correlations do.
   const observed = dot(outcome, flag);
-  let [alignments, asStrong] = [1, 1];
+  let alignments = 1;
+  let asStrong = 1;
   for (let shift = LEAST_SHIFT; shift <= rows.length - LEAST_SHIFT; shift += 1) {
     alignments += 1;
     if (dot(outcome, flag, shift) >= observed - EPSILON) asStrong += 1;

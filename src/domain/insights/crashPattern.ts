@@ -1,9 +1,9 @@
-import { crashDays, triggerOf } from '../crashes';
-import { dateIn, isWithin, rangeEnding, shiftDate } from '../days';
-import { nameFinder } from '../libraries';
-import { compareText, distinct, groupBy, median, present } from '../lists';
-import type { Crash } from '../records';
-import { foldName } from '../typed';
+import { compareText, distinct, groupBy, median, withoutBlanks } from '../lists';
+import { crashDays, triggerOf } from '../records/crashes';
+import { nameFinder } from '../records/libraries';
+import type { Crash } from '../records/records';
+import { dateIn, isWithin, rangeEnding, shiftDate } from '../time/days';
+import { foldName } from '../time/typed';
 import { type Day, type Period, periodOf } from './period';
 
 export interface CrashFigures {
@@ -53,7 +53,7 @@ export function crashPattern({ diary, crashes, today }: Period): CrashPattern {
   const symptomName = nameFinder(diary.symptomTypes);
   const ended = crashes.filter((crash) => crash.end);
   return {
-    triggers: mostCommon(present(crashes.map((crash) => triggerOf(crash, activityName))), 1),
+    triggers: mostCommon(withoutBlanks(crashes.map((crash) => triggerOf(crash, activityName))), 1),
     symptoms: mostCommon(
       crashes.flatMap((crash) => distinct(crash.symptomIds).map(symptomName)),
       3,

@@ -1,6 +1,6 @@
-import { nameFinder } from '../libraries';
 import { compareText, groupBy, median } from '../lists';
-import type { ActivityEntry, Diary } from '../records';
+import { nameFinder } from '../records/libraries';
+import type { ActivityEntry, Diary } from '../records/records';
 import type { Period } from './period';
 
 export interface TypicalBudget {

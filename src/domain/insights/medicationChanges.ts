@@ -1,8 +1,8 @@
-import { type Clock, dateIn, type DateKey, type DateRange, isWithin } from '../days';
-import { type Schedule, schedulesOf } from '../doses';
+import { scheduleText } from '../../wording/schedules';
 import { compareText } from '../lists';
-import { scheduleText } from '../medications';
-import type { Diary, Medication } from '../records';
+import { type Schedule, schedulesOf } from '../medications/doses';
+import type { Diary, Medication } from '../records/records';
+import { type Clock, dateIn, type DateKey, type DateRange, isWithin } from '../time/days';
 
 export const ADDED = 'Added to the diary';
 
@@ -45,7 +45,8 @@ export function medicationCourses(
         .at(-1);
       if (!schedule) return [];
       const changes = all.flatMap((own, index) => {
-        const [before, after] = [all[index - 1], all[index + 1]];
+        const before = all[index - 1];
+        const after = all[index + 1];
         const start = before
           ? [...(before.until === own.since ? [] : ['Resumed']), ...differences(before, own)].join(
               '; ',

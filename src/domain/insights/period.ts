@@ -1,10 +1,17 @@
 // A stretch of the diary, day by day. Every figure on Insights and in the PDF starts here.
-import { datesTouched } from '../crashes';
-import { dateIn, type DateKey, type DateRange, datesOf, isWithin } from '../days';
-import { groupBy, mean, present, sum } from '../lists';
-import type { ActivityEntry, Crash, Diary, SleepEntry, SymptomEntry, SymptomKey } from '../records';
-import { sleepMinutes } from '../sleep';
-import { budgetOn } from '../spoons';
+import { groupBy, mean, sum, withoutBlanks } from '../lists';
+import { datesTouched } from '../records/crashes';
+import type {
+  ActivityEntry,
+  Crash,
+  Diary,
+  SleepEntry,
+  SymptomEntry,
+  SymptomKey,
+} from '../records/records';
+import { sleepMinutes } from '../records/sleep';
+import { budgetOn } from '../spoons/spoons';
+import { dateIn, type DateKey, type DateRange, datesOf, isWithin } from '../time/days';
 
 /** Null always means "not logged", which is not zero. */
 export interface Day {
@@ -51,7 +58,8 @@ export function periodOf(diary: Diary, range: DateRange, today: DateKey): Period
     const ids = diary.symptomTypes.filter((type) => type.key === key).map((type) => type.id);
     return (entries) => mean(entries.filter((e) => ids.includes(e.typeId)).map((e) => e.value));
   };
-  const [fatigueOf, moodOf] = [averager('fatigue'), averager('mood')];
+  const fatigueOf = averager('fatigue');
+  const moodOf = averager('mood');
 
   const days = datesOf(range).map((date): Day => {
     const activities = activitiesOn.get(date) ?? [];
@@ -89,7 +97,7 @@ export interface Average {
 }
 
 export function averageOf(days: readonly Day[], measure: DayMeasure): Average | null {
-  const values = present(days.map((day) => day[measure]));
+  const values = withoutBlanks(days.map((day) => day[measure]));
   const value = mean(values);
   return value === null ? null : { value, days: values.length };
 }

@@ -18,7 +18,8 @@ export function sleepAndNextDay({ days }: Period): SleepAndNextDay {
       ),
       'fatigue',
     );
-  const [afterRefreshing, afterOther] = [after(true), after(false)];
+  const afterRefreshing = after(true);
+  const afterOther = after(false);
   if (
     !afterRefreshing ||
     !afterOther ||

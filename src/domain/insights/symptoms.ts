@@ -1,6 +1,6 @@
-import { higherIsBetter } from '../libraries';
 import { groupBy, mean } from '../lists';
-import type { Diary, SymptomType } from '../records';
+import { higherIsBetter } from '../records/libraries';
+import type { Diary, SymptomType } from '../records/records';
 import { type Average, averageOf, type Day } from './period';
 
 export interface SymptomFigures {
@@ -44,7 +44,8 @@ export function fatigueChange(
   before: readonly Day[],
   after: readonly Day[],
 ): { before: Average; after: Average } | null {
-  const [a, b] = [averageOf(before, 'fatigue'), averageOf(after, 'fatigue')];
+  const a = averageOf(before, 'fatigue');
+  const b = averageOf(after, 'fatigue');
   if (!a || !b || !isComparable(a.days, before.length) || !isComparable(b.days, after.length))
     return null;
   return { before: a, after: b };

@@ -1,4 +1,4 @@
-import { dateIn, type DateKey, weekdayOf, weekKeyOf } from '../days';
+import { dateIn, type DateKey, weekdayOf, weekKeyOf } from '../time/days';
 import { type ActivityTally, topActivities } from './energy';
 import { type Average, averageOf, type Day, type Period } from './period';
 
@@ -54,7 +54,9 @@ export function goodAndBadWeeks(period: Period): WeekComparison {
       return fatigue && fatigue.days >= WEEK_NEEDS_DAYS ? [{ ...week, fatigue }] : [];
     })
     .sort((a, b) => a.fatigue.value - b.fatigue.value);
-  const [best, worst, weeks] = [rated[0], rated.at(-1), rated.length];
+  const best = rated[0];
+  const worst = rated.at(-1);
+  const weeks = rated.length;
   if (!best || !worst || weeks < 2) return { state: 'too-few', weeks };
   // The margin keeps a gap of exactly one point from being lost to rounding.
   if (worst.fatigue.value - best.fatigue.value < 1 - 1e-9) return { state: 'similar', weeks };

@@ -9,7 +9,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import type { BreathMoment } from '../../domain/breathing';
+import type { BreathMoment } from '../../domain/records/breathing';
 import { themedStyles } from '../../theme/themedStyles';
 
 interface Props {

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { askToDelete } from '../../components/ask';
-import { Button } from '../../components/Button';
-import { ButtonRow, Card } from '../../components/layout';
-import { Screen, useGoBack } from '../../components/Screen';
-import { Hint, Text } from '../../components/Text';
+import { Screen, useGoBack } from '../../components/diary/Screen';
+import { askToDelete } from '../../components/overlays/ask';
+import { Button } from '../../components/ui/Button';
+import { ButtonRow, Card } from '../../components/ui/layout';
+import { Hint, Text } from '../../components/ui/Text';
 import { stampText } from '../../device/clockFormat';
-import { triggerOf } from '../../domain/crashes';
-import { remove } from '../../domain/edits';
-import { nameFinder } from '../../domain/libraries';
+import { triggerOf } from '../../domain/records/crashes';
+import { remove } from '../../domain/records/edits';
+import { nameFinder } from '../../domain/records/libraries';
 import { open, type ScreenProps } from '../../routes/routes';
 import { save, useDiary } from '../../store/diaryStore';
 import { endCrash } from '../../store/entries';
@@ -18,7 +18,8 @@ import { crashLengthText } from './crashText';
 
 export function CrashDetailScreen({ route }: ScreenProps<'CrashDetail'>): ReactElement {
   const goBack = useGoBack();
-  const [diary, today] = [useDiary((state) => state.diary), useDiary((state) => state.today)];
+  const diary = useDiary((state) => state.diary);
+  const today = useDiary((state) => state.today);
   const crash = diary.crashes.find(({ id }) => id === route.params.id);
   if (!crash) return <Screen title="Crash">{null}</Screen>;
 

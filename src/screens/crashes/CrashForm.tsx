@@ -1,29 +1,29 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '../../components/Button';
-import { Chip } from '../../components/choices';
-import { Field } from '../../components/Field';
-import { FormScreen } from '../../components/FormScreen';
-import { Rows, Wrap } from '../../components/layout';
-import { NumberGrid } from '../../components/NumberGrid';
-import { openSheet } from '../../components/sheets';
-import { NoteField, TextField } from '../../components/TextField';
+import { Field } from '../../components/forms/Field';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { NumberGrid } from '../../components/forms/NumberGrid';
+import { NoteField, TextField } from '../../components/forms/TextField';
 import {
   type Dated,
   MomentFields,
   readMoment,
   typedMoment,
   typedNow,
-} from '../../components/timeFields';
-import { Toggle } from '../../components/Toggle';
-import { SEVERITY_ENDS, triggerOf } from '../../domain/crashes';
-import { dateIn, type Stamp } from '../../domain/days';
-import { freshId } from '../../domain/edits';
+} from '../../components/forms/timeFields';
+import { openSheet } from '../../components/overlays/sheets';
+import { Button } from '../../components/ui/Button';
+import { Chip } from '../../components/ui/choices';
+import { Rows, Wrap } from '../../components/ui/layout';
+import { Toggle } from '../../components/ui/Toggle';
 import { InputError } from '../../domain/inputError';
-import { nameFinder } from '../../domain/libraries';
 import { toggled } from '../../domain/lists';
-import type { ActivityType } from '../../domain/records';
-import { optionalText } from '../../domain/typed';
+import { SEVERITY_ENDS, triggerOf } from '../../domain/records/crashes';
+import { freshId } from '../../domain/records/edits';
+import { nameFinder } from '../../domain/records/libraries';
+import type { ActivityType } from '../../domain/records/records';
+import { dateIn, type Stamp } from '../../domain/time/days';
+import { optionalText } from '../../domain/time/typed';
 import { useForm } from '../../hooks/useForm';
 import type { ScreenProps } from '../../routes/routes';
 import { useDiary } from '../../store/diaryStore';
@@ -59,7 +59,8 @@ export function CrashForm({ route }: ScreenProps<'CrashForm'>): ReactElement {
   const { crash } = route.params;
   const activityTypes = useDiary((state) => state.diary.activityTypes);
   const symptomTypes = useDiary((state) => state.diary.symptomTypes);
-  const [start, end] = [dated(crash?.start), dated(crash?.end)];
+  const start = dated(crash?.start);
+  const end = dated(crash?.end);
   const form = useForm(() => ({
     id: crash?.id ?? freshId(),
     severity: crash?.severity ?? null,

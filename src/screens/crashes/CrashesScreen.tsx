@@ -1,23 +1,21 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '../../components/Button';
-import { LongList } from '../../components/LongList';
-import { Row } from '../../components/Row';
-import { Screen } from '../../components/Screen';
-import { triggerOf } from '../../domain/crashes';
-import { dateIn, newestFirst } from '../../domain/days';
-import { nameFinder } from '../../domain/libraries';
-import { present } from '../../domain/lists';
-import { weekdayDate } from '../../domain/words';
+import { LongList } from '../../components/diary/LongList';
+import { Screen } from '../../components/diary/Screen';
+import { Button } from '../../components/ui/Button';
+import { Row } from '../../components/ui/Row';
+import { withoutBlanks } from '../../domain/lists';
+import { triggerOf } from '../../domain/records/crashes';
+import { nameFinder } from '../../domain/records/libraries';
+import { weekdayDate } from '../../domain/time/dateText';
+import { dateIn, newestFirst } from '../../domain/time/days';
 import { open } from '../../routes/routes';
 import { useDiary } from '../../store/diaryStore';
 import { crashLengthText } from './crashText';
 
 export function CrashesScreen(): ReactElement {
-  const [crashes, today] = [
-    useDiary((state) => state.diary.crashes),
-    useDiary((state) => state.today),
-  ];
+  const crashes = useDiary((state) => state.diary.crashes);
+  const today = useDiary((state) => state.today);
   const nameOf = nameFinder(useDiary((state) => state.diary.activityTypes));
   return (
     <Screen
@@ -33,9 +31,10 @@ export function CrashesScreen(): ReactElement {
         renderRow={(crash) => (
           <Row
             title={weekdayDate(dateIn(crash.start))}
-            detail={present([`Severity ${crash.severity} of 5`, triggerOf(crash, nameOf)]).join(
-              ' · ',
-            )}
+            detail={withoutBlanks([
+              `Severity ${crash.severity} of 5`,
+              triggerOf(crash, nameOf),
+            ]).join(' · ')}
             value={crashLengthText(crash, today)}
             onPress={() => open('CrashDetail', { id: crash.id })}
           />

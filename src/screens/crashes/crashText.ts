@@ -1,7 +1,7 @@
-import { crashDays } from '../../domain/crashes';
-import type { DateKey } from '../../domain/days';
-import type { Crash } from '../../domain/records';
-import { daysText } from '../../report/sentences';
+import { crashDays } from '../../domain/records/crashes';
+import type { Crash } from '../../domain/records/records';
+import type { DateKey } from '../../domain/time/days';
+import { daysText } from '../../wording/sentences';
 
 export const crashLengthText = (crash: Crash, today: DateKey): string =>
   crash.end ? daysText(crashDays(crash, today)) : 'Ongoing';

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 
-import { ChoiceChips } from '../../components/choices';
-import { Field } from '../../components/Field';
-import { FormScreen } from '../../components/FormScreen';
-import { Rows } from '../../components/layout';
-import { NumberField } from '../../components/Stepper';
-import { TextField } from '../../components/TextField';
-import { Toggle } from '../../components/Toggle';
-import { stampAt } from '../../domain/days';
-import { freshId, put } from '../../domain/edits';
-import type { Goal } from '../../domain/records';
-import { readWhole } from '../../domain/typed';
+import { Field } from '../../components/forms/Field';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { NumberField } from '../../components/forms/Stepper';
+import { TextField } from '../../components/forms/TextField';
+import { ChoiceChips } from '../../components/ui/choices';
+import { Rows } from '../../components/ui/layout';
+import { Toggle } from '../../components/ui/Toggle';
+import { freshId, put } from '../../domain/records/edits';
+import type { Goal } from '../../domain/records/records';
+import { stampAt } from '../../domain/time/days';
+import { readWhole } from '../../domain/time/typed';
 import { useForm } from '../../hooks/useForm';
 import type { ScreenProps } from '../../routes/routes';
 import { save } from '../../store/diaryStore';

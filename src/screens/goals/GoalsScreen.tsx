@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '../../components/Button';
-import { ListGap } from '../../components/GapNotice';
-import { GoalCard } from '../../components/GoalCard';
-import { Rows, Section } from '../../components/layout';
-import { Row } from '../../components/Row';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { rangeEnding } from '../../domain/days';
+import { ListGap } from '../../components/diary/GapNotice';
+import { GoalCard } from '../../components/diary/GoalCard';
+import { Screen } from '../../components/diary/Screen';
+import { Button } from '../../components/ui/Button';
+import { Rows, Section } from '../../components/ui/layout';
+import { Row } from '../../components/ui/Row';
+import { Text } from '../../components/ui/Text';
+import { rangeEnding } from '../../domain/time/days';
 import { open } from '../../routes/routes';
 import { useDiary } from '../../store/diaryStore';
 

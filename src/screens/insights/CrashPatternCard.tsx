@@ -1,10 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { Card } from '../../components/layout';
-import { Hint, Text } from '../../components/Text';
-import { dateIn } from '../../domain/days';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/layout';
+import { Hint, Text } from '../../components/ui/Text';
 import {
   crashFigures,
   crashPattern,
@@ -12,8 +11,9 @@ import {
   type Tally,
 } from '../../domain/insights/crashPattern';
 import type { Period } from '../../domain/insights/period';
-import { shortDate } from '../../domain/words';
-import { crashesText, daysText, loggedText, NOT_ENDED } from '../../report/sentences';
+import { shortDate } from '../../domain/time/dateText';
+import { dateIn } from '../../domain/time/days';
+import { crashesText, daysText, loggedText, NOT_ENDED } from '../../wording/sentences';
 import { activitiesText, spoonsUsedText } from './dayFacts';
 
 export function CrashPatternCard({ period }: { period: Period }): ReactElement {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Card } from '../../components/layout';
-import { Screen } from '../../components/Screen';
-import { Hint, Text } from '../../components/Text';
-import { DISCLAIMER } from '../../domain/words';
+import { Screen } from '../../components/diary/Screen';
+import { Card } from '../../components/ui/layout';
+import { Hint, Text } from '../../components/ui/Text';
+import { DISCLAIMER } from '../../wording/words';
 
 const TOPICS = {
   Spoons: [

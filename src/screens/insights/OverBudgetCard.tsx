@@ -1,14 +1,14 @@
 import { memo, type ReactElement, useMemo } from 'react';
 
-import { Card } from '../../components/layout';
-import { Hint, Text } from '../../components/Text';
-import { rangeEnding } from '../../domain/days';
-import { gapNotice } from '../../domain/gaps';
+import { Card } from '../../components/ui/layout';
+import { Hint, Text } from '../../components/ui/Text';
 import { afterOverBudget } from '../../domain/insights/afterOverBudget';
 import { periodOf } from '../../domain/insights/period';
+import { rangeEnding } from '../../domain/time/days';
 import { useSnapshot } from '../../hooks/useLoaded';
-import { overBudgetBasis, overBudgetFinding } from '../../report/sentences';
 import { useDiary } from '../../store/diaryStore';
+import { gapNotice } from '../../wording/losses';
+import { overBudgetBasis, overBudgetFinding } from '../../wording/sentences';
 import { documentsForInsights } from './documents';
 
 const DAYS = 90;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { Card, Spread } from '../../components/layout';
-import { Hint, Text } from '../../components/Text';
+import { Card, Spread } from '../../components/ui/layout';
+import { Hint, Text } from '../../components/ui/Text';
 import type { Average, Period } from '../../domain/insights/period';
 import { NIGHTS_NEEDED, REFRESHING, sleepAndNextDay } from '../../domain/insights/sleepAndNextDay';
-import { counted, oneDecimal } from '../../domain/words';
+import { counted, oneDecimal } from '../../wording/words';
 
 const CONCLUSIONS = {
   'too-few': `Comparing them needs ${NIGHTS_NEEDED} nights of each kind, with fatigue rated the next day.`,

@@ -3,14 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { columnAt, columnsFor } from '../../charts/frame';
 import { timelineChart } from '../../charts/timeline';
-import { IconButton } from '../../components/Button';
-import { Chart, useCardCanvas } from '../../components/Chart';
-import { Card } from '../../components/layout';
-import { Hint, Text } from '../../components/Text';
+import { IconButton } from '../../components/ui/Button';
+import { Chart, useCardCanvas } from '../../components/ui/Chart';
+import { Card } from '../../components/ui/layout';
+import { Hint, Text } from '../../components/ui/Text';
 import type { Period } from '../../domain/insights/period';
-import { present } from '../../domain/lists';
-import { oneDecimal, weekdayDate } from '../../domain/words';
-import { loggedText, NOT_LOGGED, OPEN_CRASH, timelineAlternative } from '../../report/sentences';
+import { withoutBlanks } from '../../domain/lists';
+import { weekdayDate } from '../../domain/time/dateText';
+import { loggedText, NOT_LOGGED, OPEN_CRASH, timelineAlternative } from '../../wording/sentences';
+import { oneDecimal } from '../../wording/words';
 import { activitiesText, spoonsUsedText } from './dayFacts';
 
 export function TimelineCard({ period }: { period: Period }): ReactElement {
@@ -52,7 +53,7 @@ export function TimelineCard({ period }: { period: Period }): ReactElement {
         {day && (
           <>
             <Text>
-              {present([
+              {withoutBlanks([
                 spoonsUsedText(day),
                 `Fatigue ${day.fatigue === null ? NOT_LOGGED : oneDecimal(day.fatigue)}`,
                 day.inCrash && 'In a crash',
@@ -63,7 +64,7 @@ export function TimelineCard({ period }: { period: Period }): ReactElement {
         )}
       </View>
       <Hint>
-        {present([
+        {withoutBlanks([
           'Effort often shows one to three days later. A dot in place of a bar is a day with no activity logged.',
           crashes.length > 0 && 'Shading is a crash.',
           crashes.some((crash) => !crash.end) && OPEN_CRASH,

@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 
 import { lineChart } from '../../charts/lineChart';
-import { Chart, useCardCanvas } from '../../components/Chart';
-import { Card, Spread } from '../../components/layout';
-import { Hint, Text } from '../../components/Text';
+import { Chart, useCardCanvas } from '../../components/ui/Chart';
+import { Card, Spread } from '../../components/ui/layout';
+import { Hint, Text } from '../../components/ui/Text';
 import { averageOf, type DayMeasure, type Period } from '../../domain/insights/period';
 import { weeksOf } from '../../domain/insights/weeks';
-import { present } from '../../domain/lists';
-import { counted, durationText, oneDecimal, shortRange } from '../../domain/words';
-import { daysText, loggedText, OPEN_CRASH } from '../../report/sentences';
+import { withoutBlanks } from '../../domain/lists';
+import { durationText, shortRange } from '../../domain/time/dateText';
+import { daysText, loggedText, OPEN_CRASH } from '../../wording/sentences';
+import { counted, oneDecimal } from '../../wording/words';
 
 interface Trend {
   measure: DayMeasure;
@@ -62,7 +63,7 @@ function TrendCard({
   }
   const unit = measure === 'sleepMinutes' ? 60 : 1;
   const text = unit === 60 ? durationText : oneDecimal;
-  const logged = present(days.map((day) => day[measure]));
+  const logged = withoutBlanks(days.map((day) => day[measure]));
   const values = days.map(({ [measure]: value }) => (value === null ? null : value / unit));
   const description = `${title} over ${days.length} days: ${counted(logged.length, 'point')}, from ${text(Math.min(...logged))} to ${text(Math.max(...logged))}. The latest is ${text(logged.at(-1) ?? 0)}.`;
   return (

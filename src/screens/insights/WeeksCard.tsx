@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Card } from '../../components/layout';
-import { Hint, Text } from '../../components/Text';
+import { Card } from '../../components/ui/layout';
+import { Hint, Text } from '../../components/ui/Text';
 import type { Period } from '../../domain/insights/period';
 import { goodAndBadWeeks, type RankedWeek, WEEK_NEEDS_DAYS } from '../../domain/insights/weeks';
-import { counted, shortRange } from '../../domain/words';
-import { daysText, outOfTen } from '../../report/sentences';
+import { shortRange } from '../../domain/time/dateText';
+import { daysText, outOfTen } from '../../wording/sentences';
+import { counted } from '../../wording/words';
 
 function WeekFacts({
   title,

@@ -1,5 +1,5 @@
-import { type DateKey, rangeEnding } from '../../domain/days';
 import { LEAD_UP_DAYS } from '../../domain/insights/crashPattern';
+import { type DateKey, rangeEnding } from '../../domain/time/days';
 import { type DocumentName, documentsFor } from '../../storage/documents';
 
 /** The range, the days leading up to it, and the ratings of the period before. */

@@ -1,17 +1,17 @@
 import { type ReactElement, useMemo } from 'react';
 
-import { Button } from '../../components/Button';
-import { LongList } from '../../components/LongList';
-import { Row } from '../../components/Row';
-import { Screen } from '../../components/Screen';
+import { LongList } from '../../components/diary/LongList';
+import { Screen } from '../../components/diary/Screen';
+import { Button } from '../../components/ui/Button';
+import { Row } from '../../components/ui/Row';
 import { stampText } from '../../device/clockFormat';
-import { newestFirst } from '../../domain/days';
-import { JOURNAL_KINDS, NEW_DRAFT } from '../../domain/journal';
-import { present } from '../../domain/lists';
-import { excerpt } from '../../domain/words';
+import { withoutBlanks } from '../../domain/lists';
+import { JOURNAL_KINDS, NEW_DRAFT } from '../../domain/records/journal';
+import { newestFirst } from '../../domain/time/days';
 import { useNewestMonths } from '../../hooks/useNewestMonths';
 import { open } from '../../routes/routes';
 import { useDiary } from '../../store/diaryStore';
+import { excerpt } from '../../wording/words';
 
 const SOURCES = ['journalEntries'] as const;
 
@@ -44,7 +44,7 @@ export function JournalScreen(): ReactElement {
         empty="Nothing written yet. A line is plenty."
         renderRow={(entry) => (
           <Row
-            title={present([
+            title={withoutBlanks([
               JOURNAL_KINDS[entry.kind],
               stampText(entry.at),
               entry.mood !== undefined && `Mood ${entry.mood}`,

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 
-import { ChoiceChips } from '../../components/choices';
-import { Field, FieldError } from '../../components/Field';
-import { FormScreen } from '../../components/FormScreen';
-import { Rows } from '../../components/layout';
-import { NumberField } from '../../components/Stepper';
-import { TextField } from '../../components/TextField';
-import { Toggle } from '../../components/Toggle';
-import { CATEGORIES } from '../../domain/builtIns';
-import { freshId } from '../../domain/edits';
+import { Field, FieldError } from '../../components/forms/Field';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { NumberField } from '../../components/forms/Stepper';
+import { TextField } from '../../components/forms/TextField';
+import { ChoiceChips } from '../../components/ui/choices';
+import { Rows } from '../../components/ui/layout';
+import { Toggle } from '../../components/ui/Toggle';
 import { distinct } from '../../domain/lists';
-import { COST } from '../../domain/records';
-import { readWhole } from '../../domain/typed';
+import { CATEGORIES } from '../../domain/records/builtIns';
+import { freshId } from '../../domain/records/edits';
+import { COST } from '../../domain/records/records';
+import { readWhole } from '../../domain/time/typed';
 import { useForm } from '../../hooks/useForm';
 import type { ScreenProps } from '../../routes/routes';
 import { useDiary } from '../../store/diaryStore';

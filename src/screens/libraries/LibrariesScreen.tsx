@@ -1,15 +1,15 @@
 import { type ReactElement, useState } from 'react';
 
-import { Button } from '../../components/Button';
-import { Segmented } from '../../components/choices';
-import { LongList } from '../../components/LongList';
-import { Row } from '../../components/Row';
-import { Screen } from '../../components/Screen';
-import { byCategory, higherIsBetter, scaleEnds } from '../../domain/libraries';
-import type { ActivityType, SymptomType } from '../../domain/records';
-import { spoonsText } from '../../report/sentences';
+import { LongList } from '../../components/diary/LongList';
+import { Screen } from '../../components/diary/Screen';
+import { Button } from '../../components/ui/Button';
+import { Segmented } from '../../components/ui/choices';
+import { Row } from '../../components/ui/Row';
+import { byCategory, higherIsBetter, scaleEnds } from '../../domain/records/libraries';
+import type { ActivityType, SymptomType } from '../../domain/records/records';
 import { open } from '../../routes/routes';
 import { useDiary } from '../../store/diaryStore';
+import { spoonsText } from '../../wording/sentences';
 
 const LIBRARIES = [
   ['activities', 'Activities'],

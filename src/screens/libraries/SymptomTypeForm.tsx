@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { Segmented } from '../../components/choices';
-import { Field, FieldError } from '../../components/Field';
-import { FormScreen } from '../../components/FormScreen';
-import { Rows } from '../../components/layout';
-import { TextField } from '../../components/TextField';
-import { Toggle } from '../../components/Toggle';
-import { freshId } from '../../domain/edits';
-import type { SymptomType } from '../../domain/records';
+import { Field, FieldError } from '../../components/forms/Field';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { TextField } from '../../components/forms/TextField';
+import { Segmented } from '../../components/ui/choices';
+import { Rows } from '../../components/ui/layout';
+import { Toggle } from '../../components/ui/Toggle';
+import { freshId } from '../../domain/records/edits';
+import type { SymptomType } from '../../domain/records/records';
 import { useForm } from '../../hooks/useForm';
 import type { ScreenProps } from '../../routes/routes';
 import { deleteType, saveSymptomType } from '../../store/libraries';

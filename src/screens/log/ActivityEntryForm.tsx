@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { overspendQuestion } from '../../components/ask';
-import { FormScreen } from '../../components/FormScreen';
-import { NumberField } from '../../components/Stepper';
-import { NoteField } from '../../components/TextField';
-import { MomentFields, readMoment, typedMoment } from '../../components/timeFields';
-import { remove } from '../../domain/edits';
-import { nameFinder } from '../../domain/libraries';
-import { COST } from '../../domain/records';
-import { optionalText, readWhole } from '../../domain/typed';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { NumberField } from '../../components/forms/Stepper';
+import { NoteField } from '../../components/forms/TextField';
+import { MomentFields, readMoment, typedMoment } from '../../components/forms/timeFields';
+import { overspendQuestion } from '../../components/overlays/ask';
+import { remove } from '../../domain/records/edits';
+import { nameFinder } from '../../domain/records/libraries';
+import { COST } from '../../domain/records/records';
+import { optionalText, readWhole } from '../../domain/time/typed';
 import { useForm } from '../../hooks/useForm';
 import type { ScreenProps } from '../../routes/routes';
 import { save, useDiary } from '../../store/diaryStore';

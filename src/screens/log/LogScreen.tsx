@@ -1,17 +1,17 @@
 import { type ReactElement, useMemo } from 'react';
 
-import { ActivityRow } from '../../components/ActivityRow';
-import { Section } from '../../components/layout';
-import { LongList } from '../../components/LongList';
-import { Row } from '../../components/Row';
-import { Screen } from '../../components/Screen';
-import { SymptomButtons } from '../../components/SymptomButtons';
+import { ActivityRow } from '../../components/diary/ActivityRow';
+import { LongList } from '../../components/diary/LongList';
+import { Screen } from '../../components/diary/Screen';
+import { SymptomButtons } from '../../components/diary/SymptomButtons';
+import { Section } from '../../components/ui/layout';
+import { Row } from '../../components/ui/Row';
 import { timeText } from '../../device/clockFormat';
-import { clockIn, newestFirst } from '../../domain/days';
-import { nameFinder, ratingText, UNNAMED } from '../../domain/libraries';
-import { compareText, groupBy, present } from '../../domain/lists';
-import type { ActivityEntry, SymptomEntry } from '../../domain/records';
-import { dayText } from '../../domain/words';
+import { compareText, groupBy, withoutBlanks } from '../../domain/lists';
+import { nameFinder, ratingText, UNNAMED } from '../../domain/records/libraries';
+import type { ActivityEntry, SymptomEntry } from '../../domain/records/records';
+import { dayText } from '../../domain/time/dateText';
+import { clockIn, newestFirst } from '../../domain/time/days';
 import { useNewestMonths } from '../../hooks/useNewestMonths';
 import { open } from '../../routes/routes';
 import { useDiary } from '../../store/diaryStore';
@@ -23,7 +23,7 @@ function SymptomRow({ entry }: { entry: SymptomEntry }): ReactElement {
   return (
     <Row
       title={type?.name ?? UNNAMED}
-      detail={present([timeText(clockIn(entry.at)), entry.note]).join(' · ')}
+      detail={withoutBlanks([timeText(clockIn(entry.at)), entry.note]).join(' · ')}
       detailLines={3}
       value={ratingText(type, entry.value)}
       onPress={() => open('SymptomEntryForm', { entry })}

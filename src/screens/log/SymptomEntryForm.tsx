@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { FormScreen } from '../../components/FormScreen';
-import { NumberField } from '../../components/Stepper';
-import { NoteField } from '../../components/TextField';
-import { MomentFields, readMoment, typedMoment } from '../../components/timeFields';
-import { remove } from '../../domain/edits';
-import { higherIsBetter, scaleEnds, UNNAMED } from '../../domain/libraries';
-import { BPM } from '../../domain/records';
-import { optionalText, readWhole } from '../../domain/typed';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { NumberField } from '../../components/forms/Stepper';
+import { NoteField } from '../../components/forms/TextField';
+import { MomentFields, readMoment, typedMoment } from '../../components/forms/timeFields';
+import { remove } from '../../domain/records/edits';
+import { higherIsBetter, scaleEnds, UNNAMED } from '../../domain/records/libraries';
+import { BPM } from '../../domain/records/records';
+import { optionalText, readWhole } from '../../domain/time/typed';
 import { useForm } from '../../hooks/useForm';
 import type { ScreenProps } from '../../routes/routes';
 import { save, useDiary } from '../../store/diaryStore';
@@ -24,7 +24,8 @@ export function SymptomEntryForm({ route }: ScreenProps<'SymptomEntryForm'>): Re
   }));
   const onSave = (): Promise<unknown> => {
     const { date, stamp } = readMoment('when', form.draft.when, 'diary', stored);
-    const [value, note] = [readWhole(form.draft.value), optionalText(form.draft.note)];
+    const value = readWhole(form.draft.value);
+    const note = optionalText(form.draft.note);
     return saveSymptom({ ...entry, date, at: stamp, value, note }, type);
   };
   const scale =

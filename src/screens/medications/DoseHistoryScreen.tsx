@@ -1,16 +1,16 @@
 import { type ReactElement, useMemo, useState } from 'react';
 
-import { Button } from '../../components/Button';
-import { answer, TakeAllButton } from '../../components/DoseCard';
-import { doseStatusText } from '../../components/doseWords';
-import { askToDelete } from '../../components/ask';
-import { LongList } from '../../components/LongList';
-import { Row } from '../../components/Row';
-import { Screen } from '../../components/Screen';
-import { openSheet } from '../../components/sheets';
-import { Hint } from '../../components/Text';
+import { LongList } from '../../components/diary/LongList';
+import { Screen } from '../../components/diary/Screen';
+import { answer, TakeAllButton } from '../../components/doses/DoseCard';
+import { doseStatusText } from '../../components/doses/doseWords';
+import { askToDelete } from '../../components/overlays/ask';
+import { openSheet } from '../../components/overlays/sheets';
+import { Button } from '../../components/ui/Button';
+import { Row } from '../../components/ui/Row';
+import { Hint } from '../../components/ui/Text';
 import { timeText } from '../../device/clockFormat';
-import { dateAt, type DateKey, rangeEnding } from '../../domain/days';
+import { compareText, groupBy } from '../../domain/lists';
 import {
   type Dose,
   DOSE_SOURCES,
@@ -18,9 +18,9 @@ import {
   doseTitle,
   isAnswered,
   shownTime,
-} from '../../domain/doses';
-import { compareText, groupBy } from '../../domain/lists';
-import { dayText, shortDate, weekdayDate } from '../../domain/words';
+} from '../../domain/medications/doses';
+import { dayText, shortDate, weekdayDate } from '../../domain/time/dateText';
+import { dateAt, type DateKey, rangeEnding } from '../../domain/time/days';
 import { useLoaded } from '../../hooks/useLoaded';
 import { monthsWith, useDiary } from '../../store/diaryStore';
 
@@ -55,7 +55,8 @@ function correct(dose: Dose): void {
 }
 
 export function DoseHistoryScreen(): ReactElement {
-  const [diary, now] = [useDiary((state) => state.diary), useDiary((state) => state.now)];
+  const diary = useDiary((state) => state.diary);
+  const now = useDiary((state) => state.now);
   const [days, setDays] = useState(PAGE_DAYS);
   const today = dateAt(now);
   const { from } = rangeEnding(today, days);

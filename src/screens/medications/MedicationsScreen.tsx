@@ -1,24 +1,25 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '../../components/Button';
-import { DoseList, TakeAllButton } from '../../components/DoseCard';
-import { useLastTaken } from '../../components/doseWords';
-import { ListGap } from '../../components/GapNotice';
-import { ButtonRow, Rows, Section } from '../../components/layout';
-import { Row } from '../../components/Row';
-import { Screen } from '../../components/Screen';
-import { shieldLastTap } from '../../components/TapShield';
-import { Text } from '../../components/Text';
+import { ListGap } from '../../components/diary/GapNotice';
+import { Screen } from '../../components/diary/Screen';
+import { DoseList, TakeAllButton } from '../../components/doses/DoseCard';
+import { useLastTaken } from '../../components/doses/doseWords';
+import { Button } from '../../components/ui/Button';
+import { ButtonRow, Rows, Section } from '../../components/ui/layout';
+import { Row } from '../../components/ui/Row';
+import { shieldLastTap } from '../../components/ui/TapShield';
+import { Text } from '../../components/ui/Text';
 import { timeText } from '../../device/clockFormat';
-import { currentRange, dosesOfTheDay } from '../../domain/doseDay';
-import { doseTitle, dueUnanswered } from '../../domain/doses';
-import { distinct, present } from '../../domain/lists';
-import { scheduleText, stateOf } from '../../domain/medications';
-import type { Medication } from '../../domain/records';
+import { distinct, withoutBlanks } from '../../domain/lists';
+import { currentRange, dosesOfTheDay } from '../../domain/medications/doseDay';
+import { doseTitle, dueUnanswered } from '../../domain/medications/doses';
+import { stateOf } from '../../domain/medications/medications';
+import type { Medication } from '../../domain/records/records';
 import { open } from '../../routes/routes';
 import { useDiary } from '../../store/diaryStore';
 import { takeAsNeeded } from '../../store/medications';
 import { attempt } from '../../store/toast';
+import { scheduleText } from '../../wording/schedules';
 import { ReminderNotices } from './ReminderNotices';
 
 const STATE_WORDS = { active: undefined, paused: 'Paused', stopped: 'Stopped' };
@@ -36,7 +37,7 @@ function MedicationRow({ medication }: { medication: Medication }): ReactElement
   return (
     <Row
       title={title}
-      detail={present([
+      detail={withoutBlanks([
         scheduleText(medication, timeText),
         asNeeded ? last : medication.remindersOff && 'No reminders',
       ]).join(' · ')}

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { ButtonRow, Card } from '../../components/layout';
-import { Hint, Text } from '../../components/Text';
+import { Button } from '../../components/ui/Button';
+import { ButtonRow, Card } from '../../components/ui/layout';
+import { Hint, Text } from '../../components/ui/Text';
 import { stampText } from '../../device/clockFormat';
-import { stampAt } from '../../domain/days';
+import { stampAt } from '../../domain/time/days';
 import { useDiary } from '../../store/diaryStore';
 import { askForPermission, syncReminders, useReminders } from '../../store/reminders';
 import { useSetting } from '../../store/settings';

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { ListGap } from '../../components/GapNotice';
-import { Rows, Section } from '../../components/layout';
-import { Hint } from '../../components/Text';
-import { Tick } from '../../components/Toggle';
+import { ListGap } from '../../components/diary/GapNotice';
+import { Rows, Section } from '../../components/ui/layout';
+import { Hint } from '../../components/ui/Text';
+import { Tick } from '../../components/ui/Toggle';
 import { stampText } from '../../device/clockFormat';
-import type { DateRange } from '../../domain/days';
 import { toggled } from '../../domain/lists';
-import { excerpt } from '../../domain/words';
+import type { DateRange } from '../../domain/time/days';
 import { journalIn } from '../../report/writingSections';
 import { useDiary } from '../../store/diaryStore';
+import { excerpt } from '../../wording/words';
 
 interface Props {
   range: DateRange;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { Chip } from '../../components/choices';
-import { Stack, Wrap } from '../../components/layout';
-import { TextField } from '../../components/TextField';
-import { fits } from '../../domain/fields';
-import { PASSAGE_LIMIT } from '../../domain/settings';
+import { TextField } from '../../components/forms/TextField';
+import { Chip } from '../../components/ui/choices';
+import { Stack, Wrap } from '../../components/ui/layout';
+import { fits } from '../../domain/records/fields';
+import { PASSAGE_LIMIT } from '../../domain/records/settings';
 
 const PASSAGES = {
   whatHelps: {

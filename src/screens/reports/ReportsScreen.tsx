@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '../../components/Button';
-import { ChoiceChips, Segmented } from '../../components/choices';
-import { ButtonRow, Rows, Section } from '../../components/layout';
-import { Screen } from '../../components/Screen';
-import { Hint } from '../../components/Text';
-import { TextField } from '../../components/TextField';
-import { DateField } from '../../components/timeFields';
-import { Tick } from '../../components/Toggle';
+import { Screen } from '../../components/diary/Screen';
+import { TextField } from '../../components/forms/TextField';
+import { DateField } from '../../components/forms/timeFields';
+import { Button } from '../../components/ui/Button';
+import { ChoiceChips, Segmented } from '../../components/ui/choices';
+import { ButtonRow, Rows, Section } from '../../components/ui/layout';
+import { Hint } from '../../components/ui/Text';
+import { Tick } from '../../components/ui/Toggle';
 import { toggled } from '../../domain/lists';
-import { FIGURE_SECTIONS, REPORT_SHORTCUTS } from '../../domain/settings';
+import { FIGURE_SECTIONS, REPORT_SHORTCUTS } from '../../domain/records/settings';
 import { overlongText, passagesFor } from '../../report/request';
 import { useDiary } from '../../store/diaryStore';
 import { JournalChoices } from './JournalChoices';

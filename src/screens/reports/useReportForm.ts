@@ -1,7 +1,7 @@
-import type { DateRange } from '../../domain/days';
-import type { ReportChoices } from '../../domain/settings';
-import { requireDate } from '../../domain/typed';
-import { fullDate } from '../../domain/words';
+import type { ReportChoices } from '../../domain/records/settings';
+import { fullDate } from '../../domain/time/dateText';
+import type { DateRange } from '../../domain/time/days';
+import { requireDate } from '../../domain/time/typed';
 import { type Form, useForm } from '../../hooks/useForm';
 import { useLoaded } from '../../hooks/useLoaded';
 import { chosenRange, requireReportRange } from '../../report/request';

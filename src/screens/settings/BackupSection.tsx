@@ -2,15 +2,14 @@ import { type ReactElement, useState } from 'react';
 import { Platform } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 
-import { ask } from '../../components/ask';
-import { Button } from '../../components/Button';
-import { Card, Section } from '../../components/layout';
-import { offerPutBack } from '../../components/replaceQuestions';
-import { RestoreButton } from '../../components/RestoreButton';
-import { Hint, Text } from '../../components/Text';
+import { offerPutBack } from '../../components/diary/replaceQuestions';
+import { RestoreButton } from '../../components/diary/RestoreButton';
+import { ask } from '../../components/overlays/ask';
+import { Button } from '../../components/ui/Button';
+import { Card, Section } from '../../components/ui/layout';
+import { Hint, Text } from '../../components/ui/Text';
 import { stampText } from '../../device/clockFormat';
-import { lostRecordsText } from '../../domain/gaps';
-import type { Gap } from '../../domain/records';
+import type { Gap } from '../../domain/records/records';
 import { files } from '../../files/files';
 import type { BackupDestination } from '../../files/types';
 import { useForm } from '../../hooks/useForm';
@@ -18,6 +17,7 @@ import { saveBackup } from '../../store/backups';
 import { useDiary } from '../../store/diaryStore';
 import { useSetting } from '../../store/settings';
 import { showToast } from '../../store/toast';
+import { lostRecordsText } from '../../wording/losses';
 
 const DIALOG_CLOSING_MILLISECONDS = 400;
 

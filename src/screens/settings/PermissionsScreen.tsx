@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { Card } from '../../components/layout';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
+import { Screen } from '../../components/diary/Screen';
+import { Card } from '../../components/ui/layout';
+import { Text } from '../../components/ui/Text';
 import { PERMISSIONS } from './permissions';
 
 export function PermissionsScreen(): ReactElement {

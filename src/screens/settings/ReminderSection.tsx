@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '../../components/Button';
-import { Segmented } from '../../components/choices';
-import { Field } from '../../components/Field';
-import { Rows, Section } from '../../components/layout';
-import { offerNotifications } from '../../components/reminderPermission';
-import { SNOOZE_MINUTES } from '../../domain/settings';
+import { offerNotifications } from '../../components/doses/reminderPermission';
+import { Field } from '../../components/forms/Field';
+import { Button } from '../../components/ui/Button';
+import { Segmented } from '../../components/ui/choices';
+import { Rows, Section } from '../../components/ui/layout';
+import { SNOOZE_MINUTES } from '../../domain/records/settings';
 import { sendTestReminder, useReminders } from '../../store/reminders';
 import { changeSettings, useSetting } from '../../store/settings';
 import { attempt, showToast } from '../../store/toast';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Toggle } from '../../components/Toggle';
+import { Toggle } from '../../components/ui/Toggle';
 import { changeSettings, useSetting } from '../../store/settings';
 import { attempt } from '../../store/toast';
 

@@ -1,25 +1,25 @@
 import type { ReactElement } from 'react';
 
-import { BudgetSheet } from '../../components/BudgetSheet';
-import { Segmented } from '../../components/choices';
-import { Card, Rows, Section } from '../../components/layout';
-import { Row } from '../../components/Row';
-import { Screen } from '../../components/Screen';
-import { SheetActions } from '../../components/SheetActions';
-import { openSheet, type Sheet } from '../../components/sheets';
-import { Text } from '../../components/Text';
-import { TimeField } from '../../components/timeFields';
-import { DeleteAllButton } from '../../components/DeleteAllButton';
+import { BudgetSheet } from '../../components/diary/BudgetSheet';
+import { DeleteAllButton } from '../../components/diary/DeleteAllButton';
+import { Screen } from '../../components/diary/Screen';
+import { SheetActions } from '../../components/forms/SheetActions';
+import { TimeField } from '../../components/forms/timeFields';
+import { openSheet, type Sheet } from '../../components/overlays/sheets';
+import { Segmented } from '../../components/ui/choices';
+import { Card, Rows, Section } from '../../components/ui/layout';
+import { Row } from '../../components/ui/Row';
+import { Text } from '../../components/ui/Text';
 import { timeText } from '../../device/clockFormat';
-import { THEME_NAMES } from '../../domain/settings';
-import { requireClock } from '../../domain/typed';
-import { DISCLAIMER } from '../../domain/words';
+import { THEME_NAMES } from '../../domain/records/settings';
+import { requireClock } from '../../domain/time/typed';
 import { useForm } from '../../hooks/useForm';
-import { spoonsText } from '../../report/sentences';
 import { open } from '../../routes/routes';
 import { changeSettings, setDefaultBudget, useSetting } from '../../store/settings';
 import { attempt } from '../../store/toast';
 import { PALETTES } from '../../theme/palettes';
+import { spoonsText } from '../../wording/sentences';
+import { DISCLAIMER } from '../../wording/words';
 import { BackupSection } from './BackupSection';
 import { ReminderSection } from './ReminderSection';
 import { SettingToggle } from './SettingToggle';
@@ -43,7 +43,8 @@ function DayStartSheet({ sheet, startsAt }: { sheet: Sheet; startsAt: string }):
 }
 
 function SpoonSection(): ReactElement {
-  const [budget, startsAt] = [useSetting('defaultBudget'), useSetting('dayStartsAt')];
+  const budget = useSetting('defaultBudget');
+  const startsAt = useSetting('dayStartsAt');
   const editBudget = (): unknown =>
     openSheet('Default budget', (sheet) => (
       <BudgetSheet

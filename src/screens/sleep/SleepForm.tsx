@@ -1,26 +1,31 @@
 import type { ReactElement } from 'react';
 
-import { Field } from '../../components/Field';
-import { FormScreen } from '../../components/FormScreen';
-import { Card } from '../../components/layout';
-import { NumberGrid } from '../../components/NumberGrid';
-import { NumberField } from '../../components/Stepper';
-import { Text } from '../../components/Text';
-import { NoteField } from '../../components/TextField';
-import { DateField, TimeField } from '../../components/timeFields';
+import { Field } from '../../components/forms/Field';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { NumberGrid } from '../../components/forms/NumberGrid';
+import { NumberField } from '../../components/forms/Stepper';
+import { NoteField } from '../../components/forms/TextField';
+import { DateField, TimeField } from '../../components/forms/timeFields';
+import { Card } from '../../components/ui/layout';
+import { Text } from '../../components/ui/Text';
 import { timeText } from '../../device/clockFormat';
-import { type Clock, clockAt, clockIn, dateAt, dateIn, type DateKey } from '../../domain/days';
-import { freshId, remove } from '../../domain/edits';
 import { InputError } from '../../domain/inputError';
-import { REFRESHMENT_ENDS, sleepMinutes, type SleepTimes, sleepTimes } from '../../domain/sleep';
+import { freshId, remove } from '../../domain/records/edits';
+import {
+  REFRESHMENT_ENDS,
+  sleepMinutes,
+  type SleepTimes,
+  sleepTimes,
+} from '../../domain/records/sleep';
+import { durationText, fullDate } from '../../domain/time/dateText';
+import { type Clock, clockAt, clockIn, dateAt, dateIn, type DateKey } from '../../domain/time/days';
 import {
   optionalText,
   readWhole,
   requireClock,
   requireDate,
   requirePast,
-} from '../../domain/typed';
-import { durationText, fullDate } from '../../domain/words';
+} from '../../domain/time/typed';
 import { useForm } from '../../hooks/useForm';
 import type { ScreenProps } from '../../routes/routes';
 import { rightNow, save, useDiary } from '../../store/diaryStore';
@@ -69,7 +74,8 @@ export function SleepForm({ route }: ScreenProps<'SleepForm'>): ReactElement {
     requirePast('wake', Date.parse(wake), Date.now());
     if (draft.refreshment === null)
       throw new InputError({ refreshment: 'Choose how refreshed you felt.' });
-    const [wakeUps, note] = [readWhole(draft.wakeUps), optionalText(draft.note)];
+    const wakeUps = readWhole(draft.wakeUps);
+    const note = optionalText(draft.note);
     return saveSleep({
       id: draft.id,
       bedtime,

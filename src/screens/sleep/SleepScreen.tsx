@@ -1,16 +1,17 @@
 import { type ReactElement, useMemo } from 'react';
 
-import { Button } from '../../components/Button';
-import { LongList } from '../../components/LongList';
-import { Row } from '../../components/Row';
-import { Screen } from '../../components/Screen';
+import { LongList } from '../../components/diary/LongList';
+import { Screen } from '../../components/diary/Screen';
+import { Button } from '../../components/ui/Button';
+import { Row } from '../../components/ui/Row';
 import { timeText } from '../../device/clockFormat';
-import { dateIn, newestFirst } from '../../domain/days';
-import { sleepMinutes, sleepSpanText } from '../../domain/sleep';
-import { counted, durationText, weekdayDate } from '../../domain/words';
+import { sleepMinutes, sleepSpanText } from '../../domain/records/sleep';
+import { durationText, weekdayDate } from '../../domain/time/dateText';
+import { dateIn, newestFirst } from '../../domain/time/days';
 import { useNewestMonths } from '../../hooks/useNewestMonths';
 import { open } from '../../routes/routes';
 import { useDiary } from '../../store/diaryStore';
+import { counted } from '../../wording/words';
 
 const SOURCES = ['sleepEntries'] as const;
 

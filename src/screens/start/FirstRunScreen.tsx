@@ -1,17 +1,17 @@
 import { type ReactElement, useState } from 'react';
 
-import { Button } from '../../components/Button';
-import { Card } from '../../components/layout';
-import { Page } from '../../components/Page';
-import { NumberField } from '../../components/Stepper';
-import { shieldLastTap } from '../../components/TapShield';
-import { Text } from '../../components/Text';
-import { RestoreButton } from '../../components/RestoreButton';
-import { BUDGET } from '../../domain/settings';
-import { readWhole } from '../../domain/typed';
-import { DISCLAIMER } from '../../domain/words';
+import { Page } from '../../components/diary/Page';
+import { RestoreButton } from '../../components/diary/RestoreButton';
+import { NumberField } from '../../components/forms/Stepper';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/layout';
+import { shieldLastTap } from '../../components/ui/TapShield';
+import { Text } from '../../components/ui/Text';
+import { BUDGET } from '../../domain/records/settings';
+import { readWhole } from '../../domain/time/typed';
 import { useForm } from '../../hooks/useForm';
 import { finishFirstRun } from '../../store/wholeDiary';
+import { DISCLAIMER } from '../../wording/words';
 
 function BudgetStep(): ReactElement {
   const form = useForm(() => ({ defaultBudget: `${BUDGET.default}` }));

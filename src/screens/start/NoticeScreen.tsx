@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { Card } from '../../components/layout';
-import { Page } from '../../components/Page';
-import { Text } from '../../components/Text';
+import { Page } from '../../components/diary/Page';
+import { Card } from '../../components/ui/layout';
+import { Text } from '../../components/ui/Text';
 
 const NOTICES = {
   elsewhere: [

@@ -1,19 +1,19 @@
 import { type ReactElement, useEffect, useState } from 'react';
 
-import { Button } from '../../components/Button';
-import { FieldError } from '../../components/Field';
-import { Card } from '../../components/layout';
-import { Page } from '../../components/Page';
-import { Text } from '../../components/Text';
-import { RestoreButton } from '../../components/RestoreButton';
-import { DeleteAllButton } from '../../components/DeleteAllButton';
+import { DeleteAllButton } from '../../components/diary/DeleteAllButton';
+import { Page } from '../../components/diary/Page';
+import { RestoreButton } from '../../components/diary/RestoreButton';
+import { FieldError } from '../../components/forms/Field';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/layout';
+import { Text } from '../../components/ui/Text';
 import { stampText } from '../../device/clockFormat';
-import { lostRecordsText } from '../../domain/gaps';
-import type { Gap } from '../../domain/records';
+import type { Gap } from '../../domain/records/records';
 import type { Trouble } from '../../storage/openStorage';
 import { useDiary } from '../../store/diaryStore';
 import { carryOn, findDamage, tryAgain } from '../../store/recovery';
 import { attempt, showError, showToast } from '../../store/toast';
+import { lostRecordsText } from '../../wording/losses';
 
 interface Words {
   heading: string;

@@ -1,27 +1,28 @@
 import { type ReactElement, useDeferredValue, useRef, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
-import { overspendQuestion } from '../../components/ask';
-import { Button } from '../../components/Button';
-import { Segmented } from '../../components/choices';
-import { GapNotice } from '../../components/GapNotice';
-import { LongList } from '../../components/LongList';
-import { Screen, useGoBack } from '../../components/Screen';
-import { Hint } from '../../components/Text';
-import { Input } from '../../components/TextField';
-import { MomentFields, readMoment, typedNow } from '../../components/timeFields';
-import { byCategory, searchActivities } from '../../domain/libraries';
-import { present } from '../../domain/lists';
-import type { ActivityType } from '../../domain/records';
-import { balanceOn } from '../../domain/spoons';
-import { datesMeantBy } from '../../domain/typed';
-import { dayText, signed } from '../../domain/words';
+import { GapNotice } from '../../components/diary/GapNotice';
+import { LongList } from '../../components/diary/LongList';
+import { Screen, useGoBack } from '../../components/diary/Screen';
+import { Input } from '../../components/forms/TextField';
+import { MomentFields, readMoment, typedNow } from '../../components/forms/timeFields';
+import { overspendQuestion } from '../../components/overlays/ask';
+import { Button } from '../../components/ui/Button';
+import { Segmented } from '../../components/ui/choices';
+import { Hint } from '../../components/ui/Text';
+import { withoutBlanks } from '../../domain/lists';
+import { byCategory, searchActivities } from '../../domain/records/libraries';
+import type { ActivityType } from '../../domain/records/records';
+import { balanceOn } from '../../domain/spoons/spoons';
+import { dayText } from '../../domain/time/dateText';
+import { datesMeantBy } from '../../domain/time/typed';
 import { useForm } from '../../hooks/useForm';
 import { useLoaded } from '../../hooks/useLoaded';
 import { open } from '../../routes/routes';
 import { type Undo, useDiary } from '../../store/diaryStore';
 import { activityNow, planActivity, spendSpoons } from '../../store/spoons';
 import { showToast } from '../../store/toast';
+import { signed } from '../../wording/words';
 import { PickerRow } from './PickerRow';
 
 const MODES = [
@@ -33,7 +34,8 @@ const BALANCE_SOURCES = ['activityEntries', 'dayBudgets'] as const;
 
 export function ActivityPickerScreen(): ReactElement {
   const goBack = useGoBack();
-  const [diary, today] = [useDiary((state) => state.diary), useDiary((state) => state.today)];
+  const diary = useDiary((state) => state.diary);
+  const today = useDiary((state) => state.today);
   const [mode, setMode] = useState<(typeof MODES)[number][0]>('now');
   const [search, setSearch] = useState('');
   const [costs, setCosts] = useState<Record<string, number>>({});
@@ -47,7 +49,7 @@ export function ActivityPickerScreen(): ReactElement {
   const available = known ? remaining - (mode === 'plan' ? planned : 0) : null;
   // After a save the screen closes before its rows need to be redrawn.
   const shownAvailable = useDeferredValue(available);
-  const status = present([
+  const status = withoutBlanks([
     date !== today && dayText(date, today),
     `${signed(remaining)} of ${budget} remaining`,
     date === today && planned > 0 && `${planned} planned`,

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '../../components/Button';
-import { whenText } from '../../components/doseWords';
-import { ButtonRow, Card } from '../../components/layout';
-import { Hint } from '../../components/Text';
-import { dateAt } from '../../domain/days';
+import { whenText } from '../../components/doses/doseWords';
+import { Button } from '../../components/ui/Button';
+import { ButtonRow, Card } from '../../components/ui/layout';
+import { Hint } from '../../components/ui/Text';
+import { dateAt } from '../../domain/time/days';
 import { open } from '../../routes/routes';
 import { useDiary } from '../../store/diaryStore';
 import { endCrash } from '../../store/entries';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/layout';
+import { Button } from '../../components/ui/Button';
+import { ButtonRow } from '../../components/ui/layout';
 import { useDiary } from '../../store/diaryStore';
 import { logActivity } from './logActivity';
 

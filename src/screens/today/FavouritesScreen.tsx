@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { ListGap } from '../../components/GapNotice';
-import { Rows, Section } from '../../components/layout';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { Tick } from '../../components/Toggle';
-import { byCategory, FAVOURITES_LIMIT } from '../../domain/libraries';
-import { spoonsText } from '../../report/sentences';
+import { ListGap } from '../../components/diary/GapNotice';
+import { Screen } from '../../components/diary/Screen';
+import { Rows, Section } from '../../components/ui/layout';
+import { Text } from '../../components/ui/Text';
+import { Tick } from '../../components/ui/Toggle';
+import { byCategory, FAVOURITES_LIMIT } from '../../domain/records/libraries';
 import { useDiary } from '../../store/diaryStore';
 import { saveActivityType } from '../../store/libraries';
 import { attempt } from '../../store/toast';
+import { spoonsText } from '../../wording/sentences';
 
 export function FavouritesScreen(): ReactElement {
   const types = useDiary((state) => state.diary.activityTypes).filter((type) => !type.hidden);

@@ -1,18 +1,20 @@
 import type { ReactElement } from 'react';
 
-import { DoseList } from '../../components/DoseCard';
-import { doseStatusText } from '../../components/doseWords';
-import { Section } from '../../components/layout';
-import { Hint } from '../../components/Text';
+import { DoseList } from '../../components/doses/DoseCard';
+import { doseStatusText } from '../../components/doses/doseWords';
+import { Section } from '../../components/ui/layout';
+import { Hint } from '../../components/ui/Text';
 import { timeText } from '../../device/clockFormat';
-import { dateAt } from '../../domain/days';
-import { dosesOfTheDay, nextDoses } from '../../domain/doseDay';
-import { doseTitle, isOpen, shownTime } from '../../domain/doses';
-import { dayText, listText } from '../../domain/words';
+import { dosesOfTheDay, nextDoses } from '../../domain/medications/doseDay';
+import { doseTitle, isOpen, shownTime } from '../../domain/medications/doses';
+import { dayText } from '../../domain/time/dateText';
+import { dateAt } from '../../domain/time/days';
 import { useDiary } from '../../store/diaryStore';
+import { listText } from '../../wording/words';
 
 export function NextDoses(): ReactElement | null {
-  const [doses, now] = [useDiary((state) => state.doses), useDiary((state) => state.now)];
+  const doses = useDiary((state) => state.doses);
+  const now = useDiary((state) => state.now);
   const shown = nextDoses(doses, now);
   const earlier = dosesOfTheDay(doses, now).filter(
     (dose) => !isOpen(dose) && !shown.includes(dose),

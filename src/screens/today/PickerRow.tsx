@@ -1,12 +1,12 @@
 import { memo, type ReactElement } from 'react';
 
-import { Button } from '../../components/Button';
-import { NumberGrid } from '../../components/NumberGrid';
-import { Row } from '../../components/Row';
-import { openSheet } from '../../components/sheets';
-import { Hint } from '../../components/Text';
-import type { ActivityType } from '../../domain/records';
-import { signed } from '../../domain/words';
+import { NumberGrid } from '../../components/forms/NumberGrid';
+import { openSheet } from '../../components/overlays/sheets';
+import { Button } from '../../components/ui/Button';
+import { Row } from '../../components/ui/Row';
+import { Hint } from '../../components/ui/Text';
+import type { ActivityType } from '../../domain/records/records';
+import { signed } from '../../wording/words';
 
 interface Props {
   type: ActivityType;

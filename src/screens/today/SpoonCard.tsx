@@ -2,19 +2,20 @@ import type { ReactElement } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { spoonMeter } from '../../charts/spoons';
-import { Button } from '../../components/Button';
-import { Chart, useCardCanvas } from '../../components/Chart';
-import { ButtonRow, Card } from '../../components/layout';
-import { Hint, Text } from '../../components/Text';
+import { Button } from '../../components/ui/Button';
+import { Chart, useCardCanvas } from '../../components/ui/Chart';
+import { ButtonRow, Card } from '../../components/ui/layout';
+import { Hint, Text } from '../../components/ui/Text';
 import { timeText } from '../../device/clockFormat';
-import { dateAt } from '../../domain/days';
-import { present } from '../../domain/lists';
-import { balanceOn, isLow } from '../../domain/spoons';
-import { signed, weekdayDate } from '../../domain/words';
+import { withoutBlanks } from '../../domain/lists';
+import { balanceOn, isLow } from '../../domain/spoons/spoons';
+import { weekdayDate } from '../../domain/time/dateText';
+import { dateAt } from '../../domain/time/days';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { open } from '../../routes/routes';
 import { useDiary } from '../../store/diaryStore';
 import { useSetting } from '../../store/settings';
+import { signed } from '../../wording/words';
 import { editTodaysBudget } from './editBudget';
 
 function Meter(): ReactElement {
@@ -34,7 +35,7 @@ function Meter(): ReactElement {
       </Text>
       <Chart drawing={spoonMeter(balance, width, low)} />
       <Hint>
-        {present([
+        {withoutBlanks([
           `Budget ${budget}`,
           `Used ${used}`,
           planned > 0 && `${planned} more planned`,

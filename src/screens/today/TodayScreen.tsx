@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { AfterFirstFrame } from '../../components/AfterFirstFrame';
-import { GapNotice, ListGap } from '../../components/GapNotice';
-import { GoalCard } from '../../components/GoalCard';
-import { Section } from '../../components/layout';
-import { Screen } from '../../components/Screen';
-import { SymptomButtons } from '../../components/SymptomButtons';
-import { isDone, progressIn } from '../../domain/goals';
+import { GapNotice, ListGap } from '../../components/diary/GapNotice';
+import { GoalCard } from '../../components/diary/GoalCard';
+import { Screen } from '../../components/diary/Screen';
+import { SymptomButtons } from '../../components/diary/SymptomButtons';
+import { AfterFirstFrame } from '../../components/ui/AfterFirstFrame';
+import { Section } from '../../components/ui/layout';
+import { isDone, progressIn } from '../../domain/records/goals';
 import { useDiary } from '../../store/diaryStore';
 import { CrashCard } from './CrashCard';
 import { FavouriteButtons } from './FavouriteButtons';

@@ -1,22 +1,22 @@
 import { memo, type ReactElement, useDeferredValue } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { ActivityRow } from '../../components/ActivityRow';
-import { ask } from '../../components/ask';
-import { Button } from '../../components/Button';
-import { ListGap } from '../../components/GapNotice';
-import { Card, Rows, Section } from '../../components/layout';
-import { Row } from '../../components/Row';
-import { shieldLastTap } from '../../components/TapShield';
-import { Text } from '../../components/Text';
-import { newestFirst } from '../../domain/days';
-import { remove } from '../../domain/edits';
-import { nameFinder } from '../../domain/libraries';
-import type { ActivityEntry, Plan } from '../../domain/records';
-import { spoonsText } from '../../report/sentences';
+import { ActivityRow } from '../../components/diary/ActivityRow';
+import { ListGap } from '../../components/diary/GapNotice';
+import { ask } from '../../components/overlays/ask';
+import { Button } from '../../components/ui/Button';
+import { Card, Rows, Section } from '../../components/ui/layout';
+import { Row } from '../../components/ui/Row';
+import { shieldLastTap } from '../../components/ui/TapShield';
+import { Text } from '../../components/ui/Text';
+import { remove } from '../../domain/records/edits';
+import { nameFinder } from '../../domain/records/libraries';
+import type { ActivityEntry, Plan } from '../../domain/records/records';
+import { newestFirst } from '../../domain/time/days';
 import { open } from '../../routes/routes';
 import { save, useDiary } from '../../store/diaryStore';
 import { attempt } from '../../store/toast';
+import { spoonsText } from '../../wording/sentences';
 import { logActivity } from './logActivity';
 
 function PlanRow({ plan, name }: { plan: Plan; name: string }): ReactElement {
@@ -84,7 +84,8 @@ export function TodaysActivities(): ReactElement {
     useShallow(({ diary, today }) => diary.plans.filter(({ date }) => date === today)),
   );
   // The meter is drawn first, and this list a moment later.
-  const [shownEntries, shownPlans] = [useDeferredValue(entries), useDeferredValue(plans)];
+  const shownEntries = useDeferredValue(entries);
+  const shownPlans = useDeferredValue(plans);
   return (
     <Section title="Today's activities">
       <Entries entries={shownEntries} plans={shownPlans} />

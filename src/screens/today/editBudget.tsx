@@ -1,7 +1,7 @@
-import { BudgetSheet } from '../../components/BudgetSheet';
-import { Button } from '../../components/Button';
-import { openSheet } from '../../components/sheets';
-import { budgetOn, defaultBudgetOn } from '../../domain/spoons';
+import { BudgetSheet } from '../../components/diary/BudgetSheet';
+import { openSheet } from '../../components/overlays/sheets';
+import { Button } from '../../components/ui/Button';
+import { budgetOn, defaultBudgetOn } from '../../domain/spoons/spoons';
 import { useDiary } from '../../store/diaryStore';
 import { resetTodaysBudget, setTodaysBudget } from '../../store/spoons';
 import { attempt } from '../../store/toast';

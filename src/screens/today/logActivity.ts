@@ -1,5 +1,5 @@
-import { overspendQuestion } from '../../components/ask';
-import type { Plan } from '../../domain/records';
+import { overspendQuestion } from '../../components/overlays/ask';
+import type { Plan } from '../../domain/records/records';
 import { activityNow, spendSpoons } from '../../store/spoons';
 import { attempt } from '../../store/toast';
 

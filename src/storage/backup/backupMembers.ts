@@ -1,4 +1,4 @@
-import { LIST_COLLECTIONS, type ListCollection } from '../../domain/records';
+import { LIST_COLLECTIONS, type ListCollection } from '../../domain/records/records';
 import { fileText } from './fileText';
 import { type BackupSource, type OnProgress, refuse } from './format';
 import { type Member, membersIn } from './members';

@@ -1,12 +1,12 @@
 // The second reading of a file: hands its records over a batch at a time.
-import { factsOf } from '../../domain/collections';
+import { factsOf } from '../../domain/records/collections';
 import {
   type Collection,
   COLLECTIONS,
   type DoseEvent,
   type Records,
   recordsOf,
-} from '../../domain/records';
+} from '../../domain/records/records';
 import type { RecordBatch } from '../writeVolume';
 import { backupMembers, isList } from './backupMembers';
 import type { CheckedBackup } from './checkBackup';

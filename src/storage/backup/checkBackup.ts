@@ -1,10 +1,10 @@
 // The first reading of a file: checks all of it, and keeps only its small collections.
-import { missingBuiltIns } from '../../domain/builtIns';
-import { factsOf, keyOf, OWNERS } from '../../domain/collections';
-import { type Extent, extentOf, mergeExtents, NO_EXTENT } from '../../domain/extent';
-import { stamp } from '../../domain/fields';
 import { InputError } from '../../domain/inputError';
 import { indexById } from '../../domain/lists';
+import { missingBuiltIns } from '../../domain/records/builtIns';
+import { factsOf, keyOf, OWNERS } from '../../domain/records/collections';
+import { type Extent, extentOf, mergeExtents, NO_EXTENT } from '../../domain/records/extent';
+import { stamp } from '../../domain/records/fields';
 import {
   blankDiary,
   type Diary,
@@ -12,8 +12,8 @@ import {
   type ListCollection,
   type Records,
   type SymptomEntry,
-} from '../../domain/records';
-import { ReferenceTally } from '../../domain/references';
+} from '../../domain/records/records';
+import { ReferenceTally } from '../../domain/records/references';
 import { backupMembers, isList } from './backupMembers';
 import { checkAt } from './faults';
 import { type BackupSource, type OnProgress, refuse } from './format';

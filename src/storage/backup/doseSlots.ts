@@ -1,6 +1,6 @@
-import { clockIn, dateIn, momentOf } from '../../domain/days';
-import { schedulesOf, slotsOf } from '../../domain/doses';
-import type { Diary, DoseEvent } from '../../domain/records';
+import { schedulesOf, slotsOf } from '../../domain/medications/doses';
+import type { Diary, DoseEvent } from '../../domain/records/records';
+import { clockIn, dateIn, momentOf } from '../../domain/time/days';
 
 /** Gives an event with no slot to the clock time written in it. */
 export function slotFiller(diary: Diary): (event: DoseEvent) => DoseEvent {

@@ -1,5 +1,5 @@
 import { InputError } from '../../domain/inputError';
-import type { Collection } from '../../domain/records';
+import type { Collection } from '../../domain/records/records';
 import { refuse } from './format';
 
 /** Runs a check on a record, and says where in the file it failed. Records count from 1. */

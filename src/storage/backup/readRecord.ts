@@ -1,8 +1,8 @@
 // One record of a file, as the current format has it.
-import { factsOf } from '../../domain/collections';
-import { dateIn } from '../../domain/days';
-import { checked } from '../../domain/fields';
-import { type Collection, type Records, schemaOf } from '../../domain/records';
+import { factsOf } from '../../domain/records/collections';
+import { checked } from '../../domain/records/fields';
+import { type Collection, type Records, schemaOf } from '../../domain/records/records';
+import { dateIn } from '../../domain/time/days';
 import { isRawFields, migrateRecord } from '../migrations';
 
 /** Other tools write a space for the T, or an offset without its colon. */

@@ -1,16 +1,16 @@
 // The rules that a record must keep beyond its schema.
-import { requireCrashInOrder } from '../../domain/crashes';
-import { slotsOf } from '../../domain/doses';
 import { InputError } from '../../domain/inputError';
-import { requireRating } from '../../domain/libraries';
+import { slotsOf } from '../../domain/medications/doses';
+import { requireCrashInOrder } from '../../domain/records/crashes';
+import { requireRating } from '../../domain/records/libraries';
 import type {
   Collection,
   Medication,
   Records,
   SymptomEntry,
   SymptomType,
-} from '../../domain/records';
-import { requireSleepInOrder } from '../../domain/sleep';
+} from '../../domain/records/records';
+import { requireSleepInOrder } from '../../domain/records/sleep';
 import { checkAt } from './faults';
 
 function requireDistinctSlots(medication: Medication): void {

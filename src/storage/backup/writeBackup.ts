@@ -1,15 +1,15 @@
 // Writes the diary out one stored document at a time, with one record on each line.
-import { keyOf } from '../../domain/collections';
 import { Failure } from '../../domain/failures';
+import { keyOf } from '../../domain/records/collections';
 import {
   type Collection,
   type Gap,
   LIST_COLLECTIONS,
   type ListCollection,
   type Records,
-} from '../../domain/records';
-import { isOwner, ReferenceTally } from '../../domain/references';
-import { FIRST_RUN_SETTINGS } from '../../domain/settings';
+} from '../../domain/records/records';
+import { isOwner, ReferenceTally } from '../../domain/records/references';
+import { FIRST_RUN_SETTINGS } from '../../domain/records/settings';
 import type { DocumentName } from '../documents';
 import { CURRENT_FORMAT } from '../migrations';
 import { gapFor } from '../readDocument';

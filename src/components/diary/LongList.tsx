@@ -1,0 +1,113 @@
+import { type ReactElement, type ReactNode, useCallback, useEffect, useRef } from 'react';
+import { FlatList, View } from 'react-native';
+
+import type { Collection } from '../../domain/records/records';
+import type { NewestMonths } from '../../hooks/useNewestMonths';
+import { themedStyles } from '../../theme/themedStyles';
+import { radius, space } from '../../theme/tokens';
+import { Button } from '../ui/Button';
+import { RevealContext } from '../ui/Scroller';
+import { Heading, Text } from '../ui/Text';
+import { ListGap, useLostRecords } from './GapNotice';
+import { pageStyles } from './Page';
+
+const SCREENFUL = 12;
+
+interface Props<Item> extends Partial<Omit<NewestMonths, 'since'>> {
+  /** A string is a heading. */
+  items: readonly (Item | string)[];
+  keyOf: (item: Item) => string;
+  renderRow: (item: Item) => ReactElement;
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** The collections listed, so that a loss in any of them is shown. */
+  sources: readonly Collection[];
+  empty: string;
+}
+
+/** Draws only the rows near the screen, and asks for earlier ones as the end comes near. */
+export function LongList<Item>({
+  items,
+  keyOf,
+  renderRow,
+  header,
+  footer,
+  sources,
+  empty,
+  loading,
+  showEarlier,
+}: Props<Item>): ReactElement {
+  const styles = useStyles();
+  const hasGap = useLostRecords(sources) !== '';
+  const list = useRef<FlatList<Item | string>>(null);
+  // Any field with a message is in the header.
+  const showHeader = useCallback(
+    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+    [],
+  );
+  // A list too short to scroll never reaches its end.
+  useEffect(() => {
+    if (items.length < SCREENFUL) showEarlier?.();
+  });
+  const isRow = (index: number): boolean => typeof items[index] === 'object';
+  return (
+    <FlatList
+      ref={list}
+      keyboardShouldPersistTaps="handled"
+      data={items}
+      keyExtractor={(item) => (typeof item === 'string' ? item : keyOf(item))}
+      renderItem={({ item, index }) =>
+        typeof item === 'string' ? (
+          <Heading size="label" tone="muted" style={styles.heading}>
+            {item}
+          </Heading>
+        ) : (
+          <View
+            collapsable={false}
+            style={[
+              styles.row,
+              !isRow(index - 1) && styles.first,
+              !isRow(index + 1) && styles.last,
+            ]}
+          >
+            {renderRow(item)}
+          </View>
+        )
+      }
+      initialNumToRender={SCREENFUL}
+      maxToRenderPerBatch={8}
+      windowSize={5}
+      onEndReached={showEarlier}
+      contentContainerStyle={[pageStyles.content, styles.content]}
+      ListHeaderComponent={
+        header || hasGap ? (
+          <View style={styles.header}>
+            <RevealContext value={showHeader}>{header}</RevealContext>
+            <ListGap sources={sources} />
+          </View>
+        ) : null
+      }
+      ListEmptyComponent={
+        loading || showEarlier || hasGap ? null : (
+          <Text tone="muted" style={styles.heading}>
+            {empty}
+          </Text>
+        )
+      }
+      ListFooterComponent={
+        <View style={styles.heading}>
+          {showEarlier ? <Button look="link" label="Show earlier" onPress={showEarlier} /> : footer}
+        </View>
+      }
+    />
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  content: { gap: 0 },
+  header: { gap: space.md, paddingBottom: space.sm },
+  heading: { paddingTop: space.md, paddingBottom: space.sm },
+  row: { marginBottom: 1, overflow: 'hidden', backgroundColor: palette.surface },
+  first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+}));

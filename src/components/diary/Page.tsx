@@ -1,0 +1,92 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { themedStyles } from '../../theme/themedStyles';
+import { PAGE_WIDTH, space } from '../../theme/tokens';
+import { useSheets } from '../overlays/sheets';
+import { Toast } from '../overlays/Toast';
+import { Scroller } from '../ui/Scroller';
+import { Heading } from '../ui/Text';
+
+export interface PageProps {
+  title: string;
+  children: ReactNode;
+  /** Stays in reach below the content, and above the keyboard. */
+  footer?: ReactNode;
+  /** Set when the content is a list that scrolls by itself. */
+  isList?: boolean;
+}
+
+interface FrameProps {
+  leading?: ReactNode;
+  banner?: ReactNode;
+  toast?: ReactNode;
+}
+
+export function PageToast(): ReactElement | null {
+  return useSheets((state) => state.stack.length > 0) ? null : <Toast />;
+}
+
+/** The frame of every screen: title bar, content, toast and footer, clear of the system bars. */
+export function Page({
+  title,
+  children,
+  footer,
+  isList,
+  leading,
+  banner,
+  toast = <PageToast />,
+}: PageProps & FrameProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      <View style={[styles.header, { paddingTop: insets.top + space.xs }]}>
+        {leading}
+        <Heading aria-level={1} size="title" style={styles.title}>
+          {title}
+        </Heading>
+      </View>
+      {banner}
+      <View style={styles.body}>
+        {isList ? children : <Scroller contentStyle={pageStyles.content}>{children}</Scroller>}
+        <View style={styles.toast}>{toast}</View>
+      </View>
+      <View
+        collapsable={false}
+        style={[footer ? styles.footer : null, { paddingBottom: insets.bottom }]}
+      >
+        {footer ? <View style={[pageStyles.content, styles.footerContent]}>{footer}</View> : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+export const pageStyles = StyleSheet.create({
+  // The room at the foot lets the last control scroll clear of a toast.
+  content: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: PAGE_WIDTH,
+    padding: space.lg,
+    paddingBottom: 88,
+    gap: space.md,
+  },
+});
+
+const useStyles = themedStyles((palette) => ({
+  page: { flex: 1, backgroundColor: palette.background },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 56,
+    padding: space.xs,
+    backgroundColor: palette.surface,
+  },
+  title: { flex: 1, marginHorizontal: space.md },
+  body: { flex: 1 },
+  toast: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  footer: { backgroundColor: palette.surface },
+  footerContent: { paddingTop: space.sm, paddingBottom: space.sm, gap: space.sm },
+}));

@@ -1,0 +1,61 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useRef } from 'react';
+
+import type { Form } from '../../hooks/useForm';
+import { Screen, useGoBack } from '../diary/Screen';
+import { askToDelete, askToDiscard } from '../overlays/ask';
+import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/layout';
+
+interface Props<Draft> {
+  title: string;
+  form: Form<Draft>;
+  onSave: () => Promise<unknown>;
+  /** Set for a record that exists and can be deleted. */
+  deletion?: { what: string; run: () => Promise<unknown> };
+  /** Set when leaving loses nothing, because the draft is kept as it is typed. */
+  keepsDraft?: boolean;
+  children: ReactNode;
+}
+
+/** A form with a Cancel and Save footer. It asks before losing changes, and closes once saved. */
+export function FormScreen<Draft>({
+  title,
+  form,
+  onSave,
+  deletion,
+  keepsDraft,
+  children,
+}: Props<Draft>): ReactElement {
+  const navigation = useNavigation();
+  const goBack = useGoBack();
+  const finished = useRef(false);
+  usePreventRemove(form.changed && !keepsDraft, async ({ data }) => {
+    if (finished.current || (await askToDiscard())) navigation.dispatch(data.action);
+  });
+  const finish = async (action: () => Promise<unknown>): Promise<void> => {
+    if (finished.current || !(await form.submit(action))) return;
+    finished.current = true;
+    goBack();
+  };
+
+  const footer = (
+    <ButtonRow>
+      <Button look="outline" label={keepsDraft ? 'Close' : 'Cancel'} onPress={goBack} />
+      <Button look="main" label="Save" aria-busy={form.busy} onPress={() => finish(onSave)} />
+    </ButtonRow>
+  );
+  return (
+    <Screen title={title} footer={footer}>
+      {children}
+      {deletion && (
+        <Button
+          look="link"
+          icon="trash-2"
+          label={`Delete ${deletion.what}`}
+          onPress={async () => (await askToDelete(deletion.what)) && finish(deletion.run)}
+        />
+      )}
+    </Screen>
+  );
+}

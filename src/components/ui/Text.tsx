@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, type TextProps } from 'react-native';
+import { Text as PaperText } from 'react-native-paper';
+
+import { themedStyles } from '../../theme/themedStyles';
+import { typeScale } from '../../theme/tokens';
+
+export type Tone = 'text' | 'muted' | 'accent' | 'warm' | 'onButton';
+
+interface Props extends TextProps {
+  size?: keyof typeof typeScale;
+  tone?: Tone;
+}
+
+export function Text({
+  size = 'body',
+  tone = 'text',
+  style,
+  children,
+  ...rest
+}: Props): ReactElement {
+  const tones = useTones();
+  return (
+    // Unlike View, React Native's Text does not turn aria-live into Android's live region.
+    <PaperText
+      {...rest}
+      accessibilityLiveRegion={rest['aria-live'] === 'polite' ? 'polite' : undefined}
+      style={[sizes[size], tones[tone], style]}
+    >
+      {children}
+    </PaperText>
+  );
+}
+
+/** Small print. */
+export const Hint = (props: TextProps): ReactElement => (
+  <Text size="small" tone="muted" {...props} />
+);
+
+export const Heading = (props: Props): ReactElement => (
+  <Text role="heading" aria-level={2} size="strong" {...props} />
+);
+
+const sizes = StyleSheet.create(typeScale);
+
+const useTones = themedStyles(({ text, muted, accent, warm, onButton }) => ({
+  text: { color: text },
+  muted: { color: muted },
+  accent: { color: accent },
+  warm: { color: warm },
+  onButton: { color: onButton },
+}));

@@ -1,0 +1,217 @@
+// Doses follow from the schedule. Only answers are stored.
+import { compareText, groupBy } from '../lists';
+import { gapsIn, touches } from '../records/gaps';
+import { UNNAMED } from '../records/libraries';
+import type { Diary, DoseEvent, Medication, PastSchedule } from '../records/records';
+import {
+  type Clock,
+  clockAt,
+  clockIn,
+  dateAt,
+  dateIn,
+  type DateKey,
+  type DateRange,
+  datesOf,
+  HOUR,
+  isWithin,
+  momentOf,
+  shiftDate,
+  type Stamp,
+  stampAt,
+  weekdayOf,
+} from '../time/days';
+
+export const LAPSES_AFTER = 12 * HOUR;
+
+export const DOSE_SOURCES = ['medications', 'pastSchedules', 'doseEvents'] as const;
+
+export type DoseDiary = Pick<Diary, (typeof DOSE_SOURCES)[number]> & Partial<Pick<Diary, 'gaps'>>;
+export type Schedule = Pick<
+  Medication,
+  'name' | 'dose' | 'times' | 'slots' | 'weekdays' | 'since' | 'until'
+>;
+
+export interface Dose {
+  /** Medication, slot and date: there is one dose for each. */
+  key: string;
+  medicationId: string;
+  /** Absent on a dose taken as needed. */
+  slot?: string;
+  date: DateKey;
+  time: Clock;
+  dueAt: number;
+  name: string;
+  dose: string;
+  /** `unknown` takes the place of `missed` where the answer may have been lost. */
+  status: DoseEvent['status'] | 'unknown';
+  event?: DoseEvent;
+  /** Its month lost dose records, so it is outside adherence. */
+  uncounted?: boolean;
+}
+
+export const slotKey = (medicationId: string, slot: string): string => `${medicationId}/${slot}`;
+export const doseKey = (slot: string, date: DateKey): string => `${slot}/${date}`;
+export const dateInDoseKey = (key: string): DateKey => key.slice(-10);
+
+export const slotsOf = (schedule: Schedule): { slot: string; time: Clock }[] =>
+  schedule.times.map((time, index) => ({ slot: schedule.slots?.[index] ?? time, time }));
+
+export const isAnswered = ({ status }: Pick<Dose, 'status'>): boolean =>
+  status === 'taken' || status === 'skipped';
+
+export const isOpen = ({ status }: Dose): boolean => status === 'pending' || status === 'snoozed';
+
+export const snoozedUntil = ({ event }: Dose): number | null =>
+  event?.status === 'snoozed' && event.snoozeUntil ? Date.parse(event.snoozeUntil) : null;
+
+/** Its snooze has not yet run out. */
+export const isSnoozing = (dose: Dose, now: number): boolean => (snoozedUntil(dose) ?? 0) > now;
+
+/** What "mark as taken" can act on, missed doses included. */
+export const dueUnanswered = (doses: readonly Dose[], now: number): Dose[] =>
+  doses.filter((dose) => !isAnswered(dose) && dose.dueAt <= now);
+
+export const doseTitle = ({ name, dose }: { name: string; dose: string }): string =>
+  dose ? `${name} ${dose}` : name;
+
+export const pastSchedulesOf = (diary: DoseDiary, medication: Medication): PastSchedule[] =>
+  diary.pastSchedules
+    .filter((schedule) => schedule.medicationId === medication.id)
+    .sort((a, b) => a.order - b.order);
+
+/** Every schedule that a medication has had, oldest first. */
+export function schedulesOf(diary: DoseDiary, medication: Medication): Schedule[] {
+  const past = pastSchedulesOf(diary, medication);
+  return medication.active || medication.until ? [...past, medication] : past;
+}
+
+/**
+ * When a schedule changed, by the clock that doses follow. A change made in another time zone
+ * counts at its written clock time, so that travel neither adds nor removes past doses.
+ */
+function onLocalClock(stamp: Stamp): number {
+  const moment = Date.parse(stamp);
+  if (stamp.endsWith('Z') || stampAt(moment).slice(-6) === stamp.slice(-6)) return moment;
+  return momentOf(dateIn(stamp), clockIn(stamp)) + (moment % 60_000);
+}
+
+interface Span {
+  schedule: Schedule;
+  slots: { slot: string; time: Clock }[];
+  start: number;
+  /** Set when no schedule follows at once: a pause or a stop. */
+  stop: number;
+}
+
+function spansNear(schedules: Schedule[], range: DateRange): Span[] {
+  const from = shiftDate(range.from, -1);
+  const to = shiftDate(range.to, 1);
+  return schedules.flatMap((schedule, index) => {
+    const { since, until } = schedule;
+    if (dateIn(since) > to || (until && dateIn(until) < from)) return [];
+    const stop = until && schedules[index + 1]?.since !== until ? onLocalClock(until) : Infinity;
+    return [{ schedule, slots: slotsOf(schedule), start: onLocalClock(since), stop }];
+  });
+}
+
+interface Placed {
+  schedule: Schedule;
+  time: Clock;
+  dueAt: number;
+}
+
+/** Replays the changes of schedule over one date. None touches a dose that was already due. */
+function placeSlots(spans: Span[], date: DateKey, weekday: number): Map<string, Placed> {
+  const placed = new Map<string, Placed>();
+  for (const { schedule, slots, start, stop } of spans) {
+    const wanted = schedule.weekdays.includes(weekday) ? slots : [];
+    placed.forEach(({ dueAt }, slot) => {
+      if (dueAt > start && !wanted.some((other) => other.slot === slot)) placed.delete(slot);
+    });
+    for (const { slot, time } of wanted) {
+      const before = placed.get(slot);
+      if (before && before.dueAt <= start) continue;
+      const dueAt = momentOf(date, time);
+      if (dueAt >= start) placed.set(slot, { schedule, time, dueAt });
+      else if (before) placed.set(slot, { ...before, schedule });
+    }
+    placed.forEach(({ dueAt }, slot) => dueAt > stop && placed.delete(slot));
+  }
+  return placed;
+}
+
+function statusAt(now: number, dueAt: number, event?: DoseEvent): Dose['status'] {
+  const stored = event?.status ?? 'pending';
+  return !isAnswered({ status: stored }) && now >= dueAt + LAPSES_AFTER ? 'missed' : stored;
+}
+
+/** Of two records for one dose, an answer stands over none, and a later over an earlier. */
+const weightOf = (event: DoseEvent): number =>
+  isAnswered(event) ? Date.parse(event.actedAt ?? event.scheduledAt) : 0;
+
+function recordedDose(event: DoseEvent, named: Schedule | undefined, now: number): Dose {
+  const { medicationId, slot, scheduledAt } = event;
+  const date = dateIn(scheduledAt);
+  const dueAt = Date.parse(scheduledAt);
+  return {
+    key: doseKey(slotKey(medicationId, slot ?? event.id), date),
+    medicationId,
+    slot,
+    date,
+    time: clockIn(scheduledAt),
+    dueAt,
+    name: event.name ?? named?.name ?? UNNAMED,
+    dose: event.dose ?? named?.dose ?? '',
+    status: statusAt(now, dueAt, event),
+    event,
+  };
+}
+
+/**
+ * A dose in a month that lost records. The answers that survive are not counted either, since
+ * without the doses that had none they would flatter the figure. Today's still count.
+ */
+function withAnswersLost(dose: Dose, today: DateKey): Dose {
+  if (dose.status === 'missed') return { ...dose, status: 'unknown', uncounted: true };
+  return dose.date < today ? { ...dose, uncounted: true } : dose;
+}
+
+/** Every dose dated in the range, scheduled or recorded, in the order that they fall due. */
+export function dosesIn(diary: DoseDiary, range: DateRange, now: number): Dose[] {
+  const doses = new Map<string, Dose>();
+  const dates = datesOf(range).map((date) => ({ date, weekday: weekdayOf(date) }));
+  for (const medication of diary.medications) {
+    const spans = spansNear(schedulesOf(diary, medication), range);
+    if (!spans.length) continue;
+    for (const { date, weekday } of dates) {
+      placeSlots(spans, date, weekday).forEach(({ schedule, time, dueAt }, slot) => {
+        const key = doseKey(slotKey(medication.id, slot), date);
+        const { name, dose } = schedule;
+        const status = statusAt(now, dueAt);
+        const medicationId = medication.id;
+        doses.set(key, { key, medicationId, slot, date, time, dueAt, name, dose, status });
+      });
+    }
+  }
+
+  const events = diary.doseEvents.filter((event) => isWithin(dateIn(event.scheduledAt), range));
+  for (const [medicationId, own] of groupBy(events, (event) => event.medicationId)) {
+    const medication = diary.medications.find((other) => other.id === medicationId);
+    for (const event of own) {
+      const dose = recordedDose(event, medication, now);
+      const rival = doses.get(dose.key)?.event;
+      if (!rival || weightOf(event) >= weightOf(rival)) doses.set(dose.key, dose);
+    }
+  }
+  const gaps = gapsIn(diary.gaps ?? [], ['doseEvents'], range);
+  for (const [key, dose] of doses) {
+    const isLost = gaps.some((gap) => touches(gap, { from: dose.date, to: dose.date }));
+    if (isLost) doses.set(key, withAnswersLost(dose, dateAt(now)));
+  }
+  return [...doses.values()].sort(
+    (a, b) => a.dueAt - b.dueAt || compareText(a.name, b.name) || compareText(a.key, b.key),
+  );
+}
+
+/** The clock time to show: on the night that the clocks skip it, the later one. */
+export const shownTime = (dose: Dose): Clock => (dose.event ? dose.time : clockAt(dose.dueAt));

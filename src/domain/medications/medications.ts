@@ -1,0 +1,153 @@
+// Changes to a medication. Each one files the old schedule, so that the past stays as it was.
+import { type FieldErrors, InputError } from '../inputError';
+import { compareText } from '../lists';
+import { type Edit, freshId, put, remove } from '../records/edits';
+import { checked } from '../records/fields';
+import { type Medication, type PastSchedule, recordSchemas } from '../records/records';
+import { type Clock, dateAt, rangeAround, stampAt } from '../time/days';
+import { CLOCK_HELP, readClock } from '../time/typed';
+import { type DoseDiary, dosesIn, isOpen, type Schedule, slotsOf } from './doses';
+
+type MedicationState = 'active' | 'paused' | 'stopped';
+
+export interface MedicationDraft {
+  id: string;
+  state: MedicationState;
+  name: string;
+  dose: string;
+  times: { slot: string; text: string }[];
+  weekdays: number[];
+  remindersOff: boolean;
+}
+
+function scheduleErrors({ times, weekdays }: MedicationDraft): FieldErrors {
+  const errors: FieldErrors = {};
+  const clocks = times.map(({ text }) => readClock(text));
+  clocks.forEach((clock, index) => {
+    if (!clock) errors[`times.${index}`] = CLOCK_HELP;
+    else if (clocks.indexOf(clock) < index)
+      errors[`times.${index}`] = 'This time is already listed.';
+  });
+  if (times.length && !weekdays.length) errors.weekdays = 'Choose at least one day.';
+  return errors;
+}
+
+/** A time that was there before keeps its slot, even if its row was removed and added again. */
+function keepSlots(
+  draft: MedicationDraft,
+  before: Medication | undefined,
+): { slot: string; time: Clock }[] {
+  const old = before ? slotsOf(before) : [];
+  const rows = draft.times.map(({ slot, text }) => ({ slot, time: readClock(text) ?? text }));
+  const unchanged = (time: Clock): string | undefined => old.find((o) => o.time === time)?.slot;
+  const freed = old.filter((o) => !rows.some((row) => row.time === o.time)).map((o) => o.slot);
+  const spare = freed.filter(
+    (slot) => !rows.some((row) => row.slot === slot && !unchanged(row.time)),
+  );
+  const slotFor = (time: Clock): string => (old.some((o) => o.slot === time) ? freshId() : time);
+  return rows
+    .map(({ slot, time }) => ({
+      time,
+      slot: unchanged(time) ?? (freed.includes(slot) ? slot : (spare.shift() ?? slotFor(time))),
+    }))
+    .sort((a, b) => compareText(a.time, b.time));
+}
+
+const scheduleFacts = (schedule: Schedule): string =>
+  JSON.stringify([schedule.name, schedule.dose, slotsOf(schedule), [...schedule.weekdays].sort()]);
+
+function filed(diary: DoseDiary, medication: Medication, until: string): PastSchedule {
+  const {
+    id: medicationId,
+    name,
+    dose,
+    times,
+    slots,
+    weekdays,
+    since,
+    sinceWas,
+    untilWas,
+  } = medication;
+  const order = diary.pastSchedules.filter((past) => past.medicationId === medicationId).length;
+  return {
+    id: freshId(),
+    medicationId,
+    name,
+    dose,
+    times,
+    slots,
+    weekdays,
+    since,
+    sinceWas,
+    until,
+    untilWas,
+    order,
+  };
+}
+
+/** An early snooze is dropped when its dose has moved or gone. */
+function withStaleSnoozesDropped(
+  diary: DoseDiary,
+  next: Medication,
+  past: PastSchedule[],
+  now: number,
+): Edit[] {
+  const range = rangeAround(dateAt(now), 1, 2);
+  const after = dosesIn(
+    { medications: [next], pastSchedules: [...diary.pastSchedules, ...past], doseEvents: [] },
+    range,
+    now,
+  );
+  const snoozes = dosesIn(diary, range, now).flatMap((dose) => {
+    if (dose.medicationId !== next.id || !dose.event || !isOpen(dose) || dose.dueAt <= now)
+      return [];
+    const kept = after.find(({ key, dueAt }) => key === dose.key && dueAt === dose.dueAt);
+    return kept
+      ? [put('doseEvents', { ...dose.event, name: kept.name, dose: kept.dose })]
+      : [remove('doseEvents', dose.event)];
+  });
+  return [put('medications', next), ...past.map((old) => put('pastSchedules', old)), ...snoozes];
+}
+
+function requireValid(draft: MedicationDraft, medication: Medication): void {
+  const errors = scheduleErrors(draft);
+  try {
+    checked(recordSchemas.medications, { ...medication, times: [] });
+  } catch (error) {
+    if (!(error instanceof InputError)) throw error;
+    Object.assign(errors, error.fields);
+  }
+  if (Object.keys(errors).length) throw new InputError(errors);
+}
+
+export function medicationEdits(diary: DoseDiary, draft: MedicationDraft, now: number): Edit[] {
+  const before = diary.medications.find(({ id }) => id === draft.id);
+  const slots = keepSlots(draft, before);
+  const stamp = stampAt(now);
+  const next: Medication = {
+    id: draft.id,
+    name: draft.name.trim(),
+    dose: draft.dose.trim(),
+    times: slots.map(({ time }) => time),
+    slots: slots.map(({ slot }) => slot),
+    weekdays: [...draft.weekdays].sort(),
+    since: stamp,
+    active: draft.state === 'active',
+    paused: draft.state === 'paused' || undefined,
+    remindersOff: draft.remindersOff || undefined,
+  };
+  requireValid(draft, next);
+  if (!before) return [put('medications', next)];
+
+  // Without `until`, an inactive medication's schedule yields no doses.
+  const ended = before.active ? stamp : before.until;
+  if (scheduleFacts(before) === scheduleFacts(next) && (before.active || !next.active)) {
+    const end = next.active ? {} : { until: ended, untilWas: before.untilWas };
+    const kept = { ...next, since: before.since, sinceWas: before.sinceWas, ...end };
+    return withStaleSnoozesDropped(diary, kept, [], now);
+  }
+  return withStaleSnoozesDropped(diary, next, ended ? [filed(diary, before, ended)] : [], now);
+}
+
+export const stateOf = ({ active, paused }: Medication): MedicationState =>
+  active ? 'active' : paused ? 'paused' : 'stopped';

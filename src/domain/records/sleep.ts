@@ -1,0 +1,53 @@
+import { InputError } from '../inputError';
+import { shortDate } from '../time/dateText';
+import {
+  type Clock,
+  clockIn,
+  dateIn,
+  type DateKey,
+  MINUTE,
+  momentOf,
+  shiftDate,
+  stampAt,
+} from '../time/days';
+import type { SleepEntry } from './records';
+
+export type SleepTimes = Pick<SleepEntry, 'bedtime' | 'wake'>;
+
+export const REFRESHMENT_ENDS = '0 is not at all refreshed, 10 is fully refreshed';
+
+/** A bedtime later than the wake time was on the evening before. */
+export function sleepTimes(wakeDate: DateKey, bedtime: Clock, wake: Clock): SleepTimes {
+  if (bedtime === wake) throw new InputError({ wake: 'Bedtime and wake time are the same.' });
+  const bedDate = bedtime > wake ? shiftDate(wakeDate, -1) : wakeDate;
+  return { bedtime: stampAt(momentOf(bedDate, bedtime)), wake: stampAt(momentOf(wakeDate, wake)) };
+}
+
+/** Real elapsed time, whatever the clocks did. */
+export const sleepMinutes = (sleep: SleepTimes): number =>
+  Math.round((Date.parse(sleep.wake) - Date.parse(sleep.bedtime)) / MINUTE);
+
+export const sleepSpanText = (sleep: SleepTimes, timeText: (clock: Clock) => string): string =>
+  `${timeText(clockIn(sleep.bedtime))} to ${timeText(clockIn(sleep.wake))}`;
+
+export function requireSleepInOrder(sleep: SleepTimes): void {
+  if (sleepMinutes(sleep) <= 0) throw new InputError({ wake: 'Waking must come after bedtime.' });
+}
+
+export function requireNoOverlap(
+  sleep: SleepEntry,
+  others: readonly SleepEntry[],
+  timeText: (clock: Clock) => string,
+): void {
+  const start = Date.parse(sleep.bedtime);
+  const end = Date.parse(sleep.wake);
+  const clash = others.find(
+    (other) =>
+      other.id !== sleep.id && Date.parse(other.bedtime) < end && Date.parse(other.wake) > start,
+  );
+  if (!clash) return;
+  const times = sleepSpanText(clash, timeText);
+  throw new InputError({
+    wake: `This overlaps the sleep logged for ${shortDate(dateIn(clash.wake))}, ${times}.`,
+  });
+}

@@ -1,0 +1,70 @@
+import { sum } from '../lists';
+import { type Edit, put } from '../records/edits';
+import type { ActivityEntry, Diary } from '../records/records';
+import { replacementEdits } from '../records/replacement';
+import { type DateKey, shiftDate } from '../time/days';
+
+type Budgets = Pick<Diary, 'settings' | 'pastDefaultBudgets' | 'dayBudgets'>;
+
+export interface SpoonBalance {
+  budget: number;
+  used: number;
+  /** Set aside for later, and not spent. */
+  planned: number;
+  remaining: number;
+}
+
+/** The default as it stood on that date. */
+export function defaultBudgetOn(diary: Budgets, date: DateKey): number {
+  let applies: { until: DateKey; budget: number } | undefined;
+  for (const past of diary.pastDefaultBudgets) {
+    if (past.until >= date && (!applies || past.until < applies.until)) applies = past;
+  }
+  return applies?.budget ?? diary.settings.defaultBudget;
+}
+
+export const budgetOn = (diary: Budgets, date: DateKey): number =>
+  diary.dayBudgets.find((day) => day.date === date)?.budget ?? defaultBudgetOn(diary, date);
+
+const costOn = (items: readonly { date: DateKey; cost: number }[], date: DateKey): number =>
+  sum(items.filter((item) => item.date === date).map((item) => item.cost));
+
+export function balanceOn(diary: Diary, date: DateKey): SpoonBalance {
+  const budget = budgetOn(diary, date);
+  const used = costOn(diary.activityEntries, date);
+  return { budget, used, planned: costOn(diary.plans, date), remaining: budget - used };
+}
+
+/** A quarter of the budget or less. */
+export const isLow = ({ budget, remaining }: SpoonBalance): boolean => remaining <= budget / 4;
+
+/** What saving this new or edited entry would leave, when that calls for the warning. */
+export function overspendWarning(
+  diary: Diary,
+  entry: ActivityEntry,
+  today: DateKey,
+): number | null {
+  if (!diary.settings.warnNegative || entry.date !== today) return null;
+  const before = diary.activityEntries.find((other) => other.id === entry.id);
+  const added = entry.cost - (before?.date === today ? before.cost : 0);
+  const left = balanceOn(diary, today).remaining - added;
+  return added > 0 && left < 0 ? left : null;
+}
+
+/** The past defaults, cut off so that the current one applies after `lastDate`. */
+export const defaultBudgetsUpTo = (
+  diary: Budgets,
+  lastDate: DateKey,
+): Diary['pastDefaultBudgets'] => [
+  ...diary.pastDefaultBudgets.filter(({ until }) => until < lastDate),
+  { until: lastDate, budget: defaultBudgetOn(diary, lastDate) },
+];
+
+/** A new default applies from today; earlier days keep theirs. */
+export function defaultBudgetEdits(diary: Budgets, defaultBudget: number, today: DateKey): Edit[] {
+  const past = defaultBudgetsUpTo(diary, shiftDate(today, -1));
+  return [
+    ...replacementEdits('pastDefaultBudgets', diary.pastDefaultBudgets, past),
+    put('settings', { ...diary.settings, defaultBudget }),
+  ];
+}
