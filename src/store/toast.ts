@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import { Failure } from '../domain/failures';
 import { InputError } from '../domain/inputError';
-import { type Undo, useDiary } from './diaryStore';
+import { save, type Undo, useDiary } from './diaryStore';
 
 interface ToastOptions {
   undo?: Undo;
@@ -49,4 +49,10 @@ export async function attempt(
     showError(error);
     return false;
   }
+}
+
+/** Takes a change back. If that fails, the message that says so offers Undo again. */
+export async function undoChange(undo: Undo): Promise<void> {
+  if (await attempt(save(...undo))) return;
+  useToast.setState(({ toast }) => ({ toast: toast && { ...toast, undo } }));
 }
