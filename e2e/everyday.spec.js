@@ -96,7 +96,7 @@ test('bad input gets a message, and nothing typed is lost', async ({ app }) => {
   await app.sees('A report covers up to 366 days. This range has 367.');
 });
 
-test('B3: text shows as typed, on screen and in the report', async ({ app, page }) => {
+test('text shows as typed, on screen and in the report', async ({ app, page }) => {
   const trigger = '<5 min walk & "chat"';
   const note = 'Line one\nLine two 😴';
   await app.start();

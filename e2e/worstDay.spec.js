@@ -53,7 +53,7 @@ for (const theme of ['dusk', 'night', 'mist']) {
   });
 }
 
-test('B4: with 200% text at 320 px, every control is readable and reachable', async ({
+test('with 200% text at 320 px, every control is readable and reachable', async ({
   app,
   page,
 }) => {

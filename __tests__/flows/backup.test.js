@@ -183,7 +183,7 @@ test('Delete all also clears reminders, cached files, the replaced diary and wha
 
 test.each(
   [0, 1, 2].flatMap((after) => ['refuse', 'half', 'shows', 'die'].map((how) => [after + 1, how])),
-)('B2: a restore whose write %i fails (%s) is all or nothing', async (write, how) => {
+)('a restore whose write %i fails (%s) is all or nothing', async (write, how) => {
   await fillDiary();
   const before = sorted(await stored());
   disk.failWrite(how, write - 1);
@@ -195,7 +195,7 @@ test.each(
   expect(sorted(await stored())).toEqual(before);
 });
 
-test('B2: a file without the newer fields loads with defaults, its text unchanged, and rebuilds reminders', async () => {
+test('a file without the newer fields loads with defaults, its text unchanged, and rebuilds reminders', async () => {
   const file = JSON.parse(SAMPLE_TEXT);
   file.medications[0].name = 'Мелатонин';
   file.crashes[0].notes = '<5 min walk & "chat"\n😴';

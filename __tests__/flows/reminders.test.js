@@ -66,7 +66,7 @@ beforeEach(() => install('2027-01-04 07:00'));
 test.each([
   ['2026-10-25', '2026-10-24 12:00', '2026-10-25T01:30:00+01:00'],
   ['2027-03-28', '2027-03-27 12:00', '2027-03-28T02:30:00+01:00'],
-])('M1: a 01:30 dose falls due once on %s', async (date, before, due) => {
+])('a 01:30 dose falls due once on %s', async (date, before, due) => {
   await install(before);
   await medication('A', ['01:30']);
   expect((await waitUntil(`${date} 09:00`)).map(({ at }) => stampAt(at))).toEqual([due]);
@@ -75,14 +75,14 @@ test.each([
   expect(await dosesOn(date)).toMatchObject([{ status: 'taken', dueAt: Date.parse(due) }]);
 });
 
-test('M2: it rings by the local clock across a clock change, unopened', async () => {
+test('it rings by the local clock across a clock change, unopened', async () => {
   await install('2027-03-26 12:00');
   await medication('A', ['08:00']);
   kill();
   expect(times(await waitUntil('2027-03-28 12:00'))).toEqual(['03-27 08:00', '03-28 08:00']);
 });
 
-test('M3: flying west gives no second dose that date', async () => {
+test('flying west gives no second dose that date', async () => {
   await medication('A', ['08:00']);
   await press((await waitUntil('2027-01-04 08:05'))[0], 'taken');
   phone.changeZone('America/New_York');
@@ -91,7 +91,7 @@ test('M3: flying west gives no second dose that date', async () => {
   expect(await statuses('2027-01-04')).toEqual(['08:00 taken']);
 });
 
-test('M4: a snooze across midnight belongs to yesterday', async () => {
+test('a snooze across midnight belongs to yesterday', async () => {
   await medication('A', ['23:45']);
   await waitUntil('2027-01-04 23:50');
   await answer('2027-01-04', '23:45', { status: 'snoozed', minutes: 30 });
@@ -106,7 +106,7 @@ test('M4: a snooze across midnight belongs to yesterday', async () => {
   expect(times(await waitUntil('2027-01-06 00:00'))).toEqual(['01-05 23:45']);
 });
 
-test('M5: moving a time moves only a dose that is unanswered and not yet due', async () => {
+test('moving a time moves only a dose that is unanswered and not yet due', async () => {
   await medication('A', ['08:00', '16:00']);
   await waitUntil('2027-01-04 08:30');
   await answer('2027-01-04', '08:00');
@@ -117,7 +117,7 @@ test('M5: moving a time moves only a dose that is unanswered and not yet due', a
   expect(await statuses('2027-01-04')).toEqual(['08:00 taken', '17:50 missed']);
 });
 
-test('M6: three presses of Taken make one record and leave no reminder', async () => {
+test('three presses of Taken make one record and leave no reminder', async () => {
   await medication('A', ['08:00']);
   const [rung] = await waitUntil('2027-01-04 08:01');
   await Promise.all([answer('2027-01-04', '08:00'), answer('2027-01-04', '08:00')]);
@@ -127,14 +127,14 @@ test('M6: three presses of Taken make one record and leave no reminder', async (
   expect(await waitUntil('2027-01-05 07:00')).toEqual([]);
 });
 
-test('M7: a late press answers the dose that it was for', async () => {
+test('a late press answers the dose that it was for', async () => {
   await medication('A', ['08:30', '12:30']);
   await press((await waitUntil('2027-01-04 11:19'))[0], 'taken');
   expect(await statuses('2027-01-04')).toEqual(['08:30 taken', '12:30 pending']);
   expect(times(await waitUntil('2027-01-04 13:00'))).toEqual(['01-04 12:30']);
 });
 
-test('M8: a snooze lost while the phone was off is still offered, then lapses', async () => {
+test('a snooze lost while the phone was off is still offered, then lapses', async () => {
   await medication('A', ['08:00']);
   await waitUntil('2027-01-04 08:00');
   await answer('2027-01-04', '08:00', { status: 'snoozed', minutes: 60 });
@@ -147,7 +147,7 @@ test('M8: a snooze lost while the phone was off is still offered, then lapses', 
   expect(await statuses('2027-01-04')).toEqual(['08:00 missed']);
 });
 
-test('M9: Snooze from a killed app is applied once', async () => {
+test('Snooze from a killed app is applied once', async () => {
   await medication('A', ['08:00']);
   kill();
   phone.press((await waitUntil('2027-01-04 08:01'))[0], 'snooze');
@@ -160,7 +160,7 @@ test('M9: Snooze from a killed app is applied once', async () => {
   expect(times(await waitUntil('2027-01-05 09:00'))).toEqual(['01-04 08:11', '01-05 08:00']);
 });
 
-test('M10: five medications ring for a month unopened, even after an early answer', async () => {
+test('five medications ring for a month unopened, even after an early answer', async () => {
   for (const id of 'ABCDE') await medication(id, ['08:00', '14:00', '20:00']);
   await answer('2027-01-04', '08:00');
   kill();
@@ -173,7 +173,7 @@ test('M10: five medications ring for a month unopened, even after an early answe
   );
 });
 
-test('M11: a swipe changes nothing, and corrections reach the PDF', async () => {
+test('a swipe changes nothing, and corrections reach the PDF', async () => {
   await medication('A', ['08:00', '09:00']);
   await waitUntil('2027-01-04 10:00');
   phone.tray.clear();
@@ -189,7 +189,7 @@ test('M11: a swipe changes nothing, and corrections reach the PDF', async () => 
   expect(device.shared[0].content).toContain('100% (2 taken, 0 skipped, 0 missed)');
 });
 
-test('M12: a new time or medication makes no missed dose in the past', async () => {
+test('a new time or medication makes no missed dose in the past', async () => {
   await medication('A', ['08:00']);
   for (let day = 4; day < 18; day += 1)
     await press((await waitUntil(`2027-01-${`${day}`.padStart(2, '0')} 15:00`))[0], 'taken');

@@ -20,7 +20,7 @@ const never = () => Promise.reject(new Error('No warning was due'));
 const spend = (cost, ask = never) => spendSpoons(activityNow(STAIRS, cost), ask);
 const balance = async (date) => balanceOn(await stored(), date);
 
-test('D1: a new day has its full budget, even before the screen catches up', async () => {
+test('a new day has its full budget, even before the screen catches up', async () => {
   await install('2027-01-31 23:58');
   await spend(10);
   await waitUntil('2027-02-01 07:00');
@@ -35,7 +35,7 @@ test('D1: a new day has its full budget, even before the screen catches up', asy
 test.each([
   ['2027-01-06', '2027-01-05'],
   ['2027-02-01', '2027-01-31'],
-])('D3: an entry moved from %s to %s is in one place', async (today, yesterday) => {
+])('an entry moved from %s to %s is in one place', async (today, yesterday) => {
   await install(`${today} 00:10`);
   await spend(3);
   const [entry] = state().diary.activityEntries;
@@ -46,7 +46,7 @@ test.each([
   expect((await stored()).activityEntries).toHaveLength(2);
 });
 
-test('D4: a new default leaves past days alone, and an override can be reset', async () => {
+test('a new default leaves past days alone, and an override can be reset', async () => {
   await install('2027-01-01 12:00');
   for (let day = 10; day < 24; day += 1) {
     await waitUntil(`2027-01-${day} 12:00`);
@@ -63,7 +63,7 @@ test('D4: a new default leaves past days alone, and an override can be reset', a
   expect((await balance('2027-01-24')).budget).toBe(8);
 });
 
-test('D5: quick taps on slow storage are each checked against the true remainder', async () => {
+test('quick taps on slow storage are each checked against the true remainder', async () => {
   await install('2027-01-06 12:00');
   disk.delay = settle;
   const warnings = [];
@@ -131,7 +131,7 @@ test('an overlapping sleep is refused, across a month that is not loaded', async
   );
 });
 
-test('D6: a weekly goal counts on across the new year, and a one-off stops at its target', async () => {
+test('a weekly goal counts on across the new year, and a one-off stops at its target', async () => {
   await install('2026-12-28 12:00');
   const goal = (period) => ({
     id: period,

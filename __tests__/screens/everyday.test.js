@@ -34,7 +34,7 @@ jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.f
 const SAVE_ERROR = "Couldn't save — try again";
 const WARNING = /This would take you to/;
 
-test('D1: Today turns over at midnight while open', async () => {
+test('Today turns over at midnight while open', async () => {
   await start(12, '2027-01-06 23:58');
   for (let count = 0; count < 5; count += 1) await tap('Phone call');
   sees('2 of 12 remaining');
@@ -44,7 +44,7 @@ test('D1: Today turns over at midnight while open', async () => {
   sees('9 of 12 remaining');
 });
 
-test('D5: a double tap on Save makes one entry', async () => {
+test('a double tap on Save makes one entry', async () => {
   await start();
   await go('Journal');
   await tap('New entry');
@@ -118,7 +118,7 @@ test.each([
   },
 );
 
-test('B5: toggling a weekday keeps the name, and Save sits above the keyboard', async () => {
+test('toggling a weekday keeps the name, and Save sits above the keyboard', async () => {
   await start();
   await go('Medications');
   await tap('Add medication');
