@@ -20,7 +20,7 @@ import {
   weekdayOf,
   weekKeyOf,
 } from '../../src/domain/time/days';
-import { at, SEEDED } from '../support/diaries';
+import { at, SEEDED, seeded } from '../support/diaries';
 
 const dates = fc.integer({ min: 18_000, max: 24_000 }).map(dateFromDayNumber);
 afterEach(() => setTimeZone());
@@ -44,7 +44,7 @@ test('a range holds each date once, whatever the clocks do', () => {
       expect(new Set(datesOf(range)).size).toBe(days);
       expect([lengthOf(range), datesOf(range).at(-1)]).toEqual([days, to]);
     }),
-    { ...SEEDED, numRuns: 50 },
+    seeded(50),
   );
 });
 

@@ -8,7 +8,7 @@ import { dosesIn } from '../../src/domain/medications/doses';
 import { medicationEdits } from '../../src/domain/medications/medications';
 import { planReminders } from '../../src/domain/reminders/reminderPlan';
 import { dateAt, DAY, EVERY_WEEKDAY, HOUR, MINUTE, rangeAround } from '../../src/domain/time/days';
-import { at, diaryWith, edited, medicationDraft, SEEDED, stamp } from '../support/diaries';
+import { at, diaryWith, edited, medicationDraft, SEEDED, seeded, stamp } from '../support/diaries';
 
 const START = '2027-01-04 07:00';
 const WEEKS = rangeAround('2027-01-04', 1, 30);
@@ -196,6 +196,6 @@ test('any regimen of up to 8 clock times fits, with every dose answered early', 
       expect([reminders.length < 64, coveredUntil]).toEqual([true, null]);
       expect(new Set(reminders.map(({ id }) => id)).size).toBe(reminders.length);
     }),
-    { ...SEEDED, numRuns: 100 },
+    seeded(100),
   );
 });

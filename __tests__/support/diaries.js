@@ -8,7 +8,13 @@ import { blankDiary } from '../../src/domain/records/records';
 import { FIRST_RUN_SETTINGS } from '../../src/domain/records/settings';
 import { EVERY_WEEKDAY, momentOf, stampAt } from '../../src/domain/time/days';
 
-export const SEEDED = { seed: 20270106, numRuns: 200 };
+/** Settings for fast-check. The mutation tester caps the runs, and has no use for shrinking. */
+export const seeded = (numRuns) => ({
+  seed: 20270106,
+  numRuns: Math.min(numRuns, process.env.MOST_RUNS ?? Infinity),
+  endOnFailure: 'MOST_RUNS' in process.env,
+});
+export const SEEDED = seeded(200);
 export const SAMPLE_TEXT = readFileSync('__tests__/fixtures/fortnight.json', 'utf8');
 export const bytesOf = (file) =>
   new Uint8Array(Buffer.from(typeof file === 'string' ? file : JSON.stringify(file)));
