@@ -8,6 +8,7 @@ import { dosesIn } from '../../src/domain/medications/doses';
 import { medicationEdits } from '../../src/domain/medications/medications';
 import { planReminders } from '../../src/domain/reminders/reminderPlan';
 import { dateAt, DAY, EVERY_WEEKDAY, HOUR, MINUTE, rangeAround } from '../../src/domain/time/days';
+import { changeText } from '../../src/wording/medicationChanges';
 import { at, diaryWith, edited, medicationDraft, SEEDED, seeded, stamp } from '../support/diaries';
 
 const START = '2027-01-04 07:00';
@@ -156,8 +157,9 @@ test('a course lists what changed in the range', () => {
   diary = saved(diary, at('2027-01-05 09:00'), ['08:00'], { dose: '7.5 mg' });
   diary = saved(diary, at('2027-01-07 09:00'), ['08:00'], { dose: '7.5 mg', state: 'paused' });
   diary = saved(diary, at('2027-01-09 09:00'), ['08:00'], { dose: '7.5 mg' });
-  const [course] = medicationCourses(diary, WEEKS, (clock) => clock);
-  expect(course.changes.map(({ text }) => text)).toEqual(['5 mg → 7.5 mg', 'Paused', 'Resumed']);
+  const [course] = medicationCourses(diary, WEEKS);
+  const texts = course.changes.map((change) => changeText(change, (clock) => clock));
+  expect(texts).toEqual(['5 mg → 7.5 mg', 'Paused', 'Resumed']);
 });
 
 test('each fault in the form is named beside its field', () => {

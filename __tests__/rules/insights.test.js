@@ -15,7 +15,7 @@ import { sleepAndNextDay } from '../../src/domain/insights/sleepAndNextDay';
 import { fatigueChange, symptomFigures } from '../../src/domain/insights/symptoms';
 import { goodAndBadWeeks, weeksOf } from '../../src/domain/insights/weeks';
 import { datesOf, rangeEnding, shiftDate } from '../../src/domain/time/days';
-import { plainWords } from '../../src/wording/sentences';
+import { plainWords } from '../../src/wording/plainWords';
 import {
   activity,
   activityType,
@@ -205,6 +205,7 @@ test('two periods are compared only when each has fatigue on half its days', () 
   expect(change([4, 4, 4, 4])).toEqual({
     before: { value: 4, days: 4 },
     after: { value: 6, days: 4 },
+    direction: 'higher',
   });
 });
 

@@ -1,22 +1,16 @@
-import {
-  ADDED,
-  type MedicationCourse,
-  medicationCourses,
-} from '../domain/insights/medicationChanges';
+import { coversHalf } from '../domain/insights/comparison';
+import { type MedicationCourse, medicationCourses } from '../domain/insights/medicationChanges';
 import type { Day, Period } from '../domain/insights/period';
-import { isComparable, symptomFigures, worstFirst } from '../domain/insights/symptoms';
+import { symptomFigures, worstFirst } from '../domain/insights/symptoms';
 import { adherenceOf } from '../domain/medications/adherence';
 import { doseTitle } from '../domain/medications/doses';
 import { higherIsBetter } from '../domain/records/libraries';
 import { shortDate } from '../domain/time/dateText';
+import { adherenceText, MISSED_MEANS, uncountedText } from '../wording/adherence';
+import { crashSummary } from '../wording/crashes';
+import { changeText } from '../wording/medicationChanges';
 import { scheduleText } from '../wording/schedules';
-import {
-  adherenceText,
-  crashSummary,
-  daysText,
-  MISSED_MEANS,
-  uncountedText,
-} from '../wording/sentences';
+import { daysText } from '../wording/units';
 import { excerpt, oneDecimal } from '../wording/words';
 import { isCrowded, overBudget, passage, roomTakenBy, timeline } from './coverParts';
 import { html, type Markup } from './markup';
@@ -46,7 +40,7 @@ function worstSymptoms({ diary, days }: Period): Markup {
       `${oneDecimal(average)} (${daysText(daysRated)})`,
       ...halves.map(({ own, figures }) => {
         const found = figures.find((other) => other.type === type);
-        return found && isComparable(found.daysRated, own.length)
+        return found && coversHalf(found.daysRated, own.length)
           ? `${oneDecimal(found.average)} (${daysText(found.daysRated)})`
           : 'too few days';
       }),
@@ -59,10 +53,10 @@ function worstSymptoms({ diary, days }: Period): Markup {
 }
 
 function medications({ period, doses, timeText }: Report): Markup {
-  const courses = medicationCourses(period.diary, period.range, timeText);
+  const courses = medicationCourses(period.diary, period.range);
   if (!courses.length) return html`<h2>Medications</h2><p>${noMedicationText(period)}</p>`;
   const changed = ({ changes }: MedicationCourse): number =>
-    Number(changes.some(({ text }) => text !== ADDED));
+    Number(changes.some(({ kind }) => kind !== 'added'));
   // Those that changed come first, since the page may not hold them all.
   const lines = courses
     .sort((a, b) => changed(b) - changed(a))
@@ -70,7 +64,7 @@ function medications({ period, doses, timeText }: Report): Markup {
     .map(({ schedule, changes }) => {
       const last = changes.at(-1);
       const now = `${doseTitle(schedule)}, ${scheduleText(schedule, timeText)}`;
-      const change = last ? `${shortDate(last.date)}: ${last.text}` : '';
+      const change = last ? `${shortDate(last.date)}: ${changeText(last, timeText)}` : '';
       return html`<li>${change ? `${oneLine(now, 54)}. ${oneLine(change, 44)}` : oneLine(now, 98)}</li>`;
     });
   const more = courses.length - lines.length;

@@ -3,13 +3,10 @@ import { timelineChart } from '../charts/timeline';
 import { afterOverBudget } from '../domain/insights/afterOverBudget';
 import { withoutBlanks } from '../domain/lists';
 import { rangeText } from '../domain/time/dateText';
+import { loggedText } from '../wording/coverage';
 import { gapNotice } from '../wording/losses';
-import {
-  loggedText,
-  overBudgetBasis,
-  overBudgetFinding,
-  timelineAlternative,
-} from '../wording/sentences';
+import { overBudgetBasis, overBudgetFinding } from '../wording/overBudget';
+import { timelineAlternative } from '../wording/timeline';
 import { DISCLAIMER } from '../wording/words';
 import { type Content, html, type Markup, svg } from './markup';
 import { passagesFor, type Report } from './request';

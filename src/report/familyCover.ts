@@ -2,15 +2,11 @@ import { spoonRow } from '../charts/spoons';
 import { crashFigures } from '../domain/insights/crashPattern';
 import { typicalBudget, whatEnergyBuys } from '../domain/insights/energy';
 import { averageOf, type Period } from '../domain/insights/period';
-import {
-  budgetSpread,
-  daysText,
-  LATE_COST,
-  NOT_ENDED,
-  outOfTen,
-  sparseCaveat,
-  spoonsText,
-} from '../wording/sentences';
+import { sparseCaveat } from '../wording/coverage';
+import { NOT_ENDED } from '../wording/crashes';
+import { budgetSpread } from '../wording/energy';
+import { LATE_COST } from '../wording/overBudget';
+import { daysText, outOfTen, spoonsText } from '../wording/units';
 import { excerpt } from '../wording/words';
 import { isCrowded, overBudget, passage, roomTakenBy, timeline } from './coverParts';
 import { html, type Markup, svg } from './markup';
@@ -29,7 +25,7 @@ function crashHeadline(period: Period): Markup {
   const open = hasOpen ? ` One is ${NOT_ENDED}.` : '';
   return headline(
     `${daysInCrash} of ${daysText(period.days.length)}`,
-    `${daysInCrash === 1 ? 'was' : 'were'} spent in a crash. ${which} ${daysText(longest)}${count === 1 && longest > daysInCrash ? ' in all' : ''}.${open}${sparseCaveat(period)}`,
+    `${daysInCrash === 1 ? 'was' : 'were'} spent in a crash. ${which} ${daysText(longest)}${count === 1 && longest > daysInCrash ? ' in all' : ''}.${open} ${sparseCaveat(period) ?? ''}`,
   );
 }
 

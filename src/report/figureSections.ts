@@ -4,7 +4,9 @@ import { type SymptomFigures, symptomFigures } from '../domain/insights/symptoms
 import { crashDays, SEVERITY_ENDS, triggerOf } from '../domain/records/crashes';
 import { higherIsBetter, nameFinder } from '../domain/records/libraries';
 import { momentText } from '../domain/time/dateText';
-import { crashSummary, daysText, NOT_ENDED, NOT_LOGGED } from '../wording/sentences';
+import { NOT_LOGGED } from '../wording/coverage';
+import { crashSummary, NOT_ENDED } from '../wording/crashes';
+import { daysText } from '../wording/units';
 import { excerpt, oneDecimal } from '../wording/words';
 import { dayRows } from './dayRows';
 import type { Markup } from './markup';

@@ -5,8 +5,9 @@ import { adherenceOf } from '../domain/medications/adherence';
 import { type Dose, doseTitle } from '../domain/medications/doses';
 import { gapsIn } from '../domain/records/gaps';
 import { fullDate } from '../domain/time/dateText';
+import { adherenceText, MISSED_MEANS, percentText, uncountedText } from '../wording/adherence';
+import { changeText } from '../wording/medicationChanges';
 import { scheduleText } from '../wording/schedules';
-import { adherenceText, MISSED_MEANS, percentText, uncountedText } from '../wording/sentences';
 import { counted } from '../wording/words';
 import type { Markup } from './markup';
 import type { Report } from './request';
@@ -44,7 +45,7 @@ export const noMedicationText = ({ diary }: Period): string =>
     : 'No medication is in the diary for these dates.';
 
 export function medicationSection({ period, doses, timeText }: Report): Markup {
-  const courses = medicationCourses(period.diary, period.range, timeText);
+  const courses = medicationCourses(period.diary, period.range);
   const byMedication = groupBy(doses, (dose) => dose.medicationId);
   const listed = new Set(courses.map(({ medication }) => medication.id));
   const rows = [
@@ -64,9 +65,9 @@ export function medicationSection({ period, doses, timeText }: Report): Markup {
       own.map((change) => ({ ...change, name: schedule.name })),
     )
     .sort((a, b) => compareText(a.date, b.date))
-    .map(({ date, name, text }) => [fullDate(date), name, text]);
+    .map((change) => [fullDate(change.date), change.name, changeText(change, timeText)]);
   const intro = rows.length
-    ? `Overall adherence: ${adherenceText(adherenceOf(doses))}. It is taken ÷ (taken + skipped + missed). ${MISSED_MEANS} Doses taken as needed are not counted. ${uncountedText(doses)}`.trim()
+    ? `Overall adherence: ${adherenceText(adherenceOf(doses))}. It is taken ÷ (taken + skipped + missed). ${MISSED_MEANS} Doses taken as needed are not counted. ${uncountedText(doses) ?? ''}`.trim()
     : noMedicationText(period);
   return section('Medications and adherence', intro, [
     ...tables(COLUMNS, rows),

@@ -16,3 +16,7 @@ export function excerpt(text: string, length: number): string {
   const start = [...text.slice(0, length * 2)].slice(0, length).join('');
   return start.length < text.length ? `${start.trimEnd()}…` : text;
 }
+
+/** Joins sentences with spaces, leaving out those that do not apply. */
+export const paragraph = (...sentences: (string | false | null)[]): string =>
+  sentences.filter(Boolean).join(' ');

@@ -5,7 +5,7 @@ import { withoutBlanks } from '../../domain/lists';
 import type { ActivityEntry } from '../../domain/records/records';
 import { clockIn } from '../../domain/time/days';
 import { open } from '../../routes/routes';
-import { spoonsText } from '../../wording/sentences';
+import { spoonsText } from '../../wording/units';
 import { Row } from '../ui/Row';
 
 export const ActivityRow = memo(function ActivityRow({

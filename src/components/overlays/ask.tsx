@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { AskToOverspend } from '../../store/spoons';
-import { spoonsText } from '../../wording/sentences';
+import { spoonsText } from '../../wording/units';
 import { signed } from '../../wording/words';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/layout';

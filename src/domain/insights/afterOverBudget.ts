@@ -19,6 +19,15 @@ export interface AfterOverBudget {
   gap: number | null;
 }
 
+type DayCounts = Pick<AfterOverBudget, 'span' | 'over' | 'within'>;
+
+/** The first of the `NEEDS` that these days fall short of. */
+export function unmetNeed({ span, over, within }: DayCounts): keyof typeof NEEDS | null {
+  if (span < NEEDS.span) return 'span';
+  if (over + within < NEEDS.days) return 'days';
+  return Math.min(over, within) < NEEDS.eachSide ? 'eachSide' : null;
+}
+
 function dot(a: readonly number[], b: readonly number[], shift = 0): number {
   let total = 0;
   for (let i = 0; i < a.length; i += 1) total += (a[i] ?? 0) * (b[(i + shift) % b.length] ?? 0);
@@ -54,13 +63,7 @@ export function afterOverBudget(days: readonly Day[]): AfterOverBudget {
   const first = days.findIndex((day) => day.logged);
   const over = rows.filter((row) => row.over).length;
   const counts = { span: first < 0 ? 0 : days.length - first, over, within: rows.length - over };
-  if (
-    counts.span < NEEDS.span ||
-    rows.length < NEEDS.days ||
-    Math.min(over, counts.within) < NEEDS.eachSide
-  ) {
-    return { state: 'too-few-days', ...counts, gap: null };
-  }
+  if (unmetNeed(counts)) return { state: 'too-few-days', ...counts, gap: null };
 
   const basis: number[][] = [];
   rows[0]?.known.forEach((_, column) => {

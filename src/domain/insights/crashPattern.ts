@@ -4,7 +4,8 @@ import { nameFinder } from '../records/libraries';
 import type { Crash } from '../records/records';
 import { dateIn, isWithin, rangeEnding, shiftDate } from '../time/days';
 import { foldName } from '../time/typed';
-import { type Day, type Period, periodOf } from './period';
+import { coversHalf } from './comparison';
+import { type Day, loggedDays, type Period, periodOf } from './period';
 
 export interface CrashFigures {
   /** All that touch the range. */
@@ -25,6 +26,10 @@ export function crashFigures({ crashes, days, range, today }: Period): CrashFigu
     hasOpen: crashes.some((crash) => !crash.end),
   };
 }
+
+/** Too few days were logged to trust that the others were free of crashes. */
+export const mayHideCrashes = (period: Period): boolean =>
+  !coversHalf(loggedDays(period), period.days.length) && period.days.some((day) => !day.inCrash);
 
 export interface Tally {
   name: string;

@@ -1,3 +1,4 @@
+import { type Direction, directionOf } from './comparison';
 import { type Average, averageOf, type Period } from './period';
 
 export const REFRESHING = 6;
@@ -6,28 +7,24 @@ export const NIGHTS_NEEDED = 5;
 export interface SleepAndNextDay {
   afterRefreshing: Average | null;
   afterOther: Average | null;
-  /** Fatigue after refreshing nights, against the others. Under half a point is `similar`. */
-  conclusion: 'too-few' | 'lower' | 'similar' | 'higher';
+  /** Fatigue after refreshing nights, against the others. */
+  conclusion: 'too-few' | Direction;
 }
 
+const hasEnoughNights = (fatigue: Average | null): fatigue is Average =>
+  fatigue !== null && fatigue.days >= NIGHTS_NEEDED;
+
 export function sleepAndNextDay({ days }: Period): SleepAndNextDay {
-  const after = (refreshing: boolean): Average | null =>
+  const fatigueAfter = (matches: (refreshment: number) => boolean): Average | null =>
     averageOf(
-      days.filter(
-        (day) => day.refreshment !== null && day.refreshment >= REFRESHING === refreshing,
-      ),
+      days.filter(({ refreshment }) => refreshment !== null && matches(refreshment)),
       'fatigue',
     );
-  const afterRefreshing = after(true);
-  const afterOther = after(false);
-  if (
-    !afterRefreshing ||
-    !afterOther ||
-    Math.min(afterRefreshing.days, afterOther.days) < NIGHTS_NEEDED
-  ) {
-    return { afterRefreshing, afterOther, conclusion: 'too-few' };
-  }
-  const gap = afterRefreshing.value - afterOther.value;
-  const conclusion = Math.abs(gap) < 0.5 ? 'similar' : gap < 0 ? 'lower' : 'higher';
+  const afterRefreshing = fatigueAfter((refreshment) => refreshment >= REFRESHING);
+  const afterOther = fatigueAfter((refreshment) => refreshment < REFRESHING);
+  const conclusion =
+    hasEnoughNights(afterRefreshing) && hasEnoughNights(afterOther)
+      ? directionOf(afterRefreshing.value, afterOther.value)
+      : 'too-few';
   return { afterRefreshing, afterOther, conclusion };
 }

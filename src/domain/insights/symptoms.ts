@@ -1,6 +1,7 @@
 import { groupBy, mean } from '../lists';
 import { higherIsBetter } from '../records/libraries';
 import type { Diary, SymptomType } from '../records/records';
+import { coversHalf, type Direction, directionOf } from './comparison';
 import { type Average, averageOf, type Day } from './period';
 
 export interface SymptomFigures {
@@ -36,17 +37,23 @@ export function worstFirst(figures: readonly SymptomFigures[]): SymptomFigures[]
   return figures.filter(({ type }) => type.kind === 'scale').sort((a, b) => burden(b) - burden(a));
 }
 
-/** Two stretches are compared only when each was rated on half its days. */
-export const isComparable = (daysRated: number, days: number): boolean =>
-  days > 0 && daysRated * 2 >= days;
+export interface FatigueChange {
+  before: Average;
+  after: Average;
+  direction: Direction;
+}
+
+function comparableFatigue(days: readonly Day[]): Average | null {
+  const fatigue = averageOf(days, 'fatigue');
+  return fatigue && coversHalf(fatigue.days, days.length) ? fatigue : null;
+}
 
 export function fatigueChange(
-  before: readonly Day[],
-  after: readonly Day[],
-): { before: Average; after: Average } | null {
-  const a = averageOf(before, 'fatigue');
-  const b = averageOf(after, 'fatigue');
-  if (!a || !b || !isComparable(a.days, before.length) || !isComparable(b.days, after.length))
-    return null;
-  return { before: a, after: b };
+  daysBefore: readonly Day[],
+  daysAfter: readonly Day[],
+): FatigueChange | null {
+  const before = comparableFatigue(daysBefore);
+  const after = comparableFatigue(daysAfter);
+  if (!before || !after) return null;
+  return { before, after, direction: directionOf(after.value, before.value) };
 }

@@ -13,7 +13,9 @@ import {
 import type { Period } from '../../domain/insights/period';
 import { shortDate } from '../../domain/time/dateText';
 import { dateIn } from '../../domain/time/days';
-import { crashesText, daysText, loggedText, NOT_ENDED } from '../../wording/sentences';
+import { loggedText } from '../../wording/coverage';
+import { NOT_ENDED } from '../../wording/crashes';
+import { crashesText, daysText } from '../../wording/units';
 import { activitiesText, spoonsUsedText } from './dayFacts';
 
 export function CrashPatternCard({ period }: { period: Period }): ReactElement {

@@ -8,7 +8,7 @@ import { rangeEnding } from '../../domain/time/days';
 import { useSnapshot } from '../../hooks/useLoaded';
 import { useDiary } from '../../store/diaryStore';
 import { gapNotice } from '../../wording/losses';
-import { overBudgetBasis, overBudgetFinding } from '../../wording/sentences';
+import { overBudgetBasis, overBudgetFinding } from '../../wording/overBudget';
 import { documentsForInsights } from './documents';
 
 const DAYS = 90;

@@ -10,7 +10,9 @@ import { Hint, Text } from '../../components/ui/Text';
 import type { Period } from '../../domain/insights/period';
 import { withoutBlanks } from '../../domain/lists';
 import { weekdayDate } from '../../domain/time/dateText';
-import { loggedText, NOT_LOGGED, OPEN_CRASH, timelineAlternative } from '../../wording/sentences';
+import { loggedText, NOT_LOGGED } from '../../wording/coverage';
+import { OPEN_CRASH } from '../../wording/crashes';
+import { timelineAlternative } from '../../wording/timeline';
 import { oneDecimal } from '../../wording/words';
 import { activitiesText, spoonsUsedText } from './dayFacts';
 

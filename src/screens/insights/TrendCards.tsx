@@ -8,7 +8,9 @@ import { averageOf, type DayMeasure, type Period } from '../../domain/insights/p
 import { weeksOf } from '../../domain/insights/weeks';
 import { withoutBlanks } from '../../domain/lists';
 import { durationText, shortRange } from '../../domain/time/dateText';
-import { daysText, loggedText, OPEN_CRASH } from '../../wording/sentences';
+import { loggedText } from '../../wording/coverage';
+import { OPEN_CRASH } from '../../wording/crashes';
+import { daysText } from '../../wording/units';
 import { counted, oneDecimal } from '../../wording/words';
 
 interface Trend {

@@ -6,7 +6,7 @@ import { Hint, Text } from '../../components/ui/Text';
 import type { Period } from '../../domain/insights/period';
 import { goodAndBadWeeks, type RankedWeek, WEEK_NEEDS_DAYS } from '../../domain/insights/weeks';
 import { shortRange } from '../../domain/time/dateText';
-import { daysText, outOfTen } from '../../wording/sentences';
+import { daysText, outOfTen } from '../../wording/units';
 import { counted } from '../../wording/words';
 
 function WeekFacts({

@@ -1,7 +1,7 @@
 import { topActivities } from '../../domain/insights/energy';
 import type { Day } from '../../domain/insights/period';
 import type { Diary } from '../../domain/records/records';
-import { NOT_LOGGED } from '../../wording/sentences';
+import { NOT_LOGGED } from '../../wording/coverage';
 
 export const spoonsUsedText = ({ used, budget }: Day): string =>
   used === null ? `Spoons ${NOT_LOGGED}` : `${used} of ${budget} spoons used`;

@@ -9,7 +9,7 @@ import { byCategory, higherIsBetter, scaleEnds } from '../../domain/records/libr
 import type { ActivityType, SymptomType } from '../../domain/records/records';
 import { open } from '../../routes/routes';
 import { useDiary } from '../../store/diaryStore';
-import { spoonsText } from '../../wording/sentences';
+import { spoonsText } from '../../wording/units';
 
 const LIBRARIES = [
   ['activities', 'Activities'],

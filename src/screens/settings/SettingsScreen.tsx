@@ -18,7 +18,7 @@ import { open } from '../../routes/routes';
 import { changeSettings, setDefaultBudget, useSetting } from '../../store/settings';
 import { attempt } from '../../store/toast';
 import { PALETTES } from '../../theme/palettes';
-import { spoonsText } from '../../wording/sentences';
+import { spoonsText } from '../../wording/units';
 import { DISCLAIMER } from '../../wording/words';
 import { BackupSection } from './BackupSection';
 import { ReminderSection } from './ReminderSection';

@@ -9,7 +9,7 @@ import { byCategory, FAVOURITES_LIMIT } from '../../domain/records/libraries';
 import { useDiary } from '../../store/diaryStore';
 import { saveActivityType } from '../../store/libraries';
 import { attempt } from '../../store/toast';
-import { spoonsText } from '../../wording/sentences';
+import { spoonsText } from '../../wording/units';
 
 export function FavouritesScreen(): ReactElement {
   const types = useDiary((state) => state.diary.activityTypes).filter((type) => !type.hidden);

@@ -16,7 +16,7 @@ import { newestFirst } from '../../domain/time/days';
 import { open } from '../../routes/routes';
 import { save, useDiary } from '../../store/diaryStore';
 import { attempt } from '../../store/toast';
-import { spoonsText } from '../../wording/sentences';
+import { spoonsText } from '../../wording/units';
 import { logActivity } from './logActivity';
 
 function PlanRow({ plan, name }: { plan: Plan; name: string }): ReactElement {

@@ -1,0 +1,18 @@
+// When two averages may be compared, and when they differ.
+
+/** Ratings that are closer than this, in points, are about the same. */
+export const LEAST_DIFFERENCE = 0.5;
+
+/** Keeps a gap that is exactly on a threshold from being lost to rounding. */
+export const ROUNDING_MARGIN = 1e-9;
+
+export type Direction = 'lower' | 'similar' | 'higher';
+
+export function directionOf(value: number, baseline: number): Direction {
+  if (Math.abs(value - baseline) < LEAST_DIFFERENCE) return 'similar';
+  return value < baseline ? 'lower' : 'higher';
+}
+
+/** A stretch speaks for itself only when half its days were logged. */
+export const coversHalf = (daysLogged: number, days: number): boolean =>
+  days > 0 && daysLogged * 2 >= days;
