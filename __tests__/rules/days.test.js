@@ -11,7 +11,6 @@ import {
   lengthOf,
   momentInDiaryDay,
   momentOf,
-  mondayOf,
   mondayOfWeekKey,
   newestFirst,
   rangeEnding,
@@ -51,7 +50,7 @@ test('a range holds each date once, whatever the clocks do', () => {
 test('a week runs from Monday under one key', () => {
   fc.assert(
     fc.property(dates, (date) => {
-      const monday = mondayOf(date);
+      const monday = shiftDate(date, 1 - weekdayOf(date));
       expect(weekdayOf(date)).toBe(new Date(momentOf(date, '12:00')).getDay() || 7);
       expect(weekKeyOf(shiftDate(monday, 6))).toBe(weekKeyOf(monday));
       expect(mondayOfWeekKey(weekKeyOf(date))).toBe(monday);
@@ -98,7 +97,7 @@ test('stamps with different offsets are ordered by real time', () => {
 test.each([
   ['America/Los_Angeles', '2027-01-07T07:30:00Z', '2027-01-06'],
   ['Pacific/Auckland', '2027-01-06T11:30:00Z', '2027-01-07'],
-])('D2: an entry in %s lands on its local date', (zone, moment, date) => {
+])('an entry in %s lands on its local date', (zone, moment, date) => {
   setTimeZone(zone);
   expect([dateAt(Date.parse(moment)), diaryDayAt(Date.parse(moment), '00:00')]).toEqual([
     date,
@@ -106,19 +105,19 @@ test.each([
   ]);
 });
 
-test('D6: a week across the new year has one key', () => {
+test('a week across the new year has one key', () => {
   for (const date of ['2026-12-28', '2027-01-01', '2027-01-03'])
     expect(periodKeyOf('weekly', date)).toBe('2026-W53');
   expect(weekKeyOf('2025-12-29')).toBe('2026-W01');
 });
 
-test('S1: sleep across a clock change is real elapsed time', () => {
+test('sleep across a clock change is real elapsed time', () => {
   setTimeZone('Europe/London');
   expect(sleepMinutes(sleepTimes('2027-03-28', '23:30', '07:00'))).toBe(390);
   expect(sleepMinutes(sleepTimes('2026-10-25', '23:30', '07:00'))).toBe(510);
 });
 
-test('S2: moving bedtime past midnight keeps the wake date', () => {
+test('moving bedtime past midnight keeps the wake date', () => {
   const before = sleepTimes('2027-01-06', '23:00', '11:00');
   const after = sleepTimes('2027-01-06', '05:00', '11:00');
   expect([sleepMinutes(before), sleepMinutes(after), after.wake]).toEqual([720, 360, before.wake]);

@@ -1,45 +1,47 @@
+import { format } from 'date-fns/format';
+
 import {
   type Clock,
   clockIn,
   dateIn,
   type DateKey,
   type DateRange,
+  EVERY_WEEKDAY,
+  momentOf,
+  noonOn,
   shiftDate,
   type Stamp,
   weekdayOf,
 } from './days';
 
-export const MONTH_NAMES = [
-  'January',
-  'February',
-  'March',
-  'April',
-  'May',
-  'June',
-  'July',
-  'August',
-  'September',
-  'October',
-  'November',
-  'December',
-];
-const DAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+const A_MONDAY = '2024-01-01';
 
-export const weekdayName = (weekday: number): string => DAY_NAMES[weekday - 1] ?? '';
-const monthName = (date: string): string => MONTH_NAMES[+date.slice(5, 7) - 1] ?? '';
+const inPattern = (date: DateKey, pattern: string): string => format(noonOn(date), pattern);
 
+export const MONTH_NAMES = Array.from({ length: 12 }, (_, month) =>
+  format(new Date(2024, month), 'MMMM'),
+);
+
+const WEEKDAY_NAMES = EVERY_WEEKDAY.map((weekday) =>
+  inPattern(shiftDate(A_MONDAY, weekday - 1), 'EEE'),
+);
+
+/** `Mon` for 1. */
+export const weekdayName = (weekday: number): string => WEEKDAY_NAMES[weekday - 1] ?? '';
 /** `January 2027` */
-export const monthText = (month: string): string => `${monthName(month)} ${month.slice(0, 4)}`;
+export const monthText = (month: string): string => inPattern(`${month}-01`, 'MMMM yyyy');
 /** `6 Jan` */
-export const shortDate = (date: DateKey): string =>
-  `${+date.slice(8)} ${monthName(date).slice(0, 3)}`;
+export const shortDate = (date: DateKey): string => inPattern(date, 'd MMM');
 /** `6 Jan 2027` */
-export const fullDate = (date: DateKey): string => `${shortDate(date)} ${date.slice(0, 4)}`;
+export const fullDate = (date: DateKey): string => inPattern(date, 'd MMM yyyy');
 /** `6 January 2027` */
-const longDate = (date: DateKey): string => `${+date.slice(8)} ${monthText(date)}`;
-/** `Wed 6 Jan 2027` */
-export const weekdayDate = (date: DateKey): string =>
-  `${weekdayName(weekdayOf(date))} ${fullDate(date)}`;
+const longDate = (date: DateKey): string => inPattern(date, 'd MMMM yyyy');
+
+/** `Wed 6 Jan 2027`. It heads each row of a report, where `format` is too slow: see bench/rules.ts. */
+export function weekdayDate(date: DateKey): string {
+  const month = MONTH_NAMES[Number(date.slice(5, 7)) - 1]?.slice(0, 3);
+  return `${weekdayName(weekdayOf(date))} ${Number(date.slice(8))} ${month} ${date.slice(0, 4)}`;
+}
 
 export const rangeText = ({ from, to }: DateRange): string =>
   from === to ? longDate(from) : `${longDate(from)} to ${longDate(to)}`;
@@ -56,11 +58,8 @@ export function dayText(date: DateKey, today: DateKey): string {
   return date === shiftDate(today, 1) ? 'Tomorrow' : weekdayDate(date);
 }
 
-export function clockText(clock: Clock, twelveHour: boolean): string {
-  if (!twelveHour) return clock;
-  const hour = +clock.slice(0, 2);
-  return `${hour % 12 || 12}${clock.slice(2)} ${hour < 12 ? 'am' : 'pm'}`;
-}
+export const clockText = (clock: Clock, twelveHour: boolean): string =>
+  twelveHour ? format(momentOf(A_MONDAY, clock), 'h:mm aaa') : clock;
 
 export function durationText(minutes: number): string {
   const whole = Math.round(minutes);

@@ -1,6 +1,6 @@
+import { format } from 'date-fns/format';
 import { formatISO } from 'date-fns/formatISO';
-import { getISOWeek } from 'date-fns/getISOWeek';
-import { getISOWeekYear } from 'date-fns/getISOWeekYear';
+import { parseISO } from 'date-fns/parseISO';
 
 /** A calendar date, `2027-01-06`. These sort as text. */
 export type DateKey = string;
@@ -35,7 +35,10 @@ export function clockFromMinutes(minutes: number): Clock {
   return [Math.floor(wrapped / 60), wrapped % 60].map((n) => `${n}`.padStart(2, '0')).join(':');
 }
 
-/** Days since 1970-01-01, free of time zones. */
+/**
+ * Days since 1970-01-01, free of time zones. Weekdays and shifts run for each day and dose, so they
+ * count from this: bench/rules.ts times them against date-fns.
+ */
 export const dayNumber = (date: DateKey): number =>
   Date.UTC(+date.slice(0, 4), +date.slice(5, 7) - 1, +date.slice(8, 10)) / DAY;
 
@@ -55,18 +58,15 @@ export const momentOf = (date: DateKey, clock: Clock): number =>
     minutesIntoDay(clock),
   ).getTime();
 
+/** Stands for a date in date-fns: no change of the clocks skips noon. */
+export const noonOn = (date: DateKey): number => momentOf(date, '12:00');
+
 /** ISO: 1 is Monday. */
 export const weekdayOf = (date: DateKey): number => ((dayNumber(date) + 10) % 7) + 1;
-export const mondayOf = (date: DateKey): DateKey => shiftDate(date, 1 - weekdayOf(date));
 
-export function weekKeyOf(date: DateKey): string {
-  const noon = momentOf(date, '12:00');
-  return `${getISOWeekYear(noon)}-W${`${getISOWeek(noon)}`.padStart(2, '0')}`;
-}
-
-/** 4 January is always in week 1. */
-export const mondayOfWeekKey = (weekKey: string): DateKey =>
-  shiftDate(mondayOf(`${weekKey.slice(0, 4)}-01-04`), (+weekKey.slice(6) - 1) * 7);
+/** `2027-W01` */
+export const weekKeyOf = (date: DateKey): string => format(noonOn(date), "RRRR-'W'II");
+export const mondayOfWeekKey = (weekKey: string): DateKey => dateAt(parseISO(weekKey).getTime());
 
 export const lengthOf = ({ from, to }: DateRange): number => dayNumber(to) - dayNumber(from) + 1;
 export const isWithin = (date: DateKey, { from, to }: DateRange): boolean =>
