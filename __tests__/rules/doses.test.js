@@ -27,7 +27,7 @@ const weekdays = fc.oneof(fc.constant(EVERY_WEEKDAY), fc.subarray(EVERY_WEEKDAY,
 afterEach(() => setTimeZone());
 
 function saved(diary, now, times, changes, id = 'A') {
-  const before = diary.medications.find((own) => own.id === id);
+  const before = diary.medications.find((medication) => medication.id === id);
   return edited(diary, medicationEdits(diary, medicationDraft(id, times, changes, before), now));
 }
 const on = (diary, date, now) => dosesIn(diary, { from: date, to: date }, now);
@@ -46,7 +46,7 @@ test('no edit, pause or stop changes a dose that was due, or doubles a slot', ()
       let diary = saved(diaryWith(), now, ['08:00']);
       for (const { wait, times, ...changes } of edits) {
         now += wait * MINUTE;
-        const due = (own) => dosesIn(own, WEEKS, now).filter((dose) => dose.dueAt <= now);
+        const due = (version) => dosesIn(version, WEEKS, now).filter((dose) => dose.dueAt <= now);
         const next = saved(diary, now, times, changes);
         expect(due(next)).toEqual(due(diary));
         const later = dosesIn(next, rangeAround(dateAt(now + 2 * DAY), 0, 6), now);
@@ -90,12 +90,12 @@ test('a dose is missed at 12 hours, snoozed or not, and a snooze counts from the
   const snooze = (time) => answerEdits(dose, { status: 'snoozed', minutes: 30 }, at(time));
   expect(snooze(START)[0].record.snoozeUntil).toBe(stamp('2027-01-04 08:30'));
   expect(snooze('2027-01-04 09:00')[0].record.snoozeUntil).toBe(stamp('2027-01-04 09:30'));
-  for (const [own, open] of [
+  for (const [version, open] of [
     [diary, 'pending'],
     [edited(diary, snooze(START)), 'snoozed'],
   ]) {
     expect(
-      [-1, 0].map((by) => on(own, '2027-01-04', dose.dueAt + 12 * HOUR + by)[0].status),
+      [-1, 0].map((by) => on(version, '2027-01-04', dose.dueAt + 12 * HOUR + by)[0].status),
     ).toEqual([open, 'missed']);
   }
 });

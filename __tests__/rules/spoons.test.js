@@ -25,9 +25,9 @@ test('the warning comes exactly when added cost takes today below zero', () => {
       (defaultBudget, costs, cost, warnNegative, isToday) => {
         const diary = diaryWith({
           settings: { defaultBudget, warnNegative },
-          activityEntries: costs.map((own) => activity(TODAY, own)),
+          activityEntries: costs.map((spent) => activity(TODAY, spent)),
         });
-        const left = costs.reduce((rest, own) => rest - own, defaultBudget) - cost;
+        const left = costs.reduce((rest, spent) => rest - spent, defaultBudget) - cost;
         const entry = activity(isToday ? TODAY : '2027-01-05', cost);
         expect(overspendWarning(diary, entry, TODAY)).toBe(
           warnNegative && isToday && cost > 0 && left < 0 ? left : null,
@@ -62,8 +62,8 @@ test('no run of new defaults rewrites a past day', () => {
         let today = TODAY;
         for (const [days, budget] of changes) {
           today = shiftDate(today, days);
-          const past = (own) =>
-            datesOf(rangeEnding(shiftDate(today, -1), 30)).map((date) => budgetOn(own, date));
+          const past = (version) =>
+            datesOf(rangeEnding(shiftDate(today, -1), 30)).map((date) => budgetOn(version, date));
           const next = edited(diary, defaultBudgetEdits(diary, budget, today));
           expect(past(next)).toEqual(past(diary));
           expect([budgetOn(next, today), budgetOn(next, shiftDate(today, 1))]).toEqual([

@@ -20,7 +20,10 @@ export const withoutBlanks = <T>(items: readonly (T | null | undefined | false)[
 export const toggled = <T>(items: readonly T[], item: T): T[] =>
   items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
 
-export const compareText = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
+export function compareText(a: string, b: string): number {
+  if (a === b) return 0;
+  return a < b ? -1 : 1;
+}
 
 export const sum = (values: readonly number[]): number => values.reduce((a, b) => a + b, 0);
 

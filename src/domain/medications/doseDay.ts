@@ -36,18 +36,18 @@ export function dosesOfTheDay(doses: readonly Dose[], now: number): Dose[] {
  * answer, so that a second tap cannot land on the one after it.
  */
 export function nextDoses(doses: readonly Dose[], now: number): Dose[] {
-  const day = dosesOfTheDay(doses, now);
-  const next = day.find((dose) => isOpen(dose) && dose.dueAt > now)?.dueAt;
+  const offered = dosesOfTheDay(doses, now);
+  const nextDueAt = offered.find((dose) => isOpen(dose) && dose.dueAt > now)?.dueAt;
   // Two Taken buttons for one medication would invite the wrong one.
   const waiting = new Set(
-    day.filter((dose) => isWaiting(dose, now)).map((dose) => dose.medicationId),
+    offered.filter((dose) => isWaiting(dose, now)).map((dose) => dose.medicationId),
   );
-  return day.filter(
+  return offered.filter(
     (dose) =>
       justAnswered(dose, now) ||
       isSnoozing(dose, now) ||
       isWaiting(dose, now) ||
-      (isOpen(dose) && dose.dueAt === next && !waiting.has(dose.medicationId)),
+      (isOpen(dose) && dose.dueAt === nextDueAt && !waiting.has(dose.medicationId)),
   );
 }
 
@@ -84,9 +84,9 @@ export function lastTaken(
     (date, event) => (event.scheduledAt > date ? event.scheduledAt : date),
     from,
   );
-  const near = rangeAround(dateIn(newest), 2, 0).from;
+  const recentFrom = rangeAround(dateIn(newest), 2, 0).from;
   return taken
-    .filter((event) => event.scheduledAt >= near)
+    .filter((event) => event.scheduledAt >= recentFrom)
     .map((event) => takenAt(event) ?? event.scheduledAt)
     .reduce<Stamp | null>((a, b) => (a && Date.parse(a) > Date.parse(b) ? a : b), null);
 }

@@ -31,6 +31,11 @@ export type Schedule = Pick<
   'name' | 'dose' | 'times' | 'slots' | 'weekdays' | 'since' | 'until'
 >;
 
+export interface SlotTime {
+  slot: string;
+  time: Clock;
+}
+
 export interface Dose {
   /** Medication, slot and date: there is one dose for each. */
   key: string;
@@ -53,7 +58,7 @@ export const slotKey = (medicationId: string, slot: string): string => `${medica
 export const doseKey = (slot: string, date: DateKey): string => `${slot}/${date}`;
 export const dateInDoseKey = (key: string): DateKey => key.slice(-10);
 
-export const slotsOf = (schedule: Schedule): { slot: string; time: Clock }[] =>
+export const slotsOf = (schedule: Schedule): SlotTime[] =>
   schedule.times.map((time, index) => ({ slot: schedule.slots?.[index] ?? time, time }));
 
 export const isAnswered = ({ status }: Pick<Dose, 'status'>): boolean =>
@@ -97,7 +102,7 @@ function onLocalClock(stamp: Stamp): number {
 
 interface Span {
   schedule: Schedule;
-  slots: { slot: string; time: Clock }[];
+  slots: SlotTime[];
   start: number;
   /** Set when no schedule follows at once: a pause or a stop. */
   stop: number;
@@ -135,7 +140,9 @@ function placeSlots(spans: Span[], date: DateKey, weekday: number): Map<string, 
       if (dueAt >= start) placed.set(slot, { schedule, time, dueAt });
       else if (before) placed.set(slot, { ...before, schedule });
     }
-    placed.forEach(({ dueAt }, slot) => dueAt > stop && placed.delete(slot));
+    placed.forEach(({ dueAt }, slot) => {
+      if (dueAt > stop) placed.delete(slot);
+    });
   }
   return placed;
 }
@@ -149,7 +156,7 @@ function statusAt(now: number, dueAt: number, event?: DoseEvent): Dose['status']
 const weightOf = (event: DoseEvent): number =>
   isAnswered(event) ? Date.parse(event.actedAt ?? event.scheduledAt) : 0;
 
-function recordedDose(event: DoseEvent, named: Schedule | undefined, now: number): Dose {
+function recordedDose(event: DoseEvent, medication: Schedule | undefined, now: number): Dose {
   const { medicationId, slot, scheduledAt } = event;
   const date = dateIn(scheduledAt);
   const dueAt = Date.parse(scheduledAt);
@@ -160,8 +167,8 @@ function recordedDose(event: DoseEvent, named: Schedule | undefined, now: number
     date,
     time: clockIn(scheduledAt),
     dueAt,
-    name: event.name ?? named?.name ?? UNNAMED,
-    dose: event.dose ?? named?.dose ?? '',
+    name: event.name ?? medication?.name ?? UNNAMED,
+    dose: event.dose ?? medication?.dose ?? '',
     status: statusAt(now, dueAt, event),
     event,
   };
@@ -195,9 +202,9 @@ export function dosesIn(diary: DoseDiary, range: DateRange, now: number): Dose[]
   }
 
   const events = diary.doseEvents.filter((event) => isWithin(dateIn(event.scheduledAt), range));
-  for (const [medicationId, own] of groupBy(events, (event) => event.medicationId)) {
+  for (const [medicationId, itsEvents] of groupBy(events, (event) => event.medicationId)) {
     const medication = diary.medications.find((other) => other.id === medicationId);
-    for (const event of own) {
+    for (const event of itsEvents) {
       const dose = recordedDose(event, medication, now);
       const rival = doses.get(dose.key)?.event;
       if (!rival || weightOf(event) >= weightOf(rival)) doses.set(dose.key, dose);

@@ -1,12 +1,12 @@
-// Changes to a medication. Each one files the old schedule, so that the past stays as it was.
+// Changes to a medication. Each one keeps the old schedule, so that the past stays as it was.
 import { type FieldErrors, InputError } from '../inputError';
-import { compareText } from '../lists';
 import { type Edit, freshId, put, remove } from '../records/edits';
 import { checked } from '../records/fields';
 import { type Medication, type PastSchedule, recordSchemas } from '../records/records';
-import { type Clock, dateAt, rangeAround, stampAt } from '../time/days';
+import { dateAt, rangeAround, stampAt } from '../time/days';
 import { CLOCK_HELP, readClock } from '../time/typed';
 import { type DoseDiary, dosesIn, isOpen, type Schedule, slotsOf } from './doses';
+import { keepSlots } from './keepSlots';
 
 type MedicationState = 'active' | 'paused' | 'stopped';
 
@@ -32,31 +32,10 @@ function scheduleErrors({ times, weekdays }: MedicationDraft): FieldErrors {
   return errors;
 }
 
-/** A time that was there before keeps its slot, even if its row was removed and added again. */
-function keepSlots(
-  draft: MedicationDraft,
-  before: Medication | undefined,
-): { slot: string; time: Clock }[] {
-  const old = before ? slotsOf(before) : [];
-  const rows = draft.times.map(({ slot, text }) => ({ slot, time: readClock(text) ?? text }));
-  const unchanged = (time: Clock): string | undefined => old.find((o) => o.time === time)?.slot;
-  const freed = old.filter((o) => !rows.some((row) => row.time === o.time)).map((o) => o.slot);
-  const spare = freed.filter(
-    (slot) => !rows.some((row) => row.slot === slot && !unchanged(row.time)),
-  );
-  const slotFor = (time: Clock): string => (old.some((o) => o.slot === time) ? freshId() : time);
-  return rows
-    .map(({ slot, time }) => ({
-      time,
-      slot: unchanged(time) ?? (freed.includes(slot) ? slot : (spare.shift() ?? slotFor(time))),
-    }))
-    .sort((a, b) => compareText(a.time, b.time));
-}
-
 const scheduleFacts = (schedule: Schedule): string =>
   JSON.stringify([schedule.name, schedule.dose, slotsOf(schedule), [...schedule.weekdays].sort()]);
 
-function filed(diary: DoseDiary, medication: Medication, until: string): PastSchedule {
+function asPastSchedule(diary: DoseDiary, medication: Medication, until: string): PastSchedule {
   const {
     id: medicationId,
     name,
@@ -85,8 +64,8 @@ function filed(diary: DoseDiary, medication: Medication, until: string): PastSch
   };
 }
 
-/** An early snooze is dropped when its dose has moved or gone. */
-function withStaleSnoozesDropped(
+/** Saves `next` and `past`. An early snooze is dropped when its dose has moved or gone. */
+function editsToSave(
   diary: DoseDiary,
   next: Medication,
   past: PastSchedule[],
@@ -122,7 +101,8 @@ function requireValid(draft: MedicationDraft, medication: Medication): void {
 
 export function medicationEdits(diary: DoseDiary, draft: MedicationDraft, now: number): Edit[] {
   const before = diary.medications.find(({ id }) => id === draft.id);
-  const slots = keepSlots(draft, before);
+  const rows = draft.times.map(({ slot, text }) => ({ slot, time: readClock(text) ?? text }));
+  const slots = keepSlots(rows, before ? slotsOf(before) : []);
   const stamp = stampAt(now);
   const next: Medication = {
     id: draft.id,
@@ -140,14 +120,17 @@ export function medicationEdits(diary: DoseDiary, draft: MedicationDraft, now: n
   if (!before) return [put('medications', next)];
 
   // Without `until`, an inactive medication's schedule yields no doses.
-  const ended = before.active ? stamp : before.until;
+  const endedAt = before.active ? stamp : before.until;
   if (scheduleFacts(before) === scheduleFacts(next) && (before.active || !next.active)) {
-    const end = next.active ? {} : { until: ended, untilWas: before.untilWas };
+    const end = next.active ? {} : { until: endedAt, untilWas: before.untilWas };
     const kept = { ...next, since: before.since, sinceWas: before.sinceWas, ...end };
-    return withStaleSnoozesDropped(diary, kept, [], now);
+    return editsToSave(diary, kept, [], now);
   }
-  return withStaleSnoozesDropped(diary, next, ended ? [filed(diary, before, ended)] : [], now);
+  const past = endedAt ? [asPastSchedule(diary, before, endedAt)] : [];
+  return editsToSave(diary, next, past, now);
 }
 
-export const stateOf = ({ active, paused }: Medication): MedicationState =>
-  active ? 'active' : paused ? 'paused' : 'stopped';
+export function stateOf({ active, paused }: Medication): MedicationState {
+  if (active) return 'active';
+  return paused ? 'paused' : 'stopped';
+}

@@ -87,17 +87,18 @@ export function wordingOverOpenDoses(boundaries: Boundary[], now: number): Bound
  * time is lost, so it takes the latest that it can have had, which removes no dose.
  */
 export function inOrder(boundaries: Boundary[], now: number): Boundary[] {
-  const result: Boundary[] = [];
-  boundaries.forEach((boundary, index) => {
-    const previous = result.at(-1);
-    const behindBy = previous ? momentAt(previous) - momentAt(boundary) : 0;
-    if (!previous || behindBy <= 0) return result.push(boundary);
+  const dateAfter = (previous: Boundary, boundary: Boundary, index: number): Stamp => {
+    const behindBy = momentAt(previous) - momentAt(boundary);
+    if (behindBy <= 0) return boundary.at;
     const isSameChange = boundaries[index - 1]?.at === boundary.at;
-    if (isSameChange || behindBy <= TRAVEL_DAYS * DAY) {
-      return result.push({ ...boundary, at: previous.at });
-    }
+    if (isSameChange || behindBy <= TRAVEL_DAYS * DAY) return previous.at;
     const next = boundaries.slice(index).find((later) => momentAt(later) >= momentAt(previous));
-    return result.push({ ...boundary, at: next?.at ?? stampAt(now) });
+    return next?.at ?? stampAt(now);
+  };
+  const ordered: Boundary[] = [];
+  boundaries.forEach((boundary, index) => {
+    const previous = ordered.at(-1);
+    ordered.push(previous ? { ...boundary, at: dateAfter(previous, boundary, index) } : boundary);
   });
-  return result;
+  return ordered;
 }

@@ -92,7 +92,8 @@ export function missingBuiltIns(diary: Pick<Diary, 'activityTypes' | 'symptomTyp
       (type) => !taken.has(type.id) && !taken.has(foldName(type.name)),
     ),
     symptomTypes: symptomTypes.filter(
-      (type) => !taken.has(type.id) && !diary.symptomTypes.some((own) => own.key === type.key),
+      (type) =>
+        !taken.has(type.id) && !diary.symptomTypes.some((existing) => existing.key === type.key),
     ),
   };
 }

@@ -45,15 +45,15 @@ const setForEachOwner = (): Record<Owner, Set<string>> =>
   Object.fromEntries(OWNERS.map((owner) => [owner, new Set()])) as Record<Owner, Set<string>>;
 
 export class ReferenceTally {
-  private readonly referredTo = setForEachOwner();
-  private readonly present = setForEachOwner();
+  private readonly referredIds = setForEachOwner();
+  private readonly heldIds = setForEachOwner();
   private readonly ratedAboveScale = new Set<string>();
 
   note<C extends Collection>(collection: C, record: Records[C]): void {
     const { refersTo } = factsOf(collection);
     for (const owner of OWNERS) {
-      if (owner === collection) this.present[owner].add(keyOf(collection, record));
-      refersTo[owner]?.(record).forEach((id) => this.referredTo[owner].add(id));
+      if (owner === collection) this.heldIds[owner].add(keyOf(collection, record));
+      refersTo[owner]?.(record).forEach((id) => this.referredIds[owner].add(id));
     }
     if (collection === 'symptomEntries') {
       const { typeId, value } = record as SymptomEntry;
@@ -63,7 +63,7 @@ export class ReferenceTally {
 
   /** The ids that records point at and that the collection lacks. */
   missingFrom(owner: Owner): string[] {
-    return [...this.referredTo[owner]].filter((id) => !this.present[owner].has(id));
+    return [...this.referredIds[owner]].filter((id) => !this.heldIds[owner].has(id));
   }
 
   /** Hidden, unnamed owners for entries whose owner was lost, so that they can be restored. */

@@ -3,6 +3,7 @@
 import { distinct } from '../lists';
 import { dateInDoseKey, type Dose, dosesIn, isOpen, snoozedUntil } from '../medications/doses';
 import { dateAt, HOUR, momentOf, rangeAround, weekdayOf } from '../time/days';
+import { isReminded } from './isReminded';
 import {
   planReminders,
   type Reminder,
@@ -39,8 +40,7 @@ function latelyDueAt(trigger: ReminderTrigger, now: number): number | undefined 
 }
 
 function isAwaited({ reminder, dueAt }: LateAlarm, diary: ReminderDiary, now: number): boolean {
-  const { remindersOn, namesInReminders } = diary.settings;
-  if (!remindersOn) return false;
+  const { medications, settings } = diary;
   const keys = doseKeysFor(reminder.target, dueAt);
   const doses = dosesIn(diary, rangeAround(dateAt(now), 1, 0), now).filter(({ key }) =>
     keys.includes(key),
@@ -48,10 +48,12 @@ function isAwaited({ reminder, dueAt }: LateAlarm, diary: ReminderDiary, now: nu
   const waitsForIt = (dose: Dose): boolean =>
     isOpen(dose) &&
     (snoozedUntil(dose) ?? dose.dueAt) === dueAt &&
-    diary.medications.some(({ id, remindersOff }) => id === dose.medicationId && !remindersOff);
+    medications.some(
+      (medication) => medication.id === dose.medicationId && isReminded(medication, settings),
+    );
   if (!doses.some(waitsForIt)) return false;
   // Naming a dose that was taken could prompt a second one.
-  return !reminder.names || (namesInReminders && doses.every(waitsForIt));
+  return !reminder.names || (settings.namesInReminders && doses.every(waitsForIt));
 }
 
 /** Equal for two reminders that will say and answer the same after this alarm. */

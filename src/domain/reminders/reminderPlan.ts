@@ -25,6 +25,7 @@ import {
   shiftDate,
   weekdayOf,
 } from '../time/days';
+import { isReminded } from './isReminded';
 import { reminderTargetSchema } from './reminderTarget';
 
 /** iOS drops requests past 64. */
@@ -79,10 +80,8 @@ export function planReminders(
   now: number,
   stayWeekly: readonly Clock[] = [],
 ): ReminderPlan {
-  const { remindersOn, namesInReminders } = diary.settings;
-  const reminded = diary.medications.filter(
-    (medication) => remindersOn && !medication.remindersOff,
-  );
+  const { namesInReminders } = diary.settings;
+  const reminded = diary.medications.filter((medication) => isReminded(medication, diary.settings));
   const active = reminded.filter((medication) => medication.active);
   const namesOf = (items: readonly { name: string; dose: string }[]): string =>
     namesInReminders ? distinct(items.map(doseTitle)).sort().join(', ') : '';
@@ -91,7 +90,7 @@ export function planReminders(
   const doses = dosesIn({ ...diary, medications: reminded }, week, now).filter((dose) =>
     reminded.some(({ id }) => id === dose.medicationId),
   );
-  const ahead = groupBy(
+  const dosesAhead = groupBy(
     doses.filter(
       (dose) =>
         dose.status === 'pending' &&
@@ -123,7 +122,7 @@ export function planReminders(
     })),
   );
   const dates = datesOf(week).map((date) => ({ date, weekday: weekdayOf(date) }));
-  const series = [...groupBy(slots, (slot) => slot.time)].map(([time, sharing]) =>
+  const ringsByTime = [...groupBy(slots, (slot) => slot.time)].map(([time, sharing]) =>
     dates
       .map((day) => ({ ...day, at: momentOf(day.date, time) }))
       .filter(({ at }) => at > now)
@@ -131,16 +130,16 @@ export function planReminders(
       .flatMap(({ date, weekday, at }): Ring[] => {
         const due = sharing.filter((slot) => slot.weekdays.includes(weekday));
         if (!due.length) return [];
-        const own = ahead.get(`${date}T${time}`) ?? [];
+        const waiting = dosesAhead.get(`${date}T${time}`) ?? [];
         const keys = due.map((slot) => slot.key);
-        return [{ time, weekday, date, at, slots: keys, names: namesOf(due), doses: own }];
+        return [{ time, weekday, date, at, slots: keys, names: namesOf(due), doses: waiting }];
       }),
   );
-  const rings = series.flat();
+  const rings = ringsByTime.flat();
 
   // 2. Snoozes, and doses that kept an old time. The seventh day's belong to next week's rings.
   const snoozes = groupBy(doses, snoozedUntil);
-  const strays = [...ahead.values()]
+  const atOldTimes = [...dosesAhead.values()]
     .flat()
     .filter(
       (dose) => dose.dueAt < now + 6 * DAY && !rings.some((ring) => ring.doses.includes(dose)),
@@ -149,33 +148,43 @@ export function planReminders(
     ...[...snoozes].flatMap(([at, group]) =>
       at && at > now ? [onceFor('snooze', at, group)] : [],
     ),
-    ...[...groupBy(strays, (dose) => dose.dueAt)].map(([at, group]) => onceFor('moved', at, group)),
+    ...[...groupBy(atOldTimes, (dose) => dose.dueAt)].map(([at, group]) =>
+      onceFor('moved', at, group),
+    ),
   ];
 
   // 3. Spend spare room, soonest first, on silencing rings that are wrong, then on names.
-  const weekly = new Set(series.filter((own) => own.length < EVERY_WEEKDAY.length));
+  const splitTimes = new Set(
+    ringsByTime.filter((sameTime) => sameTime.length < EVERY_WEEKDAY.length),
+  );
   const silenced = new Set<Ring>();
-  let spare = ROOM - oneOffs.length - sum(series.map((own) => (weekly.has(own) ? own.length : 1)));
-  const afford = (own: Ring[], extra: number): boolean => {
-    const price = extra + (weekly.has(own) ? 0 : own.length - 1);
-    if (price > spare) return false;
-    spare -= price;
-    weekly.add(own);
+  let sparePlaces =
+    ROOM -
+    oneOffs.length -
+    sum(ringsByTime.map((sameTime) => (splitTimes.has(sameTime) ? sameTime.length : 1)));
+  /** Gives each weekday of a clock time its own reminder. False if there is no room for that. */
+  const splitByWeekday = (sameTime: Ring[], extraPlaces: number): boolean => {
+    const placesNeeded = extraPlaces + (splitTimes.has(sameTime) ? 0 : sameTime.length - 1);
+    if (placesNeeded > sparePlaces) return false;
+    sparePlaces -= placesNeeded;
+    splitTimes.add(sameTime);
     return true;
   };
 
   const isWrong = (ring: Ring): boolean => !ring.doses.length || namesOf(ring.doses) !== ring.names;
   for (const ring of rings.filter(isWrong).sort((a, b) => a.at - b.at)) {
-    const own = series.find((other) => other.includes(ring)) ?? [];
-    if (afford(own, STAND_IN_WEEKS.least - (ring.doses.length ? 0 : 1))) silenced.add(ring);
+    const sameTime = ringsByTime.find((other) => other.includes(ring)) ?? [];
+    if (splitByWeekday(sameTime, STAND_IN_WEEKS.least - (ring.doses.length ? 0 : 1)))
+      silenced.add(ring);
   }
-  for (const own of series) if (distinct(own.map((ring) => ring.names)).length > 1) afford(own, 0);
-  for (const sameTime of series)
-    if (sameTime.some((ring) => stayWeekly.includes(ring.time))) afford(sameTime, 0);
+  for (const sameTime of ringsByTime)
+    if (distinct(sameTime.map((ring) => ring.names)).length > 1) splitByWeekday(sameTime, 0);
+  for (const sameTime of ringsByTime)
+    if (sameTime.some((ring) => stayWeekly.includes(ring.time))) splitByWeekday(sameTime, 0);
 
   const weeks = Math.min(
     STAND_IN_WEEKS.most,
-    STAND_IN_WEEKS.least + Math.floor(spare / (silenced.size || 1)),
+    STAND_IN_WEEKS.least + Math.floor(sparePlaces / (silenced.size || 1)),
   );
   const standIns = (ring: Ring): Reminder[] => [
     ...(ring.doses.length ? [onceFor(`dose-${ring.time}`, ring.at, ring.doses)] : []),
@@ -185,43 +194,45 @@ export function planReminders(
       return once(`dose-${ring.time}`, momentOf(date, ring.time), keys, ring.names);
     }),
   ];
-  const repeating = (own: Ring[], first: Ring): Reminder => {
+  const repeating = (sameTime: Ring[], first: Ring): Reminder => {
     const { time, weekday } = first;
-    const wanted = new Set(own.flatMap((ring) => ring.doses).map((dose) => dose.key));
-    const usual = own.flatMap((ring) => ring.slots.map((slot) => doseKey(slot, ring.date)));
-    const named = own.every((ring) => ring.names === first.names && !isWrong(ring));
+    const wanted = new Set(sameTime.flatMap((ring) => ring.doses).map((dose) => dose.key));
+    const usual = sameTime.flatMap((ring) => ring.slots.map((slot) => doseKey(slot, ring.date)));
+    const namesAreRight = sameTime.every((ring) => ring.names === first.names && !isWrong(ring));
     return {
-      id: own.length > 1 ? `daily-${time}` : `weekly-${time}-${weekday}`,
-      trigger: own.length > 1 ? { kind: 'daily', time } : { kind: 'weekly', time, weekday },
+      id: sameTime.length > 1 ? `daily-${time}` : `weekly-${time}-${weekday}`,
+      trigger: sameTime.length > 1 ? { kind: 'daily', time } : { kind: 'weekly', time, weekday },
       target: {
         time,
-        slots: distinct(own.flatMap((ring) => ring.slots)).sort(),
+        slots: distinct(sameTime.flatMap((ring) => ring.slots)).sort(),
         except: usual.filter((key) => !wanted.has(key)),
         also: [...wanted].filter((key) => !usual.includes(key)),
         utcOffset: 0 - new Date(now).getTimezoneOffset(),
       },
-      names: named ? first.names : '',
+      names: namesAreRight ? first.names : '',
     };
   };
 
   // 4. Past the limit, keep what rings soonest. A daily reminder always counts as within a day.
-  const timed = [
+  const soonestFirst = [
     ...oneOffs.map((reminder) => ({
       reminder,
       at: reminder.trigger.kind === 'once' ? reminder.trigger.at : now,
     })),
-    ...series
-      .flatMap((own) => (weekly.has(own) ? own.map((ring) => [ring]) : [own]))
-      .flatMap((own) => {
-        const [first] = own;
+    ...ringsByTime
+      .flatMap((sameTime) =>
+        splitTimes.has(sameTime) ? sameTime.map((ring) => [ring]) : [sameTime],
+      )
+      .flatMap((sameTime) => {
+        const [first] = sameTime;
         if (!first) return [];
         if (silenced.has(first))
           return standIns(first).map((reminder) => ({ reminder, at: now + 7 * DAY }));
-        return [{ reminder: repeating(own, first), at: first.at }];
+        return [{ reminder: repeating(sameTime, first), at: first.at }];
       }),
   ].sort((a, b) => a.at - b.at);
   return {
-    reminders: timed.slice(0, ROOM).map(({ reminder }) => reminder),
-    coveredUntil: timed[ROOM]?.at ?? null,
+    reminders: soonestFirst.slice(0, ROOM).map(({ reminder }) => reminder),
+    coveredUntil: soonestFirst[ROOM]?.at ?? null,
   };
 }

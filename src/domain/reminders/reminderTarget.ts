@@ -18,14 +18,14 @@ export type ReminderTarget = z.infer<typeof reminderTargetSchema>;
 
 export function doseKeysFor(target: ReminderTarget, deliveredAt: number): string[] {
   if ('doses' in target) return target.doses;
-  // It rang by the zone in which it was set or by the present one: take the one that fits better.
+  // It rang by the zone in which it was set or by the one it rang in: take the one that fits better.
   const nearest = (utcOffset: number): { day: number; error: number } => {
     const days = (deliveredAt + (utcOffset - minutesIntoDay(target.time)) * MINUTE) / DAY;
     return { day: Math.round(days), error: Math.abs(days - Math.round(days)) };
   };
-  const then = nearest(target.utcOffset);
-  const here = nearest(-new Date(deliveredAt).getTimezoneOffset());
-  const date = dateFromDayNumber(then.error < here.error ? then.day : here.day);
+  const whereSet = nearest(target.utcOffset);
+  const whereRung = nearest(-new Date(deliveredAt).getTimezoneOffset());
+  const date = dateFromDayNumber(whereSet.error < whereRung.error ? whereSet.day : whereRung.day);
   return [...target.slots.map((slot) => doseKey(slot, date)), ...target.also].filter(
     (key) => dateInDoseKey(key) === date && !target.except.includes(key),
   );

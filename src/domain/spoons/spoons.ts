@@ -16,11 +16,11 @@ export interface SpoonBalance {
 
 /** The default as it stood on that date. */
 export function defaultBudgetOn(diary: Budgets, date: DateKey): number {
-  let applies: { until: DateKey; budget: number } | undefined;
+  let earliest: { until: DateKey; budget: number } | undefined;
   for (const past of diary.pastDefaultBudgets) {
-    if (past.until >= date && (!applies || past.until < applies.until)) applies = past;
+    if (past.until >= date && (!earliest || past.until < earliest.until)) earliest = past;
   }
-  return applies?.budget ?? diary.settings.defaultBudget;
+  return earliest?.budget ?? diary.settings.defaultBudget;
 }
 
 export const budgetOn = (diary: Budgets, date: DateKey): number =>

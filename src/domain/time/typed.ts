@@ -1,5 +1,6 @@
 // Reads numbers, times, dates and names as people type them.
 import { InputError } from '../inputError';
+import { distinct, withoutBlanks } from '../lists';
 import { MONTH_NAMES } from './dateText';
 import {
   type Clock,
@@ -41,7 +42,9 @@ export function readClock(text: string): Clock | null {
   const half = match[3];
   if (minute > 59 || hour > 23) return null;
   if ((half === 'a' && hour > 12) || (half === 'p' && hour === 0)) return null;
-  return clockFromMinutes((half ? (hour % 12) + (half === 'p' ? 12 : 0) : hour) * 60 + minute);
+  const halfStartsAt = half === 'p' ? 12 : 0;
+  const hourOfDay = half ? halfStartsAt + (hour % 12) : hour;
+  return clockFromMinutes(hourOfDay * 60 + minute);
 }
 
 function realDate(year: number, month: number, day: number): DateKey | null {
@@ -49,6 +52,32 @@ function realDate(year: number, month: number, day: number): DateKey | null {
   if (fullYear < 1970 || fullYear > 2099 || !(month <= 12 && day <= 31)) return null;
   const date = [fullYear, month, day].map((part) => `${part}`.padStart(2, '0')).join('-');
   return dateFromDayNumber(dayNumber(date)) === date ? date : null;
+}
+
+interface DateParts {
+  year?: number;
+  month?: number;
+  day?: number;
+}
+
+/** Without a year, the most recent such date. */
+function dateOfParts({ year, month = NaN, day = NaN }: DateParts, today: DateKey): DateKey | null {
+  if (year !== undefined) return realDate(year, month, day);
+  const thisYear = Number(today.slice(0, 4));
+  const dateThisYear = realDate(thisYear, month, day);
+  return dateThisYear && dateThisYear <= today ? dateThisYear : realDate(thisYear - 1, month, day);
+}
+
+/** The ways to read the numbers in a date. `namedMonth` is 0 if the text names none. */
+function readingsOf([first = NaN, second, third]: number[], namedMonth: number): DateParts[] {
+  const startsWithYear = first > 999;
+  if (startsWithYear && namedMonth) return [{ year: first, month: namedMonth, day: second }];
+  if (startsWithYear) return [{ year: first, month: second, day: third }];
+  if (namedMonth) return [{ day: first, month: namedMonth, year: second }];
+  return [
+    { day: first, month: second, year: third },
+    { month: first, day: second, year: third },
+  ];
 }
 
 /** Every date that the text can mean: none if unreadable, two for `01/02/2027`. */
@@ -62,20 +91,8 @@ export function datesMeantBy(text: string, today: DateKey): DateKey[] {
     MONTH_NAMES.findIndex((name) => words.some((word) => name.toLowerCase().startsWith(word))) + 1;
   if (numbers.length > (month ? 2 : 3)) return [];
 
-  const [first = NaN, second, third] = numbers;
-  // Without a year, the most recent such date.
-  const inYear = (year: number | undefined, m = NaN, d = NaN): DateKey | null => {
-    if (year !== undefined) return realDate(year, m, d);
-    const thisYear = realDate(+today.slice(0, 4), m, d);
-    return thisYear && thisYear <= today ? thisYear : realDate(+today.slice(0, 4) - 1, m, d);
-  };
-  const readings =
-    first > 999
-      ? [month ? inYear(first, month, second) : inYear(first, second, third)]
-      : month
-        ? [inYear(second, month, first)]
-        : [inYear(third, second, first), inYear(third, first, second)];
-  return [...new Set(readings)].filter((date) => date !== null);
+  const readings = readingsOf(numbers, month).map((parts) => dateOfParts(parts, today));
+  return distinct(withoutBlanks(readings));
 }
 
 export function requireDate(field: string, text: string, today: DateKey): DateKey {
@@ -115,6 +132,6 @@ export function requireMoment(
   const date = requireDate(`${field}.day`, typed.day, at.today);
   const clock = requireClock(`${field}.clock`, typed.clock);
   const moment = momentInDiaryDay(date, clock, at.dayStartsAt);
-  const culprit = date > at.today ? 'day' : 'clock';
-  return { date, moment: requirePast(`${field}.${culprit}`, moment, at.now) };
+  const fieldAtFault = date > at.today ? 'day' : 'clock';
+  return { date, moment: requirePast(`${field}.${fieldAtFault}`, moment, at.now) };
 }
