@@ -148,7 +148,9 @@ test(`${MONTHS} random months lose no reminder, double none and misapply no pres
         await (action.zone ? launch() : foreground());
         expect((await stored()).doseEvents).toEqual(events);
         if (action.edit) await edit(action.edit);
-        const near = state().doses.filter((dose) => Math.abs(dose.dueAt - Date.now()) < DAY * 0.6);
+        const near = state().dosesAroundNow.filter(
+          (dose) => Math.abs(dose.dueAt - Date.now()) < DAY * 0.6,
+        );
         if (action.answer && near.length)
           await answerDoses([near[pick % near.length].key], { status: action.answer, minutes: 30 });
       }
@@ -203,7 +205,9 @@ test('with late alarms, visits to the app lose no open dose and ring for no answ
         if (killed) kill();
         await waitAndCheck(Math.min(now + DAY, ...dueTimes) + minutesAfterDue * MINUTE + 1000);
         await foreground();
-        const due = state().doses.filter((dose) => isOpen(dose) && dose.dueAt <= Date.now());
+        const due = state().dosesAroundNow.filter(
+          (dose) => isOpen(dose) && dose.dueAt <= Date.now(),
+        );
         if (answer && due.length)
           await answerDoses([due[pick % due.length].key], { status: answer, minutes: 10 });
       }

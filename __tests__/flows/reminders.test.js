@@ -97,7 +97,7 @@ test('a snooze across midnight belongs to yesterday', async () => {
   await answer('2027-01-04', '23:45', { status: 'snoozed', minutes: 30 });
   const rung = await waitUntil('2027-01-05 00:20');
   await foreground();
-  expect([times(rung), nextDoses(state().doses, Date.now())[0].date]).toEqual([
+  expect([times(rung), nextDoses(state().dosesAroundNow, Date.now())[0].date]).toEqual([
     ['01-05 00:20'],
     '2027-01-04',
   ]);
@@ -140,7 +140,7 @@ test('a snooze lost while the phone was off is still offered, then lapses', asyn
   await answer('2027-01-04', '08:00', { status: 'snoozed', minutes: 60 });
   await waitUntil('2027-01-04 09:30', { off: true });
   await launch();
-  expect(nextDoses(state().doses, Date.now())).toMatchObject([
+  expect(nextDoses(state().dosesAroundNow, Date.now())).toMatchObject([
     { time: '08:00', status: 'snoozed' },
   ]);
   await waitUntil('2027-01-04 20:00');
@@ -227,7 +227,7 @@ test('a reminder is silent and names nothing until the user says so', async () =
 test('a shared reminder neither names nor answers a dose that was answered early', async () => {
   await changeSettings({ namesInReminders: true });
   for (const id of 'AB') await medication(id, ['08:00']);
-  await answerDoses([state().doses[0].key], TAKEN);
+  await answerDoses([state().dosesAroundNow[0].key], TAKEN);
   const rung = await waitUntil('2027-01-04 08:00');
   expect(rung.map(({ request }) => request.content.body)).toEqual(['On your schedule: B 5 mg']);
   await press(rung[0], 'skipped');

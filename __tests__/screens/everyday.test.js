@@ -5,7 +5,7 @@ import { AccessibilityInfo, KeyboardAvoidingView, Modal, Platform } from 'react-
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { HOUR, MINUTE } from '../../src/domain/time/days';
-import { useDiary } from '../../src/store/diaryStore';
+import { diaryStore } from '../../src/store/diaryStore';
 import { disk } from '../support/asyncStorage';
 import { SAMPLE_TEXT } from '../support/diaries';
 import { device } from '../support/files';
@@ -202,10 +202,10 @@ test('a fault in a screen gives a calm way back', async () => {
   await start();
   const quiet = jest.spyOn(console, 'error').mockImplementation(() => {});
   const { diary } = state();
-  await act(async () => useDiary.setState({ diary: { ...diary, crashes: [{ start: null }] } }));
+  await act(async () => diaryStore.setState({ diary: { ...diary, crashes: [{ start: null }] } }));
   sees('Something went wrong on this screen');
   quiet.mockRestore();
-  await act(async () => useDiary.setState({ diary }));
+  await act(async () => diaryStore.setState({ diary }));
   await tap('Back to Today');
   sees('10 of 10 remaining');
 });
@@ -259,7 +259,7 @@ test('doses due together are marked in one tap, and one taken as needed in anoth
   await tap('Log dose');
   expect(
     state()
-      .doses.slice(0, 4)
+      .dosesAroundNow.slice(0, 4)
       .map(({ name, status }) => `${name} ${status}`),
   ).toEqual(['A taken', 'B taken', 'C pending', 'D taken']);
   sees('As needed · Last marked taken today at 10:00');

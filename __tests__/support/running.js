@@ -3,7 +3,7 @@ import { blankDiary, COLLECTIONS, recordsOf } from '../../src/domain/records/rec
 import { FIRST_RUN_SETTINGS } from '../../src/domain/records/settings';
 import { DocumentCache } from '../../src/storage/documentCache';
 import { restoreBackup } from '../../src/store/backups';
-import { catchUp, inTurn, storage, useDiary } from '../../src/store/diaryStore';
+import { catchUp, diaryStore, inTurn, storage } from '../../src/store/diaryStore';
 import { keepRemindersInStep, resumeReminders } from '../../src/store/reminderUpkeep';
 import { finishFirstRun, openDiary, restore } from '../../src/store/wholeDiary';
 import { disk } from './asyncStorage';
@@ -16,7 +16,7 @@ let now = 0;
 let stop = null;
 
 export const settle = () => new Promise((resolve) => setImmediate(resolve));
-export const state = () => useDiary.getState();
+export const state = () => diaryStore.getState();
 export const troubleKind = () => state().trouble?.kind ?? null;
 
 /** The whole stored diary, read without loading it into the app. */
@@ -41,7 +41,7 @@ export function resetDevice(permission) {
   disk.reset();
   device.reset();
   phone.reset(permission);
-  useDiary.setState(useDiary.getInitialState());
+  diaryStore.setState(diaryStore.getInitialState());
 }
 
 export function kill() {
@@ -51,7 +51,7 @@ export function kill() {
 
 export async function launch() {
   kill();
-  useDiary.setState(useDiary.getInitialState());
+  diaryStore.setState(diaryStore.getInitialState());
   stop = keepRemindersInStep();
   await openDiary();
   await settle();

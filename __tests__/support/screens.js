@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 
 import App from '../../App';
 import { useSheets } from '../../src/components/overlays/sheets';
-import { useDiary } from '../../src/store/diaryStore';
+import { diaryStore } from '../../src/store/diaryStore';
 import { hideToast } from '../../src/store/toast';
 import { at } from './diaries';
 import { device } from './files';
@@ -67,7 +67,7 @@ export async function relaunch() {
 }
 
 async function mount() {
-  useDiary.setState(useDiary.getInitialState());
+  diaryStore.setState(diaryStore.getInitialState());
   for (const { sheet } of useSheets.getState().stack) sheet.dismiss();
   useSheets.setState({ stack: [] });
   hideToast();

@@ -4,8 +4,9 @@ import { rereadClockFormat } from '../device/clockFormat';
 import { doseTurningPoints } from '../domain/medications/doseDay';
 import { dateAt, momentOf, shiftDate } from '../domain/time/days';
 import { followClock } from '../store/clock';
-import { catchUp, useDiary } from '../store/diaryStore';
+import { catchUp } from '../store/diaryStore';
 import { useSetting } from '../store/settings';
+import { useDiary } from '../store/useDiary';
 import { useForeground } from './useForeground';
 
 function resume(): void {
@@ -16,7 +17,7 @@ function resume(): void {
 /** Turns the day and the doses over. One timer waits for the next change; nothing polls. */
 export function useDiaryClock(): void {
   const now = useDiary((state) => state.now);
-  const doses = useDiary((state) => state.doses);
+  const doses = useDiary((state) => state.dosesAroundNow);
   const dayStartsAt = useSetting('dayStartsAt');
   const volume = useDiary((state) => state.volume);
   const isUsable = useDiary(({ status, trouble }) => status === 'open' && !trouble);

@@ -7,10 +7,10 @@ import { TapShield } from '../components/ui/TapShield';
 import { FirstRunScreen } from '../screens/start/FirstRunScreen';
 import { NoticeScreen } from '../screens/start/NoticeScreen';
 import { RecoveryScreen } from '../screens/start/RecoveryScreen';
-import { useDiary } from '../store/diaryStore';
 import { tryAgain } from '../store/recovery';
 import { useSetting } from '../store/settings';
 import { showToast } from '../store/toast';
+import { useDiary } from '../store/useDiary';
 import { Navigator } from './Navigator';
 import { useSheetsInStep } from './useSheetsInStep';
 

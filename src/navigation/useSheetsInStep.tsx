@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { closeAllSheets, openSheet, type Sheet, useSheets } from '../components/overlays/sheets';
 import { RecoveryChoices } from '../screens/start/RecoveryScreen';
-import { useDiary } from '../store/diaryStore';
+import { useDiary } from '../store/useDiary';
 
 /**
  * A sheet covers every screen, so trouble found while one is open is shown in a sheet above it, and

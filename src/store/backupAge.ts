@@ -3,7 +3,7 @@ import { compareText } from '../domain/lists';
 import { extentOf } from '../domain/records/extent';
 import { dateIn, monthIn } from '../domain/time/days';
 import { WHOLE } from '../storage/documents';
-import { inTurn, storage, useDiary } from './diaryStore';
+import { diaryStore, inTurn, storage } from './diaryStore';
 
 export const DAYS_WITHOUT_BACKUP = 30;
 
@@ -29,7 +29,7 @@ let known: { question: string; answer: Promise<boolean> } | undefined;
 
 /** Counts only days that have entries, so time away from the app never brings the line up. */
 export function isBackupBehind(): Promise<boolean> {
-  const { diary, today, volume } = useDiary.getState();
+  const { diary, today, volume } = diaryStore.getState();
   const preparedAt = diary.settings.backupPreparedAt;
   // A time in the future came from a wrong clock, and says nothing about which days the file holds.
   const isCredible = preparedAt !== undefined && Date.parse(preparedAt) <= Date.now();

@@ -1,4 +1,5 @@
 // The diary in memory. Every action runs in one queue: validate, write, then update memory.
+// Screens do not import this: they read through `useDiary` and `useMonths`, and call named actions.
 import pLimit from 'p-limit';
 import { create } from 'zustand';
 
@@ -19,7 +20,7 @@ export interface Moment {
   today: DateKey;
 }
 
-interface DiaryState extends Moment {
+export interface DiaryState extends Moment {
   /**
    * `elsewhere`: open in another browser tab. `closed`: the store would not open at all.
    * `half-erased`: Delete all data has begun and could not finish.
@@ -29,49 +30,52 @@ interface DiaryState extends Moment {
   trouble: Trouble | null;
   /** Every small collection, and the months of the others that have been needed so far. */
   diary: Diary;
-  /** The doses around now. */
-  doses: Dose[];
+  /** Their months are always loaded. */
+  dosesAroundNow: Dose[];
   /** Changes when the whole diary is replaced. */
   volume: string;
   /** Changes with every save, and not with a load. */
   revision: number;
+  /** How often a stored diary has been opened. The same revision may read differently each time. */
+  openings: number;
   canPutBack: boolean;
 }
 
-export const useDiary = create<DiaryState>(() => ({
+export const diaryStore = create<DiaryState>(() => ({
   status: 'opening',
   trouble: null,
   diary: blankDiary(FIRST_RUN_SETTINGS),
-  doses: [],
+  dosesAroundNow: [],
   volume: '',
   revision: 0,
+  openings: 0,
   canPutBack: false,
   now: Date.now(),
   today: dateAt(Date.now()),
 }));
 
 export const inTurn = pLimit(1);
-let current: DiaryStorage | null = null;
+let openedStorage: DiaryStorage | null = null;
 
 export function storage(): DiaryStorage {
-  if (!current) throw new Error('The diary is not open.');
-  return current;
+  if (!openedStorage) throw new Error('The diary is not open.');
+  return openedStorage;
 }
 
-let presentFor = '';
-let present: DocumentName[] = [];
-
 /** What Today and the reminders need, however long the diary is. */
+const documentsAround = (date: DateKey): DocumentName[] => [
+  ...WHOLE_DOCUMENTS,
+  ...documentsFor(['activityEntries', 'plans', 'dayBudgets'], rangeAround(date, 1, 0)),
+  ...documentsFor(['goalProgress'], rangeAround(date, 7, 0)),
+  ...documentsFor(['doseEvents'], rangeAround(date, LAST_TAKEN_DAYS, 2)),
+];
+
+let lastListed: { date: DateKey; names: DocumentName[] } | undefined;
+
 function documentsForToday(): DocumentName[] {
   const date = dateAt(Date.now());
-  if (date === presentFor) return present;
-  presentFor = date;
-  return (present = [
-    ...WHOLE_DOCUMENTS,
-    ...documentsFor(['activityEntries', 'plans', 'dayBudgets'], rangeAround(date, 1, 0)),
-    ...documentsFor(['goalProgress'], rangeAround(date, 7, 0)),
-    ...documentsFor(['doseEvents'], rangeAround(date, LAST_TAKEN_DAYS, 2)),
-  ]);
+  if (lastListed?.date !== date) lastListed = { date, names: documentsAround(date) };
+  return lastListed.names;
 }
 
 /** `now` moves only when something shown depends on it, so that a save redraws little. */
@@ -80,7 +84,7 @@ function nextState(before: DiaryState, clockMoved: boolean): DiaryState {
   const now = Date.now();
   const today = diaryDayAt(now, diary.settings.dayStartsAt);
   const { newFault } = storage();
-  const stale =
+  const areDosesStale =
     clockMoved ||
     today !== before.today ||
     diary.medications !== before.diary.medications ||
@@ -90,12 +94,12 @@ function nextState(before: DiaryState, clockMoved: boolean): DiaryState {
     diary,
     revision: storage().catalogue.revision,
     trouble: before.trouble ?? (newFault && { kind: newFault }),
-    ...(stale && { now, today, doses: dosesIn(diary, currentRange(now), now) }),
+    ...(areDosesStale && { now, today, dosesAroundNow: dosesIn(diary, currentRange(now), now) }),
   };
 }
 
 export const publish = (clockMoved = false): void =>
-  useDiary.setState((before) => nextState(before, clockMoved));
+  diaryStore.setState((before) => nextState(before, clockMoved));
 
 /** Starts showing another stored diary, or none. */
 export async function adopt(
@@ -103,22 +107,26 @@ export async function adopt(
   trouble: Trouble | null = null,
 ): Promise<void> {
   await next?.load(documentsForToday());
-  current = next;
+  openedStorage = next;
   if (!next) return;
   const diary = blankDiary(FIRST_RUN_SETTINGS);
   const { volume, replaced } = next.catalogue;
   const canPutBack = replaced !== undefined;
-  useDiary.setState((before) =>
-    nextState({ ...before, status: 'open', trouble, diary, volume, canPutBack }, true),
-  );
+  diaryStore.setState((before) => {
+    const openings = before.openings + 1;
+    return nextState(
+      { ...before, status: 'open', trouble, diary, volume, openings, canPutBack },
+      true,
+    );
+  });
 }
 
 export const isLoaded = (names: readonly DocumentName[]): boolean =>
-  names.every((name) => current?.isLoaded(name));
+  names.every((name) => openedStorage?.isLoaded(name));
 
 /** The months in which any of these collections has records, newest first. */
 export const monthsWith = (collections: readonly Collection[]): string[] =>
-  [...new Set(collections.flatMap((collection) => current?.monthsOf(collection) ?? []))]
+  [...new Set(collections.flatMap((collection) => openedStorage?.monthsOf(collection) ?? []))]
     .sort()
     .reverse();
 
@@ -126,24 +134,24 @@ export const load = (names: readonly DocumentName[]): Promise<Diary> =>
   inTurn(async () => {
     await storage().load(names);
     publish();
-    return useDiary.getState().diary;
+    return diaryStore.getState().diary;
   });
 
 /** Brings the day and the doses up to the present. */
 export const catchUp = (): Promise<void> =>
   inTurn(async () => {
-    if (!current) return;
-    await current.load(documentsForToday());
+    if (!openedStorage) return;
+    await openedStorage.load(documentsForToday());
     publish(true);
   });
 
 export type Undo = readonly Edit[];
 
-/** Works out edits from the diary as it stands when their turn comes, and saves them. */
-export const change = (
-  edit: (diary: Diary, moment: Moment) => readonly Edit[] | Promise<readonly Edit[]>,
+/** Runs an action in its turn, on the diary as it then stands, and shows whatever it saved. */
+export const withDiary = <Result>(
+  action: (diary: Diary, moment: Moment) => Promise<Result>,
   needs: readonly DocumentName[] = [],
-): Promise<Undo> =>
+): Promise<Result> =>
   inTurn(async () => {
     requirePossibleClock(Date.now());
     const wanted = [...documentsForToday(), ...needs];
@@ -151,32 +159,40 @@ export const change = (
       await storage().load(wanted);
       publish();
     }
-    const { diary } = useDiary.getState();
-    const now = Date.now();
-    const edits = await edit(diary, { now, today: diaryDayAt(now, diary.settings.dayStartsAt) });
+    const { now, today } = rightNow();
     try {
-      return edits.length ? await storage().save(edits) : [];
+      return await action(diaryStore.getState().diary, { now, today });
     } finally {
       publish();
     }
   });
 
+/** Works out edits from the diary as it stands when their turn comes, and saves them. */
+export const change = (
+  edit: (diary: Diary, moment: Moment) => readonly Edit[] | Promise<readonly Edit[]>,
+  needs: readonly DocumentName[] = [],
+): Promise<Undo> =>
+  withDiary(async (diary, moment) => {
+    const edits = await edit(diary, moment);
+    return edits.length ? storage().save(edits) : [];
+  }, needs);
+
 export const save = (...edits: Edit[]): Promise<Undo> => change(() => edits);
 
-const latest = new Map<string, unknown>();
+const latestEdits = new Map<string, unknown>();
 
 /** For text that is saved as it is typed: of the saves waiting under one name, only the last runs. */
 export function changeToLatest(
   name: string,
   edit: (diary: Diary) => readonly Edit[],
 ): Promise<Undo> {
-  latest.set(name, edit);
-  return change((diary) => (latest.get(name) === edit ? edit(diary) : []));
+  latestEdits.set(name, edit);
+  return change((diary) => (latestEdits.get(name) === edit ? edit(diary) : []));
 }
 
 /** The true time and day, which the screen may trail by a moment. */
 export function rightNow(): Moment & { dayStartsAt: string } {
-  const { dayStartsAt } = useDiary.getState().diary.settings;
+  const { dayStartsAt } = diaryStore.getState().diary.settings;
   const now = Date.now();
   return { now, today: diaryDayAt(now, dayStartsAt), dayStartsAt };
 }

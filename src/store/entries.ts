@@ -1,12 +1,10 @@
-// Symptoms, crashes, sleep, journal and goals.
+// Symptoms, crashes, sleep and the journal.
 import { timeText } from '../device/clockFormat';
 import { requireCrashInOrder } from '../domain/records/crashes';
 import { freshId, put, remove } from '../domain/records/edits';
-import { isDone, periodKeyOf, progressIn } from '../domain/records/goals';
 import { requireRating } from '../domain/records/libraries';
 import type {
   Crash,
-  Goal,
   JournalDraft,
   JournalEntry,
   SleepEntry,
@@ -32,6 +30,9 @@ export function logSymptom(type: SymptomType, value: number, note?: string): Pro
   );
 }
 
+export const deleteSymptom = (entry: SymptomEntry): Promise<Undo> =>
+  save(remove('symptomEntries', entry));
+
 export const saveCrash = (crash: Crash): Promise<Undo> =>
   change(() => {
     requireCrashInOrder(crash);
@@ -40,6 +41,8 @@ export const saveCrash = (crash: Crash): Promise<Undo> =>
 
 export const endCrash = (crash: Crash): Promise<Undo> =>
   saveCrash({ ...crash, end: stampAt(Date.now()) });
+
+export const deleteCrash = (crash: Crash): Promise<Undo> => save(remove('crashes', crash));
 
 export const saveSleep = (sleep: SleepEntry): Promise<Undo> =>
   change(
@@ -51,8 +54,14 @@ export const saveSleep = (sleep: SleepEntry): Promise<Undo> =>
     documentsFor(['sleepEntries'], rangeAround(dateIn(sleep.wake), 2, 2)),
   );
 
+export const deleteSleep = (sleep: SleepEntry): Promise<Undo> =>
+  save(remove('sleepEntries', sleep));
+
+/** A draft with no text is removed. */
 export const keepDraft = (draft: JournalDraft): Promise<Undo> =>
-  changeToLatest(`draft ${draft.id}`, () => [(draft.text ? put : remove)('journalDrafts', draft)]);
+  changeToLatest(`draft ${draft.id}`, () => [
+    draft.text ? put('journalDrafts', draft) : remove('journalDrafts', draft),
+  ]);
 
 /** The entry and the removal of its draft are one save. */
 export const saveJournalEntry = (entry: JournalEntry, draftId: string): Promise<Undo> =>
@@ -65,12 +74,3 @@ export const saveJournalEntry = (entry: JournalEntry, draftId: string): Promise<
 
 export const deleteJournalEntry = (entry: JournalEntry): Promise<Undo> =>
   save(remove('journalEntries', entry), remove('journalDrafts', entry));
-
-export const addToGoal = (goal: Goal): Promise<Undo> =>
-  change(({ goalProgress }, { today }) => {
-    const periodKey = periodKeyOf(goal.period, today);
-    const count = progressIn(goalProgress, goal.id, periodKey);
-    return isDone(goal, count)
-      ? []
-      : [put('goalProgress', { goalId: goal.id, periodKey, count: count + 1 })];
-  });

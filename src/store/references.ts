@@ -1,6 +1,6 @@
 import { factsOf, isCollection, type Owner } from '../domain/records/collections';
 import type { Collection, Records } from '../domain/records/records';
-import { storage, useDiary } from './diaryStore';
+import { diaryStore, storage } from './diaryStore';
 
 function idsIn<C extends Collection>(
   collection: C,
@@ -15,7 +15,7 @@ function idsIn<C extends Collection>(
 export async function isReferredTo(owner: Owner, id: string): Promise<boolean> {
   const canRefer = (collection: string): boolean =>
     isCollection(collection) && owner in factsOf(collection).refersTo;
-  if (useDiary.getState().diary.gaps.some((gap) => canRefer(gap.collection))) return true;
+  if (diaryStore.getState().diary.gaps.some((gap) => canRefer(gap.collection))) return true;
   for (const name of storage()
     .documents()
     .filter(({ collection }) => canRefer(collection))) {

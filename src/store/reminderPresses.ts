@@ -8,7 +8,7 @@ import { clockAt } from '../domain/time/days';
 import { scheduler } from '../notifications/scheduler';
 import type { Press } from '../notifications/types';
 import { listText } from '../wording/words';
-import { change, useDiary } from './diaryStore';
+import { change, diaryStore } from './diaryStore';
 import { documentsForDoses, dosesWithKeys } from './medications';
 import { isDiaryUsable } from './reminders';
 import { showError, showToast } from './toast';
@@ -53,7 +53,7 @@ export async function applyPress(press: Press | null): Promise<void> {
     scheduler.forgetPress(id);
     if (!undo.length) return;
     const answers = undo.filter(({ collection }) => collection === 'doseEvents');
-    const outcome = outcomeText(dosesWithKeys(useDiary.getState().diary, keys, Date.now()));
+    const outcome = outcomeText(dosesWithKeys(diaryStore.getState().diary, keys, Date.now()));
     const message = answers.length
       ? `Recorded. ${outcome}`
       : `Nothing changed. ${outcome || 'That dose is no longer scheduled.'}`;

@@ -1,7 +1,7 @@
 import { shallow } from 'zustand/shallow';
 
 import { scheduler } from '../notifications/scheduler';
-import { useDiary } from './diaryStore';
+import { diaryStore } from './diaryStore';
 import { applyPress } from './reminderPresses';
 import { isDiaryUsable, reminderInputs, syncReminders } from './reminders';
 
@@ -17,7 +17,7 @@ export function keepRemindersInStep(): () => void {
   let usable = isDiaryUsable();
   if (usable) void resumeReminders();
   const stopPresses = scheduler.onPress((press) => void applyPress(press));
-  const stopDiary = useDiary.subscribe(() => {
+  const stopDiary = diaryStore.subscribe(() => {
     const before = inputs;
     const wasUsable = usable;
     inputs = reminderInputs();

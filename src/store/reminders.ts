@@ -11,7 +11,7 @@ import {
 import { doseKeysFor } from '../domain/reminders/reminderTarget';
 import { scheduler } from '../notifications/scheduler';
 import type { Permission, ReminderStyle } from '../notifications/types';
-import { useDiary } from './diaryStore';
+import { diaryStore } from './diaryStore';
 import { dosesWithKeys } from './medications';
 
 interface ReminderState {
@@ -47,13 +47,13 @@ const styleOf = ({ settings }: Diary): ReminderStyle => ({
 
 /** A diary that has not loaded whole must not cancel the reminders that are in place. */
 export function isDiaryUsable(): boolean {
-  const { status, trouble } = useDiary.getState();
+  const { status, trouble } = diaryStore.getState();
   return status === 'open' && !trouble;
 }
 
 /** Everything that the plan depends on, to compare by identity. */
 export function reminderInputs(): unknown[] {
-  const { settings, medications, doseEvents } = useDiary.getState().diary;
+  const { settings, medications, doseEvents } = diaryStore.getState().diary;
   const { remindersOn, namesInReminders, reminderSound, snoozeMinutes } = settings;
   return [
     isDiaryUsable(),
@@ -74,7 +74,7 @@ export const syncReminders = (rearm = false): Promise<void> =>
       const permission = await scheduler.permission();
       useReminders.setState({ permission });
       if (permission === 'in-app' || !isDiaryUsable()) return;
-      const { diary } = useDiary.getState();
+      const { diary } = diaryStore.getState();
       const style = styleOf(diary);
       useReminders.setState({ switchedOffChannel: await scheduler.switchedOffChannel(style) });
       const pending = await scheduler.pendingThatCanBeLate(style);
@@ -99,4 +99,4 @@ export async function askForPermission(): Promise<void> {
 }
 
 export const sendTestReminder = (): Promise<void> =>
-  oneAtATime(() => scheduler.sendTest(styleOf(useDiary.getState().diary)));
+  oneAtATime(() => scheduler.sendTest(styleOf(diaryStore.getState().diary)));

@@ -2,10 +2,10 @@ import { put } from '../domain/records/edits';
 import type { ReportChoices, Settings } from '../domain/records/settings';
 import { defaultBudgetEdits } from '../domain/spoons/spoons';
 import { changeHistory } from './clock';
-import { change, changeToLatest, type Undo, useDiary } from './diaryStore';
+import { change, changeToLatest, diaryStore, type Undo } from './diaryStore';
 
 export const useSetting = <K extends keyof Settings>(key: K): Settings[K] =>
-  useDiary((state) => state.diary.settings[key]);
+  diaryStore((state) => state.diary.settings[key]);
 
 export const changeSettings = (changes: Partial<Omit<Settings, 'defaultBudget'>>): Promise<Undo> =>
   change(({ settings }) => [put('settings', { ...settings, ...changes })]);

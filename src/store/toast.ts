@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import { Failure } from '../domain/failures';
 import { InputError } from '../domain/inputError';
-import { save, type Undo, useDiary } from './diaryStore';
+import { diaryStore, save, type Undo } from './diaryStore';
 
 interface ToastOptions {
   undo?: Undo;
@@ -21,7 +21,7 @@ export const showToast = (message: string, options?: ToastOptions): void =>
 export const hideToast = (): void => useToast.setState({ toast: null });
 
 // An Undo must never reach into a diary that has replaced its own.
-useDiary.subscribe((state, before) => state.volume !== before.volume && hideToast());
+diaryStore.subscribe((state, before) => state.volume !== before.volume && hideToast());
 
 const APP_FAULT = 'Something went wrong in the app. What you had saved is still in your diary.';
 

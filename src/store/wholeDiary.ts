@@ -17,7 +17,9 @@ import {
   type VolumeContents,
 } from '../storage/volumes';
 import type { RecordBatches } from '../storage/writeVolume';
-import { adopt, change, inTurn, storage, useDiary } from './diaryStore';
+import { adopt, change, diaryStore, inTurn, storage } from './diaryStore';
+
+export { holdsSomething, type VolumeContents } from '../storage/volumes';
 
 async function eraseOtherTraces(): Promise<void> {
   files.sweep();
@@ -32,7 +34,7 @@ async function finishErasing(): Promise<boolean> {
     return true;
   } catch {
     if (deviceStorage.hasMark('erasing'))
-      useDiary.setState({ status: 'half-erased', trouble: null });
+      diaryStore.setState({ status: 'half-erased', trouble: null });
     return false;
   }
 }
@@ -41,14 +43,14 @@ async function finishErasing(): Promise<boolean> {
 export async function openInTurn({ thorough = false } = {}): Promise<void> {
   try {
     await adopt(null);
-    await deviceStorage.claim(() => useDiary.setState({ status: 'elsewhere' }));
+    await deviceStorage.claim(() => diaryStore.setState({ status: 'elsewhere' }));
     if (deviceStorage.hasMark('erasing') && !(await finishErasing())) return;
     const opened = await openStorage(deviceStorage);
-    if (opened === 'newer') return useDiary.setState({ status: 'newer', trouble: null });
+    if (opened === 'newer') return diaryStore.setState({ status: 'newer', trouble: null });
     if (thorough) await opened.storage.findNewFaults();
     await adopt(opened.storage, opened.trouble);
   } catch {
-    useDiary.setState({ status: 'closed', trouble: { kind: 'unreadable' } });
+    diaryStore.setState({ status: 'closed', trouble: { kind: 'unreadable' } });
   }
 }
 

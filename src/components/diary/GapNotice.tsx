@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { gapsIn } from '../../domain/records/gaps';
 import { type Collection, COLLECTIONS } from '../../domain/records/records';
 import type { DateRange } from '../../domain/time/days';
-import { useDiary } from '../../store/diaryStore';
+import { useDiary } from '../../store/useDiary';
 import { gapNotice, lostRecordsText } from '../../wording/losses';
 import { Text } from '../ui/Text';
 

@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useCallback, useEffect, useRef } fro
 import { FlatList, View } from 'react-native';
 
 import type { Collection } from '../../domain/records/records';
-import type { NewestMonths } from '../../hooks/useNewestMonths';
+import type { Paging } from '../../hooks/useNewestMonths';
 import { themedStyles } from '../../theme/themedStyles';
 import { radius, space } from '../../theme/tokens';
 import { Button } from '../ui/Button';
@@ -13,7 +13,7 @@ import { pageStyles } from './Page';
 
 const SCREENFUL = 12;
 
-interface Props<Item> extends Partial<Omit<NewestMonths, 'since'>> {
+interface Props<Item> extends Partial<Paging> {
   /** A string is a heading. */
   items: readonly (Item | string)[];
   keyOf: (item: Item) => string;

@@ -5,9 +5,9 @@ import { higherIsBetter, ratingText, scaleEnds } from '../../domain/records/libr
 import type { SymptomType } from '../../domain/records/records';
 import { optionalText, readWhole } from '../../domain/time/typed';
 import { useForm } from '../../hooks/useForm';
-import { useDiary } from '../../store/diaryStore';
 import { logSymptom } from '../../store/entries';
 import { showToast } from '../../store/toast';
+import { useDiary } from '../../store/useDiary';
 import { target } from '../../theme/tokens';
 import { NumberGrid } from '../forms/NumberGrid';
 import { NoteField, TextField } from '../forms/TextField';

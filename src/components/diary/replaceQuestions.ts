@@ -1,9 +1,14 @@
 // What is asked before one diary takes the place of another.
 import { withoutBlanks } from '../../domain/lists';
 import { type Extent } from '../../domain/records/extent';
-import { holdsSomething, type VolumeContents } from '../../storage/volumes';
 import { attempt } from '../../store/toast';
-import { previewPutBack, previewRestore, putBack } from '../../store/wholeDiary';
+import {
+  holdsSomething,
+  previewPutBack,
+  previewRestore,
+  putBack,
+  type VolumeContents,
+} from '../../store/wholeDiary';
 import { extentText } from '../../wording/extent';
 import { ask } from '../overlays/ask';
 

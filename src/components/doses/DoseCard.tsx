@@ -1,8 +1,7 @@
 import { Fragment, type ReactElement } from 'react';
 
 import { timeText } from '../../device/clockFormat';
-import { groupBy } from '../../domain/lists';
-import type { Answer } from '../../domain/medications/doseAnswers';
+import { groupBy, withoutBlanks } from '../../domain/lists';
 import { isWaiting } from '../../domain/medications/doseDay';
 import {
   type Dose,
@@ -15,23 +14,15 @@ import {
 import { SNOOZE_MINUTES } from '../../domain/records/settings';
 import { dayText } from '../../domain/time/dateText';
 import { clockAt, dateAt } from '../../domain/time/days';
-import { useDiary } from '../../store/diaryStore';
-import { answerDoses } from '../../store/medications';
-import { attempt } from '../../store/toast';
+import { useDiary } from '../../store/useDiary';
+import { CardHeading } from '../diary/CardHeading';
 import { openSheet } from '../overlays/sheets';
 import { Button } from '../ui/Button';
-import { ButtonRow, Card, Spread } from '../ui/layout';
+import { ButtonRow, Card } from '../ui/layout';
 import { Hint, Text } from '../ui/Text';
-import { doseStatusText, useLastTaken } from './doseWords';
-
-export const answer = (doses: readonly Dose[], given: Answer): Promise<boolean> =>
-  attempt(
-    answerDoses(
-      doses.map((dose) => dose.key),
-      given,
-    ),
-    `${doses.length === 1 && doses[0] ? doseTitle(doses[0]) : `${doses.length} doses`}: ${given.status === 'pending' ? 'answer removed' : given.status}`,
-  );
+import { doseStatusText } from './doseWords';
+import { giveAnswer } from './giveAnswer';
+import { useLastTaken } from './useLastTaken';
 
 function offerSnooze(dose: Dose): void {
   openSheet(`Snooze ${doseTitle(dose)}`, (sheet) => (
@@ -41,9 +32,9 @@ function offerSnooze(dose: Dose): void {
           <Button
             key={minutes}
             label={`${minutes} minutes`}
-            onPress={async () =>
-              (await answer([dose], { status: 'snoozed', minutes })) && sheet.close()
-            }
+            onPress={async () => {
+              if (await giveAnswer([dose], { status: 'snoozed', minutes })) sheet.close();
+            }}
           />
         ))}
       </ButtonRow>
@@ -55,57 +46,55 @@ function offerSnooze(dose: Dose): void {
 /** Its buttons keep their places after an answer, so that a double tap changes nothing. */
 function DoseCard({ dose }: { dose: Dose }): ReactElement {
   const now = useDiary((state) => state.now);
-  const last = useLastTaken(dose.medicationId);
+  const lastTaken = useLastTaken(dose.medicationId);
   const today = dateAt(now);
-  const time = `${dose.date === today ? '' : `${dayText(dose.date, today)}, `}${timeText(shownTime(dose))}`;
+  const day = dose.date === today ? null : dayText(dose.date, today);
+  const time = withoutBlanks([day, timeText(shownTime(dose))]).join(', ');
   const about = `${doseTitle(dose)}, ${time}`;
-  const status = doseStatusText(dose, now);
-  const choice = (label: string, given: 'taken' | 'skipped'): ReactElement => (
+  const status = withoutBlanks([doseStatusText(dose, now), dose.status !== 'taken' && lastTaken]);
+  const lookOf = (given: 'taken' | 'skipped'): 'outline' | 'main' | 'plain' => {
+    if (dose.status === given) return 'outline';
+    return given === 'taken' && isWaiting(dose, now) ? 'main' : 'plain';
+  };
+  const answerButton = (label: string, given: 'taken' | 'skipped'): ReactElement => (
     <Button
       label={label}
       about={about}
       icon={dose.status === given ? 'check' : undefined}
-      look={
-        dose.status === given
-          ? 'outline'
-          : given === 'taken' && isWaiting(dose, now)
-            ? 'main'
-            : 'plain'
-      }
-      onPress={() => answer([dose], { status: given })}
+      look={lookOf(given)}
+      onPress={() => giveAnswer([dose], { status: given })}
     />
   );
   return (
     <Card>
-      <Spread>
-        <Text size="strong">{doseTitle(dose)}</Text>
+      <CardHeading name={doseTitle(dose)}>
         <Text tone="muted">{time}</Text>
-      </Spread>
-      <Hint aria-live="polite">{dose.status === 'taken' ? status : `${status} · ${last}`}</Hint>
+      </CardHeading>
+      <Hint aria-live="polite">{status.join(' · ')}</Hint>
       <ButtonRow>
-        {choice('Taken', 'taken')}
+        {answerButton('Taken', 'taken')}
         {isOpen(dose) && <Button label="Snooze" about={about} onPress={() => offerSnooze(dose)} />}
         {isAnswered(dose) && (
           <Button
             label="Clear"
             about={about}
-            onPress={() => answer([dose], { status: 'pending' })}
+            onPress={() => giveAnswer([dose], { status: 'pending' })}
           />
         )}
-        {choice('Skipped', 'skipped')}
+        {answerButton('Skipped', 'skipped')}
       </ButtonRow>
     </Card>
   );
 }
 
-/** For when several doses are due and unanswered. */
-export function TakeAllButton({
-  doses,
-  which,
-}: {
+interface TakeAllProps {
   doses: readonly Dose[];
+  /** Tells this button from others like it. */
   which: string;
-}): ReactElement | null {
+}
+
+/** For when several doses are due and unanswered. */
+export function TakeAllButton({ doses, which }: TakeAllProps): ReactElement | null {
   const now = useDiary((state) => state.now);
   const due = dueUnanswered(doses, now);
   if (due.length < 2) return null;
@@ -113,7 +102,7 @@ export function TakeAllButton({
     <Button
       look="outline"
       label={`Mark ${due.length} doses as taken (${which})`}
-      onPress={() => answer(due, { status: 'taken' })}
+      onPress={() => giveAnswer(due, { status: 'taken' })}
     />
   );
 }

@@ -3,21 +3,24 @@ import { StyleSheet, View } from 'react-native';
 
 import { isWaiting } from '../../domain/medications/doseDay';
 import type { Dose } from '../../domain/medications/doses';
-import { useDiary } from '../../store/diaryStore';
+import { isReminded } from '../../domain/reminders/isReminded';
+import { useDiary, type VisibleState } from '../../store/useDiary';
 import { openSheet, type Sheet } from '../overlays/sheets';
 import { Button } from '../ui/Button';
 import { DoseList } from './DoseCard';
 
-function dueDoses({ doses, now, diary }: ReturnType<typeof useDiary.getState>): Dose[] {
-  const reminded = (dose: Dose): boolean =>
-    diary.medications.some(({ id, remindersOff }) => id === dose.medicationId && !remindersOff);
-  return diary.settings.remindersOn
-    ? doses.filter((dose) => isWaiting(dose, now) && reminded(dose))
-    : [];
+function dueDoses({ dosesAroundNow, now, diary }: VisibleState): Dose[] {
+  const remindedIds = diary.medications
+    .filter((medication) => isReminded(medication, diary.settings))
+    .map(({ id }) => id);
+  return dosesAroundNow.filter(
+    (dose) => isWaiting(dose, now) && remindedIds.includes(dose.medicationId),
+  );
 }
 
 function DueSheet({ sheet, keys }: { sheet: Sheet; keys: string[] }): ReactElement {
-  const doses = useDiary((state) => state.doses).filter((dose) => keys.includes(dose.key));
+  const dosesAroundNow = useDiary((state) => state.dosesAroundNow);
+  const doses = dosesAroundNow.filter((dose) => keys.includes(dose.key));
   return (
     <>
       <DoseList doses={doses} />

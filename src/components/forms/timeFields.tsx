@@ -18,7 +18,7 @@ import {
   stampAt,
 } from '../../domain/time/days';
 import { datesMeantBy, readClock, requireMoment, type TypedMoment } from '../../domain/time/typed';
-import { rightNow } from '../../store/diaryStore';
+import { rightNow } from '../../store/useDiary';
 import { Chip, Segmented } from '../ui/choices';
 import { Wrap } from '../ui/layout';
 import type { FieldProps } from './Field';

@@ -11,13 +11,13 @@ import { Spread } from '../../components/ui/layout';
 import { Hint, Text } from '../../components/ui/Text';
 import { stampText } from '../../device/clockFormat';
 import { type Pattern, PATTERNS } from '../../domain/records/breathing';
-import { freshId, put } from '../../domain/records/edits';
-import { newestFirst, stampAt } from '../../domain/time/days';
+import type { BreathSession } from '../../domain/records/records';
+import { newestFirst } from '../../domain/time/days';
 import { readWhole } from '../../domain/time/typed';
 import { useForm } from '../../hooks/useForm';
 import { useNewestMonths } from '../../hooks/useNewestMonths';
 import { open } from '../../routes/routes';
-import { save, useDiary } from '../../store/diaryStore';
+import { startBreathing } from '../../store/breathing';
 import { space } from '../../theme/tokens';
 
 const SOURCES = ['breathSessions'] as const;
@@ -25,22 +25,23 @@ const OPTIONS = (['box', '478', '46'] as const).map(
   (pattern) => [pattern, PATTERNS[pattern].name] as const,
 );
 
+function SessionRow({ session }: { session: BreathSession }): ReactElement {
+  const outcome = session.completed ? 'Completed' : 'Stopped';
+  return (
+    <Spread style={styles.session}>
+      <Text>{`${PATTERNS[session.pattern].name} · ${session.minutes} min · ${outcome}`}</Text>
+      <Hint>{stampText(session.at)}</Hint>
+    </Spread>
+  );
+}
+
 export function BreatheScreen(): ReactElement {
   const form = useForm(() => ({ pattern: '46' as Pattern, minutes: '3' }));
-  const { since, ...paging } = useNewestMonths(SOURCES);
-  const sessions = useDiary((state) => state.diary.breathSessions).filter(({ at }) => at >= since);
+  const { records: sessions, ...paging } = useNewestMonths(SOURCES);
   const { pattern, minutes } = form.draft;
-  // Saved as it starts, so that it is recorded however it ends.
   const start = (): Promise<boolean> =>
     form.submit(async () => {
-      const session = {
-        id: freshId(),
-        pattern,
-        minutes: readWhole(minutes),
-        at: stampAt(Date.now()),
-        completed: false,
-      };
-      await save(put('breathSessions', session));
+      const session = await startBreathing(pattern, readWhole(minutes));
       open('Breathing', { session });
     });
 
@@ -67,12 +68,7 @@ export function BreatheScreen(): ReactElement {
         items={sessions.length ? ['Past sessions', ...newestFirst(sessions, ({ at }) => at)] : []}
         keyOf={(session) => session.id}
         empty=""
-        renderRow={(session) => (
-          <Spread style={styles.session}>
-            <Text>{`${PATTERNS[session.pattern].name} · ${session.minutes} min · ${session.completed ? 'Completed' : 'Stopped'}`}</Text>
-            <Hint>{stampText(session.at)}</Hint>
-          </Spread>
-        )}
+        renderRow={(session) => <SessionRow session={session} />}
       />
     </Screen>
   );

@@ -7,12 +7,11 @@ import { Button } from '../../components/ui/Button';
 import { ButtonRow } from '../../components/ui/layout';
 import { Hint, Text } from '../../components/ui/Text';
 import { PATTERNS, phaseAt } from '../../domain/records/breathing';
-import { put } from '../../domain/records/edits';
 import type { BreathSession } from '../../domain/records/records';
 import { MINUTE } from '../../domain/time/days';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { ScreenProps } from '../../routes/routes';
-import { save } from '../../store/diaryStore';
+import { completeBreathing } from '../../store/breathing';
 import { attempt } from '../../store/toast';
 import { space } from '../../theme/tokens';
 import { useSessionClock } from './useSessionClock';
@@ -29,9 +28,7 @@ function Finished({ session }: { session: BreathSession }): ReactElement {
   const goBack = useGoBack();
   const [failed, setFailed] = useState(false);
   const record = (): Promise<void> =>
-    attempt(save(put('breathSessions', { ...session, completed: true }))).then((saved) =>
-      setFailed(!saved),
-    );
+    attempt(completeBreathing(session)).then((saved) => setFailed(!saved));
   const recordOnce = useEffectEvent(record);
   useEffect(() => void recordOnce(), []);
   const footer = failed ? (

@@ -8,12 +8,11 @@ import { ButtonRow, Card } from '../../components/ui/layout';
 import { Hint, Text } from '../../components/ui/Text';
 import { stampText } from '../../device/clockFormat';
 import { triggerOf } from '../../domain/records/crashes';
-import { remove } from '../../domain/records/edits';
 import { nameFinder } from '../../domain/records/libraries';
 import { open, type ScreenProps } from '../../routes/routes';
-import { save, useDiary } from '../../store/diaryStore';
-import { endCrash } from '../../store/entries';
+import { deleteCrash, endCrash } from '../../store/entries';
 import { attempt } from '../../store/toast';
+import { useDiary } from '../../store/useDiary';
 import { crashLengthText } from './crashText';
 
 export function CrashDetailScreen({ route }: ScreenProps<'CrashDetail'>): ReactElement {
@@ -32,7 +31,8 @@ export function CrashDetailScreen({ route }: ScreenProps<'CrashDetail'>): ReactE
     Notes: crash.notes,
   }).filter(([, value]) => value);
   const onDelete = async (): Promise<void> => {
-    if ((await askToDelete('crash')) && (await attempt(save(remove('crashes', crash))))) goBack();
+    if (!(await askToDelete('crash'))) return;
+    if (await attempt(deleteCrash(crash))) goBack();
   };
   return (
     <Screen title="Crash">

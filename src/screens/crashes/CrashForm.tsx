@@ -26,8 +26,8 @@ import { dateIn, type Stamp } from '../../domain/time/days';
 import { optionalText } from '../../domain/time/typed';
 import { useForm } from '../../hooks/useForm';
 import type { ScreenProps } from '../../routes/routes';
-import { useDiary } from '../../store/diaryStore';
 import { saveCrash } from '../../store/entries';
+import { useDiary } from '../../store/useDiary';
 
 const dated = (stamp: Stamp | undefined): Dated | undefined =>
   stamp ? { date: dateIn(stamp), stamp } : undefined;

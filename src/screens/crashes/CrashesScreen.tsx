@@ -10,7 +10,7 @@ import { nameFinder } from '../../domain/records/libraries';
 import { weekdayDate } from '../../domain/time/dateText';
 import { dateIn, newestFirst } from '../../domain/time/days';
 import { open } from '../../routes/routes';
-import { useDiary } from '../../store/diaryStore';
+import { useDiary } from '../../store/useDiary';
 import { crashLengthText } from './crashText';
 
 export function CrashesScreen(): ReactElement {

@@ -7,13 +7,13 @@ import { TextField } from '../../components/forms/TextField';
 import { ChoiceChips } from '../../components/ui/choices';
 import { Rows } from '../../components/ui/layout';
 import { Toggle } from '../../components/ui/Toggle';
-import { freshId, put } from '../../domain/records/edits';
+import { freshId } from '../../domain/records/edits';
 import type { Goal } from '../../domain/records/records';
 import { stampAt } from '../../domain/time/days';
 import { readWhole } from '../../domain/time/typed';
 import { useForm } from '../../hooks/useForm';
 import type { ScreenProps } from '../../routes/routes';
-import { save } from '../../store/diaryStore';
+import { saveGoal } from '../../store/goals';
 
 const PERIODS = [
   ['daily', 'Daily'],
@@ -36,7 +36,7 @@ export function GoalForm({ route }: ScreenProps<'GoalForm'>): ReactElement {
   const form = useForm(() => ({ ...(goal ?? newGoal()), target: `${goal?.target ?? 1}` }));
   const { draft } = form;
   const onSave = (): Promise<unknown> =>
-    save(put('goals', { ...draft, title: draft.title.trim(), target: readWhole(draft.target) }));
+    saveGoal({ ...draft, title: draft.title.trim(), target: readWhole(draft.target) });
   return (
     <FormScreen title={goal ? 'Edit goal' : 'New goal'} form={form} onSave={onSave}>
       <TextField label="Title" {...form.field('title')} />

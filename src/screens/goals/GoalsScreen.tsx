@@ -9,7 +9,7 @@ import { Row } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
 import { rangeEnding } from '../../domain/time/days';
 import { open } from '../../routes/routes';
-import { useDiary } from '../../store/diaryStore';
+import { useDiary } from '../../store/useDiary';
 
 export function GoalsScreen(): ReactElement {
   const goals = useDiary((state) => state.diary.goals);

@@ -7,20 +7,18 @@ import { Segmented } from '../../components/ui/choices';
 import { Card } from '../../components/ui/layout';
 import { Hint, Text } from '../../components/ui/Text';
 import { hasEntries, type Period, periodOf } from '../../domain/insights/period';
-import type { Diary } from '../../domain/records/records';
 import { rangeEnding, shiftDate } from '../../domain/time/days';
-import { useSnapshot } from '../../hooks/useLoaded';
 import { open } from '../../routes/routes';
-import { useDiary } from '../../store/diaryStore';
+import { useDiary } from '../../store/useDiary';
 import { loggedText } from '../../wording/coverage';
 import { gapNotice } from '../../wording/losses';
 import { plainWords } from '../../wording/plainWords';
 import { CrashPatternCard } from './CrashPatternCard';
-import { documentsForInsights } from './documents';
 import { OverBudgetCard } from './OverBudgetCard';
 import { SleepCard } from './SleepCard';
 import { TimelineCard } from './TimelineCard';
 import { TrendCards } from './TrendCards';
+import { useInsightsDiary } from './useInsightsDiary';
 import { WeeksCard } from './WeeksCard';
 
 const RANGES = [7, 30, 90].map((days) => [days, `${days} days`] as const);
@@ -69,12 +67,13 @@ function Cards({ period, before }: { period: Period; before: Period }): ReactEle
 export function InsightsScreen(): ReactElement {
   const [days, setDays] = useState(7);
   const today = useDiary((state) => state.today);
-  const diary = useSnapshot(useMemo(() => documentsForInsights(today, days), [today, days]));
+  const diary = useInsightsDiary(today, days);
   const periods = useMemo(() => {
-    const ending = (own: Diary, to: string): Period => periodOf(own, rangeEnding(to, days), today);
-    return (
-      diary && { period: ending(diary, today), before: ending(diary, shiftDate(today, -days)) }
-    );
+    if (!diary) return null;
+    return {
+      period: periodOf(diary, rangeEnding(today, days), today),
+      before: periodOf(diary, rangeEnding(shiftDate(today, -days), days), today),
+    };
   }, [days, diary, today]);
   return (
     <Screen title="Insights">

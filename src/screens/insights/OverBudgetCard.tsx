@@ -1,15 +1,14 @@
-import { memo, type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { Card } from '../../components/ui/layout';
 import { Hint, Text } from '../../components/ui/Text';
 import { afterOverBudget } from '../../domain/insights/afterOverBudget';
 import { periodOf } from '../../domain/insights/period';
 import { rangeEnding } from '../../domain/time/days';
-import { useSnapshot } from '../../hooks/useLoaded';
-import { useDiary } from '../../store/diaryStore';
+import { useDiary } from '../../store/useDiary';
 import { gapNotice } from '../../wording/losses';
 import { overBudgetBasis, overBudgetFinding } from '../../wording/overBudget';
-import { documentsForInsights } from './documents';
+import { useInsightsDiary } from './useInsightsDiary';
 
 const DAYS = 90;
 const TITLE = 'After days over budget';
@@ -18,7 +17,7 @@ const TITLE = 'After days over budget';
 export const OverBudgetCard = memo(function OverBudgetCard(): ReactElement {
   const today = useDiary((state) => state.today);
   // All that the longest range needs, so that choosing it does not wait for storage.
-  const diary = useSnapshot(useMemo(() => documentsForInsights(today, DAYS), [today]));
+  const diary = useInsightsDiary(today, DAYS);
   if (!diary) return <Card title={TITLE}>{null}</Card>;
   const range = rangeEnding(today, DAYS);
   const result = afterOverBudget(periodOf(diary, range, today).days);

@@ -16,9 +16,9 @@ import { JOURNAL_LIMIT, type JournalDraft } from '../../domain/records/records';
 import { stampAt } from '../../domain/time/days';
 import { useForm } from '../../hooks/useForm';
 import type { ScreenProps } from '../../routes/routes';
-import { useDiary } from '../../store/diaryStore';
 import { deleteJournalEntry, keepDraft, saveJournalEntry } from '../../store/entries';
 import { attempt } from '../../store/toast';
+import { useDiary } from '../../store/useDiary';
 
 const KINDS = [
   ['journal', JOURNAL_KINDS.journal],

@@ -1,4 +1,5 @@
 import { type ReactElement, useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import { LongList } from '../../components/diary/LongList';
 import { Screen } from '../../components/diary/Screen';
@@ -10,26 +11,17 @@ import { JOURNAL_KINDS, NEW_DRAFT } from '../../domain/records/journal';
 import { newestFirst } from '../../domain/time/days';
 import { useNewestMonths } from '../../hooks/useNewestMonths';
 import { open } from '../../routes/routes';
-import { useDiary } from '../../store/diaryStore';
+import { useDiary } from '../../store/useDiary';
 import { excerpt } from '../../wording/words';
 
 const SOURCES = ['journalEntries'] as const;
 
 export function JournalScreen(): ReactElement {
-  const { since, ...paging } = useNewestMonths(SOURCES);
-  const stored = useDiary((state) => state.diary.journalEntries);
-  const drafts = useDiary((state) => state.diary.journalDrafts.map(({ id }) => id).join(' ')).split(
-    ' ',
-  );
-  const entries = useMemo(
-    () =>
-      newestFirst(
-        stored.filter(({ at }) => at >= since),
-        ({ at }) => at,
-      ),
-    [stored, since],
-  );
-  const label = drafts.includes(NEW_DRAFT) ? 'Continue your draft' : 'New entry';
+  const { records, ...paging } = useNewestMonths(SOURCES);
+  const entries = useMemo(() => newestFirst(records, ({ at }) => at), [records]);
+  // Only the ids, so that typing in a draft does not redraw this list.
+  const draftIds = useDiary(useShallow(({ diary }) => diary.journalDrafts.map(({ id }) => id)));
+  const label = draftIds.includes(NEW_DRAFT) ? 'Continue your draft' : 'New entry';
   return (
     <Screen
       title="Journal"
@@ -48,7 +40,7 @@ export function JournalScreen(): ReactElement {
               JOURNAL_KINDS[entry.kind],
               stampText(entry.at),
               entry.mood !== undefined && `Mood ${entry.mood}`,
-              drafts.includes(entry.id) && 'Unsaved changes',
+              draftIds.includes(entry.id) && 'Unsaved changes',
             ]).join(' · ')}
             detail={excerpt(entry.text, 160)}
             detailLines={3}

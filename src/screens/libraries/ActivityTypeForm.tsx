@@ -14,8 +14,8 @@ import { COST } from '../../domain/records/records';
 import { readWhole } from '../../domain/time/typed';
 import { useForm } from '../../hooks/useForm';
 import type { ScreenProps } from '../../routes/routes';
-import { useDiary } from '../../store/diaryStore';
 import { deleteType, saveActivityType } from '../../store/libraries';
+import { useDiary } from '../../store/useDiary';
 
 export function ActivityTypeForm({ route }: ScreenProps<'ActivityTypeForm'>): ReactElement {
   const { type, name = '' } = route.params;

@@ -8,7 +8,7 @@ import { Row } from '../../components/ui/Row';
 import { byCategory, higherIsBetter, scaleEnds } from '../../domain/records/libraries';
 import type { ActivityType, SymptomType } from '../../domain/records/records';
 import { open } from '../../routes/routes';
-import { useDiary } from '../../store/diaryStore';
+import { useDiary } from '../../store/useDiary';
 import { spoonsText } from '../../wording/units';
 
 const LIBRARIES = [

@@ -5,14 +5,13 @@ import { NumberField } from '../../components/forms/Stepper';
 import { NoteField } from '../../components/forms/TextField';
 import { MomentFields, readMoment, typedMoment } from '../../components/forms/timeFields';
 import { overspendQuestion } from '../../components/overlays/ask';
-import { remove } from '../../domain/records/edits';
 import { nameFinder } from '../../domain/records/libraries';
 import { COST } from '../../domain/records/records';
 import { optionalText, readWhole } from '../../domain/time/typed';
 import { useForm } from '../../hooks/useForm';
 import type { ScreenProps } from '../../routes/routes';
-import { save, useDiary } from '../../store/diaryStore';
-import { spendSpoons } from '../../store/spoons';
+import { deleteActivity, spendSpoons } from '../../store/spoons';
+import { useDiary } from '../../store/useDiary';
 
 export function ActivityEntryForm({ route }: ScreenProps<'ActivityEntryForm'>): ReactElement {
   const { entry } = route.params;
@@ -34,7 +33,7 @@ export function ActivityEntryForm({ route }: ScreenProps<'ActivityEntryForm'>): 
       title={name}
       form={form}
       onSave={onSave}
-      deletion={{ what: 'entry', run: () => save(remove('activityEntries', entry)) }}
+      deletion={{ what: 'entry', run: () => deleteActivity(entry) }}
     >
       <NumberField label="Spoons" {...COST} {...form.field('cost')} />
       <MomentFields field="when" calendar="diary" errors={form.errors} {...form.field('when')} />

@@ -2,21 +2,24 @@ import { type ReactElement, useMemo } from 'react';
 
 import { ActivityRow } from '../../components/diary/ActivityRow';
 import { LongList } from '../../components/diary/LongList';
+import { newestDayFirst } from '../../components/diary/newestDayFirst';
 import { Screen } from '../../components/diary/Screen';
 import { SymptomButtons } from '../../components/diary/SymptomButtons';
 import { Section } from '../../components/ui/layout';
 import { Row } from '../../components/ui/Row';
 import { timeText } from '../../device/clockFormat';
-import { compareText, groupBy, withoutBlanks } from '../../domain/lists';
+import { withoutBlanks } from '../../domain/lists';
 import { nameFinder, ratingText, UNNAMED } from '../../domain/records/libraries';
 import type { ActivityEntry, SymptomEntry } from '../../domain/records/records';
 import { dayText } from '../../domain/time/dateText';
 import { clockIn, newestFirst } from '../../domain/time/days';
 import { useNewestMonths } from '../../hooks/useNewestMonths';
 import { open } from '../../routes/routes';
-import { useDiary } from '../../store/diaryStore';
+import { useDiary } from '../../store/useDiary';
 
 const SOURCES = ['activityEntries', 'symptomEntries'] as const;
+
+const isSymptom = (entry: ActivityEntry | SymptomEntry): entry is SymptomEntry => 'at' in entry;
 
 function SymptomRow({ entry }: { entry: SymptomEntry }): ReactElement {
   const type = useDiary((state) => state.diary.symptomTypes.find(({ id }) => id === entry.typeId));
@@ -32,25 +35,17 @@ function SymptomRow({ entry }: { entry: SymptomEntry }): ReactElement {
 }
 
 export function LogScreen(): ReactElement {
-  const { since, ...paging } = useNewestMonths(SOURCES);
+  const { records, ...paging } = useNewestMonths(SOURCES);
   const today = useDiary((state) => state.today);
-  const activities = useDiary((state) => state.diary.activityEntries);
-  const symptoms = useDiary((state) => state.diary.symptomEntries);
   const nameOf = nameFinder(useDiary((state) => state.diary.activityTypes));
-  const items = useMemo(() => {
-    const entries: (ActivityEntry | SymptomEntry)[] = [...activities, ...symptoms];
-    return [
-      ...groupBy(
-        entries.filter(({ date }) => date >= since),
-        ({ date }) => date,
-      ),
-    ]
-      .sort(([a], [b]) => compareText(b, a))
-      .flatMap(([date, own]) => [
+  const items = useMemo(
+    () =>
+      newestDayFirst(records).flatMap(([date, entries]) => [
         dayText(date, today),
-        ...newestFirst(own, (entry) => ('at' in entry ? entry.at : entry.time)),
-      ]);
-  }, [activities, symptoms, since, today]);
+        ...newestFirst(entries, (entry) => (isSymptom(entry) ? entry.at : entry.time)),
+      ]),
+    [records, today],
+  );
 
   return (
     <Screen title="Log" isList>
@@ -63,9 +58,9 @@ export function LogScreen(): ReactElement {
           </Section>
         }
         items={items}
-        keyOf={(entry) => ('at' in entry ? `symptom ${entry.id}` : entry.id)}
+        keyOf={(entry) => (isSymptom(entry) ? `symptom ${entry.id}` : entry.id)}
         renderRow={(entry) =>
-          'at' in entry ? (
+          isSymptom(entry) ? (
             <SymptomRow entry={entry} />
           ) : (
             <ActivityRow entry={entry} name={nameOf(entry.typeId)} />

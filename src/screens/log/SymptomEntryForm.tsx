@@ -4,14 +4,13 @@ import { FormScreen } from '../../components/forms/FormScreen';
 import { NumberField } from '../../components/forms/Stepper';
 import { NoteField } from '../../components/forms/TextField';
 import { MomentFields, readMoment, typedMoment } from '../../components/forms/timeFields';
-import { remove } from '../../domain/records/edits';
 import { higherIsBetter, scaleEnds, UNNAMED } from '../../domain/records/libraries';
 import { BPM } from '../../domain/records/records';
 import { optionalText, readWhole } from '../../domain/time/typed';
 import { useForm } from '../../hooks/useForm';
 import type { ScreenProps } from '../../routes/routes';
-import { save, useDiary } from '../../store/diaryStore';
-import { saveSymptom } from '../../store/entries';
+import { deleteSymptom, saveSymptom } from '../../store/entries';
+import { useDiary } from '../../store/useDiary';
 
 export function SymptomEntryForm({ route }: ScreenProps<'SymptomEntryForm'>): ReactElement {
   const { entry } = route.params;
@@ -37,7 +36,7 @@ export function SymptomEntryForm({ route }: ScreenProps<'SymptomEntryForm'>): Re
       title={type?.name ?? UNNAMED}
       form={form}
       onSave={onSave}
-      deletion={{ what: 'entry', run: () => save(remove('symptomEntries', entry)) }}
+      deletion={{ what: 'entry', run: () => deleteSymptom(entry) }}
     >
       <NumberField {...scale} {...form.field('value')} />
       <MomentFields field="when" calendar="diary" errors={form.errors} {...form.field('when')} />

@@ -16,6 +16,7 @@ import { slotsOf } from '../../domain/medications/doses';
 import { type MedicationDraft, stateOf } from '../../domain/medications/medications';
 import { freshId } from '../../domain/records/edits';
 import { TIMES_LIMIT } from '../../domain/records/records';
+import { isReminded } from '../../domain/reminders/isReminded';
 import { weekdayName } from '../../domain/time/dateText';
 import { EVERY_WEEKDAY } from '../../domain/time/days';
 import { readClock } from '../../domain/time/typed';
@@ -54,8 +55,8 @@ export function MedicationForm({ route }: ScreenProps<'MedicationForm'>): ReactE
   const { times, weekdays } = draft;
   const onSave = async (): Promise<void> => {
     await saveMedication(draft);
-    if (remindersOn && times.length && !draft.remindersOff && draft.state === 'active')
-      await offerNotifications();
+    const isScheduled = draft.state === 'active' && times.length > 0;
+    if (isScheduled && isReminded(draft, { remindersOn })) await offerNotifications();
   };
 
   return (

@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 import { ListGap } from '../../components/diary/GapNotice';
 import { Screen } from '../../components/diary/Screen';
 import { DoseList, TakeAllButton } from '../../components/doses/DoseCard';
-import { useLastTaken } from '../../components/doses/doseWords';
+import { useLastTaken } from '../../components/doses/useLastTaken';
 import { Button } from '../../components/ui/Button';
 import { ButtonRow, Rows, Section } from '../../components/ui/layout';
 import { Row } from '../../components/ui/Row';
-import { shieldLastTap } from '../../components/ui/TapShield';
 import { Text } from '../../components/ui/Text';
 import { timeText } from '../../device/clockFormat';
 import { distinct, withoutBlanks } from '../../domain/lists';
@@ -16,9 +15,9 @@ import { doseTitle, dueUnanswered } from '../../domain/medications/doses';
 import { stateOf } from '../../domain/medications/medications';
 import type { Medication } from '../../domain/records/records';
 import { open } from '../../routes/routes';
-import { useDiary } from '../../store/diaryStore';
 import { takeAsNeeded } from '../../store/medications';
 import { attempt } from '../../store/toast';
+import { useDiary } from '../../store/useDiary';
 import { scheduleText } from '../../wording/schedules';
 import { ReminderNotices } from './ReminderNotices';
 
@@ -27,19 +26,16 @@ const STATE_WORDS = { active: undefined, paused: 'Paused', stopped: 'Stopped' };
 const isAsNeeded = ({ active, times }: Medication): boolean => active && !times.length;
 
 function MedicationRow({ medication }: { medication: Medication }): ReactElement {
-  const last = useLastTaken(medication.id);
+  const lastTaken = useLastTaken(medication.id);
   const title = doseTitle(medication);
   const asNeeded = isAsNeeded(medication);
-  const take = (): void => {
-    shieldLastTap();
-    void attempt(takeAsNeeded(medication), `${title}: taken`);
-  };
+  const take = (): Promise<boolean> => attempt(takeAsNeeded(medication), `${title}: taken`);
   return (
     <Row
       title={title}
       detail={withoutBlanks([
         scheduleText(medication, timeText),
-        asNeeded ? last : medication.remindersOff && 'No reminders',
+        asNeeded ? lastTaken : medication.remindersOff && 'No reminders',
       ]).join(' · ')}
       value={STATE_WORDS[stateOf(medication)]}
       onPress={() => open('MedicationForm', { medication })}
@@ -48,13 +44,12 @@ function MedicationRow({ medication }: { medication: Medication }): ReactElement
   );
 }
 
-function MedicationSection({
-  title,
-  medications,
-}: {
+interface SectionProps {
   title: string;
   medications: Medication[];
-}): ReactElement | null {
+}
+
+function MedicationSection({ title, medications }: SectionProps): ReactElement | null {
   if (!medications.length) return null;
   return (
     <Section title={title}>
@@ -70,13 +65,11 @@ function MedicationSection({
 export function MedicationsScreen(): ReactElement {
   const medications = useDiary((state) => state.diary.medications);
   const now = useDiary((state) => state.now);
-  const doses = dosesOfTheDay(
-    useDiary((state) => state.doses),
-    now,
-  );
+  const dosesAroundNow = useDiary((state) => state.dosesAroundNow);
+  const doses = dosesOfTheDay(dosesAroundNow, now);
   const dueTimes = distinct(dueUnanswered(doses, now).map((dose) => dose.dueAt)).length;
   const asNeeded = medications.filter(isAsNeeded);
-  const others = medications.filter((own) => !isAsNeeded(own));
+  const others = medications.filter((medication) => !isAsNeeded(medication));
   const footer = (
     <ButtonRow>
       <Button look="outline" label="History" onPress={() => open('DoseHistory', {})} />

@@ -5,11 +5,12 @@ import { Button } from '../../components/ui/Button';
 import { ButtonRow, Card } from '../../components/ui/layout';
 import { Hint, Text } from '../../components/ui/Text';
 import { stampText } from '../../device/clockFormat';
+import { isReminded } from '../../domain/reminders/isReminded';
 import { stampAt } from '../../domain/time/days';
-import { useDiary } from '../../store/diaryStore';
 import { askForPermission, syncReminders, useReminders } from '../../store/reminders';
 import { useSetting } from '../../store/settings';
 import { attempt } from '../../store/toast';
+import { useDiary } from '../../store/useDiary';
 
 const openSettings = (): Promise<boolean> => attempt(Linking.openSettings());
 
@@ -17,13 +18,14 @@ const openSettings = (): Promise<boolean> => attempt(Linking.openSettings());
 export function ReminderNotices(): ReactElement | null {
   const { permission, switchedOffChannel, coveredUntil, failed } = useReminders();
   const remindersOn = useSetting('remindersOn');
-  const wanted = useDiary(({ diary }) =>
+  const isAnyReminded = useDiary(({ diary }) =>
     diary.medications.some(
-      ({ active, times, remindersOff }) => active && times.length && !remindersOff,
+      (medication) =>
+        medication.active && medication.times.length > 0 && isReminded(medication, diary.settings),
     ),
   );
   if (!remindersOn) return <Hint>Reminders are off. Settings can turn them on.</Hint>;
-  if (permission === 'refused' || (permission === 'askable' && wanted)) {
+  if (permission === 'refused' || (permission === 'askable' && isAnyReminded)) {
     return (
       <Card title="Notifications are off">
         <Text>
@@ -39,14 +41,17 @@ export function ReminderNotices(): ReactElement | null {
       </Card>
     );
   }
-  if (!wanted) return null;
+  if (!isAnyReminded) return null;
   if (permission === 'in-app')
     return <Hint>In a browser, reminders show only inside the app, while it is open.</Hint>;
   return (
     <>
       {switchedOffChannel !== null && (
         <Card title="Reminders are switched off on this phone">
-          <Text>{`They show only inside the app. In system settings, open Notifications and turn on “${switchedOffChannel}”.`}</Text>
+          <Text>
+            They show only inside the app. In system settings, open Notifications and turn on “
+            {switchedOffChannel}”.
+          </Text>
           <Button label="Open system settings" onPress={openSettings} />
         </Card>
       )}
@@ -57,7 +62,10 @@ export function ReminderNotices(): ReactElement | null {
       )}
       {coveredUntil !== null && (
         <Card title="More reminders than the phone can hold">
-          <Text>{`Every dose is covered until ${stampText(stampAt(coveredUntil))}. Opening the app moves that on.`}</Text>
+          <Text>
+            Every dose is covered until {stampText(stampAt(coveredUntil))}. Opening the app moves
+            that on.
+          </Text>
         </Card>
       )}
     </>

@@ -7,9 +7,11 @@ import { Tick } from '../../components/ui/Toggle';
 import { stampText } from '../../device/clockFormat';
 import { toggled } from '../../domain/lists';
 import type { DateRange } from '../../domain/time/days';
+import { useMonths } from '../../hooks/useMonths';
 import { journalIn } from '../../report/writingSections';
-import { useDiary } from '../../store/diaryStore';
 import { excerpt } from '../../wording/words';
+
+const SOURCES = ['journalEntries'] as const;
 
 interface Props {
   range: DateRange;
@@ -17,11 +19,9 @@ interface Props {
   onChange: (leftOut: string[]) => void;
 }
 
-export function JournalChoices({ range, leftOut, onChange }: Props): ReactElement {
-  const entries = journalIn(
-    useDiary((state) => state.diary.journalEntries),
-    range,
-  );
+export function JournalChoices({ range, leftOut, onChange }: Props): ReactElement | null {
+  const entries = useMonths(SOURCES, range, (diary) => journalIn(diary.journalEntries, range));
+  if (!entries) return null;
   return (
     <Section title="Journal entries to include">
       <Rows>
@@ -35,7 +35,7 @@ export function JournalChoices({ range, leftOut, onChange }: Props): ReactElemen
           />
         ))}
       </Rows>
-      <ListGap sources={['journalEntries']} range={range}>
+      <ListGap sources={SOURCES} range={range}>
         {!entries.length && <Hint>There are none in these dates.</Hint>}
       </ListGap>
     </Section>

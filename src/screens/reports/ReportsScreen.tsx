@@ -11,7 +11,7 @@ import { Tick } from '../../components/ui/Toggle';
 import { toggled } from '../../domain/lists';
 import { FIGURE_SECTIONS, REPORT_SHORTCUTS } from '../../domain/records/settings';
 import { overlongText, passagesFor } from '../../report/request';
-import { useDiary } from '../../store/diaryStore';
+import { useDiary } from '../../store/useDiary';
 import { JournalChoices } from './JournalChoices';
 import { PassageField } from './PassageField';
 import { useReportForm } from './useReportForm';
@@ -93,7 +93,7 @@ export function ReportsScreen(): ReactElement {
         </Rows>
         <Hint>Journal and notes are private, so they start unticked each time.</Hint>
       </Section>
-      {draft.journal && range && form.loaded && (
+      {draft.journal && range && (
         <JournalChoices
           range={range}
           leftOut={draft.leftOut}

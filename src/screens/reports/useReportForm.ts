@@ -3,12 +3,12 @@ import { fullDate } from '../../domain/time/dateText';
 import type { DateRange } from '../../domain/time/days';
 import { requireDate } from '../../domain/time/typed';
 import { type Form, useForm } from '../../hooks/useForm';
-import { useLoaded } from '../../hooks/useLoaded';
+import { useMonths } from '../../hooks/useMonths';
 import { chosenRange, requireReportRange } from '../../report/request';
-import { useDiary } from '../../store/diaryStore';
 import { createReport, REPORT_SOURCES } from '../../store/reports';
 import { keepReportChoices } from '../../store/settings';
 import { attempt } from '../../store/toast';
+import { useDiary } from '../../store/useDiary';
 
 interface TypedRange {
   from: string;
@@ -24,7 +24,6 @@ interface ReportForm extends Form<Draft> {
   dates: TypedRange;
   /** Null while the typed dates do not make a range that a report can cover. */
   range: DateRange | null;
-  loaded: boolean;
   /** Changes a choice that is remembered. */
   choose(changes: Partial<ReportChoices>): void;
   typeDates(changes: Partial<TypedRange>): void;
@@ -40,8 +39,8 @@ export function useReportForm(): ReportForm {
     typed: null,
   }));
   const { draft } = form;
-  const kept = chosenRange(draft, today);
-  const dates = draft.typed ?? { from: fullDate(kept.from), to: fullDate(kept.to) };
+  const keptRange = chosenRange(draft, today);
+  const dates = draft.typed ?? { from: fullDate(keptRange.from), to: fullDate(keptRange.to) };
 
   const requireRange = ({ from, to }: TypedRange): DateRange => {
     const range = { from: requireDate('from', from, today), to: requireDate('to', to, today) };
@@ -62,19 +61,18 @@ export function useReportForm(): ReportForm {
 
   const range = rangeIn(dates);
   // Read while the choices are being made, so that Create PDF has less to wait for.
-  const loaded = useLoaded(REPORT_SOURCES, range ?? { from: today, to: today });
+  useMonths(REPORT_SOURCES, range ?? { from: today, to: today }, () => null);
 
   return {
     ...form,
-    loaded,
     dates,
     range,
     choose,
     typeDates(changes) {
       const typed = { ...dates, ...changes };
-      const valid = rangeIn(typed);
+      const typedRange = rangeIn(typed);
       form.set({ typed });
-      if (valid) choose({ range: valid });
+      if (typedRange) choose({ range: typedRange });
     },
     create: (output) =>
       form.submit(async () => {

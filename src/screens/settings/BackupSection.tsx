@@ -14,9 +14,9 @@ import { files } from '../../files/files';
 import type { BackupDestination } from '../../files/types';
 import { useForm } from '../../hooks/useForm';
 import { saveBackup } from '../../store/backups';
-import { useDiary } from '../../store/diaryStore';
 import { useSetting } from '../../store/settings';
 import { showToast } from '../../store/toast';
+import { useDiary } from '../../store/useDiary';
 import { lostRecordsText } from '../../wording/losses';
 
 const DIALOG_CLOSING_MILLISECONDS = 400;

@@ -10,7 +10,7 @@ import { Card } from '../../components/ui/layout';
 import { Text } from '../../components/ui/Text';
 import { timeText } from '../../device/clockFormat';
 import { InputError } from '../../domain/inputError';
-import { freshId, remove } from '../../domain/records/edits';
+import { freshId } from '../../domain/records/edits';
 import {
   REFRESHMENT_ENDS,
   sleepMinutes,
@@ -28,8 +28,8 @@ import {
 } from '../../domain/time/typed';
 import { useForm } from '../../hooks/useForm';
 import type { ScreenProps } from '../../routes/routes';
-import { rightNow, save, useDiary } from '../../store/diaryStore';
-import { saveSleep } from '../../store/entries';
+import { deleteSleep, saveSleep } from '../../store/entries';
+import { rightNow, useDiary } from '../../store/useDiary';
 
 /** For someone still up from the day before, the last waking was on that day. */
 function likelyWakeDate(usualWake: Clock): DateKey {
@@ -91,7 +91,7 @@ export function SleepForm({ route }: ScreenProps<'SleepForm'>): ReactElement {
       title={sleep ? 'Edit sleep' : 'Log sleep'}
       form={form}
       onSave={onSave}
-      deletion={sleep && { what: 'entry', run: () => save(remove('sleepEntries', sleep)) }}
+      deletion={sleep && { what: 'entry', run: () => deleteSleep(sleep) }}
     >
       <DateField label="Wake date" today={today} {...form.field('date')} />
       <TimeField label="Bedtime" {...form.field('bedtime')} />

@@ -5,7 +5,6 @@ import { RestoreButton } from '../../components/diary/RestoreButton';
 import { NumberField } from '../../components/forms/Stepper';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/layout';
-import { shieldLastTap } from '../../components/ui/TapShield';
 import { Text } from '../../components/ui/Text';
 import { BUDGET } from '../../domain/records/settings';
 import { readWhole } from '../../domain/time/typed';
@@ -39,14 +38,10 @@ function BudgetStep(): ReactElement {
 export function FirstRunScreen(): ReactElement {
   const [understood, setUnderstood] = useState(false);
   if (understood) return <BudgetStep />;
-  const accept = (): void => {
-    shieldLastTap();
-    setUnderstood(true);
-  };
   return (
     <Page
       title="Fatigue Diary"
-      footer={<Button look="main" label="I understand" onPress={accept} />}
+      footer={<Button look="main" label="I understand" onPress={() => setUnderstood(true)} />}
     >
       <Card title="Before you start">
         <Text>{DISCLAIMER}</Text>

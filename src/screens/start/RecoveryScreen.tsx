@@ -9,10 +9,9 @@ import { Card } from '../../components/ui/layout';
 import { Text } from '../../components/ui/Text';
 import { stampText } from '../../device/clockFormat';
 import type { Gap } from '../../domain/records/records';
-import type { Trouble } from '../../storage/openStorage';
-import { useDiary } from '../../store/diaryStore';
-import { carryOn, findDamage, tryAgain } from '../../store/recovery';
+import { carryOn, findDamage, type Trouble, tryAgain } from '../../store/recovery';
 import { attempt, showError, showToast } from '../../store/toast';
+import { useDiary } from '../../store/useDiary';
 import { lostRecordsText } from '../../wording/losses';
 
 interface Words {

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useRef, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 import { GapNotice } from '../../components/diary/GapNotice';
@@ -13,15 +13,16 @@ import { Hint } from '../../components/ui/Text';
 import { withoutBlanks } from '../../domain/lists';
 import { byCategory, searchActivities } from '../../domain/records/libraries';
 import type { ActivityType } from '../../domain/records/records';
-import { balanceOn } from '../../domain/spoons/spoons';
+import type { SpoonBalance } from '../../domain/spoons/spoons';
 import { dayText } from '../../domain/time/dateText';
+import type { DateKey } from '../../domain/time/days';
 import { datesMeantBy } from '../../domain/time/typed';
+import { REMAINDER_SOURCES, useBalance } from '../../hooks/useBalance';
 import { useForm } from '../../hooks/useForm';
-import { useLoaded } from '../../hooks/useLoaded';
 import { open } from '../../routes/routes';
-import { type Undo, useDiary } from '../../store/diaryStore';
 import { activityNow, planActivity, spendSpoons } from '../../store/spoons';
 import { showToast } from '../../store/toast';
+import { type Undo, useDiary } from '../../store/useDiary';
 import { signed } from '../../wording/words';
 import { PickerRow } from './PickerRow';
 
@@ -30,30 +31,39 @@ const MODES = [
   ['earlier', 'Earlier'],
   ['plan', 'Plan for later'],
 ] as const;
-const BALANCE_SOURCES = ['activityEntries', 'dayBudgets'] as const;
+type Mode = (typeof MODES)[number][0];
 
-export function ActivityPickerScreen(): ReactElement {
-  const goBack = useGoBack();
-  const diary = useDiary((state) => state.diary);
-  const today = useDiary((state) => state.today);
-  const [mode, setMode] = useState<(typeof MODES)[number][0]>('now');
-  const [search, setSearch] = useState('');
-  const [costs, setCosts] = useState<Record<string, number>>({});
-  const done = useRef(false);
-  const form = useForm(() => ({ when: typedNow('diary') }));
-
-  const dates = mode === 'earlier' ? datesMeantBy(form.draft.when.day, today) : [today];
-  const date = dates[0] ?? today;
-  const known = useLoaded(BALANCE_SOURCES, { from: date, to: date }) && dates.length === 1;
-  const { budget, remaining, planned } = balanceOn(diary, date);
-  const available = known ? remaining - (mode === 'plan' ? planned : 0) : null;
-  // After a save the screen closes before its rows need to be redrawn.
-  const shownAvailable = useDeferredValue(available);
-  const status = withoutBlanks([
+function balanceText(
+  { budget, remaining, planned }: SpoonBalance,
+  date: DateKey,
+  today: DateKey,
+): string {
+  return withoutBlanks([
     date !== today && dayText(date, today),
     `${signed(remaining)} of ${budget} remaining`,
     date === today && planned > 0 && `${planned} planned`,
   ]).join(' · ');
+}
+
+/** A plan must fit beside the other plans. */
+const availableFor = (mode: Mode, { remaining, planned }: SpoonBalance): number =>
+  mode === 'plan' ? remaining - planned : remaining;
+
+export function ActivityPickerScreen(): ReactElement {
+  const goBack = useGoBack();
+  const activityTypes = useDiary((state) => state.diary.activityTypes);
+  const today = useDiary((state) => state.today);
+  const [mode, setMode] = useState<Mode>('now');
+  const [search, setSearch] = useState('');
+  const [costs, setCosts] = useState<Record<string, number>>({});
+  const form = useForm(() => ({ when: typedNow('diary') }));
+
+  const dates = mode === 'earlier' ? datesMeantBy(form.draft.when.day, today) : [today];
+  const date = dates[0] ?? today;
+  const balanceOnDate = useBalance(date);
+  const balance = dates.length === 1 ? balanceOnDate : null;
+  // After a save the screen closes before its rows need to be redrawn.
+  const available = useDeferredValue(balance && availableFor(mode, balance));
 
   const record = (type: ActivityType, cost: number): Promise<Undo | null> => {
     if (mode === 'plan') return planActivity(type.id, cost);
@@ -66,12 +76,12 @@ export function ActivityPickerScreen(): ReactElement {
   };
   const pick = useLatestCallback((type: ActivityType, cost: number) =>
     form.submit(async () => {
-      const undo = done.current ? null : await record(type, cost);
+      const undo = await record(type, cost);
       if (!undo) return;
-      done.current = true;
       goBack();
       const day = date === today ? '' : ` (${dayText(date, today)})`;
-      showToast(`${mode === 'plan' ? 'Planned' : 'Logged'} ${type.name}${day}`, { undo });
+      const verb = mode === 'plan' ? 'Planned' : 'Logged';
+      showToast(`${verb} ${type.name}${day}`, { undo });
     }),
   );
   const changeCost = useLatestCallback((type: ActivityType, cost: number) =>
@@ -79,7 +89,7 @@ export function ActivityPickerScreen(): ReactElement {
   );
 
   const matches = searchActivities(
-    diary.activityTypes.filter((type) => !type.hidden),
+    activityTypes.filter((type) => !type.hidden),
     search,
   );
   const name = search.trim();
@@ -96,11 +106,11 @@ export function ActivityPickerScreen(): ReactElement {
         value={search}
         onChange={setSearch}
       />
-      {known && <Hint>{status}</Hint>}
-      {known && <GapNotice range={{ from: date, to: date }} sources={BALANCE_SOURCES} />}
+      {balance && <Hint>{balanceText(balance, date, today)}</Hint>}
+      {balance && <GapNotice range={{ from: date, to: date }} sources={REMAINDER_SOURCES} />}
     </>
   );
-  const add = (
+  const addButton = (
     <Button
       look={matches.length ? 'link' : 'main'}
       icon="plus"
@@ -113,15 +123,15 @@ export function ActivityPickerScreen(): ReactElement {
       <LongList
         sources={['activityTypes']}
         header={header}
-        footer={add}
-        items={byCategory(matches).flatMap(([category, own]) => [category, ...own])}
+        footer={addButton}
+        items={byCategory(matches).flatMap(([category, types]) => [category, ...types])}
         keyOf={(type) => type.id}
         empty="No activity matches."
         renderRow={(type) => (
           <PickerRow
             type={type}
             cost={costs[type.id] ?? type.cost}
-            available={shownAvailable}
+            available={available}
             onPick={pick}
             onCost={changeCost}
           />

@@ -6,9 +6,9 @@ import { ButtonRow, Card } from '../../components/ui/layout';
 import { Hint } from '../../components/ui/Text';
 import { dateAt } from '../../domain/time/days';
 import { open } from '../../routes/routes';
-import { useDiary } from '../../store/diaryStore';
 import { endCrash } from '../../store/entries';
 import { attempt } from '../../store/toast';
+import { useDiary } from '../../store/useDiary';
 import { editTodaysBudget } from './editBudget';
 
 export function CrashCard(): ReactElement {

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/ui/Button';
 import { ButtonRow } from '../../components/ui/layout';
-import { useDiary } from '../../store/diaryStore';
+import { useDiary } from '../../store/useDiary';
 import { logActivity } from './logActivity';
 
 export function FavouriteButtons(): ReactElement | null {

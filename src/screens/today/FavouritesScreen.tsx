@@ -6,9 +6,9 @@ import { Rows, Section } from '../../components/ui/layout';
 import { Text } from '../../components/ui/Text';
 import { Tick } from '../../components/ui/Toggle';
 import { byCategory, FAVOURITES_LIMIT } from '../../domain/records/libraries';
-import { useDiary } from '../../store/diaryStore';
 import { saveActivityType } from '../../store/libraries';
 import { attempt } from '../../store/toast';
+import { useDiary } from '../../store/useDiary';
 import { spoonsText } from '../../wording/units';
 
 export function FavouritesScreen(): ReactElement {

@@ -9,11 +9,11 @@ import { dosesOfTheDay, nextDoses } from '../../domain/medications/doseDay';
 import { doseTitle, isOpen, shownTime } from '../../domain/medications/doses';
 import { dayText } from '../../domain/time/dateText';
 import { dateAt } from '../../domain/time/days';
-import { useDiary } from '../../store/diaryStore';
+import { useDiary } from '../../store/useDiary';
 import { listText } from '../../wording/words';
 
 export function NextDoses(): ReactElement | null {
-  const doses = useDiary((state) => state.doses);
+  const doses = useDiary((state) => state.dosesAroundNow);
   const now = useDiary((state) => state.now);
   const shown = nextDoses(doses, now);
   const earlier = dosesOfTheDay(doses, now).filter(

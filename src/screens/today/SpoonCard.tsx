@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useShallow } from 'zustand/react/shallow';
 
 import { spoonMeter } from '../../charts/spoons';
 import { Button } from '../../components/ui/Button';
@@ -8,29 +7,30 @@ import { ButtonRow, Card } from '../../components/ui/layout';
 import { Hint, Text } from '../../components/ui/Text';
 import { timeText } from '../../device/clockFormat';
 import { withoutBlanks } from '../../domain/lists';
-import { balanceOn, isLow } from '../../domain/spoons/spoons';
+import { isLow, type SpoonBalance } from '../../domain/spoons/spoons';
 import { weekdayDate } from '../../domain/time/dateText';
 import { dateAt } from '../../domain/time/days';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useBalance } from '../../hooks/useBalance';
 import { open } from '../../routes/routes';
-import { useDiary } from '../../store/diaryStore';
 import { useSetting } from '../../store/settings';
+import { useDiary } from '../../store/useDiary';
 import { signed } from '../../wording/words';
 import { editTodaysBudget } from './editBudget';
 
-function Meter(): ReactElement {
-  const balance = useDiary(useShallow(({ diary, today }) => balanceOn(diary, today)));
+function Meter({ balance }: { balance: SpoonBalance }): ReactElement {
   const { width } = useCardCanvas();
   const { budget, used, planned, remaining } = balance;
   const low = isLow(balance);
-  const rest = ` of ${budget} remaining`;
-  useAnnouncement(signed(remaining) + rest, false);
+  const ofBudget = ` of ${budget} remaining`;
+  const overPlanned = planned - Math.max(0, remaining);
+  useAnnouncement(signed(remaining) + ofBudget, false);
   return (
     <>
       <Text role="status" aria-live="polite" size="figure" tone={low ? 'warm' : 'text'}>
         {signed(remaining)}
         <Text size="title" tone="muted">
-          {rest}
+          {ofBudget}
         </Text>
       </Text>
       <Chart drawing={spoonMeter(balance, width, low)} />
@@ -41,14 +41,18 @@ function Meter(): ReactElement {
           planned > 0 && `${planned} more planned`,
         ]).join(' · ')}
       </Hint>
-      {planned > Math.max(0, remaining) && (
-        <Text
-          size="small"
-          tone="warm"
-        >{`The plan is ${planned - Math.max(0, remaining)} more than today has left.`}</Text>
+      {overPlanned > 0 && (
+        <Text size="small" tone="warm">
+          {`The plan is ${overPlanned} more than today has left.`}
+        </Text>
       )}
     </>
   );
+}
+
+function TodaysMeter(): ReactElement | null {
+  const balance = useBalance(useDiary((state) => state.today));
+  return balance && <Meter balance={balance} />;
 }
 
 /** In the small hours, says which day the meter is counting. */
@@ -61,7 +65,7 @@ function LateNightHint(): ReactElement | null {
 export function SpoonCard(): ReactElement {
   return (
     <Card>
-      <Meter />
+      <TodaysMeter />
       <ButtonRow across={3}>
         <Button look="main" label="Add activity" onPress={() => open('ActivityPicker', {})} />
         <Button look="link" label="Edit today's budget" onPress={editTodaysBudget} />

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useShallow } from 'zustand/react/shallow';
 
 import { GapNotice, ListGap } from '../../components/diary/GapNotice';
 import { GoalCard } from '../../components/diary/GoalCard';
@@ -8,14 +7,15 @@ import { SymptomButtons } from '../../components/diary/SymptomButtons';
 import { AfterFirstFrame } from '../../components/ui/AfterFirstFrame';
 import { Section } from '../../components/ui/layout';
 import { isDone, progressIn } from '../../domain/records/goals';
-import { useDiary } from '../../store/diaryStore';
+import { REMAINDER_SOURCES } from '../../hooks/useBalance';
+import { useGoalProgress } from '../../hooks/useGoalProgress';
+import { useDiary } from '../../store/useDiary';
 import { CrashCard } from './CrashCard';
 import { FavouriteButtons } from './FavouriteButtons';
 import { NextDoses } from './NextDoses';
 import { SpoonCard } from './SpoonCard';
 import { TodaysActivities } from './TodaysActivities';
 
-const METER_SOURCES = ['activityEntries', 'dayBudgets'] as const;
 /** These sections are left out when they are empty, so their losses are told here. */
 const SECTION_SOURCES = ['crashes', 'medications', 'doseEvents', 'goals', 'goalProgress'] as const;
 
@@ -24,19 +24,18 @@ function TodaysGaps(): ReactElement {
   const range = { from: today, to: today };
   return (
     <>
-      <GapNotice range={range} sources={METER_SOURCES} />
+      <GapNotice range={range} sources={REMAINDER_SOURCES} />
       <ListGap range={range} sources={SECTION_SOURCES} />
     </>
   );
 }
 
 function ActiveGoals(): ReactElement | null {
-  const goals = useDiary(
-    useShallow(({ diary }) =>
-      diary.goals.filter(
-        (goal) => !goal.archived && !isDone(goal, progressIn(diary.goalProgress, goal.id, 'once')),
-      ),
-    ),
+  const allGoals = useDiary((state) => state.diary.goals);
+  const progress = useGoalProgress(useDiary((state) => state.today));
+  if (!progress) return null;
+  const goals = allGoals.filter(
+    (goal) => !goal.archived && !isDone(goal, progressIn(progress, goal.id, 'once')),
   );
   if (!goals.length) return null;
   return (

@@ -1,5 +1,4 @@
 import { memo, type ReactElement, useDeferredValue } from 'react';
-import { useShallow } from 'zustand/react/shallow';
 
 import { ActivityRow } from '../../components/diary/ActivityRow';
 import { ListGap } from '../../components/diary/GapNotice';
@@ -7,17 +6,19 @@ import { ask } from '../../components/overlays/ask';
 import { Button } from '../../components/ui/Button';
 import { Card, Rows, Section } from '../../components/ui/layout';
 import { Row } from '../../components/ui/Row';
-import { shieldLastTap } from '../../components/ui/TapShield';
 import { Text } from '../../components/ui/Text';
-import { remove } from '../../domain/records/edits';
 import { nameFinder } from '../../domain/records/libraries';
 import type { ActivityEntry, Plan } from '../../domain/records/records';
 import { newestFirst } from '../../domain/time/days';
+import { useMonths } from '../../hooks/useMonths';
 import { open } from '../../routes/routes';
-import { save, useDiary } from '../../store/diaryStore';
+import { removePlan } from '../../store/spoons';
 import { attempt } from '../../store/toast';
+import { useDiary } from '../../store/useDiary';
 import { spoonsText } from '../../wording/units';
 import { logActivity } from './logActivity';
+
+const SOURCES = ['activityEntries', 'plans'] as const;
 
 function PlanRow({ plan, name }: { plan: Plan; name: string }): ReactElement {
   const drop = async (): Promise<void> => {
@@ -26,12 +27,9 @@ function PlanRow({ plan, name }: { plan: Plan; name: string }): ReactElement {
       message: 'Take this off the plan? Its spoons have not been used.',
       yes: 'Remove',
     };
-    if (await ask(question)) await attempt(save(remove('plans', plan)));
+    if (await ask(question)) await attempt(removePlan(plan));
   };
-  const finish = (): void => {
-    shieldLastTap();
-    void logActivity(name, plan.typeId, plan.cost, plan);
-  };
+  const finish = (): Promise<boolean> => logActivity(name, plan.typeId, plan.cost, plan);
   const action = <Button look="main" label="Done" about={name} onPress={finish} />;
   return (
     <Row
@@ -43,19 +41,18 @@ function PlanRow({ plan, name }: { plan: Plan; name: string }): ReactElement {
   );
 }
 
-const Entries = memo(function Entries({
-  entries,
-  plans,
-}: {
+interface EntriesProps {
   entries: ActivityEntry[];
   plans: Plan[];
-}): ReactElement {
+}
+
+const Entries = memo(function Entries({ entries, plans }: EntriesProps): ReactElement {
   const nameOf = nameFinder(useDiary((state) => state.diary.activityTypes));
   const today = useDiary((state) => state.today);
   const isEmpty = !entries.length && !plans.length;
   return (
     <>
-      <ListGap sources={['activityEntries', 'plans']} range={{ from: today, to: today }}>
+      <ListGap sources={SOURCES} range={{ from: today, to: today }}>
         {isEmpty && (
           <Card>
             <Text tone="muted">No activities yet — rest counts too</Text>
@@ -77,18 +74,17 @@ const Entries = memo(function Entries({
 });
 
 export function TodaysActivities(): ReactElement {
-  const entries = useDiary(
-    useShallow(({ diary, today }) => diary.activityEntries.filter(({ date }) => date === today)),
-  );
-  const plans = useDiary(
-    useShallow(({ diary, today }) => diary.plans.filter(({ date }) => date === today)),
-  );
+  const today = useDiary((state) => state.today);
+  const range = { from: today, to: today };
+  const isToday = ({ date }: ActivityEntry | Plan): boolean => date === today;
+  const entries = useMonths(SOURCES, range, (diary) => diary.activityEntries.filter(isToday));
+  const plans = useMonths(SOURCES, range, (diary) => diary.plans.filter(isToday));
   // The meter is drawn first, and this list a moment later.
   const shownEntries = useDeferredValue(entries);
   const shownPlans = useDeferredValue(plans);
   return (
     <Section title="Today's activities">
-      <Entries entries={shownEntries} plans={shownPlans} />
+      {shownEntries && shownPlans && <Entries entries={shownEntries} plans={shownPlans} />}
       <Button
         look="link"
         icon="star"
