@@ -1,7 +1,8 @@
 import { freshId, put } from '../../src/domain/records/edits';
 import { balanceOn } from '../../src/domain/spoons/spoons';
 import { save } from '../../src/store/diaryStore';
-import { addToGoal, saveSleep } from '../../src/store/entries';
+import { saveSleep } from '../../src/store/entries';
+import { addToGoal } from '../../src/store/goals';
 import { deleteType, saveActivityType } from '../../src/store/libraries';
 import { changeSettings, setDefaultBudget } from '../../src/store/settings';
 import {
