@@ -6,6 +6,7 @@ import {
   balanceOn,
   budgetOn,
   defaultBudgetEdits,
+  isLow,
   overspendWarning,
 } from '../../src/domain/spoons/spoons';
 import { datesOf, rangeEnding, shiftDate } from '../../src/domain/time/days';
@@ -106,4 +107,29 @@ test.each([
     }),
     SEEDED,
   );
+});
+
+test('using the last spoon brings no warning', () => {
+  expect(
+    overspendWarning(diaryWith({ settings: { defaultBudget: 5 } }), activity(TODAY, 5), TODAY),
+  ).toBeNull();
+});
+
+test('spoons are low at a quarter of the budget', () => {
+  expect([4, 3, 0].map((remaining) => isLow({ budget: 12, remaining }))).toEqual([
+    false,
+    true,
+    true,
+  ]);
+});
+
+test('a past day has the budget of its time, whatever the order of the records', () => {
+  const pastDefaultBudgets = [
+    { until: '2027-01-04', budget: 8 },
+    { until: '2027-01-02', budget: 20 },
+  ];
+  const diary = diaryWith({ pastDefaultBudgets, dayBudgets: [{ date: '2027-01-03', budget: 3 }] });
+  expect(['02', '03', '04', '05'].map((day) => budgetOn(diary, `2027-01-${day}`))).toEqual([
+    20, 3, 8, 12,
+  ]);
 });

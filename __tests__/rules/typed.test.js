@@ -3,9 +3,16 @@ import * as fc from 'fast-check';
 import { searchActivities } from '../../src/domain/records/libraries';
 import { clockText, fullDate, weekdayDate } from '../../src/domain/time/dateText';
 import { clockFromMinutes, dateFromDayNumber } from '../../src/domain/time/days';
-import { datesMeantBy, readClock, readWhole, requireDate } from '../../src/domain/time/typed';
+import {
+  datesMeantBy,
+  optionalText,
+  readClock,
+  readWhole,
+  requireDate,
+  requireMoment,
+} from '../../src/domain/time/typed';
 import { excerpt } from '../../src/wording/words';
-import { SEEDED } from '../support/diaries';
+import { at, refusalOf, SEEDED } from '../support/diaries';
 
 const TODAY = '2027-01-06';
 
@@ -19,9 +26,17 @@ test.each([
   ['12pm', '12:00'],
   ['24:00', '00:00'],
   ['noon', '12:00'],
+  ['midday', '12:00'],
+  ['midnight', '00:00'],
+  ['2400', '00:00'],
+  ['23:59', '23:59'],
+  ['0:30 am', '00:30'],
+  ['7p', '19:00'],
   ['8', '08:00'],
   ['20', '20:00'],
-  ...['', '25:00', '7:60', '7:3', '13 am', 'soon', '-7:30', '73000'].map((text) => [text, null]),
+  ...['', '25:00', '24:30', '0:30 pm', '7:60', '7:3', '13 am', 'soon', '-7:30', '73000'].map(
+    (text) => [text, null],
+  ),
 ])('the time %j reads as %s', (text, clock) => expect(readClock(text)).toBe(clock));
 
 test('whatever the app shows reads back the same', () => {
@@ -57,7 +72,9 @@ test('an ambiguous or impossible date names the cause', () => {
 });
 
 test('whole numbers are read as typed, and nothing else is', () => {
-  expect([' 72 ', '72 bpm', '７２', '072', '72.0'].map(readWhole)).toEqual([72, 72, 72, 72, 72]);
+  expect([' 72 ', '72 bpm', '７２', '072', '72.0', '72,', '72spoon'].map(readWhole)).toEqual(
+    Array(7).fill(72),
+  );
   expect(['', '7.5', '-3', '1e2', '7 2', '1,000'].map(readWhole)).toEqual(Array(6).fill(NaN));
 });
 
@@ -70,4 +87,43 @@ test('search ignores case, accents and word order', () => {
 test('an excerpt never splits a character', () => {
   expect(excerpt('😴😴😴', 2)).toBe('😴😴…');
   expect(excerpt('😴😴', 2)).toBe('😴😴');
+});
+
+test.each([
+  [' Today ', ['2027-01-06']],
+  ['yesterday', ['2027-01-05']],
+  ['6 Jan', ['2027-01-06']],
+  ['7 Jan', ['2026-01-07']],
+  ['2025 Dec 31', ['2025-12-31']],
+  ['3/3/26', ['2026-03-03']],
+  ['1/2/26', ['2026-02-01', '2026-01-02']],
+  ['1 Jan 1970', ['1970-01-01']],
+  ['31 Dec 2099', ['2099-12-31']],
+  ...['31 Dec 1969', '1 Jan 2100', '6 Jan 2027 8', '1/2/2026/4', 'Jan', '0/0'].map((text) => [
+    text,
+    [],
+  ]),
+])('the date %j means %j', (text, dates) => expect(datesMeantBy(text, TODAY)).toEqual(dates));
+
+test('a note of only spaces is no note', () => {
+  expect([' Slowly ', '  '].map(optionalText)).toEqual(['Slowly', undefined]);
+});
+
+describe('a typed day and time', () => {
+  const context = { now: at('2027-01-06 15:00'), today: TODAY, dayStartsAt: '04:00' };
+  const read = (day, clock) => requireMoment('start', { day, clock }, context);
+
+  test('can be now, and in the small hours falls on the next date', () => {
+    expect(read('today', '3 pm')).toEqual({ date: TODAY, moment: context.now });
+    expect(read('5 Jan', '2:00')).toEqual({ date: '2027-01-05', moment: at('2027-01-06 02:00') });
+  });
+
+  test.each([
+    ['today', '15:01', { 'start.clock': 'That time is still in the future.' }],
+    ['7 Jan 2027', '9:00', { 'start.day': 'That time is still in the future.' }],
+    ['soon', '9:00', { 'start.day': 'Type a date like 6 Jan 2027.' }],
+    ['today', 'soon', { 'start.clock': 'Type a time like 7:30, 0730 or 7:30 pm.' }],
+  ])('%s at %s is refused beside the field at fault', (day, clock, refusal) => {
+    expect(refusalOf(() => read(day, clock))).toEqual(refusal);
+  });
 });

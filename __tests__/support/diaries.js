@@ -1,6 +1,10 @@
 // Small diaries for rule tests.
 import { readFileSync } from 'node:fs';
 
+import { InputError } from '../../src/domain/inputError';
+import { answerEdits } from '../../src/domain/medications/doseAnswers';
+import { dosesIn } from '../../src/domain/medications/doses';
+import { medicationEdits } from '../../src/domain/medications/medications';
 import { missingBuiltIns } from '../../src/domain/records/builtIns';
 import { keyOf } from '../../src/domain/records/collections';
 import { freshId } from '../../src/domain/records/edits';
@@ -97,3 +101,32 @@ export const sorted = (diary) =>
         : value,
     ]),
   );
+
+/** Saves the medication form at a local time. */
+export function withMedication(diary, time, times, { id = 'A', ...changes } = {}) {
+  const before = diary.medications.find((medication) => medication.id === id);
+  return edited(
+    diary,
+    medicationEdits(diary, medicationDraft(id, times, changes, before), at(time)),
+  );
+}
+
+/** Answers the dose with this key, such as `A/08:00/2027-01-04`, at a local time. */
+export function withAnswer(diary, time, key, answer = { status: 'taken' }) {
+  const date = key.slice(-10);
+  const dose = dosesIn(diary, { from: date, to: date }, at(time)).find(
+    (other) => other.key === key,
+  );
+  return edited(diary, answerEdits(dose, answer, at(time)));
+}
+
+/** The messages by field that `action` is refused with, or null if it goes through. */
+export function refusalOf(action) {
+  try {
+    action();
+    return null;
+  } catch (error) {
+    if (error instanceof InputError) return error.fields;
+    throw error;
+  }
+}
