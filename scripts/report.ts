@@ -18,7 +18,8 @@ import { requireReportRange } from '../src/report/request';
 import { readBackup, sourceAt } from './backupFiles';
 
 const USAGE =
-  'Usage: npm run -s report -- FILE... --from DATE --to DATE [--now ISO] [--format html|json] [--reader family|clinician]';
+  'Usage: npm run -s report -- FILE... --from DATE --to DATE [--now ISO] ' +
+  '[--format html|json] [--reader family|clinician]';
 
 function figures(diary: Diary, range: DateRange, now: number): object {
   const period = periodOf(diary, range, dateAt(now));

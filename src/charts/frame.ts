@@ -74,13 +74,18 @@ export function dateAxis(columns: Columns, dates: readonly DateKey[], top: numbe
 
 export const dateAxisHeight = ({ fontSize }: Canvas): number => fontSize + 11;
 
+function dotRadius({ step }: Columns): number {
+  if (step > 20) return 3.5;
+  return step > 6 ? 2.5 : 1.5;
+}
+
 /** A dot for each value, joined only across neighbouring days: a day not logged is a gap. */
 export function dottedLine(
   columns: Columns,
   panel: Panel,
   values: readonly (number | null)[],
 ): Shape[] {
-  const radius = columns.step > 20 ? 3.5 : columns.step > 6 ? 2.5 : 1.5;
+  const radius = dotRadius(columns);
   let line = '';
   let dots = '';
   values.forEach((value, index) => {

@@ -3,14 +3,21 @@ import { type Drawing, round } from './drawing';
 
 const SPOON = { width: 18, height: 44 };
 
+/** The outline of one spoon, from the top of its bowl: SVG path commands and their numbers. */
+const OUTLINE: [string, number[]][] = [
+  ['c', [4.6, 0, 8, 4.6, 8, 10]],
+  ['c', [0, 4.6, -2.4, 8, -6, 9.5]],
+  ['l', [1.4, 19]],
+  ['c', [0.3, 4.6, -7.1, 4.6, -6.8, 0]],
+  ['l', [1.4, -19]],
+  ['c', [-3.6, -1.5, -6, -4.9, -6, -9.5]],
+  ['c', [0, -5.4, 3.4, -10, 8, -10]],
+];
+
 function spoon(x: number, y: number, scale: number): string {
-  const s = (value: number): number => round(value * scale);
-  return (
-    `M${round(x + s(9))} ${round(y + s(1))}` +
-    `c${s(4.6)} 0 ${s(8)} ${s(4.6)} ${s(8)} ${s(10)}c0 ${s(4.6)} ${s(-2.4)} ${s(8)} ${s(-6)} ${s(9.5)}` +
-    `l${s(1.4)} ${s(19)}c${s(0.3)} ${s(4.6)} ${s(-7.1)} ${s(4.6)} ${s(-6.8)} 0l${s(1.4)} ${s(-19)}` +
-    `c${s(-3.6)} ${s(-1.5)} ${s(-6)} ${s(-4.9)} ${s(-6)} ${s(-9.5)}c0 ${s(-5.4)} ${s(3.4)} ${s(-10)} ${s(8)} ${s(-10)}z`
-  );
+  const scaled = (value: number): number => round(value * scale);
+  const steps = OUTLINE.map(([command, numbers]) => command + numbers.map(scaled).join(' '));
+  return `M${round(x + scaled(9))} ${round(y + scaled(1))}${steps.join('')}z`;
 }
 
 /** A row of whole spoons, packed closer when there are many. */
@@ -27,6 +34,12 @@ export function spoonRow(count: number, width: number, scale: number): Drawing {
   };
 }
 
+function spoonsPerRow(budget: number): number {
+  if (budget <= 15) return Math.max(10, budget);
+  if (budget <= 20) return 10;
+  return budget <= 45 ? 15 : 20;
+}
+
 /**
  * One spoon for each in the budget: solid if free, dashed if planned, an outline if used.
  * The height depends on the budget alone, so the controls below never move.
@@ -36,7 +49,7 @@ export function spoonMeter(
   width: number,
   low: boolean,
 ): Drawing {
-  const perRow = budget <= 15 ? Math.max(10, budget) : budget <= 20 ? 10 : budget <= 45 ? 15 : 20;
+  const perRow = spoonsPerRow(budget);
   const pitch = Math.min(width / perRow, 36);
   const scale = Math.min(budget <= 15 ? 1 : 0.72, (pitch - 3) / SPOON.width);
   const rowHeight = SPOON.height * scale + 4;

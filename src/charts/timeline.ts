@@ -60,8 +60,16 @@ function spoonBars(days: readonly Day[], columns: Columns, panel: Panel): Shape[
   ];
 }
 
+/** The budget and the top of the scale, or only one of them where their labels would touch. */
+function spoonMarks(budget: number, max: number, leastApart: number): number[] {
+  const headroom = max - budget;
+  if (Math.min(budget, headroom) > leastApart) return [0, budget, max];
+  return [0, headroom < budget ? budget : max];
+}
+
 function budgetKey({ width, fontSize }: Canvas, baseline: number): Shape[] {
-  const d = `M${round(width - textWidth('budget', fontSize) - 22)} ${round(baseline - fontSize * 0.3)}h21`;
+  const left = width - textWidth('budget', fontSize) - 22;
+  const d = `M${round(left)} ${round(baseline - fontSize * 0.3)}h21`;
   return [
     { kind: 'stroke', ink: 'label', width: 1, dash: '3 3', d },
     label(width, baseline, 'budget', 'end'),
@@ -119,14 +127,8 @@ export function timelineChart(
     shapes.push(...budgetKey(canvas, bottom + fontSize + 6));
     const panel = addPanel('Spoons used', max);
     const budget = days[0]?.budget ?? 0;
-    const isClear = Math.min(budget, max - budget) * (options.panelHeight / max) > fontSize;
-    shapes.push(
-      ...valueAxis(
-        columns,
-        panel,
-        isClear ? [0, budget, max] : [0, max - budget < budget ? budget : max],
-      ),
-    );
+    const leastApart = (fontSize * max) / options.panelHeight;
+    shapes.push(...valueAxis(columns, panel, spoonMarks(budget, max, leastApart)));
     shapes.push(...spoonBars(days, columns, panel));
   }
   if (options.fatigue) {

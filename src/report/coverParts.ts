@@ -1,36 +1,48 @@
 // What both readers' first pages share.
 import { timelineChart } from '../charts/timeline';
 import { afterOverBudget } from '../domain/insights/afterOverBudget';
-import { withoutBlanks } from '../domain/lists';
 import { rangeText } from '../domain/time/dateText';
 import { loggedText } from '../wording/coverage';
 import { gapNotice } from '../wording/losses';
 import { overBudgetBasis, overBudgetFinding } from '../wording/overBudget';
 import { timelineAlternative } from '../wording/timeline';
-import { DISCLAIMER } from '../wording/words';
-import { type Content, html, type Markup, svg } from './markup';
+import { DISCLAIMER, paragraph } from '../wording/words';
+import { type Content, html, type Markup } from './markup';
 import { passagesFor, type Report } from './request';
+import { svg } from './svg';
 
 const CHART = { width: 686, fontSize: 13.4 };
 const MOST_BULLETS = 6;
+/** In Latin letters: the most that a roomy page holds, and what each new line costs. */
+const ROOM = { name: 30, passage: 240, line: 40 };
+
+const isLongPassage = (text: string): boolean =>
+  roomTakenBy(text) + ROOM.line * text.split('\n').length > ROOM.passage;
 
 /** Long passages tighten the page, so that it stays one page. */
 export const isCrowded = ({ request, period }: Report): boolean =>
   period.diary.gaps.length > 0 ||
-  roomTakenBy(request.name) > 30 ||
-  passagesFor(request.reader).some(
-    (name) => roomTakenBy(request[name]) + 40 * request[name].split('\n').length > 240,
-  );
+  roomTakenBy(request.name) > ROOM.name ||
+  passagesFor(request.reader).some((name) => isLongPassage(request[name]));
 
 export function cover(report: Report, title: string, body: Content, footer: string): Markup {
   const { period, request } = report;
   const notice = gapNotice(period.diary.gaps, period.range);
-  const subtitle = withoutBlanks([
+  const subtitle = [
     request.name.trim() || 'Energy and symptom diary',
     rangeText(period.range),
     loggedText(period),
-  ]);
-  return html`<div class="cover${isCrowded(report) && ' crowded'}"><div><h1>${title}</h1><p>${subtitle.join(' · ')}</p>${notice && html`<p><strong>${notice}</strong></p>`}${body}</div><p class="footer">Self-reported. ${DISCLAIMER} ${footer}</p></div>`;
+  ];
+  return html`
+    <div class="cover${isCrowded(report) && ' crowded'}">
+      <div>
+        <h1>${title}</h1>
+        <p>${subtitle.join(' · ')}</p>
+        ${notice && html`<p><strong>${notice}</strong></p>`}
+        ${body}
+      </div>
+      <p class="footer">Self-reported. ${DISCLAIMER} ${footer}</p>
+    </div>`;
 }
 
 /** Lines become bullets. Too many for the page run on, and no word is dropped. */
@@ -58,12 +70,16 @@ export function timeline(
 ): Markup | null {
   const parts = { spoons: shows('budget'), fatigue: shows('symptoms'), crashes: shows('crashes') };
   if (!parts.spoons && !parts.fatigue) return null;
-  const key = withoutBlanks([
+  const key = paragraph(
     parts.spoons && 'Dark tips are over budget; a dot is a day with no activity logged.',
     parts.crashes && period.crashes.length > 0 && 'Shading is a crash.',
-  ]);
+    caption,
+  );
   const drawing = timelineChart(period.days, CHART, { ...parts, panelHeight });
-  return html`<h2>Effort, and the days after</h2>${svg(drawing, timelineAlternative(period.days, parts))}<p class="muted">${key.join(' ')} ${caption}</p>`;
+  return html`
+    <h2>Effort, and the days after</h2>
+    ${svg(drawing, timelineAlternative(period.days, parts))}
+    <p class="muted">${key}</p>`;
 }
 
 export function overBudget({ period, shows }: Report): Markup | null {

@@ -1,5 +1,5 @@
 import { spoonRow } from '../charts/spoons';
-import { crashFigures } from '../domain/insights/crashPattern';
+import { type CrashFigures, crashFigures } from '../domain/insights/crashPattern';
 import { typicalBudget, whatEnergyBuys } from '../domain/insights/energy';
 import { averageOf, type Period } from '../domain/insights/period';
 import { sparseCaveat } from '../wording/coverage';
@@ -7,25 +7,36 @@ import { NOT_ENDED } from '../wording/crashes';
 import { budgetSpread } from '../wording/energy';
 import { LATE_COST } from '../wording/overBudget';
 import { daysText, outOfTen, spoonsText } from '../wording/units';
-import { excerpt } from '../wording/words';
+import { excerpt, paragraph } from '../wording/words';
 import { isCrowded, overBudget, passage, roomTakenBy, timeline } from './coverParts';
-import { html, type Markup, svg } from './markup';
+import { html, type Markup } from './markup';
 import type { Report } from './request';
+import { svg } from './svg';
 
 const headline = (figure: string, meaning: string): Markup =>
   html`<div class="headline"><p class="figure">${figure}</p><p>${meaning}</p></div>`;
 
+function crashLengths({ count, daysInCrash, longest }: CrashFigures): string {
+  const length = daysText(longest);
+  if (count > 1) {
+    return `There were ${count}; the ${count === 2 ? 'longer' : 'longest'} lasted ${length}.`;
+  }
+  const runsPastRange = longest > daysInCrash;
+  return `There was one, lasting ${length}${runsPastRange ? ' in all' : ''}.`;
+}
+
 function crashHeadline(period: Period): Markup {
-  const { count, daysInCrash, longest, hasOpen } = crashFigures(period);
+  const figures = crashFigures(period);
+  const { count, daysInCrash, hasOpen } = figures;
   if (!count) return headline('No crash logged', 'Symptoms can be heavy without one.');
-  const which =
-    count === 1
-      ? 'There was one, lasting'
-      : `There were ${count}; the ${count === 2 ? 'longer' : 'longest'} lasted`;
-  const open = hasOpen ? ` One is ${NOT_ENDED}.` : '';
   return headline(
     `${daysInCrash} of ${daysText(period.days.length)}`,
-    `${daysInCrash === 1 ? 'was' : 'were'} spent in a crash. ${which} ${daysText(longest)}${count === 1 && longest > daysInCrash ? ' in all' : ''}.${open} ${sparseCaveat(period) ?? ''}`,
+    paragraph(
+      `${daysInCrash === 1 ? 'was' : 'were'} spent in a crash.`,
+      crashLengths(figures),
+      hasOpen && `One is ${NOT_ENDED}.`,
+      sparseCaveat(period),
+    ),
   );
 }
 
@@ -56,9 +67,17 @@ function energyBuys(period: Period, crowded: boolean): Markup {
       spoonRow(Math.ceil(typicalCost), 150, crowded ? 0.5 : 0.9),
       spoonsText(typicalCost),
     );
-    return html`<div>${drawn}<p>${excerpt(name, roomTakenBy(name) > name.length ? 16 : 32)}: ${typicalCost}&nbsp;of&nbsp;${typical}</p></div>`;
+    const hasWideLetters = roomTakenBy(name) > name.length;
+    return html`
+      <div>
+        ${drawn}
+        <p>${excerpt(name, hasWideLetters ? 16 : 32)}: ${typicalCost}&nbsp;of&nbsp;${typical}</p>
+      </div>`;
   });
-  return html`<h2>What a day's energy buys</h2><p>A spoon is a personal measure of energy. Thinking, talking and noise cost spoons too.</p><div class="row buys">${items}</div>`;
+  return html`
+    <h2>What a day's energy buys</h2>
+    <p>A spoon is a personal measure of energy. Thinking, talking and noise cost spoons too.</p>
+    <div class="row buys">${items}</div>`;
 }
 
 export function familyTitle({ days }: Period): string {
@@ -79,7 +98,14 @@ export function familyPage(report: Report): Markup {
     passage('What helps, in my words', whatHelps),
     passage('During a crash', duringCrash),
   ];
-  return html`<div class="row headlines">${headlines}</div>
-<p class="muted">A crash is a spell when the illness gets much worse. Pacing is fitting effort to the energy there is.</p>
-${shows('budget') && energyBuys(period, crowded)}${timeline(report, crowded ? 44 : 66, LATE_COST)}${overBudget(report)}<div class="row">${passages}</div>`;
+  return html`
+    <div class="row headlines">${headlines}</div>
+    <p class="muted">
+      A crash is a spell when the illness gets much worse.
+      Pacing is fitting effort to the energy there is.
+    </p>
+    ${shows('budget') && energyBuys(period, crowded)}
+    ${timeline(report, crowded ? 44 : 66, LATE_COST)}
+    ${overBudget(report)}
+    <div class="row">${passages}</div>`;
 }

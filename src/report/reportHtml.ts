@@ -4,10 +4,11 @@ import { dosesIn } from '../domain/medications/doses';
 import type { Diary } from '../domain/records/records';
 import { dateAt } from '../domain/time/days';
 import { gapNotice } from '../wording/losses';
+import { budgetSection } from './budgetSection';
 import { clinicianPage } from './clinicianCover';
 import { cover } from './coverParts';
+import { crashSection } from './crashSection';
 import { familyPage, familyTitle } from './familyCover';
-import { budgetSection, crashSection, symptomSection } from './figureSections';
 import { html, type Markup } from './markup';
 import { medicationSection } from './medicationSection';
 import {
@@ -19,17 +20,20 @@ import {
 } from './request';
 import { sleepSection } from './sleepSection';
 import { stylesheet } from './stylesheet';
+import { symptomSection } from './symptomSection';
 import { journalIn, journalSection, notesSection } from './writingSections';
 
+/** Doses that only fell due, with no answer, do not count. */
+const hasAnythingRecorded = ({ period, doses }: Report): boolean =>
+  hasEntries(period) ||
+  doses.some(({ event }) => event && event.status !== 'pending' && event.status !== 'missed') ||
+  journalIn(period.diary.journalEntries, period.range).length > 0;
+
 function body(report: Report): Markup {
-  const { period, request, doses, shows } = report;
+  const { period, request, shows } = report;
   const forFamily = request.reader === 'family';
   const title = forFamily ? familyTitle(period) : 'Energy and symptom summary';
-  const recorded =
-    hasEntries(period) ||
-    doses.some(({ event }) => event && event.status !== 'pending' && event.status !== 'missed') ||
-    journalIn(period.diary.journalEntries, period.range).length > 0;
-  if (!recorded) {
+  if (!hasAnythingRecorded(report)) {
     const kind = gapNotice(period.diary.gaps, period.range) ? 'readable entries' : 'entries';
     return cover(report, title, html`<p class="empty">No ${kind} in this period</p>`, '');
   }
@@ -45,7 +49,9 @@ function body(report: Report): Markup {
   ]);
   const summary = forFamily ? familyPage(report) : clinicianPage(report);
   if (!sections.length) return cover(report, title, summary, '');
-  return html`${cover(report, title, summary, 'The details follow.')}<div class="details">${sections}</div>`;
+  return html`
+    ${cover(report, title, summary, 'The details follow.')}
+    <div class="details">${sections}</div>`;
 }
 
 /** The whole document. It has no script and loads nothing. */
@@ -63,9 +69,15 @@ export function reportHtml(diary: Diary, request: ReportRequest, setting: Report
     shows: (section) => request.sections.includes(section),
   };
   return html`<!DOCTYPE html>
-<html lang="en"><head><meta charset="utf-8">
-<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
-<meta name="viewport" content="width=device-width, initial-scale=1">
-<title>${reportTitle(request)}</title><style>${stylesheet(setting)}</style></head>
-<body>${body(report)}</body></html>`.text;
+    <html lang="en">
+      <head>
+        <meta charset="utf-8">
+        <meta http-equiv="Content-Security-Policy"
+          content="default-src 'none'; style-src 'unsafe-inline'">
+        <meta name="viewport" content="width=device-width, initial-scale=1">
+        <title>${reportTitle(request)}</title>
+        <style>${stylesheet(setting)}</style>
+      </head>
+      <body>${body(report)}</body>
+    </html>`.text;
 }

@@ -79,7 +79,9 @@ export function requireReportable(request: ReportRequest): void {
 export const paperFor = (country: string | null): Paper =>
   LETTER_COUNTRIES.includes(country ?? '') ? 'letter' : 'a4';
 
+const READER_NAMES = { family: 'family', clinician: 'a clinician' };
+
 export const reportTitle = ({ reader, range }: ReportRequest): string =>
-  `Diary summary for ${reader === 'family' ? 'family' : 'a clinician'} ${range.from} to ${range.to}`;
+  `Diary summary for ${READER_NAMES[reader]} ${range.from} to ${range.to}`;
 
 export const reportFileName = (request: ReportRequest): string => `${reportTitle(request)}.pdf`;

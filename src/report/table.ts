@@ -17,6 +17,18 @@ const linesIn = (row: readonly string[], columns: readonly Column[]): number =>
     ),
   );
 
+const headerCell = ({ title, width }: Column): Markup =>
+  html`<th scope="col" style="width:${width}%">${title}</th>`;
+
+const bodyRow = (cells: readonly string[]): Markup =>
+  html`<tr>${cells.map((cell) => html`<td>${cell}</td>`)}</tr>`;
+
+const table = (columns: readonly Column[], rows: readonly string[][]): Markup => html`
+  <table>
+    <thead><tr>${columns.map(headerCell)}</tr></thead>
+    <tbody>${rows.map(bodyRow)}</tbody>
+  </table>`;
+
 /**
  * iOS does not repeat a table's header, so a long table is a run of short ones, each with its own
  * header and none split across pages.
@@ -33,15 +45,19 @@ export function tables(columns: readonly Column[], rows: readonly string[][]): M
     runs.at(-1)?.push(row);
     room -= lines;
   }
-  const head = html`<thead><tr>${columns.map(({ title, width }) => html`<th scope="col" style="width:${width}%">${title}</th>`)}</tr></thead>`;
-  return runs.map(
-    (run) =>
-      html`<table>${head}<tbody>${run.map((row) => html`<tr>${row.map((cell) => html`<td>${cell}</td>`)}</tr>`)}</tbody></table>`,
-  );
+  return runs.map((run) => table(columns, run));
 }
 
 /** The heading stays on the page of the first block. */
 export function section(title: string, intro: Content, blocks: readonly Content[] = []): Markup {
   const [first, ...rest] = blocks;
-  return html`<section><div class="whole"><h2>${title}</h2>${intro && html`<p>${intro}</p>`}${first}</div>${rest}</section>`;
+  return html`
+    <section>
+      <div class="whole">
+        <h2>${title}</h2>
+        ${intro && html`<p>${intro}</p>`}
+        ${first}
+      </div>
+      ${rest}
+    </section>`;
 }

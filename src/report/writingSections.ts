@@ -11,8 +11,11 @@ import { section } from './table';
 
 const EXCERPT_LENGTH = 600;
 
-const writing = (at: Stamp, about: string, text: string): Markup =>
-  html`<div class="whole"><h3>${weekdayDate(dateIn(at))} · ${about}</h3><p class="typed">${text}</p></div>`;
+const writing = (at: Stamp, about: string, text: string): Markup => html`
+  <div class="whole">
+    <h3>${weekdayDate(dateIn(at))} · ${about}</h3>
+    <p class="typed">${text}</p>
+  </div>`;
 
 export const journalIn = (entries: Diary['journalEntries'], range: DateRange): JournalEntry[] =>
   newestFirst(

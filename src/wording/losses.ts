@@ -8,6 +8,7 @@ import type { DateRange } from '../domain/time/days';
 import { listText } from './words';
 
 const MOST_MONTHS_NAMED = 6;
+const MOST_MONTHS_IN_NOTICE = 3;
 
 const monthsOf = (gaps: readonly Gap[]): string[] =>
   distinct(gaps.flatMap(({ month }) => month ?? [])).sort();
@@ -47,7 +48,7 @@ export function gapNotice(gaps: readonly Gap[], range: DateRange): string | null
   const relevant = gaps.filter((gap) => feedsFigures(gap) && touches(gap, range));
   if (!relevant.length) return null;
   const months = monthsOf(relevant);
-  const named = relevant.every(({ month }) => month) && months.length <= 3;
+  const named = relevant.every(({ month }) => month) && months.length <= MOST_MONTHS_IN_NOTICE;
   const which = named ? ` from ${monthsText(months)}` : '';
   return `Some records${which} could not be read, so these figures may be incomplete.`;
 }

@@ -3,6 +3,8 @@ import { nameFinder } from '../records/libraries';
 import type { ActivityEntry, Diary } from '../records/records';
 import type { Period } from './period';
 
+const ACTIVITIES_NAMED = 4;
+
 export interface TypicalBudget {
   typical: number;
   lowest: number;
@@ -11,11 +13,8 @@ export interface TypicalBudget {
 
 /** Days before the first one logged are left out: the diary had no budget then. */
 export function typicalBudget({ days }: Period): TypicalBudget {
-  const first = Math.max(
-    0,
-    days.findIndex((day) => day.logged),
-  );
-  const budgets = days.slice(first).map((day) => day.budget);
+  const firstLogged = days.findIndex((day) => day.logged);
+  const budgets = days.slice(Math.max(0, firstLogged)).map((day) => day.budget);
   return {
     typical: median(budgets) ?? 0,
     lowest: Math.min(...budgets),
@@ -33,10 +32,10 @@ export interface ActivityTally {
 export function topActivities(diary: Diary, entries: readonly ActivityEntry[]): ActivityTally[] {
   const nameOf = nameFinder(diary.activityTypes);
   return [...groupBy(entries, (entry) => entry.typeId)]
-    .map(([typeId, own]) => ({
+    .map(([typeId, logs]) => ({
       name: nameOf(typeId),
-      times: own.length,
-      typicalCost: median(own.map((entry) => entry.cost)) ?? 0,
+      times: logs.length,
+      typicalCost: median(logs.map((entry) => entry.cost)) ?? 0,
     }))
     .sort((a, b) => b.times - a.times || compareText(a.name, b.name));
 }
@@ -47,4 +46,4 @@ export const whatEnergyBuys = ({ diary, days }: Period): ActivityTally[] =>
     days.flatMap((day) => day.activities),
   )
     .filter((activity) => activity.typicalCost > 0)
-    .slice(0, 4);
+    .slice(0, ACTIVITIES_NAMED);

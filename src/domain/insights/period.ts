@@ -56,7 +56,8 @@ export function periodOf(diary: Diary, range: DateRange, today: DateKey): Period
     .sort((a, b) => Date.parse(a.crash.start) - Date.parse(b.crash.start));
   const averager = (key: SymptomKey): ((entries: SymptomEntry[]) => number | null) => {
     const ids = diary.symptomTypes.filter((type) => type.key === key).map((type) => type.id);
-    return (entries) => mean(entries.filter((e) => ids.includes(e.typeId)).map((e) => e.value));
+    return (entries) =>
+      mean(entries.filter(({ typeId }) => ids.includes(typeId)).map(({ value }) => value));
   };
   const fatigueOf = averager('fatigue');
   const moodOf = averager('mood');

@@ -37,6 +37,14 @@ export function worstFirst(figures: readonly SymptomFigures[]): SymptomFigures[]
   return figures.filter(({ type }) => type.kind === 'scale').sort((a, b) => burden(b) - burden(a));
 }
 
+/** For each half of these days, the symptoms that were rated often enough to compare. */
+export function comparableHalves(diary: Diary, days: readonly Day[]): SymptomFigures[][] {
+  const middle = Math.floor(days.length / 2);
+  return [days.slice(0, middle), days.slice(middle)].map((half) =>
+    symptomFigures(diary, half).filter(({ daysRated }) => coversHalf(daysRated, half.length)),
+  );
+}
+
 export interface FatigueChange {
   before: Average;
   after: Average;

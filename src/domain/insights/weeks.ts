@@ -1,8 +1,12 @@
 import { dateIn, type DateKey, weekdayOf, weekKeyOf } from '../time/days';
+import { ROUNDING_MARGIN } from './comparison';
 import { type ActivityTally, topActivities } from './energy';
 import { type Average, averageOf, type Day, type Period } from './period';
 
 export const WEEK_NEEDS_DAYS = 3;
+/** In points of fatigue, between the best week and the worst. */
+const LEAST_GAP = 1;
+const ACTIVITIES_NAMED = 3;
 
 export interface Week {
   key: string;
@@ -58,14 +62,14 @@ export function goodAndBadWeeks(period: Period): WeekComparison {
   const worst = rated.at(-1);
   const weeks = rated.length;
   if (!best || !worst || weeks < 2) return { state: 'too-few', weeks };
-  // The margin keeps a gap of exactly one point from being lost to rounding.
-  if (worst.fatigue.value - best.fatigue.value < 1 - 1e-9) return { state: 'similar', weeks };
+  const gap = worst.fatigue.value - best.fatigue.value;
+  if (gap < LEAST_GAP - ROUNDING_MARGIN) return { state: 'similar', weeks };
   const ranked = (week: typeof best): RankedWeek => ({
     ...week,
     activities: topActivities(
       period.diary,
       week.days.flatMap((day) => day.activities),
-    ).slice(0, 3),
+    ).slice(0, ACTIVITIES_NAMED),
   });
   return { state: 'ranked', weeks, best: ranked(best), worst: ranked(worst) };
 }
