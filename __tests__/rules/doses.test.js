@@ -6,10 +6,9 @@ import { answerEdits } from '../../src/domain/medications/doseAnswers';
 import { lastTaken, nextDoses } from '../../src/domain/medications/doseDay';
 import { dosesIn } from '../../src/domain/medications/doses';
 import { medicationEdits } from '../../src/domain/medications/medications';
-import { planReminders } from '../../src/domain/reminders/reminderPlan';
 import { dateAt, DAY, EVERY_WEEKDAY, HOUR, MINUTE, rangeAround } from '../../src/domain/time/days';
 import { changeText } from '../../src/wording/medicationChanges';
-import { at, diaryWith, edited, medicationDraft, SEEDED, seeded, stamp } from '../support/diaries';
+import { at, diaryWith, edited, medicationDraft, SEEDED, stamp } from '../support/diaries';
 
 const START = '2027-01-04 07:00';
 const WEEKS = rangeAround('2027-01-04', 1, 30);
@@ -176,28 +175,4 @@ test('each fault in the form is named beside its field', () => {
     'times.2',
     'weekdays',
   ]);
-});
-
-test('any regimen of up to 8 clock times fits, with every dose answered early', () => {
-  const regimen = fc.array(
-    fc.record({ times: fc.uniqueArray(clocks, { minLength: 1 }), weekdays }),
-    { minLength: 1, maxLength: 8 },
-  );
-  fc.assert(
-    fc.property(regimen, fc.boolean(), (medications, namesInReminders) => {
-      const now = at(START);
-      let diary = diaryWith({ settings: { namesInReminders } });
-      medications.forEach(
-        ({ times, ...changes }, index) => (diary = saved(diary, now, times, changes, `M${index}`)),
-      );
-      diary = edited(
-        diary,
-        on(diary, '2027-01-04', now).flatMap((dose) => answerEdits(dose, { status: 'taken' }, now)),
-      );
-      const { reminders, coveredUntil } = planReminders(diary, now);
-      expect([reminders.length < 64, coveredUntil]).toEqual([true, null]);
-      expect(new Set(reminders.map(({ id }) => id)).size).toBe(reminders.length);
-    }),
-    seeded(100),
-  );
 });

@@ -1,6 +1,10 @@
+import * as fc from 'fast-check';
+
+import { dosesIn } from '../../src/domain/medications/doses';
 import { planReminders, reminderSchema } from '../../src/domain/reminders/reminderPlan';
 import { doseKeysFor } from '../../src/domain/reminders/reminderTarget';
-import { at, diaryWith, withAnswer, withMedication } from '../support/diaries';
+import { EVERY_WEEKDAY } from '../../src/domain/time/days';
+import { at, diaryWith, seeded, withAnswer, withMedication } from '../support/diaries';
 
 const MONDAY = '2027-01-04 07:00';
 const snooze = (minutes) => ({ status: 'snoozed', minutes });
@@ -257,3 +261,37 @@ test.each([
     expect(doseKeysFor(target, Date.parse(rungAt))).toEqual([`A/s/${date}`]);
   },
 );
+
+test('any regimen of up to 8 clock times fits, with every dose answered early', () => {
+  const clocks = fc.constantFrom(
+    '00:00',
+    '01:30',
+    '08:00',
+    '09:00',
+    '12:30',
+    '16:00',
+    '20:00',
+    '23:45',
+  );
+  const weekdays = fc.oneof(
+    fc.constant(EVERY_WEEKDAY),
+    fc.subarray(EVERY_WEEKDAY, { minLength: 1 }),
+  );
+  const regimen = fc.array(
+    fc.record({ times: fc.uniqueArray(clocks, { minLength: 1 }), weekdays }),
+    { minLength: 1, maxLength: 8 },
+  );
+  fc.assert(
+    fc.property(regimen, fc.boolean(), (medications, namesInReminders) => {
+      let diary = diaryWith({ settings: { namesInReminders } });
+      for (const [index, { times, ...changes }] of medications.entries())
+        diary = withMedication(diary, MONDAY, times, { id: `M${index}`, ...changes });
+      for (const { key } of dosesIn(diary, { from: '2027-01-04', to: '2027-01-04' }, at(MONDAY)))
+        diary = withAnswer(diary, MONDAY, key);
+      const { reminders, coveredUntil } = planAt(diary);
+      expect([reminders.length < 64, coveredUntil]).toEqual([true, null]);
+      expect(new Set(reminders.map(({ id }) => id)).size).toBe(reminders.length);
+    }),
+    seeded(100),
+  );
+});
