@@ -4,7 +4,7 @@ import { rereadClockFormat } from '../device/clockFormat';
 import { doseTurningPoints } from '../domain/medications/doseDay';
 import { dateAt, momentOf, shiftDate } from '../domain/time/days';
 import { followClock } from '../store/clock';
-import { catchUp } from '../store/diaryStore';
+import { catchUp, isUsable } from '../store/diaryStore';
 import { useSetting } from '../store/settings';
 import { useDiary } from '../store/useDiary';
 import { useForeground } from './useForeground';
@@ -20,12 +20,12 @@ export function useDiaryClock(): void {
   const doses = useDiary((state) => state.dosesAroundNow);
   const dayStartsAt = useSetting('dayStartsAt');
   const volume = useDiary((state) => state.volume);
-  const isUsable = useDiary(({ status, trouble }) => status === 'open' && !trouble);
+  const isDiaryUsable = useDiary(isUsable);
   useForeground(resume);
   useEffect(() => {
     // The user asked for no save, so a failure is not shown. The next turn or edit tries again.
-    if (isUsable) followClock().catch(() => undefined);
-  }, [now, volume, isUsable]);
+    if (isDiaryUsable) followClock().catch(() => undefined);
+  }, [now, volume, isDiaryUsable]);
   useEffect(() => {
     const date = dateAt(now);
     const points = [

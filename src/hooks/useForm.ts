@@ -20,6 +20,12 @@ export interface Form<Draft> {
 
 const NO_ERRORS: FieldErrors = {};
 
+/** An error in a list, such as `times.2`, goes when any of `times` changes. */
+function errorsLeftAfter(changes: object, errors: FieldErrors): FieldErrors {
+  const isChanged = (path: string): boolean => (path.split('.')[0] ?? '') in changes;
+  return Object.fromEntries(Object.entries(errors).filter(([path]) => !isChanged(path)));
+}
+
 /** Whatever goes wrong on saving, the draft stays as it was typed. */
 export function useForm<Draft extends object>(start: () => Draft): Form<Draft> {
   const [initial] = useState(start);
@@ -29,11 +35,7 @@ export function useForm<Draft extends object>(start: () => Draft): Form<Draft> {
   const running = useRef(false);
   const set = (changes: Partial<Draft>): void => {
     setDraft((before) => ({ ...before, ...changes }));
-    setErrors((before) =>
-      Object.fromEntries(
-        Object.entries(before).filter(([field]) => !((field.split('.')[0] ?? '') in changes)),
-      ),
-    );
+    setErrors((before) => errorsLeftAfter(changes, before));
   };
 
   return {

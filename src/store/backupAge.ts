@@ -25,7 +25,7 @@ async function hasManyDaysAfter(backedUpTo: string): Promise<boolean> {
   return false;
 }
 
-let known: { question: string; answer: Promise<boolean> } | undefined;
+let lastAsked: { question: string; answer: Promise<boolean> } | undefined;
 
 /** Counts only days that have entries, so time away from the app never brings the line up. */
 export function isBackupBehind(): Promise<boolean> {
@@ -35,6 +35,7 @@ export function isBackupBehind(): Promise<boolean> {
   const isCredible = preparedAt !== undefined && Date.parse(preparedAt) <= Date.now();
   const backedUpTo = isCredible ? dateIn(preparedAt) : '';
   const question = `${volume} ${today} ${backedUpTo}`;
-  if (known?.question !== question) known = { question, answer: hasManyDaysAfter(backedUpTo) };
-  return known.answer;
+  if (lastAsked?.question !== question)
+    lastAsked = { question, answer: hasManyDaysAfter(backedUpTo) };
+  return lastAsked.answer;
 }

@@ -54,6 +54,10 @@ export const diaryStore = create<DiaryState>(() => ({
   today: dateAt(Date.now()),
 }));
 
+/** Open, with no trouble waiting for the user. */
+export const isUsable = ({ status, trouble }: Pick<DiaryState, 'status' | 'trouble'>): boolean =>
+  status === 'open' && !trouble;
+
 export const inTurn = pLimit(1);
 let openedStorage: DiaryStorage | null = null;
 
@@ -137,7 +141,7 @@ export const load = (names: readonly DocumentName[]): Promise<Diary> =>
     return diaryStore.getState().diary;
   });
 
-/** Brings the day and the doses up to the present. */
+/** Brings the day and the doses up to the present time. */
 export const catchUp = (): Promise<void> =>
   inTurn(async () => {
     if (!openedStorage) return;

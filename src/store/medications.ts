@@ -22,7 +22,10 @@ export const deleteMedication = (medication: Medication): Promise<Undo> =>
       });
     }
     const past = pastSchedules.filter(({ medicationId }) => medicationId === medication.id);
-    return [remove('medications', medication), ...past.map((own) => remove('pastSchedules', own))];
+    return [
+      remove('medications', medication),
+      ...past.map((schedule) => remove('pastSchedules', schedule)),
+    ];
   });
 
 export const takeAsNeeded = (medication: Medication): Promise<Undo> =>

@@ -3,7 +3,7 @@ import { builtInEdits } from '../domain/records/builtIns';
 import type { Gap } from '../domain/records/records';
 import { stampAt } from '../domain/time/days';
 import { refillStore, refreshSecondCopy } from '../storage/secondCopy';
-import { diaryStore, inTurn, publish, storage } from './diaryStore';
+import { diaryStore, inTurn, isUsable, publish, storage } from './diaryStore';
 import { openInTurn } from './wholeDiary';
 
 export type { Trouble } from '../storage/openStorage';
@@ -18,8 +18,7 @@ export const findDamage = (): Promise<Gap[]> =>
 export const tryAgain = (): Promise<boolean> =>
   inTurn(async () => {
     await openInTurn({ thorough: true });
-    const { status, trouble } = diaryStore.getState();
-    return status === 'open' && !trouble;
+    return isUsable(diaryStore.getState());
   });
 
 /** Carries on with everything readable. If the settings were lost, first run asks for them again. */
@@ -36,8 +35,8 @@ export const carryOn = (): Promise<void> =>
 /** For when the app is left. A failure keeps the earlier copy, and the next visit tries again. */
 export const keepSecondCopy = (): Promise<void> =>
   inTurn(async () => {
-    const { status, trouble, revision } = diaryStore.getState();
-    if (status !== 'open' || trouble || !revision) return;
+    const state = diaryStore.getState();
+    if (!isUsable(state) || !state.revision) return;
     const { device, catalogue } = storage();
     await refreshSecondCopy(device, catalogue, stampAt(Date.now()));
     await refillStore(device, catalogue);

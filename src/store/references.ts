@@ -16,9 +16,10 @@ export async function isReferredTo(owner: Owner, id: string): Promise<boolean> {
   const canRefer = (collection: string): boolean =>
     isCollection(collection) && owner in factsOf(collection).refersTo;
   if (diaryStore.getState().diary.gaps.some((gap) => canRefer(gap.collection))) return true;
-  for (const name of storage()
+  const names = storage()
     .documents()
-    .filter(({ collection }) => canRefer(collection))) {
+    .filter(({ collection }) => canRefer(collection));
+  for (const name of names) {
     const { records, faults } = await storage().peek(name);
     if (faults.length) return true;
     if (records.some((record) => idsIn(name.collection, record, owner).includes(id))) return true;

@@ -11,7 +11,7 @@ import {
 import { doseKeysFor } from '../domain/reminders/reminderTarget';
 import { scheduler } from '../notifications/scheduler';
 import type { Permission, ReminderStyle } from '../notifications/types';
-import { diaryStore } from './diaryStore';
+import { diaryStore, isUsable } from './diaryStore';
 import { dosesWithKeys } from './medications';
 
 interface ReminderState {
@@ -46,10 +46,7 @@ const styleOf = ({ settings }: Diary): ReminderStyle => ({
 });
 
 /** A diary that has not loaded whole must not cancel the reminders that are in place. */
-export function isDiaryUsable(): boolean {
-  const { status, trouble } = diaryStore.getState();
-  return status === 'open' && !trouble;
-}
+export const isDiaryUsable = (): boolean => isUsable(diaryStore.getState());
 
 /** Everything that the plan depends on, to compare by identity. */
 export function reminderInputs(): unknown[] {

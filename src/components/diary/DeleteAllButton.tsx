@@ -11,7 +11,7 @@ import { Text } from '../ui/Text';
 
 function DeleteAllSheet({ sheet }: { sheet: Sheet }): ReactElement {
   const form = useForm(() => ({ word: '' }));
-  const run = async (): Promise<void> => {
+  const deleteIfConfirmed = async (): Promise<void> => {
     if (form.draft.word.trim().toUpperCase() !== 'DELETE')
       throw new InputError({ word: 'Type DELETE to go ahead.' });
     await deleteAllData();
@@ -28,7 +28,12 @@ function DeleteAllSheet({ sheet }: { sheet: Sheet }): ReactElement {
         autoCorrect={false}
         {...form.field('word')}
       />
-      <SheetActions sheet={sheet} form={form} label="Delete everything" onSave={run} />
+      <SheetActions
+        sheet={sheet}
+        form={form}
+        label="Delete everything"
+        onSave={deleteIfConfirmed}
+      />
     </>
   );
 }

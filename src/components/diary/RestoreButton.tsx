@@ -29,7 +29,7 @@ function goAheadWith(incoming: Extent, gaps: readonly Gap[]): Promise<boolean> {
 export function RestoreButton(): ReactElement {
   const form = useForm(() => ({}));
   const [progress, setProgress] = useState<Progress | null>(null);
-  const run = async (): Promise<void> => {
+  const restore = async (): Promise<void> => {
     const restored = await restoreBackup({
       goAheadWith,
       onChecking: (share) => setProgress({ step: 'Checking the file', share }),
@@ -40,7 +40,7 @@ export function RestoreButton(): ReactElement {
   const label = form.busy ? `${progress?.step ?? 'Checking the file'}…` : 'Restore from a backup';
   return (
     <Stack>
-      <Button label={label} aria-busy={form.busy} onPress={() => form.submit(run)} />
+      <Button label={label} aria-busy={form.busy} onPress={() => form.submit(restore)} />
       {progress && <ProgressBar aria-label={progress.step} animatedValue={progress.share} />}
       <FieldError message={form.errors.file} />
     </Stack>

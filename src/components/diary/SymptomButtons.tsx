@@ -25,7 +25,9 @@ function RatingSheet({ sheet, type }: { sheet: Sheet; type: SymptomType }): Reac
   const [withNote, setWithNote] = useState(false);
   const { draft } = form;
   useEffect(() => {
-    sheet.onDismiss(async () => (!draft.note || (await askToDiscard())) && sheet.close());
+    sheet.onDismiss(async () => {
+      if (!draft.note || (await askToDiscard())) sheet.close();
+    });
   }, [sheet, draft.note]);
 
   const log = (value: number): Promise<boolean> =>

@@ -46,7 +46,10 @@ export async function askToReplace(incoming: Extent, warning?: string): Promise<
 async function askThenPutBack(): Promise<void> {
   const shelved = await previewPutBack();
   if (!shelved) return;
-  const message = `The replaced diary: ${contentsText(shelved)}.\n\nThe two diaries swap places, so you can swap again.`;
+  const message = [
+    `The replaced diary: ${contentsText(shelved)}.`,
+    'The two diaries swap places, so you can swap again.',
+  ].join('\n\n');
   if (await ask({ title: 'Put back the replaced diary?', message, yes: 'Put back' })) {
     await putBack();
   }

@@ -19,6 +19,11 @@ import { useSessionClock } from './useSessionClock';
 // The animation library is large, and the browser preview needs it nowhere else.
 const BreathingCircle = lazy(() => import('./BreathingCircle'));
 
+function timeLeftText(milliseconds: number): string {
+  const seconds = Math.ceil(milliseconds / 1000);
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')} left`;
+}
+
 function KeepAwake(): null {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return null;
@@ -55,7 +60,6 @@ export function BreathingScreen({ route }: ScreenProps<'Breathing'>): ReactEleme
   useAnnouncement(elapsed < total ? label : 'The session has ended.');
   if (elapsed >= total) return <Finished session={session} />;
 
-  const seconds = Math.ceil((total - elapsed) / 1000);
   const footer = (
     <ButtonRow>
       <Button look="outline" label="Stop" onPress={goBack} />
@@ -73,9 +77,7 @@ export function BreathingScreen({ route }: ScreenProps<'Breathing'>): ReactEleme
       <Text size="figure" aria-live="polite" style={styles.centred}>
         {label}
       </Text>
-      <Hint
-        style={styles.centred}
-      >{`${Math.floor(seconds / 60)}:${`${seconds % 60}`.padStart(2, '0')} left`}</Hint>
+      <Hint style={styles.centred}>{timeLeftText(total - elapsed)}</Hint>
     </Screen>
   );
 }

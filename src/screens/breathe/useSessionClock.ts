@@ -8,47 +8,53 @@ interface SessionClock {
   toggle(): void;
 }
 
+interface Reading {
+  elapsed: number;
+  /** When it would have started, had it never paused. Null while it is paused. */
+  startedAt: number | null;
+}
+
 export function useSessionClock(total: number): SessionClock {
-  const [clock, setClock] = useState<{ elapsed: number; zero: number | null }>(() => ({
+  const [clock, setClock] = useState<Reading>(() => ({
     elapsed: 0,
-    zero: Date.now(),
+    startedAt: Date.now(),
   }));
-  const { elapsed, zero } = clock;
-  const read = useCallback(
+  const { elapsed, startedAt } = clock;
+  const elapsedSince = useCallback(
     (from: number) => Math.max(0, Math.min(total, Date.now() - from)),
     [total],
   );
 
   useEffect(() => {
-    if (zero === null) return undefined;
+    if (startedAt === null) return undefined;
     let timer: ReturnType<typeof setTimeout> | undefined;
     const waitForNextSecond = (): void => {
       timer = setTimeout(
         () => {
-          setClock({ elapsed: read(zero), zero });
-          if (read(zero) < total) waitForNextSecond();
+          setClock({ elapsed: elapsedSince(startedAt), startedAt });
+          if (elapsedSince(startedAt) < total) waitForNextSecond();
         },
-        1000 - (read(zero) % 1000),
+        1000 - (elapsedSince(startedAt) % 1000),
       );
     };
     waitForNextSecond();
     const subscription = AppState.addEventListener('change', (state) => {
-      if (state !== 'active') setClock({ elapsed: read(zero), zero: null });
+      if (state !== 'active') setClock({ elapsed: elapsedSince(startedAt), startedAt: null });
     });
     return () => {
       clearTimeout(timer);
       subscription.remove();
     };
-  }, [read, total, zero]);
+  }, [elapsedSince, total, startedAt]);
 
   return {
     elapsed,
-    paused: zero === null,
+    paused: startedAt === null,
     toggle: () =>
       setClock(
-        zero === null
-          ? { elapsed, zero: Date.now() - elapsed }
-          : { elapsed: read(zero), zero: null },
+        startedAt === null
+          ? { elapsed, startedAt: Date.now() - elapsed }
+          : { elapsed: elapsedSince(startedAt), startedAt: null },
       ),
   };
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { markCrashEnded } from '../../components/diary/markCrashEnded';
 import { Screen, useGoBack } from '../../components/diary/Screen';
 import { askToDelete } from '../../components/overlays/ask';
 import { Button } from '../../components/ui/Button';
@@ -10,7 +11,7 @@ import { stampText } from '../../device/clockFormat';
 import { triggerOf } from '../../domain/records/crashes';
 import { nameFinder } from '../../domain/records/libraries';
 import { open, type ScreenProps } from '../../routes/routes';
-import { deleteCrash, endCrash } from '../../store/entries';
+import { deleteCrash } from '../../store/entries';
 import { attempt } from '../../store/toast';
 import { useDiary } from '../../store/useDiary';
 import { crashLengthText } from './crashText';
@@ -46,11 +47,7 @@ export function CrashDetailScreen({ route }: ScreenProps<'CrashDetail'>): ReactE
       </Card>
       <ButtonRow>
         {!crash.end && (
-          <Button
-            look="main"
-            label="Mark ended"
-            onPress={() => attempt(endCrash(crash), 'Crash marked ended')}
-          />
+          <Button look="main" label="Mark ended" onPress={() => markCrashEnded(crash)} />
         )}
         <Button label="Edit" onPress={() => open('CrashForm', { crash })} />
       </ButtonRow>

@@ -11,12 +11,29 @@ import {
   type Tally,
 } from '../../domain/insights/crashPattern';
 import type { Period } from '../../domain/insights/period';
+import type { Crash } from '../../domain/records/records';
 import { shortDate } from '../../domain/time/dateText';
 import { dateIn } from '../../domain/time/days';
 import { loggedText } from '../../wording/coverage';
 import { NOT_ENDED } from '../../wording/crashes';
 import { crashesText, daysText } from '../../wording/units';
 import { activitiesText, spoonsUsedText } from './dayFacts';
+
+const NOT_PROOF =
+  'What came before a crash is not proof of its cause: crashes also happen despite careful pacing.';
+
+function LeadUp({ period, crash }: { period: Period; crash: Crash }): ReactElement {
+  return (
+    <View>
+      <Text size="strong">{`Before the crash of ${shortDate(dateIn(crash.start))}`}</Text>
+      {daysBeforeCrash(period, crash).map((day) => (
+        <Text key={day.date} size="small">
+          {shortDate(day.date)}: {spoonsUsedText(day)}. {activitiesText(period.diary, day)}
+        </Text>
+      ))}
+    </View>
+  );
+}
 
 export function CrashPatternCard({ period }: { period: Period }): ReactElement {
   const [showsLeadUp, setShowsLeadUp] = useState(false);
@@ -29,8 +46,8 @@ export function CrashPatternCard({ period }: { period: Period }): ReactElement {
     );
   }
   const { triggers, symptoms, typicalDays, ended } = crashPattern(period);
-  const tallies = (own: Tally[]): string =>
-    own.map((tally) => `${tally.name} (${tally.count} of ${count})`).join(', ') || 'none noted';
+  const talliesText = (tallies: Tally[]): string =>
+    tallies.map((tally) => `${tally.name} (${tally.count} of ${count})`).join(', ') || 'none noted';
   const startedHere = period.crashes
     .filter((crash) => dateIn(crash.start) >= period.range.from)
     .reverse();
@@ -38,10 +55,13 @@ export function CrashPatternCard({ period }: { period: Period }): ReactElement {
     typicalDays === null
       ? 'not known until one has ended'
       : `${daysText(typicalDays)}, from ${crashesText(ended)} that ended`;
+  const triggerWords = triggers.length > 1 ? 'triggers, tied' : 'trigger';
+  const stillOpen = hasOpen ? `, one ${NOT_ENDED}` : '';
+  const basis = `From ${crashesText(count)} covering ${daysText(daysInCrash)}${stillOpen}.`;
   return (
     <Card title="Crash pattern">
-      <Text>{`Most often suspected trigger${triggers.length > 1 ? 's, tied' : ''}: ${tallies(triggers)}.`}</Text>
-      <Text>{`Most common symptoms: ${tallies(symptoms)}.`}</Text>
+      <Text>{`Most often suspected ${triggerWords}: ${talliesText(triggers)}.`}</Text>
+      <Text>{`Most common symptoms: ${talliesText(symptoms)}.`}</Text>
       <Text>{`Typical length: ${length}.`}</Text>
       {startedHere.length > 0 && (
         <Button
@@ -50,20 +70,8 @@ export function CrashPatternCard({ period }: { period: Period }): ReactElement {
         />
       )}
       {showsLeadUp &&
-        startedHere.map((crash) => (
-          <View key={crash.id}>
-            <Text size="strong">{`Before the crash of ${shortDate(dateIn(crash.start))}`}</Text>
-            {daysBeforeCrash(period, crash).map((day) => (
-              <Text
-                key={day.date}
-                size="small"
-              >{`${shortDate(day.date)}: ${spoonsUsedText(day)}. ${activitiesText(period.diary, day)}`}</Text>
-            ))}
-          </View>
-        ))}
-      <Hint>
-        {`From ${crashesText(count)} covering ${daysText(daysInCrash)}${hasOpen ? `, one ${NOT_ENDED}` : ''}. The diary was ${loggedText(period)}. What came before a crash is not proof of its cause: crashes also happen despite careful pacing.`}
-      </Hint>
+        startedHere.map((crash) => <LeadUp key={crash.id} period={period} crash={crash} />)}
+      <Hint>{`${basis} The diary was ${loggedText(period)}. ${NOT_PROOF}`}</Hint>
     </Card>
   );
 }

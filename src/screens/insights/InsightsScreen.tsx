@@ -35,31 +35,28 @@ const LowerCards = memo(function LowerCards({ period }: { period: Period }): Rea
   );
 });
 
-function Cards({ period, before }: { period: Period; before: Period }): ReactElement {
+function Cards({ period, before }: { period: Period; before: Period }): ReactElement | null {
   // The cards below the fold are drawn after the first two are on screen.
   const settled = useDeferredValue<Period | null>(period, null);
-
+  if (!hasEntries(period)) {
+    // After a loss it may be untrue that nothing was logged.
+    if (gapNotice(period.diary.gaps, period.range)) return null;
+    return (
+      <Card>
+        <Text tone="muted">Log for a few days to see trends</Text>
+      </Card>
+    );
+  }
   return (
     <>
-      <GapNotice range={{ from: before.range.from, to: period.range.to }} />
-      {hasEntries(period) ? (
-        <>
-          <Card title="In plain words">
-            {plainWords(before, period).map((sentence) => (
-              <Text key={sentence}>{sentence}</Text>
-            ))}
-            <Hint>{`The diary was ${loggedText(period)}.`}</Hint>
-          </Card>
-          <TimelineCard key={period.days.length} period={period} />
-          {settled?.days.length === period.days.length && <LowerCards period={settled} />}
-        </>
-      ) : (
-        !gapNotice(period.diary.gaps, period.range) && (
-          <Card>
-            <Text tone="muted">Log for a few days to see trends</Text>
-          </Card>
-        )
-      )}
+      <Card title="In plain words">
+        {plainWords(before, period).map((sentence) => (
+          <Text key={sentence}>{sentence}</Text>
+        ))}
+        <Hint>{`The diary was ${loggedText(period)}.`}</Hint>
+      </Card>
+      <TimelineCard key={period.days.length} period={period} />
+      {settled?.days.length === period.days.length && <LowerCards period={settled} />}
     </>
   );
 }
@@ -84,6 +81,7 @@ export function InsightsScreen(): ReactElement {
         label="For family: how to read this"
         onPress={() => open('ForFamily', {})}
       />
+      {periods && <GapNotice range={{ from: periods.before.range.from, to: today }} />}
       {periods ? <Cards {...periods} /> : <Hint>Reading the diary…</Hint>}
     </Screen>
   );

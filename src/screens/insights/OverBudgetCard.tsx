@@ -24,7 +24,10 @@ export const OverBudgetCard = memo(function OverBudgetCard(): ReactElement {
   return (
     <Card title={TITLE}>
       <Text>{overBudgetFinding(result)}</Text>
-      <Hint>{`${overBudgetBasis(result)} This card always looks at the last ${DAYS} days. ${gapNotice(diary.gaps, range) ?? ''}`}</Hint>
+      <Hint>
+        {overBudgetBasis(result)} This card always looks at the last {DAYS} days.{' '}
+        {gapNotice(diary.gaps, range)}
+      </Hint>
     </Card>
   );
 });

@@ -29,7 +29,7 @@ export function SleepCard({ period }: { period: Period }): ReactElement {
     <Card title="Sleep and the next day">
       <After kind="refreshing" fatigue={afterRefreshing} />
       <After kind="other" fatigue={afterOther} />
-      <Hint>{`Average fatigue, out of 10. A refreshing night was rated ${REFRESHING} or more.`}</Hint>
+      <Hint>Average fatigue, out of 10. A refreshing night was rated {REFRESHING} or more.</Hint>
       <Text>{CONCLUSIONS[conclusion]}</Text>
     </Card>
   );

@@ -47,13 +47,9 @@ const TRENDS: Trend[] = [
   },
 ];
 
-function TrendCard({
-  period: { days },
-  trend: { measure, title, scale, needs },
-}: {
-  period: Period;
-  trend: Trend;
-}): ReactElement {
+function TrendCard({ period, trend }: { period: Period; trend: Trend }): ReactElement {
+  const { days } = period;
+  const { measure, title, scale, needs } = trend;
   const canvas = useCardCanvas();
   const average = averageOf(days, measure);
   if (!average) {
@@ -63,11 +59,16 @@ function TrendCard({
       </Card>
     );
   }
-  const unit = measure === 'sleepMinutes' ? 60 : 1;
-  const text = unit === 60 ? durationText : oneDecimal;
+  const isDuration = measure === 'sleepMinutes';
+  const unit = isDuration ? 60 : 1;
+  const valueText = isDuration ? durationText : oneDecimal;
   const logged = withoutBlanks(days.map((day) => day[measure]));
   const values = days.map(({ [measure]: value }) => (value === null ? null : value / unit));
-  const description = `${title} over ${days.length} days: ${counted(logged.length, 'point')}, from ${text(Math.min(...logged))} to ${text(Math.max(...logged))}. The latest is ${text(logged.at(-1) ?? 0)}.`;
+  const extremes = `from ${valueText(Math.min(...logged))} to ${valueText(Math.max(...logged))}`;
+  const description = [
+    `${title} over ${days.length} days: ${counted(logged.length, 'point')}, ${extremes}.`,
+    `The latest is ${valueText(logged.at(-1) ?? 0)}.`,
+  ].join(' ');
   return (
     <Card title={title}>
       <Hint>{scale}</Hint>
@@ -75,7 +76,9 @@ function TrendCard({
         drawing={lineChart({ dates: days.map((day) => day.date), values, max: 10 }, canvas)}
         description={description}
       />
-      <Hint>{`Average ${text(average.value)}, on ${average.days} of ${days.length} days.`}</Hint>
+      <Hint>
+        Average {valueText(average.value)}, on {average.days} of {days.length} days.
+      </Hint>
     </Card>
   );
 }
@@ -92,21 +95,29 @@ function CrashesPerWeek({ period }: { period: Period }): ReactElement {
     max: 7,
   };
   const withCrash = weeks.filter((week) => week.daysInCrash);
-  const open = period.crashes.some((crash) => !crash.end) ? ` ${OPEN_CRASH}` : '';
+  const share = `${withCrash.length} of ${counted(weeks.length, 'week')}`;
+  const footnote = withoutBlanks([
+    'Weeks run from Monday, so the first and last may be short.',
+    `The diary was ${loggedText(period)}.`,
+    period.crashes.some((crash) => !crash.end) && OPEN_CRASH,
+  ]).join(' ');
   return (
     <Card title="Crashes per week">
       <Hint>Dots are crashes that started, and bars are days in a crash. Lower is better.</Hint>
       <Chart
         drawing={lineChart(series, canvas)}
-        description={`Crashes per week: ${withCrash.length} of ${counted(weeks.length, 'week')} had days in a crash.`}
+        description={`Crashes per week: ${share} had days in a crash.`}
       />
       {withCrash.map((week) => (
         <Spread key={week.key}>
           <Text size="small">{shortRange(week)}</Text>
-          <Text size="small">{`${week.crashesStarted} started · ${week.daysInCrash} of ${daysText(week.days.length)} in a crash`}</Text>
+          <Text size="small">
+            {week.crashesStarted} started · {week.daysInCrash} of {daysText(week.days.length)} in a
+            crash
+          </Text>
         </Spread>
       ))}
-      <Hint>{`Weeks run from Monday, so the first and last may be short. The diary was ${loggedText(period)}.${open}`}</Hint>
+      <Hint>{footnote}</Hint>
     </Card>
   );
 }

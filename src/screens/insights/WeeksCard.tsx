@@ -9,15 +9,14 @@ import { shortRange } from '../../domain/time/dateText';
 import { daysText, outOfTen } from '../../wording/units';
 import { counted } from '../../wording/words';
 
-function WeekFacts({
-  title,
-  lead,
-  week,
-}: {
+interface WeekFactsProps {
   title: string;
+  /** Introduces the week's activities. */
   lead: string;
   week: RankedWeek;
-}): ReactElement {
+}
+
+function WeekFacts({ title, lead, week }: WeekFactsProps): ReactElement {
   const activities = week.activities.map(({ name, times }) => `${name} ×${times}`).join(', ');
   const crash = week.daysInCrash
     ? ` In a crash on ${week.daysInCrash} of ${daysText(week.days.length)}.`
@@ -25,7 +24,9 @@ function WeekFacts({
   return (
     <View>
       <Text size="strong">{`${title}: ${shortRange(week)}`}</Text>
-      <Text>{`Fatigue ${outOfTen(week.fatigue)}, rated on ${daysText(week.fatigue.days)}.${crash}`}</Text>
+      <Text>
+        Fatigue {outOfTen(week.fatigue)}, rated on {daysText(week.fatigue.days)}.{crash}
+      </Text>
       <Text>{activities ? `${lead}: ${activities}.` : 'No activities were logged.'}</Text>
     </View>
   );
@@ -33,7 +34,6 @@ function WeekFacts({
 
 export function WeeksCard({ period }: { period: Period }): ReactElement {
   const result = goodAndBadWeeks(period);
-  const basis = `${counted(result.weeks, 'week')} with fatigue rated on ${WEEK_NEEDS_DAYS} days or more`;
   return (
     <Card title="Good and bad weeks">
       {result.state === 'ranked' ? (
@@ -52,7 +52,10 @@ export function WeeksCard({ period }: { period: Period }): ReactElement {
             : 'Too few weeks to compare. This needs two.'}
         </Text>
       )}
-      <Hint>{`This range has ${basis}.`}</Hint>
+      <Hint>
+        This range has {counted(result.weeks, 'week')} with fatigue rated on {WEEK_NEEDS_DAYS} days
+        or more.
+      </Hint>
     </Card>
   );
 }

@@ -45,8 +45,8 @@ export function JournalEditor({ route }: ScreenProps<'JournalEditor'>): ReactEle
     void attempt(keepDraft({ ...draft, ...changes })).then(setDraftIsKept);
   };
   const discard = async (): Promise<void> => {
-    if ((await askToDiscard()) && (await attempt(keepDraft({ ...saved, text: '' }))))
-      form.set(saved);
+    if (!(await askToDiscard())) return;
+    if (await attempt(keepDraft({ ...saved, text: '' }))) form.set(saved);
   };
   const onSave = (): Promise<unknown> =>
     saveJournalEntry(

@@ -60,7 +60,7 @@ export function LibrariesScreen(): ReactElement {
         }
         items={
           isActivities
-            ? byCategory(activityTypes).flatMap(([category, own]) => [category, ...own])
+            ? byCategory(activityTypes).flatMap(([category, types]) => [category, ...types])
             : symptomTypes
         }
         keyOf={(type) => type.id}

@@ -50,7 +50,7 @@ interface Props {
 /** Text in the user's own words, with suggestions to tap when typing is hard. */
 export function PassageField({ name, ...field }: Props): ReactElement {
   const { label, suggestions } = PASSAGES[name];
-  const plus = (suggestion: string): string =>
+  const textWith = (suggestion: string): string =>
     `${field.value.trimEnd()}\n${suggestion}`.trimStart();
   return (
     <Stack>
@@ -59,14 +59,14 @@ export function PassageField({ name, ...field }: Props): ReactElement {
         {suggestions
           .filter(
             (suggestion) =>
-              !field.value.includes(suggestion) && fits(plus(suggestion), PASSAGE_LIMIT),
+              !field.value.includes(suggestion) && fits(textWith(suggestion), PASSAGE_LIMIT),
           )
           .map((suggestion) => (
             <Chip
               key={suggestion}
               icon="plus"
               label={suggestion}
-              onPress={() => field.onChange(plus(suggestion))}
+              onPress={() => field.onChange(textWith(suggestion))}
             />
           ))}
       </Wrap>

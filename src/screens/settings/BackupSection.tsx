@@ -22,9 +22,10 @@ import { lostRecordsText } from '../../wording/losses';
 const DIALOG_CLOSING_MILLISECONDS = 400;
 
 async function goAheadWithout(unread: Gap[]): Promise<boolean> {
+  const lack = `this backup would lack some or all of these: ${lostRecordsText(unread)}`;
   const agreed = await ask({
     title: 'Save an incomplete backup?',
-    message: `Some records could not be read, so this backup would lack some or all of these: ${lostRecordsText(unread)}.\n\nKeep any older backup as well.`,
+    message: `Some records could not be read, so ${lack}.\n\nKeep any older backup as well.`,
     yes: 'Save anyway',
   });
   // iOS opens the share sheet from the topmost view, and would close it along with the dialog.

@@ -13,7 +13,8 @@ interface Props {
 
 export function SettingToggle({ setting, onTurnedOn, ...text }: Props): ReactElement {
   const onChange = async (on: boolean): Promise<void> => {
-    if ((await attempt(changeSettings({ [setting]: on }))) && on) onTurnedOn?.();
+    const isSaved = await attempt(changeSettings({ [setting]: on }));
+    if (isSaved && on) await onTurnedOn?.();
   };
   return <Toggle {...text} value={useSetting(setting)} onChange={onChange} />;
 }

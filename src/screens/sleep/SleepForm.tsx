@@ -31,6 +31,8 @@ import type { ScreenProps } from '../../routes/routes';
 import { deleteSleep, saveSleep } from '../../store/entries';
 import { rightNow, useDiary } from '../../store/useDiary';
 
+const TIME_FIELDS = ['date', 'bedtime', 'wake'] as const;
+
 /** For someone still up from the day before, the last waking was on that day. */
 function likelyWakeDate(usualWake: Clock): DateKey {
   const { now, today } = rightNow();
@@ -53,15 +55,15 @@ export function SleepForm({ route }: ScreenProps<'SleepForm'>): ReactElement {
   const { draft, initial } = form;
 
   // Times that were not edited keep their offsets.
-  const unedited =
-    (['date', 'bedtime', 'wake'] as const).every((key) => draft[key] === initial[key]) && sleep;
-  const readTimes = (): SleepTimes =>
-    unedited ||
-    sleepTimes(
+  const areTimesEdited = TIME_FIELDS.some((key) => draft[key] !== initial[key]);
+  const readTimes = (): SleepTimes => {
+    if (sleep && !areTimesEdited) return sleep;
+    return sleepTimes(
       requireDate('date', draft.date, today),
       requireClock('bedtime', draft.bedtime),
       requireClock('wake', draft.wake),
     );
+  };
   const duration = (): string => {
     try {
       return durationText(Math.max(0, sleepMinutes(readTimes())));

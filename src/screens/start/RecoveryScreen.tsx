@@ -46,7 +46,11 @@ function wordsFor(trouble: Trouble): Words {
     case 'refilled':
       return {
         heading: 'Your diary came back from its second copy',
-        advice: `The phone emptied the app's main storage. The copy holds everything up to ${stampText(trouble.copiedAt)}. Anything entered after that is missing.`,
+        advice: [
+          "The phone emptied the app's main storage.",
+          `The copy holds everything up to ${stampText(trouble.copiedAt)}.`,
+          'Anything entered after that is missing.',
+        ].join(' '),
         carryOn: 'Carry on',
       };
   }
@@ -67,7 +71,7 @@ function Damage({ trouble }: { trouble: Trouble }): ReactElement | null {
 function TryAgainButton(): ReactElement {
   const [outcome, setOutcome] = useState<string>();
   const [isTrying, setIsTrying] = useState(false);
-  const run = async (): Promise<void> => {
+  const retry = async (): Promise<void> => {
     setOutcome(undefined);
     setIsTrying(true);
     if (await tryAgain()) showToast('That worked. Your diary has opened.');
@@ -76,7 +80,7 @@ function TryAgainButton(): ReactElement {
   };
   return (
     <>
-      <Button label={isTrying ? 'Trying…' : 'Try again'} aria-busy={isTrying} onPress={run} />
+      <Button label={isTrying ? 'Trying…' : 'Try again'} aria-busy={isTrying} onPress={retry} />
       <FieldError message={outcome} />
     </>
   );

@@ -17,10 +17,10 @@ export function FavouritesScreen(): ReactElement {
     <Screen title="Favourites">
       <Text>{`Up to ${FAVOURITES_LIMIT} sit on Today, and log in one tap.`}</Text>
       <ListGap sources={['activityTypes']} />
-      {byCategory(types).map(([category, own]) => (
+      {byCategory(types).map(([category, typesInCategory]) => (
         <Section key={category} title={category}>
           <Rows>
-            {own.map((type) => (
+            {typesInCategory.map((type) => (
               <Tick
                 key={type.id}
                 title={type.name}

@@ -20,17 +20,16 @@ export function NextDoses(): ReactElement | null {
     (dose) => !isOpen(dose) && !shown.includes(dose),
   );
   const later = doses.filter((dose) => isOpen(dose) && dose.dueAt > now);
-  const first = shown.some(isOpen) ? undefined : later[0];
-  if (!shown.length && !earlier.length && !first) return null;
+  const upcoming = shown.some(isOpen) ? undefined : later[0];
+  if (!shown.length && !earlier.length && !upcoming) return null;
 
   const lines = earlier.map(
     (dose) => `${doseTitle(dose)}, ${timeText(shownTime(dose))} · ${doseStatusText(dose, now)}`,
   );
-  if (first) {
-    const names = listText(later.filter((dose) => dose.dueAt === first.dueAt).map(doseTitle));
-    lines.push(
-      `Next: ${dayText(first.date, dateAt(now))}, ${timeText(shownTime(first))} · ${names}`,
-    );
+  if (upcoming) {
+    const names = listText(later.filter((dose) => dose.dueAt === upcoming.dueAt).map(doseTitle));
+    const when = `${dayText(upcoming.date, dateAt(now))}, ${timeText(shownTime(upcoming))}`;
+    lines.push(`Next: ${when} · ${names}`);
   }
   return (
     <Section title="Doses">
