@@ -20,17 +20,12 @@ import {
   activity,
   activityType,
   crash,
-  diaryWith,
   rating,
   SEEDED,
   sleep,
   symptomType,
 } from '../support/diaries';
-
-const TODAY = '2027-01-17';
-const period = (lists, days = 21, to = TODAY) =>
-  periodOf(diaryWith(lists), rangeEnding(to, days), TODAY);
-const rated = (from, values) => values.map((value, index) => rating(shiftDate(from, index), value));
+import { period, rated, TODAY } from '../support/periods';
 
 test('averages are taken per day first', () => {
   const symptomEntries = [
@@ -80,13 +75,13 @@ test('days in a crash count every date touched, once', () => {
         const touched = Array.from({ length: 21 }, (_, day) =>
           spells.some(([ago, length]) => day <= ago && day >= ago - (length ?? ago)),
         );
-        const own = period({ crashes });
-        expect(crashFigures(own)).toMatchObject({
+        const threeWeeks = period({ crashes });
+        expect(crashFigures(threeWeeks)).toMatchObject({
           daysInCrash: touched.filter(Boolean).length,
           started: spells.filter(([ago]) => ago < 21).length,
         });
-        expect(weeksOf(own).reduce((total, week) => total + week.daysInCrash, 0)).toBe(
-          crashFigures(own).daysInCrash,
+        expect(weeksOf(threeWeeks).reduce((total, week) => total + week.daysInCrash, 0)).toBe(
+          crashFigures(threeWeeks).daysInCrash,
         );
       },
     ),
@@ -94,7 +89,7 @@ test('days in a crash count every date touched, once', () => {
   );
 });
 
-test('D7: crashes on a Sunday and a Monday fall in two weeks', () => {
+test('crashes on a Sunday and a Monday fall in two weeks', () => {
   const crashes = [
     crash('2027-01-10 23:00', '2027-01-10 23:30'),
     crash('2027-01-11 00:30', '2027-01-11 09:00'),
@@ -105,7 +100,7 @@ test('D7: crashes on a Sunday and a Monday fall in two weeks', () => {
   ]);
 });
 
-test('D6: a week across the new year can be ranked', () => {
+test('a week across the new year can be ranked', () => {
   const symptomEntries = [
     ...['2026-12-28', '2027-01-01', '2027-01-03'].map((date) => rating(date, 3)),
     ...rated('2027-01-04', [4, 4, 4]),
@@ -163,13 +158,13 @@ test('the crash pattern matches typed triggers loosely and shows ties', () => {
       trigger,
     ),
   );
-  const own = period({ crashes, activityEntries: [activity('2026-12-29', 7)] });
-  expect(crashPattern(own)).toMatchObject({
+  const threeWeeks = period({ crashes, activityEntries: [activity('2026-12-29', 7)] });
+  expect(crashPattern(threeWeeks)).toMatchObject({
     triggers: [{ name: 'Heat', count: 2 }, { count: 2 }],
     typicalDays: 3,
     ended: 4,
   });
-  expect(daysBeforeCrash(own, crashes[0]).map((day) => day.used)).toEqual([7, null, null]);
+  expect(daysBeforeCrash(threeWeeks, crashes[0]).map((day) => day.used)).toEqual([7, null, null]);
 });
 
 test("a day's energy buys the four commonest activities that cost anything, at their median cost", () => {
@@ -184,14 +179,11 @@ test("a day's energy buys the four commonest activities that cost anything, at t
   const activityEntries = Object.entries(logs).flatMap(([name, costs]) =>
     costs.map((cost) => activity('2027-01-15', cost, name)),
   );
-  const own = period({ activityEntries, dayBudgets: [{ date: TODAY, budget: 4 }] });
-  expect(whatEnergyBuys(own).map(({ name, typicalCost }) => `${name} ${typicalCost}`)).toEqual([
-    'Stairs 2',
-    'Reading 1',
-    'Driving 3',
-    'Housework 3',
-  ]);
-  expect(typicalBudget(own)).toEqual({ typical: 12, lowest: 4, highest: 12 });
+  const threeWeeks = period({ activityEntries, dayBudgets: [{ date: TODAY, budget: 4 }] });
+  expect(
+    whatEnergyBuys(threeWeeks).map(({ name, typicalCost }) => `${name} ${typicalCost}`),
+  ).toEqual(['Stairs 2', 'Reading 1', 'Driving 3', 'Housework 3']);
+  expect(typicalBudget(threeWeeks)).toEqual({ typical: 12, lowest: 4, highest: 12 });
 });
 
 test('two periods are compared only when each has fatigue on half its days', () => {
@@ -210,11 +202,59 @@ test('two periods are compared only when each has fatigue on half its days', () 
 });
 
 test('a long open crash never reads as good weeks', () => {
-  const own = period({ crashes: [crash('2026-12-01 09:00')] });
-  expect(weeksOf(own).map((week) => week.daysInCrash)).toEqual([7, 7, 7]);
-  expect(plainWords(own, own)[0]).toBe(
+  const threeWeeks = period({ crashes: [crash('2026-12-01 09:00')] });
+  expect(weeksOf(threeWeeks).map((week) => week.daysInCrash)).toEqual([7, 7, 7]);
+  expect(plainWords(threeWeeks, threeWeeks)[0]).toBe(
     'There was 1 crash (not marked ended), covering all of these 21 days.',
   );
+});
+
+test('the typical budget starts from the first day logged', () => {
+  const lists = {
+    pastDefaultBudgets: [{ until: '2027-01-14', budget: 30 }],
+    dayBudgets: [{ date: TODAY, budget: 14 }],
+    symptomEntries: [rating('2027-01-15', 5)],
+  };
+  expect(typicalBudget(period(lists))).toEqual({ typical: 12, lowest: 12, highest: 14 });
+});
+
+test('the best week has the least fatigue whenever it fell, and its three commonest activities', () => {
+  const names = ['Stairs', 'Stairs', 'Reading', 'Housework', 'Driving'];
+  const { best, worst, weeks } = goodAndBadWeeks(
+    period({
+      activityEntries: names.map((name) => activity(TODAY, 1, name)),
+      symptomEntries: [
+        ...rated('2026-12-28', [5, 5, 5]),
+        ...rated('2027-01-04', [8, 8, 8]),
+        ...rated('2027-01-11', [2, 2, 2]),
+      ],
+    }),
+  );
+  expect(weeks).toBe(3);
+  expect(worst).toMatchObject({ from: '2027-01-04', to: '2027-01-10', activities: [] });
+  expect(best.activities.map(({ name }) => name)).toEqual(['Stairs', 'Driving', 'Housework']);
+});
+
+test('the crash pattern names the three commonest symptoms, once for each crash', () => {
+  const crashes = [
+    ['pem', 'pain', 'fatigue', 'mood', 'mood'],
+    ['pem', 'pain', 'fatigue'],
+    ['pem'],
+  ].map((keys) =>
+    crash('2027-01-11 09:00', undefined, { symptomIds: keys.map((key) => symptomType(key).id) }),
+  );
+  expect(crashPattern(period({ crashes })).symptoms).toEqual([
+    { name: 'PEM', count: 3 },
+    { name: 'Fatigue', count: 2 },
+    { name: 'Pain', count: 2 },
+  ]);
+});
+
+test('a crash counts when it touches the first or last day, and not when it is outside', () => {
+  const crashes = ['09', '10', '16', '17'].map((day) =>
+    crash(`2027-01-${day} 09:00`, `2027-01-${day} 10:00`),
+  );
+  expect(period({ crashes }, 7, '2027-01-16').crashes).toEqual([crashes[1], crashes[2]]);
 });
 
 test('chart labels stay inside a 320 px screen and off each other', () => {

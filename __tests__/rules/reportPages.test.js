@@ -1,0 +1,193 @@
+import { reportFileName } from '../../src/report/request';
+import { activity, activityType, crash, rating, sleep, symptomType } from '../support/diaries';
+import { printed, rated, textOf, textsIn, TODAY, under } from '../support/periods';
+
+const LOGGED = { symptomEntries: rated('2027-01-11', [4, 5, 6, 7]) };
+
+describe('the first page', () => {
+  test.each([
+    [TODAY, 'How this day has been'],
+    ['2027-01-11', 'How this week has been'],
+    ['2027-01-04', 'How these 14 days have been'],
+  ])('from %s is titled "%s"', (from, title) => {
+    expect(textsIn(printed(LOGGED, { range: { from, to: TODAY } }), 'h1')).toEqual([title]);
+  });
+
+  test('names the person and the dates, and stops at today', () => {
+    const html = printed(LOGGED, {
+      name: ' Sam ',
+      range: { from: '2027-01-11', to: '2027-01-31' },
+    });
+    expect(textsIn(html, 'p')[0]).toBe(
+      'Sam · 11 January 2027 to 17 January 2027 · logged on 4 of 7 days',
+    );
+  });
+
+  test('says that it is self-reported, and promises details only when there are some', () => {
+    expect(textOf(printed(LOGGED))).toMatch(
+      /Self-reported\. .*medical advice\. The details follow/,
+    );
+    expect(textOf(printed(LOGGED, { sections: [] }))).toMatch(/medical advice\.$/);
+  });
+
+  test('gives average fatigue, or says that there is none', () => {
+    expect(textOf(printed(LOGGED))).toContain(
+      '5.5 out of 10 was the average fatigue, where 10 is the worst. It was rated on 4 days.',
+    );
+    expect(textOf(printed({ activityEntries: [activity(TODAY, 1)] }))).toContain(
+      'Not rated Fatigue was not logged on these days.',
+    );
+  });
+
+  test('gives the typical budget, not the highest, and what it buys', () => {
+    const activityEntries = [activity('2027-01-11', 3)];
+    const html = printed({ activityEntries, dayBudgets: [{ date: TODAY, budget: 20 }] });
+    expect(textOf(html)).toContain(
+      '12 spoons of energy had to cover a typical day. The budget ran from 12 to 20.',
+    );
+    expect(textOf(html)).toContain('Stairs: 3 of 12');
+    expect(textOf(printed(LOGGED))).toContain('12 spoons of energy had to cover each whole day.');
+  });
+
+  const between = (from, to) => crash(`2027-01-${from} 09:00`, to && `2027-01-${to} 10:00`);
+  test.each([
+    ['No crash logged Symptoms can be heavy without one.', []],
+    ['1 of 7 days was spent in a crash. There was one, lasting 1 day.', [[12, 12]]],
+    ['2 of 7 days were spent in a crash. There was one, lasting 3 days in all.', [[10, 12]]],
+    ['There were 2; the longer lasted 3 days. One is not marked ended.', [[12, 12], [15]]],
+    [
+      'There were 3; the longest lasted 2 days.',
+      [
+        [11, 11],
+        [13, 14],
+        [16, 16],
+      ],
+    ],
+  ])('says "%s"', (words, dates) => {
+    const crashes = dates.map(([from, to]) => between(from, to));
+    expect(textOf(printed({ ...LOGGED, crashes }))).toContain(`${words} 5.5 out of 10`);
+  });
+
+  test('makes bullets of a few typed lines, and runs many on without losing one', () => {
+    const helps = (whatHelps) => under('What helps, in my words', printed(LOGGED, { whatHelps }));
+    expect(helps('- Quiet\n\n • Low - light ').items).toEqual(['Quiet', 'Low - light']);
+    expect(helps('Quiet').paragraphs).toEqual(['Quiet']);
+    expect(helps([...'abcdefgh'].join('\n')).paragraphs).toEqual(['a · b · c · d · e · f · g · h']);
+    expect(printed(LOGGED)).not.toContain('What helps');
+  });
+});
+
+test('each day has its budget and spoons, and four blank days alike share a row', () => {
+  const lists = {
+    activityEntries: [activity('2027-01-11', 15), activity('2027-01-12', 0)],
+    crashes: [crash('2027-01-13 09:00', '2027-01-13 20:00')],
+  };
+  const { paragraphs, rows } = under('Daily budget and spoons used', printed(lists));
+  expect(paragraphs[0]).toContain('averaged 7.5 on the 2 days with activities logged');
+  expect(rows).toEqual([
+    'Date|Budget|Used|Over budget by|Crash',
+    'Mon 11 Jan 2027|12|15|3|',
+    'Tue 12 Jan 2027|12|0||',
+    'Wed 13 Jan 2027|12|not logged||in a crash',
+    '14 Jan to 17 Jan 2027|12|not logged||',
+  ]);
+});
+
+test('a long table repeats its header and keeps every logged day', () => {
+  const activityEntries = Array.from({ length: 17 }, (_, index) =>
+    activity(`2027-01-${`${index + 1}`.padStart(2, '0')}`, 2),
+  );
+  const html = printed({ activityEntries }, { range: { from: '2027-01-01', to: TODAY } });
+  const { rows } = under('Daily budget and spoons used', html);
+  expect(rows.filter((row) => row.startsWith('Date|'))).toHaveLength(2);
+  expect(rows.filter((row) => row.endsWith('2027|12|2||'))).toHaveLength(17);
+});
+
+test('crashes are listed oldest first, with their length, trigger and symptoms', () => {
+  const crashes = [
+    crash('2027-01-16 09:00'),
+    crash('2027-01-11 22:00', '2027-01-13 08:00', {
+      severity: 5,
+      triggerTypeId: activityType('Stairs').id,
+      symptomIds: [symptomType('pain').id, symptomType('pem').id],
+    }),
+  ];
+  const { paragraphs, rows } = under('Crashes', printed({ crashes }));
+  expect(paragraphs[0]).toContain('For severity, 1 is the mildest');
+  expect(rows).toEqual([
+    'Start|End|Days|Severity|Suspected trigger|Symptoms',
+    '11 Jan 2027, 22:00|13 Jan 2027, 08:00|3|5 of 5|Stairs|Pain, PEM',
+    '16 Jan 2027, 09:00|not marked ended|2|3 of 5|none noted|',
+  ]);
+});
+
+test('sleep is listed by wake date, with a nap added to the night', () => {
+  const sleepEntries = [
+    { ...sleep('2027-01-10 23:00', '2027-01-11 07:00', 2), wakeUps: 3 },
+    { ...sleep('2027-01-11 14:00', '2027-01-11 15:00', 9), wakeUps: 1 },
+    sleep('2027-01-12 01:00', '2027-01-12 07:00', 5),
+  ];
+  expect(under('Sleep', printed({ sleepEntries }))).toMatchObject({
+    paragraphs: [
+      'Averaged 7 h 30 m from bed to waking, on the 2 days logged. ' +
+        'Refreshment averaged 3.5 out of 10, where 10 is the best.',
+    ],
+    rows: [
+      'Wake date|Bed to wake (longest)|Duration|Refreshed|Wake-ups',
+      'Mon 11 Jan 2027|23:00 to 07:00|9 h 0 m in 2 sleeps|2|4',
+      'Tue 12 Jan 2027|01:00 to 07:00|6 h 0 m|5|0',
+      '13 Jan to 17 Jan 2027|not logged|||',
+    ],
+  });
+});
+
+test.each([
+  ['Daily budget and spoons used', 'Activities were not logged.'],
+  ['Symptom averages and maximums', 'Symptoms were not logged.'],
+  ['Crashes', 'No crash was logged.'],
+  ['Sleep', 'Sleep was not logged.'],
+  ['Medications and adherence', 'No medication is in the diary for these dates.'],
+  ['Journal excerpts', 'None are included.'],
+  ['Notes', 'No notes were written.'],
+])('with nothing to show, "%s" says so and has no table', (heading, words) => {
+  const journalEntries = [{ id: 'a', kind: 'journal', at: rating(TODAY, 0).at, text: 'Tired' }];
+  const html = printed({ journalEntries }, { journal: true, notes: true, leftOut: ['a'] });
+  expect(under(heading, html)).toEqual({ paragraphs: [words], items: [], rows: [] });
+});
+
+test('notes are listed oldest first, under what they were about, for ticked sections only', () => {
+  const lists = {
+    activityEntries: [{ ...activity('2027-01-14', 1), note: 'Twice' }, activity(TODAY, 1)],
+    symptomEntries: [{ ...rating('2027-01-13', 1), note: 'Heavy' }],
+    sleepEntries: [{ ...sleep('2027-01-12 01:00', '2027-01-12 07:00'), note: 'Hot' }],
+    crashes: [crash('2027-01-11 09:00', undefined, { notes: 'Sudden' })],
+  };
+  expect(under('Notes', printed(lists, { notes: true }))).toMatchObject({
+    items: [
+      'Mon 11 Jan 2027 · Crash',
+      'Tue 12 Jan 2027 · Sleep',
+      'Wed 13 Jan 2027 · Fatigue',
+      'Thu 14 Jan 2027 · Stairs',
+    ],
+    paragraphs: ['Sudden', 'Hot', 'Heavy', 'Twice'],
+  });
+  expect(under('Notes', printed(lists, { notes: true, sections: [] })).items).toEqual([]);
+});
+
+test("the journal holds the range's entries, oldest first", () => {
+  const journalEntries = ['2027-01-15', '2027-01-10', '2027-01-12'].map((date) => ({
+    id: date,
+    kind: 'journal',
+    at: rating(date, 0).at,
+    text: date,
+  }));
+  const { paragraphs } = under('Journal excerpts', printed({ journalEntries }, { journal: true }));
+  expect(paragraphs).toEqual(['2027-01-12', '2027-01-15']);
+});
+
+test.each([
+  ['family', 'Diary summary for family 2027-01-11 to 2027-01-17.pdf'],
+  ['clinician', 'Diary summary for a clinician 2027-01-11 to 2027-01-17.pdf'],
+])('the file for %s is named for its reader and dates', (reader, name) => {
+  expect(reportFileName({ reader, range: { from: '2027-01-11', to: TODAY } })).toBe(name);
+});

@@ -1,0 +1,160 @@
+import { loggedText, sparseCaveat } from '../../src/wording/coverage';
+import { crashSentence, crashSummary } from '../../src/wording/crashes';
+import { energySentence } from '../../src/wording/energy';
+import { extentText } from '../../src/wording/extent';
+import { fatigueChangeSentence, fatigueSentence } from '../../src/wording/fatigue';
+import { overBudgetBasis, overBudgetFinding } from '../../src/wording/overBudget';
+import { scheduleText } from '../../src/wording/schedules';
+import { timelineAlternative } from '../../src/wording/timeline';
+import { excerpt, signed } from '../../src/wording/words';
+import { activity, crash } from '../support/diaries';
+import { period, rated, TODAY } from '../support/periods';
+
+describe('fatigue', () => {
+  test('is given with its scale and the days that it was rated', () => {
+    expect(fatigueSentence(period({ symptomEntries: rated('2027-01-11', [5, 6, 6]) }))).toBe(
+      'Fatigue averaged 5.7 out of 10 (10 is the worst), on the 3 days it was rated.',
+    );
+    expect(fatigueSentence(period({}))).toBe('Fatigue was not rated on these days.');
+  });
+
+  const changeTo = (values) => {
+    const symptomEntries = [
+      ...rated('2027-01-04', [5, 5, 5, 5, 5]),
+      ...rated('2027-01-11', values),
+    ];
+    const before = period({ symptomEntries }, 7, '2027-01-10');
+    return fatigueChangeSentence(before, period({ symptomEntries }, 7));
+  };
+
+  test.each([
+    [[8, 8, 8, 8], 'worse than'],
+    [[2, 2, 2, 2], 'lower than'],
+    [[5, 5, 5, 6], 'about the same as'],
+  ])('of %j is "%s" a week at 5', (values, words) => {
+    expect(changeTo(values)).toBe(`That is ${words} in the 7 days before: 5.0, rated on 5 days.`);
+  });
+
+  test('is not compared when the later week is thinly rated', () => {
+    expect(changeTo([9, 9, 9])).toBeNull();
+  });
+});
+
+describe('crashes', () => {
+  const symptomEntries = rated('2027-01-11', [5, 5, 5, 5]);
+  const week = (...crashes) => period({ crashes, symptomEntries }, 7);
+  const earlier = crash('2027-01-08 09:00', '2027-01-12 09:00');
+  const short = crash('2027-01-14 09:00', '2027-01-14 20:00');
+  const open = crash('2027-01-16 09:00');
+
+  test('none logged is not said to be none had', () => {
+    expect(crashSentence(week())).toBe('No crash was logged in these 7 days.');
+    expect(crashSummary(week())).toBe('No crash was logged.');
+  });
+
+  test('are counted, with the days that they cover', () => {
+    expect(crashSentence(week(short))).toBe('There was 1 crash, covering 1 of these 7 days.');
+    expect(crashSentence(week(short, open))).toBe(
+      'There were 2 crashes (including one not marked ended), covering 3 of these 7 days.',
+    );
+  });
+
+  test('the summary gives the whole length of one that began earlier', () => {
+    expect(crashSummary(week(short))).toBe('1 crash, covering 1 of 7 days. Longest: 1 day.');
+    expect(crashSummary(week(earlier, short, open))).toBe(
+      '3 crashes (1 began earlier), covering 5 of 7 days. Longest: 5 days. ' +
+        'A crash that is not marked ended counts up to today.',
+    );
+  });
+
+  test('there may have been more only when under half the days were logged', () => {
+    const lists = { crashes: [short], symptomEntries };
+    expect(loggedText(period(lists, 9))).toBe('logged on 4 of 9 days');
+    expect(sparseCaveat(period(lists, 9))).toContain('there may have been more');
+    expect(sparseCaveat(period(lists, 8))).toBeNull();
+  });
+});
+
+describe('the budget', () => {
+  test('is given plainly when it never moved', () => {
+    expect(energySentence(period({}))).toBe("A day's budget was 12 spoons, for everything in it.");
+  });
+
+  test('is the middle one, with its range, when it moved', () => {
+    const dayBudgets = [
+      { date: '2027-01-16', budget: 30 },
+      { date: TODAY, budget: 4 },
+    ];
+    expect(energySentence(period({ dayBudgets }, 3))).toContain(
+      'typically 12 spoons (from 4 to 30)',
+    );
+  });
+
+  test('is set beside what activities cost', () => {
+    const activityEntries = [activity(TODAY, 2, 'Stairs'), activity(TODAY, 1, 'Reading')];
+    expect(energySentence(period({ activityEntries }))).toContain(
+      '“Reading” took 1 and “Stairs” 2.',
+    );
+  });
+});
+
+describe('days over budget', () => {
+  const tooFew = { state: 'too-few-days', span: 60, gap: null };
+
+  test.each([
+    [{ state: 'higher', gap: 1.26 }, /about 1\.3 points higher.*not proof/],
+    [{ state: 'unclear' }, /no clear pattern.*can easily miss a real effect/],
+    [{ ...tooFew, span: 59, over: 20, within: 20 }, /^Too few days.*needs 60 days/],
+    [{ ...tooFew, over: 10, within: 15 }, /^Too few days.*needs 26 days.*the days after/],
+    [{ ...tooFew, over: 4, within: 22 }, /needs 5 days on each side.*no need to go over/],
+  ])('%j reads as %s', (result, words) => {
+    expect(overBudgetFinding(result)).toMatch(words);
+  });
+
+  test('the finding says how many days it rests on', () => {
+    expect(overBudgetBasis({ over: 3, within: 8 })).toMatch(/11 days.*3 over budget and 8 within/);
+    expect(overBudgetBasis({ over: 0, within: 0 })).toMatch(/^No day has enough/);
+  });
+});
+
+test("the timeline's description counts what it draws, and only that", () => {
+  const lists = {
+    activityEntries: [activity('2027-01-11', 13), activity('2027-01-12', 12)],
+    symptomEntries: rated('2027-01-11', [3, 4, 8]),
+    crashes: [crash('2027-01-14 09:00')],
+  };
+  const { days } = period(lists, 7);
+  expect(timelineAlternative(days)).toBe(
+    'Chart of 7 days. Spoons logged on 2, over budget on 1. ' +
+      'Fatigue averaged 5.0 out of 10, rated on 3. In a crash on 4.',
+  );
+  expect(timelineAlternative(days, {})).toBe('Chart of 7 days.');
+});
+
+test.each([
+  [[], [1], 'As needed'],
+  [['20:00', '08:00'], [1, 2, 3, 4, 5, 6, 7], '08:00 and 20:00, every day'],
+  [['08:00'], [5, 1, 3], '08:00, on Mon, Wed and Fri'],
+])('times %j on weekdays %j read "%s"', (times, weekdays, text) => {
+  expect(scheduleText({ times, weekdays }, (clock) => clock)).toBe(text);
+});
+
+test.each([
+  [{ entries: 0 }, 'no entries'],
+  [{ entries: 1 }, '1 entry'],
+  [{ entries: 2, range: { from: TODAY, to: TODAY } }, '2 entries, 17 January 2027'],
+])('a diary of %j holds "%s"', (extent, text) => {
+  expect(extentText(extent)).toBe(text);
+});
+
+test('only a negative number has a sign', () => {
+  expect([-2, 0, 2].map(signed)).toEqual(['−2', '0', '2']);
+});
+
+test.each([
+  ['abc', 'abc'],
+  ['ab cd', 'ab…'],
+  ['🙂🙂🙂🙂', '🙂🙂🙂…'],
+])('three letters of "%s" are "%s"', (text, start) => {
+  expect(excerpt(text, 3)).toBe(start);
+});

@@ -1,0 +1,97 @@
+import { directionOf } from '../../src/domain/insights/comparison';
+import { symptomFigures, worstFirst } from '../../src/domain/insights/symptoms';
+import { rating, symptomType } from '../support/diaries';
+import { period, printed, rated, TODAY, under } from '../support/periods';
+
+const ratedToday = (values) =>
+  Object.entries(values).map(([key, value]) => rating(TODAY, value, key));
+
+function worstNames(lists) {
+  const { diary, days } = period(lists);
+  return worstFirst(symptomFigures(diary, days)).map(({ type }) => type.name);
+}
+
+test('the worst symptom comes first, and heart rate is not ranked', () => {
+  const symptomEntries = ratedToday({ fatigue: 5, brainFog: 2, pain: 8, heartRate: 90 });
+  expect(worstNames({ symptomEntries })).toEqual(['Pain', 'Fatigue', 'Brain fog']);
+});
+
+test('low mood and poor sleep rank as bad, and high ones as good', () => {
+  const ranking = (mood, sleepQuality) =>
+    worstNames({ symptomEntries: ratedToday({ fatigue: 5, mood, sleepQuality }) });
+  expect(ranking(1, 9)).toEqual(['Mood', 'Fatigue', 'Sleep quality']);
+  expect(ranking(9, 1)).toEqual(['Sleep quality', 'Fatigue', 'Mood']);
+});
+
+test('a custom scale is ranked in the direction that it was given', () => {
+  const calm = { id: 'calm', name: 'Calm', kind: 'scale', higherIsBetter: true };
+  const symptomEntries = [rating(TODAY, 5), { ...rating(TODAY, 2), typeId: 'calm' }];
+  const symptomTypes = [symptomType('fatigue'), calm];
+  expect(worstNames({ symptomTypes, symptomEntries })).toEqual(['Calm', 'Fatigue']);
+});
+
+test('fatigue and mood each average only their own ratings', () => {
+  const symptomEntries = ratedToday({ fatigue: 7, mood: 2, pain: 4 });
+  expect(period({ symptomEntries }, 1).days).toMatchObject([{ fatigue: 7, mood: 2 }]);
+});
+
+test.each([
+  [4.5, 'lower'],
+  [4.75, 'similar'],
+  [5.25, 'similar'],
+  [5.5, 'higher'],
+])('an average of %d against one of 5 is %s', (value, direction) => {
+  expect(directionOf(value, 5)).toBe(direction);
+});
+
+test("a clinician's page has the four worst, with each half that was rated enough", () => {
+  const symptomEntries = [
+    ...rated('2027-01-11', [4, 4, 4, 8, 8, 8, 6]),
+    ...rated('2027-01-13', [1, 2, 3], 'mood'),
+    ...ratedToday({ pain: 5, brainFog: 3, pem: 1 }),
+  ];
+  expect(
+    under('Worst symptoms', printed({ symptomEntries }, { reader: 'clinician' })).rows,
+  ).toEqual([
+    '0–10; 10 is the worst unless marked|Average|First half|Second half',
+    'Mood (10 is the best)|2.0 (3 days)|too few days|2.5 (2 days)',
+    'Fatigue|6.0 (7 days)|4.0 (3 days)|7.5 (4 days)',
+    'Pain|5.0 (1 day)|too few days|too few days',
+    'Brain fog|3.0 (1 day)|too few days|too few days',
+  ]);
+});
+
+test('heart rate alone gives no worst symptoms', () => {
+  const html = printed({ symptomEntries: ratedToday({ heartRate: 90 }) }, { reader: 'clinician' });
+  expect(under('Worst symptoms', html).paragraphs).toEqual([
+    'No symptom was rated on a 0–10 scale.',
+  ]);
+});
+
+describe('the table of symptoms', () => {
+  const table = (symptomEntries) =>
+    under('Symptom averages and maximums', printed({ symptomEntries }));
+
+  test('says which way each scale runs', () => {
+    const symptomEntries = [
+      ...rated('2027-01-11', [3, 8]),
+      ...rated('2027-01-11', [2, 7, 4], 'mood'),
+      ...rated('2027-01-11', [70, 95], 'heartRate'),
+    ];
+    expect(table(symptomEntries).rows).toEqual([
+      'Symptom|Scale|Average|Maximum|Days rated',
+      'Fatigue|0–10, higher is worse|5.5|8|2',
+      'Mood|0–10, higher is better|4.3|7 (lowest 2)|3',
+      'Heart rate|beats a minute (bpm)|83|range 70 to 95|2',
+    ]);
+  });
+
+  test('explains PEM only when it was rated', () => {
+    expect(table(ratedToday({ pain: 1 })).paragraphs).toEqual([
+      'Each day counts once in an average, however often it was rated.',
+    ]);
+    expect(table(ratedToday({ pain: 1, pem: 1 })).paragraphs[0]).toContain(
+      'PEM is post-exertional',
+    );
+  });
+});
