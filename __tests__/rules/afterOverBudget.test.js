@@ -2,7 +2,7 @@ import { findingRate } from '../../bench/findingRate';
 import { madeUpDiary } from '../../scripts/madeUpDiary';
 import { afterOverBudget } from '../../src/domain/insights/afterOverBudget';
 import { periodOf } from '../../src/domain/insights/period';
-import { rangeEnding } from '../../src/domain/time/days';
+import { rangeEnding, shiftDate } from '../../src/domain/time/days';
 
 const lastDay = '2027-01-05';
 const daysOf = (recipe) =>
@@ -36,6 +36,7 @@ test('it needs 60 days, 26 usable ones, and 5 on each side', () => {
   expect(using((index) => (index < 25 ? index : null))).toBe('too-few-days');
   expect(using((index) => (index < 26 ? index : null))).not.toBe('too-few-days');
   expect(using((index) => (index < 4 ? 11 : 10))).toBe('too-few-days');
+  expect(using((index) => (index < 5 ? 11 : 10))).not.toBe('too-few-days');
 });
 
 test('it is unclear when fatigue never varies, or the weekday explains going over', () => {
@@ -55,4 +56,39 @@ test('lower fatigue after going over is never reported as a finding', () => {
   expect(afterOverBudget(days.map((day) => ({ ...day, fatigue: 10 - day.fatigue }))).state).toBe(
     'unclear',
   );
+});
+
+// A character a day: + is over budget, - is on it and a dot is not logged. The expected figures come
+// from a separate regression, solved by its normal equations.
+test.each([
+  {
+    state: 'unclear',
+    why: '1 of 38 rotations fit as well, with a gap just under 0.5',
+    spoons: '+-+-----+---++----------+-++-----..--+-+.-+--+---.++--+---+-',
+    fatigue: '4565553455553.675444....455565.44444545554656.55443565445545',
+    expected: { gap: expect.closeTo(0.495783, 5), over: 13, within: 31, span: 60 },
+  },
+  {
+    state: 'higher',
+    why: '2 of 40 rotations fit as well, with a gap of 0.65',
+    spoons: '-.+--+---..+---+---+.---+---+.++-+.+--+-++-+--++--+---.--++-',
+    fatigue: '56..55434443645355345452244134844645.6544434454543434332466.',
+    expected: { gap: expect.closeTo(0.648094, 5), over: 17, within: 29, span: 60 },
+  },
+])('it is $state when $why', ({ state, spoons, fatigue, expected }) => {
+  const days = [...spoons].map((mark, index) => {
+    const budget = index < 20 ? 8 : 12;
+    return {
+      date: shiftDate('2026-11-02', index),
+      budget,
+      used: { '+': budget + 1, '-': budget, '.': null }[mark],
+      fatigue: fatigue[index] === '.' ? null : Number(fatigue[index]),
+      logged: true,
+    };
+  });
+  expect(afterOverBudget(days)).toEqual({ state, ...expected });
+});
+
+test('an empty diary spans no days', () => {
+  expect(afterOverBudget(daysOf({ missing: 1 }))).toMatchObject({ span: 0, over: 0, within: 0 });
 });
