@@ -1,10 +1,10 @@
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { ThemeProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { useSheets } from './src/components/overlays/sheets';
+import { Themed } from './src/components/ui/Themed';
 import { useAppLifecycle } from './src/hooks/useAppLifecycle';
 import { useSecondCopy } from './src/hooks/useSecondCopy';
 import { ErrorBoundary } from './src/navigation/ErrorBoundary';
@@ -13,8 +13,6 @@ import { isOnPushedScreen } from './src/routes/routes';
 import { useSetting } from './src/store/settings';
 import { useDiary } from './src/store/useDiary';
 import { FIRST_FRAME, PALETTES } from './src/theme/palettes';
-import { paperTheme } from './src/theme/paperTheme';
-import { PaletteContext } from './src/theme/themedStyles';
 
 const isFormOpen = (): boolean => isOnPushedScreen() || useSheets.getState().stack.length > 0;
 
@@ -27,7 +25,6 @@ function Lifecycle(): null {
 export default function App(): ReactElement {
   const palette = PALETTES[useSetting('theme')];
   const opening = useDiary((state) => state.status === 'opening');
-  const theme = useMemo(() => paperTheme(palette), [palette]);
   return (
     <View
       collapsable={false}
@@ -36,13 +33,11 @@ export default function App(): ReactElement {
       <Lifecycle />
       <StatusBar style={palette.dark ? 'light' : 'dark'} />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <PaletteContext value={palette}>
-          <ThemeProvider theme={theme}>
-            <ErrorBoundary>
-              <Root />
-            </ErrorBoundary>
-          </ThemeProvider>
-        </PaletteContext>
+        <Themed palette={palette}>
+          <ErrorBoundary>
+            <Root />
+          </ErrorBoundary>
+        </Themed>
       </SafeAreaProvider>
     </View>
   );

@@ -19,6 +19,10 @@ export function audit() {
     const [red, green, blue, alpha = 1] = channels(colour);
     return alpha > 0 && red > 1.5 * Math.max(green, blue) && red > 60;
   };
+  const isLavender = (colour) => {
+    const [red, green, blue, alpha = 1] = channels(colour);
+    return alpha > 0 && red > green + 3 && blue > green + 3;
+  };
   const plain = (text) =>
     text
       .replace(/[\ue000-\uf8ff]/g, '')
@@ -49,12 +53,17 @@ export function audit() {
       (node.scrollWidth > node.clientWidth + 1 || node.scrollHeight > node.clientHeight + 1)
     )
       fault('cut off');
-    if (
-      [style.color, style.backgroundColor, style.borderTopColor, style.fill, style.stroke].some(
-        isRed,
-      )
-    )
-      fault('red');
+    const colours = [
+      style.color,
+      style.backgroundColor,
+      style.borderTopColor,
+      style.fill,
+      style.stroke,
+    ];
+    if (colours.some(isRed)) fault('red');
+    if (colours.some(isLavender)) fault('lavender');
+    const isClipped = node.scrollWidth > node.clientWidth + 1 && style.textOverflow === 'ellipsis';
+    if (hasText && isClipped) fault('label cut short');
     if (!hasText) continue;
     const [ink, ground] = [node.closest('svg') ? style.fill : style.color, groundOf(node)].map(
       (colour) => luminance(colour) + 0.05,

@@ -30,6 +30,12 @@ async function everyScreen(app, page, theme, look, prepare = async () => {}) {
 const stillness = (page) =>
   page.evaluate(() => Promise.allSettled(document.getAnimations().map(({ finished }) => finished)));
 
+/** With TOUR_PICTURES set to a folder, every screen of the tour is saved there. */
+async function keepPicture(page, kind, name) {
+  const folder = process.env.TOUR_PICTURES;
+  if (folder) await page.screenshot({ path: `${folder}/${kind}/${name}.png` });
+}
+
 for (const theme of ['dusk', 'night', 'mist']) {
   test(`every screen in ${theme} passes axe, with large targets, gentle contrast and no red`, async ({
     app,
@@ -40,6 +46,7 @@ for (const theme of ['dusk', 'night', 'mist']) {
     await everyScreen(app, page, theme, async (name) => {
       await page.mouse.move(0, 0);
       await stillness(page);
+      await keepPicture(page, theme, name);
       const { violations } = await new AxeBuilder({ page })
         .withTags(WCAG)
         .setLegacyMode()
@@ -53,15 +60,13 @@ for (const theme of ['dusk', 'night', 'mist']) {
   });
 }
 
-test('with 200% text at 320 px, every control is readable and reachable', async ({
-  app,
-  page,
-}) => {
+test('with 200% text at 320 px, every control is readable and reachable', async ({ app, page }) => {
   test.slow();
   const faults = [];
   await page.setViewportSize({ width: 320, height: 640 });
   const look = async (name) => {
     await stillness(page);
+    await keepPicture(page, 'large', name);
     faults.push(...(await page.evaluate(audit)).map((fault) => `${name}: ${fault}`));
   };
   await everyScreen(app, page, 'dusk', look, () =>

@@ -16,6 +16,8 @@ jest.mock('expo-localization', () => ({
 }));
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 jest.mock('@expo/vector-icons/Feather', () => ({ __esModule: true, default: () => null }));
+// As in metro.config.js.
+jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => ({}));
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => ({
   ...require('react-native-reanimated/mock'),

@@ -1,42 +1,14 @@
 import { type DrawerContentComponentProps, useDrawerStatus } from '@react-navigation/drawer';
-import { memo, type ReactElement, useState } from 'react';
-import { ScrollView } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon } from '../components/ui/Icon';
-import { Tappable } from '../components/ui/Tappable';
-import { Text } from '../components/ui/Text';
-import type { Destination } from '../routes/routes';
-import { themedStyles } from '../theme/themedStyles';
-import { radius, space } from '../theme/tokens';
+import { MenuItem } from '../components/ui/MenuItem';
+import { space } from '../theme/tokens';
 import { BackupLine } from './BackupLine';
 import { DESTINATION_NAMES, DESTINATIONS } from './destinations';
 
-interface ItemProps {
-  name: Destination;
-  isCurrent: boolean;
-  onChoose: (name: Destination) => void;
-}
-
-const MenuItem = memo(function MenuItem({ name, isCurrent, onChoose }: ItemProps): ReactElement {
-  const styles = useStyles();
-  const tone = isCurrent ? 'onButton' : 'text';
-  return (
-    <Tappable
-      aria-label={name}
-      style={[styles.item, isCurrent && styles.current]}
-      onPress={() => onChoose(name)}
-    >
-      <Icon name={DESTINATIONS[name].icon} tone={tone} />
-      <Text size="strong" tone={tone}>
-        {name}
-      </Text>
-    </Tappable>
-  );
-});
-
 export function Menu({ state, navigation }: DrawerContentComponentProps): ReactElement | null {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isOpen = useDrawerStatus() === 'open';
   const [wasOpened, setWasOpened] = useState(false);
@@ -53,9 +25,10 @@ export function Menu({ state, navigation }: DrawerContentComponentProps): ReactE
       {DESTINATION_NAMES.map((name, index) => (
         <MenuItem
           key={name}
-          name={name}
+          label={name}
+          icon={DESTINATIONS[name].icon}
           isCurrent={index === state.index}
-          onChoose={navigation.navigate}
+          onPress={() => navigation.navigate(name)}
         />
       ))}
       {isOpen && <BackupLine onPress={() => navigation.navigate('Settings')} />}
@@ -63,17 +36,7 @@ export function Menu({ state, navigation }: DrawerContentComponentProps): ReactE
   );
 }
 
-const useStyles = themedStyles((palette) => ({
+const styles = StyleSheet.create({
   menu: { paddingHorizontal: space.sm, gap: 2 },
   closed: { display: 'none' },
-  item: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-start',
-    gap: space.lg,
-    minHeight: 52,
-    paddingHorizontal: space.lg,
-    borderRadius: radius.card,
-  },
-  current: { backgroundColor: palette.button },
-}));
+});

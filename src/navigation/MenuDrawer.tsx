@@ -14,7 +14,7 @@ const OPTIONS = {
   drawerType: 'front',
   overlayColor: SCRIM,
   overlayAccessibilityLabel: 'Close menu',
-  drawerStyle: { width: 264 },
+  drawerStyle: { width: 288 },
   // An edge swipe is Android's Back, and too easy to make by accident in bed.
   swipeEdgeWidth: 0,
 } as const;

@@ -1,6 +1,7 @@
-import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useMemo } from 'react';
+import { type MD3Theme, useTheme } from 'react-native-paper';
 
 import { navigationRef, type StackRoutes } from '../routes/routes';
 import { BreathingScreen } from '../screens/breathe/BreathingScreen';
@@ -19,7 +20,6 @@ import { PermissionsScreen } from '../screens/settings/PermissionsScreen';
 import { SleepForm } from '../screens/sleep/SleepForm';
 import { ActivityPickerScreen } from '../screens/today/ActivityPickerScreen';
 import { FavouritesScreen } from '../screens/today/FavouritesScreen';
-import { usePalette } from '../theme/themedStyles';
 import { MenuDrawer } from './MenuDrawer';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -28,23 +28,22 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 const OPTIONS = { headerShown: false, animation: 'fade', animationDuration: 150 } as const;
 const TITLE = { enabled: false };
 
+const navigationTheme = ({ dark, colors }: MD3Theme): Theme => ({
+  ...DarkTheme,
+  dark,
+  colors: {
+    primary: colors.primary,
+    background: colors.background,
+    card: colors.surface,
+    text: colors.onSurface,
+    border: colors.outlineVariant,
+    notification: colors.error,
+  },
+});
+
 export function Navigator(): ReactElement {
-  const palette = usePalette();
-  const theme = useMemo(() => {
-    const { dark, accent, background, surface, text, raised, warm } = palette;
-    return {
-      ...DarkTheme,
-      dark,
-      colors: {
-        primary: accent,
-        background,
-        card: surface,
-        text,
-        border: raised,
-        notification: warm,
-      },
-    };
-  }, [palette]);
+  const paper = useTheme();
+  const theme = useMemo(() => navigationTheme(paper), [paper]);
   return (
     <NavigationContainer ref={navigationRef} theme={theme} documentTitle={TITLE}>
       <Stack.Navigator screenOptions={OPTIONS}>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { BehindSheets, SheetHost } from '../components/overlays/sheets';
 import { Button } from '../components/ui/Button';
-import { TapShield } from '../components/ui/TapShield';
+import { TapShield } from '../components/ui/doubleTaps';
 import { FirstRunScreen } from '../screens/start/FirstRunScreen';
 import { NoticeScreen } from '../screens/start/NoticeScreen';
 import { RecoveryScreen } from '../screens/start/RecoveryScreen';

@@ -16,42 +16,49 @@ export interface Palette {
   outline: string;
 }
 
-const COLUMNS = [
-  'background',
-  'surface',
-  'raised',
-  'text',
-  'muted',
-  'accent',
-  'button',
-  'onButton',
-  'warm',
-  'outline',
-] as const;
-
-const palette = (label: string, dark: boolean, row: string): Palette =>
-  ({
-    label,
-    dark,
-    ...Object.fromEntries(row.split(' ').map((hex, index) => [COLUMNS[index], hex])),
-  }) as Palette;
-
 export const PALETTES: Record<ThemeName, Palette> = {
-  dusk: palette(
-    'Dusk',
-    true,
-    '#1A2029 #222A35 #2B3542 #AEB7C0 #98A3AF #7FB0A8 #2A4746 #A9C9C3 #C4A07E #76828F',
-  ),
-  night: palette(
-    'Night',
-    true,
-    '#0E0C0A #171411 #211D19 #A69B8C #92887A #8C9A80 #262C22 #9FAC93 #B08C68 #726A5F',
-  ),
-  mist: palette(
-    'Mist',
-    false,
-    '#D9DEDC #E3E7E5 #D0D7D4 #3F4A50 #505C63 #31625C #BDD2CD #2C504B #765433 #6C787E',
-  ),
+  dusk: {
+    label: 'Dusk',
+    dark: true,
+    background: '#1A2029',
+    surface: '#222A35',
+    raised: '#2B3542',
+    text: '#AEB7C0',
+    muted: '#98A3AF',
+    accent: '#7FB0A8',
+    button: '#2A4746',
+    onButton: '#A9C9C3',
+    warm: '#C4A07E',
+    outline: '#76828F',
+  },
+  night: {
+    label: 'Night',
+    dark: true,
+    background: '#0E0C0A',
+    surface: '#171411',
+    raised: '#211D19',
+    text: '#A69B8C',
+    muted: '#92887A',
+    accent: '#8C9A80',
+    button: '#262C22',
+    onButton: '#9FAC93',
+    warm: '#B08C68',
+    outline: '#726A5F',
+  },
+  mist: {
+    label: 'Mist',
+    dark: false,
+    background: '#D9DEDC',
+    surface: '#E3E7E5',
+    raised: '#D0D7D4',
+    text: '#3F4A50',
+    muted: '#505C63',
+    accent: '#31625C',
+    button: '#BDD2CD',
+    onButton: '#2C504B',
+    warm: '#765433',
+    outline: '#6C787E',
+  },
 };
 
 /** Shown before the chosen theme is known, so it is the dimmest. */

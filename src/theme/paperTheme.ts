@@ -1,15 +1,26 @@
-import { DefaultTheme } from 'react-native-paper';
+import { DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import { type Palette, SCRIM } from './palettes';
+import { typeScale } from './tokens';
+
+/** The one theme. It carries the palette that its colour roles come from. */
+export type DiaryTheme = MD3Theme & { palette: Palette };
 
 /** Sets every one of Paper's colour roles, so that none of its own shows through. */
-export function paperTheme(palette: Palette): typeof DefaultTheme {
+export function paperTheme(palette: Palette): DiaryTheme {
   const { background, surface, raised, text, muted, accent, button, onButton, warm, outline } =
     palette;
   return {
     ...DefaultTheme,
     dark: palette.dark,
+    palette,
     roundness: 4,
+    animation: { scale: 0 },
+    fonts: {
+      ...DefaultTheme.fonts,
+      labelLarge: { ...DefaultTheme.fonts.labelLarge, ...typeScale.strong, letterSpacing: 0 },
+      bodyLarge: { ...DefaultTheme.fonts.bodyLarge, letterSpacing: 0 },
+    },
     colors: {
       primary: accent,
       onPrimary: background,

@@ -1,11 +1,10 @@
-import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
+import { useTheme } from 'react-native-paper';
 
-import { type Palette, PALETTES } from './palettes';
+import type { Palette } from './palettes';
+import type { DiaryTheme } from './paperTheme';
 
-export const PaletteContext = createContext(PALETTES.dusk);
-
-export const usePalette = (): Palette => useContext(PaletteContext);
+export const usePalette = (): Palette => useTheme<DiaryTheme>().palette;
 
 /** Makes a hook for a style sheet that is built once for each palette. */
 export function themedStyles<T extends StyleSheet.NamedStyles<T>>(

@@ -10,7 +10,13 @@ export const PAGE_WIDTH = 600;
 const scaled = (pixels: number): number =>
   Platform.OS === 'web' ? (`${pixels / 16}rem` as unknown as number) : pixels;
 
-const face = (size: number, lineHeight: number, fontWeight: '400' | '500'): TextStyle => ({
+interface Face {
+  fontSize: number;
+  lineHeight: number;
+  fontWeight: '400' | '500';
+}
+
+const face = (size: number, lineHeight: number, fontWeight: Face['fontWeight']): Face => ({
   fontSize: scaled(size),
   lineHeight: scaled(lineHeight),
   fontWeight,

@@ -7,7 +7,7 @@ import { PAGE_WIDTH, space } from '../../theme/tokens';
 import { useSheets } from '../overlays/sheets';
 import { Toast } from '../overlays/Toast';
 import { Scroller } from '../ui/Scroller';
-import { Heading } from '../ui/Text';
+import { TitleBar } from '../ui/TitleBar';
 
 export interface PageProps {
   title: string;
@@ -42,12 +42,7 @@ export function Page({
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      <View style={[styles.header, { paddingTop: insets.top + space.xs }]}>
-        {leading}
-        <Heading aria-level={1} size="title" style={styles.title}>
-          {title}
-        </Heading>
-      </View>
+      <TitleBar title={title} leading={leading} />
       {banner}
       <View style={styles.body}>
         {isList ? children : <Scroller contentStyle={pageStyles.content}>{children}</Scroller>}
@@ -77,14 +72,6 @@ export const pageStyles = StyleSheet.create({
 
 const useStyles = themedStyles((palette) => ({
   page: { flex: 1, backgroundColor: palette.background },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: 56,
-    padding: space.xs,
-    backgroundColor: palette.surface,
-  },
-  title: { flex: 1, marginHorizontal: space.md },
   body: { flex: 1 },
   toast: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   footer: { backgroundColor: palette.surface },

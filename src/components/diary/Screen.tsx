@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { hideToast } from '../../store/toast';
 import { DueBanner } from '../doses/DueBanner';
 import { IconButton } from '../ui/Button';
-import { shieldLastTap } from '../ui/TapShield';
 import { Page, type PageProps, PageToast } from './Page';
 
 /** These show due doses themselves. */
@@ -18,7 +17,6 @@ function FocusedToast(): ReactElement | null {
 export function useGoBack(): () => void {
   const navigation = useNavigation();
   return () => {
-    shieldLastTap();
     if (navigation.isFocused()) navigation.goBack();
   };
 }

@@ -2,9 +2,10 @@ import { type ReactElement, type ReactNode, useContext, useEffect, useRef } from
 import { View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { Helper } from '../ui/Input';
 import { Stack } from '../ui/layout';
 import { RevealContext } from '../ui/Scroller';
-import { Hint, Text } from '../ui/Text';
+import { Text } from '../ui/Text';
 
 export interface FieldProps {
   label: string;
@@ -22,7 +23,7 @@ export function FieldError({ message }: { message: string | undefined }): ReactE
   if (!message) return null;
   return (
     <View ref={ref} collapsable={false} role="alert" aria-live="assertive">
-      <Text tone="warm">{message}</Text>
+      <Helper type="error">{message}</Helper>
     </View>
   );
 }
@@ -37,7 +38,7 @@ export function Field({
   return (
     <Stack>
       <Text size="strong">{label}</Text>
-      {hint ? <Hint>{hint}</Hint> : null}
+      {hint ? <Helper type="info">{hint}</Helper> : null}
       {children}
       <FieldError message={error} />
     </Stack>

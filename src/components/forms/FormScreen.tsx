@@ -34,7 +34,7 @@ export function FormScreen<Draft>({
     if (finished.current || (await askToDiscard())) navigation.dispatch(data.action);
   });
   const finish = async (action: () => Promise<unknown>): Promise<void> => {
-    if (finished.current || !(await form.submit(action))) return;
+    if (!(await form.submit(action))) return;
     finished.current = true;
     goBack();
   };

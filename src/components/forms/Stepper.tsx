@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { readWhole } from '../../domain/time/typed';
 import { space } from '../../theme/tokens';
 import { IconButton } from '../ui/Button';
+import { Input, type InputProps } from '../ui/Input';
 import { Field, type FieldProps } from './Field';
-import { Input, type InputProps } from './TextField';
 
 interface StepperProps extends InputProps, FieldProps {
   /** What the two buttons are called. */
@@ -27,12 +27,14 @@ export function Stepper({
     <Field label={input.label} hint={hint} error={error}>
       <View style={styles.row}>
         <IconButton
-          filled
+          outlined
+          repeats
           icon="minus"
           name={`${steps[0]}, ${input.label}`}
           onPress={() => onStep(-1)}
         />
         <Input
+          centred
           selectTextOnFocus
           autoCorrect={false}
           autoCapitalize="none"
@@ -40,7 +42,8 @@ export function Stepper({
           style={styles.input}
         />
         <IconButton
-          filled
+          outlined
+          repeats
           icon="plus"
           name={`${steps[1]}, ${input.label}`}
           onPress={() => onStep(1)}
@@ -65,5 +68,5 @@ export function NumberField({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.sm },
-  input: { flex: 1, minWidth: 0, textAlign: 'center', paddingHorizontal: space.xs },
+  input: { flex: 1, minWidth: 0 },
 });

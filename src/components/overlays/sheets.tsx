@@ -8,8 +8,8 @@ import { hideToast } from '../../store/toast';
 import { SCRIM } from '../../theme/palettes';
 import { themedStyles } from '../../theme/themedStyles';
 import { PAGE_WIDTH, radius, space } from '../../theme/tokens';
+import { TapShield } from '../ui/doubleTaps';
 import { Scroller } from '../ui/Scroller';
-import { shieldLastTap, TapShield } from '../ui/TapShield';
 import { Heading } from '../ui/Text';
 import { Toast } from './Toast';
 
@@ -40,7 +40,6 @@ export function openSheet(
   let dismiss = (): unknown => sheet.close();
   const sheet: Sheet = {
     close() {
-      shieldLastTap();
       useSheets.setState(({ stack }) => ({ stack: stack.filter((other) => other.key !== key) }));
     },
     dismiss: () => dismiss(),
@@ -48,7 +47,6 @@ export function openSheet(
   };
   Keyboard.dismiss();
   hideToast();
-  shieldLastTap();
   const content = render(sheet);
   useSheets.setState(({ stack }) => ({
     stack: [...stack, { key, title, centred, sheet, content }],

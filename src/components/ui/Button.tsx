@@ -1,82 +1,101 @@
 import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { Button as PaperButton, IconButton as PaperIconButton } from 'react-native-paper';
 
-import { themedStyles } from '../../theme/themedStyles';
-import { radius, space } from '../../theme/tokens';
-import { Icon, type IconName } from './Icon';
-import { Tappable, type TappableProps } from './Tappable';
-import { Text, type Tone } from './Text';
+import { usePalette } from '../../theme/themedStyles';
+import { radius, space, target } from '../../theme/tokens';
+import { usePress } from './doubleTaps';
+import type { IconName } from './Icon';
 
-type Look = 'main' | 'plain' | 'outline' | 'link';
+const PAPER_MODES = {
+  main: 'contained-tonal',
+  plain: 'contained-tonal',
+  outline: 'outlined',
+  link: 'text',
+} as const;
 
-const TONES: Record<Look, Tone> = {
-  main: 'onButton',
-  plain: 'text',
-  outline: 'accent',
-  link: 'accent',
-};
-
-export interface ButtonProps extends Omit<TappableProps, 'children'> {
+export interface ButtonProps {
   label: string;
   /** Read after the label by screen readers, to tell like buttons apart. */
   about?: string;
-  look?: Look;
+  look?: keyof typeof PAPER_MODES;
   icon?: IconName;
+  'aria-busy'?: boolean;
+  style?: StyleProp<ViewStyle>;
+  onPress: () => unknown;
 }
 
-/** Its label wraps, where Paper's own button would cut it off. */
+export const spokenName = (label: string, about?: string): string =>
+  about ? `${label}, ${about}` : label;
+
 export function Button({
   label,
   about,
   look = 'plain',
-  icon,
   style,
+  onPress,
   ...rest
 }: ButtonProps): ReactElement {
-  const styles = useStyles();
+  const press = usePress();
+  const { raised, text } = usePalette();
   return (
-    <Tappable
-      aria-label={about ? `${label}, ${about}` : label}
+    <PaperButton
       {...rest}
-      style={[styles.button, styles[look], style]}
+      {...(look === 'plain' && { buttonColor: raised, textColor: text })}
+      mode={PAPER_MODES[look]}
+      accessibilityLabel={spokenName(label, about)}
+      style={[styles.button, style]}
+      contentStyle={styles.content}
+      labelStyle={[styles.label, rest.icon && styles.labelAfterIcon]}
+      onPress={(event) => press(onPress, event)}
     >
-      {icon && <Icon name={icon} tone={TONES[look]} size={18} />}
-      <Text size="strong" tone={TONES[look]} style={styles.label}>
-        {label}
-      </Text>
-    </Tappable>
+      {label}
+    </PaperButton>
   );
 }
 
 interface IconButtonProps {
   icon: IconName;
   name: string;
+  outlined?: boolean;
+  /** Set for a button that is meant to be tapped in quick succession. */
+  repeats?: boolean;
   onPress: () => unknown;
-  filled?: boolean;
 }
 
-export function IconButton({ icon, name, onPress, filled }: IconButtonProps): ReactElement {
-  const styles = useStyles();
+export function IconButton({
+  icon,
+  name,
+  outlined,
+  repeats,
+  onPress,
+}: IconButtonProps): ReactElement {
+  const press = usePress();
   return (
-    <Tappable aria-label={name} onPress={onPress} style={[styles.icon, filled && styles.outline]}>
-      <Icon name={icon} />
-    </Tappable>
+    <PaperIconButton
+      icon={icon}
+      size={22}
+      iconColor={usePalette().accent}
+      mode={outlined ? 'outlined' : undefined}
+      accessibilityLabel={name}
+      hitSlop={0}
+      style={styles.iconButton}
+      contentStyle={styles.iconContent}
+      onPress={(event) => (repeats ? void onPress() : press(onPress, event))}
+    />
   );
 }
 
-const useStyles = themedStyles((palette) => ({
+const styles = StyleSheet.create({
   button: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
+    minWidth: target.least,
     maxWidth: '100%',
-    paddingHorizontal: space.md,
-    paddingVertical: space.xs,
+    justifyContent: 'center',
     borderRadius: radius.control,
   },
-  label: { textAlign: 'center', flexShrink: 1 },
-  icon: { alignItems: 'center', borderRadius: radius.control },
-  main: { backgroundColor: palette.button },
-  plain: { backgroundColor: palette.raised },
-  outline: { borderWidth: 1, borderColor: palette.outline },
-  link: {},
-}));
+  content: { minHeight: target.least },
+  label: { flexShrink: 1, minWidth: 0, marginHorizontal: space.sm, marginVertical: space.xs },
+  labelAfterIcon: { marginLeft: space.xl, marginRight: space.md },
+  iconButton: { width: 'auto', height: 'auto', margin: 0, borderRadius: radius.control },
+  iconContent: { minWidth: target.least, minHeight: target.least },
+});

@@ -1,11 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type AccessibilityProps, StyleSheet, View } from 'react-native';
+import { List } from 'react-native-paper';
 
-import { space } from '../../theme/tokens';
-import { Tappable, type TappableProps } from './Tappable';
+import { usePalette } from '../../theme/themedStyles';
+import { space, typeScale } from '../../theme/tokens';
+import { usePress } from './doubleTaps';
 import { Text, type Tone } from './Text';
 
-export interface RowProps extends Pick<TappableProps, 'role' | 'aria-checked' | 'onPress'> {
+const ANY_NUMBER_OF_LINES = 0;
+
+export interface RowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
   title: string;
   detail?: string;
   detailTone?: Tone;
@@ -16,51 +20,62 @@ export interface RowProps extends Pick<TappableProps, 'role' | 'aria-checked' | 
   mark?: ReactNode;
   /** A control of its own, beside the row. */
   action?: ReactNode;
+  onPress: () => unknown;
 }
 
 export function Row({
   title,
   detail,
   detailTone = 'muted',
-  detailLines,
+  detailLines = ANY_NUMBER_OF_LINES,
   value,
   mark,
   action,
+  role = 'button',
+  onPress,
   ...rest
 }: RowProps): ReactElement {
-  const main = (
-    <Tappable {...rest} style={[styles.row, action ? styles.grow : null]}>
-      <View style={styles.grow}>
-        <Text size="strong">{title}</Text>
-        {detail ? (
-          <Text size="small" tone={detailTone} numberOfLines={detailLines}>
-            {detail}
-          </Text>
-        ) : null}
-      </View>
-      {value ? <Text style={styles.value}>{value}</Text> : null}
-      {mark}
-    </Tappable>
+  const press = usePress();
+  const palette = usePalette();
+  const item = (
+    <List.Item
+      {...rest}
+      role={role}
+      title={title}
+      titleNumberOfLines={ANY_NUMBER_OF_LINES}
+      titleStyle={styles.title}
+      description={detail}
+      descriptionNumberOfLines={detailLines}
+      descriptionStyle={[styles.detail, { color: palette[detailTone] }]}
+      right={() => (value ? <Text style={styles.value}>{value}</Text> : mark)}
+      style={[styles.item, action ? styles.grow : null]}
+      containerStyle={styles.line}
+      contentStyle={styles.words}
+      onPress={(event) => press(onPress, event)}
+    />
   );
-  if (!action) return main;
+  if (!action) return item;
   return (
     <View style={styles.withAction}>
-      {main}
+      {item}
       {action}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
+  item: {
+    justifyContent: 'center',
     minHeight: 56,
-    paddingHorizontal: space.lg,
     paddingVertical: space.sm,
+    paddingLeft: space.lg,
+    paddingRight: space.lg,
   },
-  grow: { flex: 1 },
+  line: { alignItems: 'center', gap: space.md, marginVertical: 0 },
+  words: { flex: 1, paddingLeft: 0 },
+  title: typeScale.strong,
+  detail: typeScale.small,
   value: { maxWidth: '45%', textAlign: 'right' },
+  grow: { flex: 1 },
   withAction: { flexDirection: 'row', alignItems: 'center', paddingRight: space.sm },
 });

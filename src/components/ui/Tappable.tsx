@@ -1,48 +1,37 @@
-import type { ReactElement, ReactNode } from 'react';
-import {
-  type AccessibilityProps,
-  Pressable,
-  type StyleProp,
-  StyleSheet,
-  type ViewStyle,
-} from 'react-native';
+import type { ReactElement } from 'react';
+import { type AccessibilityProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
 
 import { target } from '../../theme/tokens';
-import { noteTap } from './TapShield';
+import { usePress } from './doubleTaps';
 
 export interface TappableProps extends Pick<
   AccessibilityProps,
-  'role' | 'aria-label' | 'aria-checked' | 'aria-busy'
+  'role' | 'aria-label' | 'aria-checked'
 > {
   onPress: () => unknown;
   style?: StyleProp<ViewStyle>;
-  children: ReactNode;
+  children: ReactElement;
 }
 
-/**
- * Everything that can be pressed: at least 48 px, with a role, and dimmer while pressed.
- * Paper's ripple would brighten and move, and brings a 1.3 MB icon font with it.
- */
+/** The part that Paper's own controls are made of, for a shape that it does not supply. */
 export function Tappable({
   onPress,
   style,
   role = 'button',
   ...rest
 }: TappableProps): ReactElement {
+  const press = usePress();
   return (
-    <Pressable
+    <TouchableRipple
       {...rest}
       role={role}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
-      onPress={(event) => {
-        noteTap(event);
-        onPress();
-      }}
+      style={[styles.target, style]}
+      onPress={(event) => press(onPress, event)}
     />
   );
 }
 
 const styles = StyleSheet.create({
   target: { minHeight: target.least, minWidth: target.least, justifyContent: 'center' },
-  pressed: { opacity: 0.6 },
 });

@@ -25,7 +25,7 @@ export function Text({
     <PaperText
       {...rest}
       accessibilityLiveRegion={rest['aria-live'] === 'polite' ? 'polite' : undefined}
-      style={[sizes[size], tones[tone], style]}
+      style={[styles.text, sizes[size], tones[tone], style]}
     >
       {children}
     </PaperText>
@@ -40,6 +40,9 @@ export const Hint = (props: TextProps): ReactElement => (
 export const Heading = (props: Props): ReactElement => (
   <Text role="heading" aria-level={2} size="strong" {...props} />
 );
+
+// Lets a long unbroken name wrap, even in a row.
+const styles = StyleSheet.create({ text: { minWidth: 0, maxWidth: '100%' } });
 
 const sizes = StyleSheet.create(typeScale);
 

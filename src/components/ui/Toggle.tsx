@@ -1,9 +1,13 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+// The whole row is the control. Paper's switch and checkbox only show its state.
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Checkbox, Switch } from 'react-native-paper';
 
-import { themedStyles } from '../../theme/themedStyles';
-import { Icon } from './Icon';
+import { usePalette } from '../../theme/themedStyles';
 import { Row } from './Row';
+
+/** In a browser, only this keeps the keyboard's focus off a hidden control. */
+const INERT = Platform.OS === 'web' ? { inert: true } : {};
 
 interface Props {
   title: string;
@@ -12,43 +16,41 @@ interface Props {
   onChange: (value: boolean) => unknown;
 }
 
-/** The whole row is the switch. Paper's own is a small target with no name on the web. */
-export function Toggle({ title, detail, value, onChange }: Props): ReactElement {
-  const styles = useStyles();
+interface StateRowProps extends Props {
+  role: 'switch' | 'checkbox';
+  children: ReactNode;
+}
+
+function StateRow({ value, onChange, children, ...row }: StateRowProps): ReactElement {
   const mark = (
-    <View collapsable={false} style={[styles.track, value && styles.trackOn]}>
-      <View collapsable={false} style={[styles.thumb, value && styles.thumbOn]} />
+    <View {...INERT} collapsable={false} aria-hidden style={styles.mark}>
+      {children}
     </View>
   );
+  return <Row {...row} aria-checked={value} mark={mark} onPress={() => onChange(!value)} />;
+}
+
+export function Toggle(props: Props): ReactElement {
+  const { accent, button, outline, raised } = usePalette();
   return (
-    <Row
-      title={title}
-      detail={detail}
-      role="switch"
-      aria-checked={value}
-      onPress={() => onChange(!value)}
-      mark={mark}
-    />
+    <StateRow {...props} role="switch">
+      <Switch
+        value={props.value}
+        color={accent}
+        thumbColor={props.value ? accent : outline}
+        trackColor={{ true: button, false: raised }}
+        ios_backgroundColor={raised}
+      />
+    </StateRow>
   );
 }
 
-export function Tick({ title, detail, value, onChange }: Props): ReactElement {
-  const mark = <Icon name={value ? 'check-square' : 'square'} tone={value ? 'accent' : 'muted'} />;
+export function Tick(props: Props): ReactElement {
   return (
-    <Row
-      title={title}
-      detail={detail}
-      role="checkbox"
-      aria-checked={value}
-      onPress={() => onChange(!value)}
-      mark={mark}
-    />
+    <StateRow {...props} role="checkbox">
+      <Checkbox.Android status={props.value ? 'checked' : 'unchecked'} />
+    </StateRow>
   );
 }
 
-const useStyles = themedStyles((palette) => ({
-  track: { width: 48, padding: 4, borderRadius: 15, borderWidth: 1, borderColor: palette.outline },
-  trackOn: { backgroundColor: palette.button, alignItems: 'flex-end' },
-  thumb: { width: 18, height: 18, borderRadius: 9, backgroundColor: palette.outline },
-  thumbOn: { backgroundColor: palette.accent },
-}));
+const styles = StyleSheet.create({ mark: { pointerEvents: 'none' } });

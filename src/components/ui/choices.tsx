@@ -1,27 +1,45 @@
 import type { ReactElement } from 'react';
+import { type GestureResponderEvent, View } from 'react-native';
+import { Chip as PaperChip, SegmentedButtons } from 'react-native-paper';
 
-import { themedStyles } from '../../theme/themedStyles';
-import { radius, space } from '../../theme/tokens';
-import { Button, type ButtonProps } from './Button';
-import { ButtonRow, Wrap } from './layout';
+import { themedStyles, usePalette } from '../../theme/themedStyles';
+import { radius, space, target } from '../../theme/tokens';
+import { type ButtonProps, spokenName } from './Button';
+import { usePress } from './doubleTaps';
+import type { IconName } from './Icon';
+import { Wrap } from './layout';
 
-/** With `checked` it is a choice, marked by a tick as well as by colour. Its width never changes. */
+interface ChipProps extends Pick<ButtonProps, 'label' | 'about' | 'icon' | 'onPress'> {
+  /** Makes it a choice, marked by a tick as well as by colour. Its width never changes. */
+  checked?: boolean;
+  role?: 'checkbox' | 'radio';
+}
+
 export function Chip({
+  label,
+  about,
+  icon,
   checked,
   role = 'checkbox',
-  ...rest
-}: ButtonProps & { checked?: boolean }): ReactElement {
+  onPress,
+}: ChipProps): ReactElement {
   const styles = useStyles();
-  if (checked === undefined) return <Button {...rest} style={styles.chip} />;
+  const press = usePress();
+  const isChoice = checked !== undefined;
+  const tick: IconName = checked ? 'check' : 'circle';
   return (
-    <Button
-      {...rest}
-      role={role}
-      aria-checked={checked}
-      look={checked ? 'main' : 'plain'}
-      icon={checked ? 'check' : 'circle'}
-      style={[styles.chip, styles.choice]}
-    />
+    <PaperChip
+      compact
+      icon={isChoice ? tick : icon}
+      selected={checked}
+      accessibilityRole={isChoice ? role : 'button'}
+      accessibilityLabel={spokenName(label, about)}
+      style={[styles.chip, checked && styles.checkedChip]}
+      textStyle={[styles.chipLabel, checked && styles.checkedLabel]}
+      onPress={(event) => press(onPress, event)}
+    >
+      {label}
+    </PaperChip>
   );
 }
 
@@ -61,33 +79,62 @@ export function Segmented<Value>({
   onChange,
 }: ChoiceProps<Value>): ReactElement {
   const styles = useStyles();
+  const press = usePress();
+  const { text } = usePalette();
+  // Paper's values are text, so each option goes by its label and reports its own press.
+  const buttons = options.map(([option, label]) => ({
+    label,
+    value: label,
+    accessibilityLabel: label,
+    uncheckedColor: text,
+    style: [styles.segment, option === value && styles.chosenSegment],
+    labelStyle: styles.segmentLabel,
+    onPress: (event: GestureResponderEvent) => press(() => onChange(option), event),
+  }));
   return (
-    <ButtonRow role="radiogroup" aria-label={name} style={styles.segments}>
-      {options.map(([option, label]) => (
-        <Button
-          key={label}
-          label={label}
-          role="radio"
-          aria-checked={option === value}
-          look={option === value ? 'main' : 'plain'}
-          style={[styles.segment, option === value ? styles.chosen : styles.other]}
-          onPress={() => onChange(option)}
-        />
-      ))}
-    </ButtonRow>
+    <View collapsable={false} role="radiogroup" aria-label={name}>
+      <SegmentedButtons
+        buttons={buttons}
+        value={options.find(([option]) => option === value)?.[1] ?? ''}
+        onValueChange={() => undefined}
+        style={styles.segments}
+      />
+    </View>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  chip: { borderRadius: radius.pill, paddingHorizontal: space.lg },
-  choice: { paddingLeft: space.md },
+  chip: { maxWidth: '100%', borderRadius: radius.pill, backgroundColor: palette.raised },
+  checkedChip: { backgroundColor: palette.button },
+  chipLabel: {
+    flexShrink: 1,
+    minWidth: space.xl,
+    marginVertical: (target.least - 22) / 2,
+    color: palette.text,
+  },
+  checkedLabel: { color: palette.onButton },
   segments: {
+    flexWrap: 'wrap',
     gap: space.xs,
     padding: space.xs,
     borderRadius: radius.card,
     backgroundColor: palette.surface,
   },
-  segment: { paddingHorizontal: 6, borderWidth: 1 },
-  chosen: { borderColor: palette.outline },
-  other: { backgroundColor: 'transparent', borderColor: 'transparent' },
+  // Each corner and side is named, because Paper names them to join the segments.
+  segment: {
+    flex: 0,
+    flexGrow: 1,
+    flexBasis: 'auto',
+    minWidth: target.scale,
+    maxWidth: '100%',
+    borderColor: 'transparent',
+    borderEndWidth: 1,
+    borderRadius: radius.control,
+    borderTopLeftRadius: radius.control,
+    borderTopRightRadius: radius.control,
+    borderBottomLeftRadius: radius.control,
+    borderBottomRightRadius: radius.control,
+  },
+  chosenSegment: { borderColor: palette.outline },
+  segmentLabel: { flexShrink: 1, marginVertical: space.xs, marginHorizontal: -space.sm },
 }));

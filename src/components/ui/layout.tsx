@@ -7,10 +7,10 @@ import {
   type ReactNode,
 } from 'react';
 import { type StyleProp, View, type ViewProps, type ViewStyle } from 'react-native';
-import { Divider } from 'react-native-paper';
+import { Card as PaperCard, Divider } from 'react-native-paper';
 
 import { themedStyles } from '../../theme/themedStyles';
-import { radius, space } from '../../theme/tokens';
+import { space } from '../../theme/tokens';
 import { Heading } from './Text';
 
 interface Props {
@@ -20,10 +20,12 @@ interface Props {
 export function Card({ title, children }: Props & { title?: string }): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.card, styles.padded]}>
-      {title ? <Heading>{title}</Heading> : null}
-      {children}
-    </View>
+    <PaperCard mode="contained" style={styles.card}>
+      <PaperCard.Content style={styles.padded}>
+        {title ? <Heading>{title}</Heading> : null}
+        {children}
+      </PaperCard.Content>
+    </PaperCard>
   );
 }
 
@@ -31,14 +33,16 @@ export function Card({ title, children }: Props & { title?: string }): ReactElem
 export function Rows({ children }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.card}>
-      {Children.toArray(children).map((row, index) => (
-        <Fragment key={isValidElement(row) ? row.key : index}>
-          {index > 0 && <Divider style={styles.divider} />}
-          {row}
-        </Fragment>
-      ))}
-    </View>
+    <PaperCard mode="contained" style={styles.card}>
+      <PaperCard.Content style={styles.flush}>
+        {Children.toArray(children).map((row, index) => (
+          <Fragment key={isValidElement(row) ? row.key : index}>
+            {index > 0 && <Divider style={styles.divider} />}
+            {row}
+          </Fragment>
+        ))}
+      </PaperCard.Content>
+    </PaperCard>
   );
 }
 
@@ -88,8 +92,9 @@ export function Stack({ children }: Props): ReactElement {
 }
 
 const useStyles = themedStyles((palette) => ({
-  card: { backgroundColor: palette.surface, borderRadius: radius.card, overflow: 'hidden' },
-  padded: { padding: space.lg, gap: space.sm },
+  card: { backgroundColor: palette.surface },
+  flush: { paddingHorizontal: 0, paddingVertical: 0 },
+  padded: { gap: space.sm },
   divider: { marginHorizontal: space.lg, height: 1 },
   section: { gap: space.sm, marginTop: space.xs },
   stack: { gap: 6 },

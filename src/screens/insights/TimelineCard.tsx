@@ -45,11 +45,23 @@ export function TimelineCard({ period }: { period: Period }): ReactElement {
         <Chart drawing={drawing} description={timelineAlternative(days)} />
       </View>
       <View style={styles.chooser}>
-        <IconButton filled icon="chevron-left" name="Day before" onPress={() => step(-1)} />
+        <IconButton
+          outlined
+          repeats
+          icon="chevron-left"
+          name="Day before"
+          onPress={() => step(-1)}
+        />
         <Text size="strong" style={styles.date}>
           {day ? weekdayDate(day.date) : 'Tap a day to see it'}
         </Text>
-        <IconButton filled icon="chevron-right" name="Day after" onPress={() => step(1)} />
+        <IconButton
+          outlined
+          repeats
+          icon="chevron-right"
+          name="Day after"
+          onPress={() => step(1)}
+        />
       </View>
       <View collapsable={false} aria-live="polite">
         {day && (
