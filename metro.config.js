@@ -10,10 +10,10 @@ config.transformer.getTransformOptions = async () => ({
 // Metro cannot shake these out of zod: translations, JSON Schema, serialising and its compiler.
 const UNUSED_ZOD = /\/(locales\/index|[a-z-]*json-schema[a-z-]*|(de)?serialize|compile)\.c?js$/;
 // Paper is given our icons, so it does not need its own 1.3 MB font.
-const PAPERS_ICON_FONT = '@expo/vector-icons/MaterialCommunityIcons';
+const PAPERS_ICON_FONT = /vector-icons\/(MaterialCommunityIcons|material-design-icons)$/;
 
 function isUnused(name, importer) {
-  if (name === PAPERS_ICON_FONT) return true;
+  if (PAPERS_ICON_FONT.test(name)) return true;
   return /[\\/]node_modules[\\/]zod[\\/]/.test(importer) && UNUSED_ZOD.test(name);
 }
 

@@ -15,7 +15,7 @@ function problemsIn(file, input) {
 
 test('lint forbids upward imports and network calls', () => {
   const source =
-    "import { save } from '../store/diaryStore';\nexport const leaks = [save, fetch, globalThis.WebSocket];\n";
+    "import { save } from '../../store/diaryStore';\nexport const leaks = [save, fetch, globalThis.WebSocket];\n";
   expect(problemsIn('src/domain/time/days.ts', source).map(({ ruleId }) => ruleId)).toEqual(
     expect.arrayContaining([
       'import/no-restricted-paths',
