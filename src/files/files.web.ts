@@ -3,6 +3,8 @@ import { getDocumentAsync } from 'expo-document-picker';
 import type { Files } from './types';
 
 const CHUNK_BYTES = 64 * 1024;
+/** Making a Blob waits on another process of the browser, so each one holds many chunks. */
+const BLOB_BYTES = 1024 * 1024;
 
 let frame: HTMLIFrameElement | undefined;
 
@@ -24,8 +26,11 @@ function print(html: string): Promise<void> {
 }
 
 async function* chunksOf(file: Blob): AsyncGenerator<Uint8Array> {
-  for (let start = 0; start < file.size; start += CHUNK_BYTES)
-    yield new Uint8Array(await file.slice(start, start + CHUNK_BYTES).arrayBuffer());
+  for (let blobStart = 0; blobStart < file.size; blobStart += BLOB_BYTES) {
+    const bytes = new Uint8Array(await file.slice(blobStart, blobStart + BLOB_BYTES).arrayBuffer());
+    for (let start = 0; start < bytes.length; start += CHUNK_BYTES)
+      yield bytes.subarray(start, start + CHUNK_BYTES);
+  }
 }
 
 let download: string | undefined;
@@ -39,16 +44,25 @@ export const files: Files = {
 
   startBackup(fileName) {
     // The browser keeps a Blob's bytes outside the page's memory.
-    const parts: Blob[] = [];
+    const blobs: Blob[] = [];
+    const waiting: Uint8Array<ArrayBuffer>[] = [];
+    let waitingBytes = 0;
     return {
-      append: (bytes) => void parts.push(new Blob([bytes])),
+      append(bytes) {
+        waiting.push(bytes);
+        waitingBytes += bytes.length;
+        if (waitingBytes < BLOB_BYTES) return;
+        blobs.push(new Blob(waiting.splice(0)));
+        waitingBytes = 0;
+      },
       async send() {
         files.sweep();
-        download = URL.createObjectURL(new Blob(parts, { type: 'application/json' }));
+        const file = new Blob([...blobs, ...waiting], { type: 'application/json' });
+        download = URL.createObjectURL(file);
         Object.assign(document.createElement('a'), { href: download, download: fileName }).click();
         return true;
       },
-      discard: () => void parts.splice(0),
+      discard: () => void blobs.splice(0),
     };
   },
 

@@ -34,6 +34,9 @@ const rankOf = (collection: ListCollection): number =>
   collection === 'gaps' ? 2 : isOwner(collection) ? 1 : 0;
 const WRITING_ORDER = [...LIST_COLLECTIONS].sort((a, b) => rankOf(a) - rankOf(b));
 
+/** Asked for together, so that the waits for the store overlap. */
+const DOCUMENTS_PER_READ = 6;
+
 class BackupWriter {
   readonly unread: Gap[] = [];
   private readonly references = new ReferenceTally();
@@ -85,13 +88,17 @@ class BackupWriter {
   }
 
   private async *stored(collection: Collection): AsyncGenerator<readonly Records[Collection][]> {
-    for (const name of this.documents) {
-      if (name.collection !== collection) continue;
-      const { records, faults } = await this.diary.peek(name);
-      if (faults.length) this.unread.push(gapFor(name));
-      yield records;
-      this.documentsRead += 1;
-      await this.pace(this.documentsRead / this.documents.length);
+    const names = this.documents.filter((name) => name.collection === collection);
+    while (names.length) {
+      const reads = names
+        .splice(0, DOCUMENTS_PER_READ)
+        .map(async (name) => ({ name, ...(await this.diary.peek(name)) }));
+      for (const { name, records, faults } of await Promise.all(reads)) {
+        if (faults.length) this.unread.push(gapFor(name));
+        yield records;
+        this.documentsRead += 1;
+        await this.pace(this.documentsRead / this.documents.length);
+      }
     }
   }
 
