@@ -12,7 +12,7 @@ import { backupMembers, isList } from './backupMembers';
 import type { CheckedBackup } from './checkBackup';
 import { slotFiller } from './doseSlots';
 import type { OnProgress } from './format';
-import { readRecord } from './readRecord';
+import { rereadRecords } from './readRecord';
 
 const BATCH_RECORDS = 2000;
 
@@ -27,14 +27,13 @@ export async function* batchesOf(
   const withSlot = slotFiller(smallCollections);
   const waiting: Records[Collection][] = [];
   for await (const members of backupMembers(source, onProgress)) {
-    for (const { key, value, isItem } of members) {
-      if (!isList(key) || factsOf(key).storedAs !== 'monthly') continue;
-      if (isItem) {
-        const record = readRecord(key, value, version);
+    for (const { key, value, continues } of members) {
+      if (!isList(key) || factsOf(key).storedAs !== 'monthly' || !Array.isArray(value)) continue;
+      for (const record of rereadRecords(key, value, version))
         waiting.push(key === 'doseEvents' ? withSlot(record as DoseEvent) : record);
-      }
-      const isReady = isItem ? waiting.length === BATCH_RECORDS : waiting.length > 0;
-      if (isReady) yield { collection: key, records: waiting.splice(0) };
+      const smallestBatch = continues ? BATCH_RECORDS : 1;
+      while (waiting.length >= smallestBatch)
+        yield { collection: key, records: waiting.splice(0, BATCH_RECORDS) };
     }
   }
 }

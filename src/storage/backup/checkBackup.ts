@@ -41,14 +41,13 @@ class FileCheck {
 
   constructor(private readonly version: number) {}
 
-  take({ key, value, isItem }: Member): void {
-    if (isItem) {
-      if (isList(key)) this.takeRecord(key, value);
-      return;
-    }
+  take({ key, value, continues }: Member): void {
+    const isRunOfItems = Array.isArray(value);
+    if (isRunOfItems && isList(key)) this.takeRecords(key, value);
+    if (continues) return;
     // Which of the two was meant cannot be known.
     if (isList(key) && this.topLevel.has(key)) refuse(`This backup has two “${key}” lists.`);
-    this.topLevel.set(key, value);
+    this.topLevel.set(key, isRunOfItems ? [] : value);
     this.keysInList.clear();
   }
 
@@ -65,7 +64,14 @@ class FileCheck {
     return { version: this.version, exportedAt, extent: this.extent, smallCollections };
   }
 
-  private takeRecord(collection: ListCollection, raw: unknown): void {
+  private takeRecords(collection: ListCollection, items: readonly unknown[]): void {
+    const records = items.map((raw) => this.checkRecord(collection, raw));
+    this.extent = mergeExtents(this.extent, extentOf(collection, records));
+    if (factsOf(collection).storedAs === 'monthly') return;
+    this.kept.set(collection, (this.kept.get(collection) ?? []).concat(records));
+  }
+
+  private checkRecord(collection: ListCollection, raw: unknown): Records[ListCollection] {
     const number = this.keysInList.size + 1;
     const record = checkAt(collection, number, () => {
       const read = readRecord(collection, raw, this.version);
@@ -76,12 +82,8 @@ class FileCheck {
       return read;
     });
     this.references.note(collection, record);
-    this.extent = mergeExtents(this.extent, extentOf(collection, [record]));
     if (collection === 'symptomEntries') this.ratings.note(record as SymptomEntry, number);
-    if (factsOf(collection).storedAs === 'monthly') return;
-    const records = this.kept.get(collection) ?? [];
-    records.push(record);
-    this.kept.set(collection, records);
+    return record;
   }
 
   private requireList(collection: ListCollection): void {

@@ -1,55 +1,52 @@
-// Turns the text of one large JSON object into its members, and its lists into their items.
-import { JSONParser, TokenizerError, TokenParserError } from '@streamparser/json';
-
+// Turns the text of one large JSON object into its members, with long lists in runs of items.
+import { isRawFields } from '../migrations';
+import { parseOrUndefined } from '../parts';
 import { BACKUP_FORMAT, refuse } from './format';
+import { type Segment, Segmenter } from './segments';
 
 export const NOT_A_BACKUP = 'This file is not a backup from this app.';
-const OPENING_CHARACTERS = 4096;
+const DAMAGED = 'This file is cut off or damaged: it is not complete, valid JSON.';
 
 export interface Member {
   key: string;
+  /** For a list, the next run of its items. */
   value: unknown;
-  /** One item of the list under `key`. The list itself follows its items, emptied. */
-  isItem: boolean;
+  /** More of this list follows. */
+  continues: boolean;
 }
 
-function refuseUnparsed(opening: string): never {
-  if (!opening) refuse('This file is empty.');
-  if (opening.startsWith('{') || opening.includes(`"${BACKUP_FORMAT}"`))
-    refuse('This file is cut off or damaged: it is not complete, valid JSON.');
-  refuse(NOT_A_BACKUP);
+function requireObjectStart(opening: string): void {
+  if (opening.startsWith('{')) return;
+  const isDamagedBackup = !opening.startsWith('[') && opening.includes(`"${BACKUP_FORMAT}"`);
+  refuse(isDamagedBackup ? DAMAGED : NOT_A_BACKUP);
+}
+
+const hasItems = (value: unknown): boolean => Array.isArray(value) && value.length > 0;
+
+function memberIn({ json, endsInList }: Segment, previous: Member | undefined): Member {
+  const parsed = parseOrUndefined(json);
+  if (!isRawFields(parsed)) refuse(DAMAGED);
+  const [entry] = Object.entries(parsed);
+  // A cut is at a comma, so nothing on one side of it means a stray comma.
+  if (!entry) refuse(DAMAGED);
+  const [key, value] = entry;
+  if ((endsInList || previous?.continues) && !hasItems(value)) refuse(DAMAGED);
+  return { key: previous?.continues ? previous.key : key, value, continues: endsInList };
 }
 
 /** Yields the members that each piece of text completes. Refuses text that is not whole JSON. */
 export async function* membersIn(pieces: AsyncIterable<string>): AsyncGenerator<Member[]> {
-  const parser = new JSONParser({
-    paths: ['$.*', '$.*.*'],
-    keepStack: false,
-    stringBufferSize: 64 * 1024,
-  });
-  const found: Member[] = [];
-  parser.onValue = ({ key, value, parent, stack }) => {
-    const listKey = stack[1]?.key;
-    if (stack.length === 1 && typeof key === 'string') {
-      found.push({ key, value, isItem: false });
-    } else if (typeof listKey === 'string' && Array.isArray(parent)) {
-      found.push({ key: listKey, value, isItem: true });
-      // Otherwise the parser would hold every item until the list ends.
-      parent.pop();
-    }
-  };
-
+  const segmenter = new Segmenter();
   let opening = '';
+  let previous: Member | undefined;
+  const read = (segment: Segment): Member => (previous = memberIn(segment, previous));
   for await (const text of pieces) {
-    if (opening.length < OPENING_CHARACTERS) opening = (opening + text).trimStart();
-    try {
-      parser.write(text);
-    } catch (error) {
-      if (error instanceof TokenizerError || error instanceof TokenParserError)
-        refuseUnparsed(opening);
-      throw error;
-    }
-    yield found.splice(0);
+    opening ||= text.trimStart();
+    if (opening) requireObjectStart(opening);
+    yield segmenter.add(text).map(read);
   }
-  if (!parser.isEnded) refuseUnparsed(opening);
+  if (!opening) refuse('This file is empty.');
+  const last = segmenter.finish();
+  const isEmptyObject = !previous && /^\s*\{\s*\}\s*$/.test(last.json);
+  if (!isEmptyObject) yield [read(last)];
 }

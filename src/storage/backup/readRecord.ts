@@ -1,21 +1,22 @@
 // One record of a file, as the current format has it.
 import { factsOf } from '../../domain/records/collections';
 import { checked } from '../../domain/records/fields';
-import { type Collection, type Records, schemaOf } from '../../domain/records/records';
+import {
+  type Collection,
+  type Records,
+  recordSchemas,
+  schemaOf,
+} from '../../domain/records/records';
 import { dateIn } from '../../domain/time/days';
-import { isRawFields, migrateRecord } from '../migrations';
+import { isRawFields, migrateRecord, type RawFields } from '../migrations';
 
 /** Other tools write a space for the T, or an offset without its colon. */
 export const inOneSpelling = (stamp: string): string =>
   stamp.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
 
-/** Tidies `raw` in place. Throws an InputError that names the field at fault. */
-export function readRecord<C extends Collection>(
-  collection: C,
-  raw: unknown,
-  version: number,
-): Records[C] {
-  if (!isRawFields(raw)) return checked(schemaOf(collection), raw);
+/** Tidies `raw` in place, and migrates it. */
+function inCurrentFormat(collection: Collection, raw: unknown, version: number): unknown {
+  if (!isRawFields(raw)) return raw;
   for (const field in raw) {
     if (raw[field] === null) delete raw[field];
   }
@@ -24,5 +25,31 @@ export function readRecord<C extends Collection>(
     if (typeof value === 'string') raw[field] = inOneSpelling(value);
   }
   if (collection === 'symptomEntries' && typeof raw.at === 'string') raw.date ??= dateIn(raw.at);
-  return checked(schemaOf(collection), migrateRecord(collection, raw, version));
+  return migrateRecord(collection, raw, version);
+}
+
+/** Throws an InputError that names the field at fault. */
+export const readRecord = <C extends Collection>(
+  collection: C,
+  raw: unknown,
+  version: number,
+): Records[C] => checked(schemaOf(collection), inCurrentFormat(collection, raw, version));
+
+/**
+ * What `readRecord` gave for these items, without checking them again. Only for monthly
+ * collections: their records are flat, so a schema's one change is to drop unknown fields.
+ */
+export function rereadRecords<C extends Collection>(
+  collection: C,
+  items: readonly unknown[],
+  version: number,
+): Records[C][] {
+  const knownFields = new Set(Object.keys(recordSchemas[collection].shape));
+  return items.map((raw) => {
+    const record = inCurrentFormat(collection, raw, version) as RawFields;
+    for (const field in record) {
+      if (!knownFields.has(field)) delete record[field];
+    }
+    return record as Records[C];
+  });
 }

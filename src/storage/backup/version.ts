@@ -8,9 +8,9 @@ export async function readVersion(source: BackupSource, onProgress?: OnProgress)
   let format: unknown;
   let version: unknown;
   for await (const members of membersIn(fileText(source, onProgress))) {
-    for (const { key, value, isItem } of members) {
-      if (key === 'format' && !isItem) format = value;
-      if (key === 'version' && !isItem) version = value;
+    for (const { key, value } of members) {
+      if (key === 'format') format = value;
+      if (key === 'version') version = value;
     }
     if (format !== undefined && version !== undefined) break;
   }
