@@ -85,6 +85,7 @@ module.exports = defineConfig([
     files: ['**/*.ts', '**/*.tsx'],
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
+      'id-denylist': ['error', 'own'],
       '@typescript-eslint/explicit-module-boundary-types': 'error',
     },
   },
@@ -125,6 +126,27 @@ module.exports = defineConfig([
         {
           selector: 'VariableDeclarator[id.type="ArrayPattern"][init.type="ArrayExpression"]',
           message: 'Write one declaration a line.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/screens/**', 'src/components/**', 'src/navigation/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '/(store/diaryStore$|storage/)',
+              message: 'Read through useDiary or useMonths, and write with a named action.',
+            },
+            {
+              regex: '/records/edits$',
+              allowImportNames: ['freshId'],
+              message: 'Edits are built by a named action in the store.',
+            },
+          ],
         },
       ],
     },

@@ -25,6 +25,18 @@ test('lint forbids upward imports and network calls', () => {
   );
 });
 
+test('lint keeps a screen from building edits or reading months that may not be loaded', () => {
+  const source = [
+    "import { freshId, put } from '../../domain/records/edits';",
+    "import { diaryStore } from '../../store/diaryStore';",
+    'export const used = [freshId, put, diaryStore];',
+  ].join('\n');
+  const refusedLines = problemsIn('src/screens/goals/GoalForm.tsx', source)
+    .filter(({ ruleId }) => ruleId === 'no-restricted-imports')
+    .map(({ line }) => line);
+  expect(refusedLines).toEqual([1, 2]);
+});
+
 test('lint refuses a View that Fabric would flatten, or would flatten only sometimes', () => {
   const flattened = [
     '<View role="radiogroup" />',

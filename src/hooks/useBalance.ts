@@ -1,4 +1,3 @@
-import type { Diary } from '../domain/records/records';
 import { balanceOn, type SpoonBalance } from '../domain/spoons/spoons';
 import type { DateKey } from '../domain/time/days';
 import { useMonths } from './useMonths';
@@ -9,4 +8,4 @@ const SOURCES = [...REMAINDER_SOURCES, 'plans'] as const;
 
 /** Any day's spoons. Null until its month has loaded. */
 export const useBalance = (date: DateKey): SpoonBalance | null =>
-  useMonths(SOURCES, { from: date, to: date }, (diary) => balanceOn(diary as Diary, date));
+  useMonths(SOURCES, { from: date, to: date }, (diary) => balanceOn(diary, date));

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { ProgressBar } from 'react-native-paper';
+import { Progress } from '../ui/Progress';
 
 import { type Extent } from '../../domain/records/extent';
 import type { Gap } from '../../domain/records/records';
@@ -41,7 +41,7 @@ export function RestoreButton(): ReactElement {
   return (
     <Stack>
       <Button label={label} aria-busy={form.busy} onPress={() => form.submit(restore)} />
-      {progress && <ProgressBar aria-label={progress.step} animatedValue={progress.share} />}
+      {progress && <Progress name={progress.step} share={progress.share} />}
       <FieldError message={form.errors.file} />
     </Stack>
   );

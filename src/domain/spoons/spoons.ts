@@ -5,6 +5,7 @@ import { replacementEdits } from '../records/replacement';
 import { type DateKey, shiftDate } from '../time/days';
 
 type Budgets = Pick<Diary, 'settings' | 'pastDefaultBudgets' | 'dayBudgets'>;
+type SpoonRecords = Budgets & Pick<Diary, 'activityEntries' | 'plans'>;
 
 export interface SpoonBalance {
   budget: number;
@@ -29,7 +30,7 @@ export const budgetOn = (diary: Budgets, date: DateKey): number =>
 const costOn = (items: readonly { date: DateKey; cost: number }[], date: DateKey): number =>
   sum(items.filter((item) => item.date === date).map((item) => item.cost));
 
-export function balanceOn(diary: Diary, date: DateKey): SpoonBalance {
+export function balanceOn(diary: SpoonRecords, date: DateKey): SpoonBalance {
   const budget = budgetOn(diary, date);
   const used = costOn(diary.activityEntries, date);
   return { budget, used, planned: costOn(diary.plans, date), remaining: budget - used };

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { Platform } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
+import { Progress } from '../../components/ui/Progress';
 
 import { offerPutBack } from '../../components/diary/replaceQuestions';
 import { RestoreButton } from '../../components/diary/RestoreButton';
@@ -66,7 +66,7 @@ export function BackupSection(): ReactElement {
           />
         )}
         {progress !== null && (
-          <ProgressBar aria-label="Preparing the backup" animatedValue={progress} />
+          <Progress name="Preparing the backup" share={progress} />
         )}
         {preparedAt && <Hint>{`Last prepared ${stampText(preparedAt)}`}</Hint>}
         <RestoreButton />
