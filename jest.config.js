@@ -18,6 +18,8 @@ const project = (displayName, folders, timeZone, rest) => ({
 const phone = (platform) =>
   project(platform, ['flows', 'screens'], 'Europe/London', {
     preset: `jest-expo/${platform}`,
+    // The patched source that a phone's bundle is built from.
+    moduleNameMapper: { '^react-native-paper$': 'react-native-paper/src/index.tsx' },
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/__tests__/support/mocks.js'],
   });
 
