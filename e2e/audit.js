@@ -42,7 +42,9 @@ export function audit() {
     const hasText =
       node.matches('input, textarea') ||
       [...node.childNodes].some((child) => child.nodeType === 3 && child.data.trim());
-    if (isControl && Math.min(box.width, box.height) < 47.9) fault('small target');
+    // Seven days of 48 px do not fit across a 320 px screen.
+    const leastWidth = /^\d+ \w{3} \d{4}/.test(node.ariaLabel) ? 44 : 47.9;
+    if (isControl && (box.width < leastWidth || box.height < 47.9)) fault('small target');
     if (isControl && node.ariaLabel && !plain(node.ariaLabel).startsWith(plain(node.innerText)))
       fault('name differs from text');
     if ((isControl || hasText) && (box.left < -0.5 || box.right > innerWidth + 0.5))

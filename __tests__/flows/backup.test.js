@@ -54,6 +54,7 @@ const EVERYTHING = {
   },
   pastDefaultBudgets: { until: date, budget: 9 },
   dayBudgets: { date, budget: 3 },
+  dayNotes: { date, tooUnwell: true, roughTotal: 5 },
   activityTypes: {
     id: 'a',
     name: '散歩',
@@ -63,7 +64,15 @@ const EVERYTHING = {
     hidden: true,
     favourite: true,
   },
-  activityEntries: { id: 'ae', typeId: 'a', date, time: at, cost: 2, note: 'One\nTwo 😴' },
+  activityEntries: {
+    id: 'ae',
+    typeId: 'a',
+    date,
+    time: at,
+    untimed: true,
+    cost: 2,
+    note: 'One\nTwo 😴',
+  },
   plans: { id: 'p', typeId: 'a', date, cost: 2 },
   symptomTypes: {
     id: 's',
@@ -74,7 +83,16 @@ const EVERYTHING = {
     builtIn: true,
     hidden: true,
   },
-  symptomEntries: { id: 'se', typeId: 's', date: '2027-01-04', at, value: 4, note: 'N' },
+  symptomEntries: {
+    id: 'se',
+    typeId: 's',
+    date: '2027-01-04',
+    at,
+    untimed: true,
+    posture: 'lying',
+    value: 4,
+    note: 'N',
+  },
   crashes: {
     id: 'c',
     start: at,

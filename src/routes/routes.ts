@@ -17,6 +17,7 @@ import type {
   SymptomEntry,
   SymptomType,
 } from '../domain/records/records';
+import type { DateKey } from '../domain/time/days';
 import { hideToast } from '../store/toast';
 
 export type Destination =
@@ -36,7 +37,8 @@ export type Destination =
 export type DrawerRoutes = Record<Destination, undefined>;
 
 export type PushedRoutes = {
-  ActivityPicker: object;
+  /** With no date, today. */
+  ActivityPicker: { date?: DateKey };
   Favourites: object;
   ActivityEntryForm: { entry: ActivityEntry };
   SymptomEntryForm: { entry: SymptomEntry };
@@ -44,7 +46,7 @@ export type PushedRoutes = {
   SymptomTypeForm: { type?: SymptomType };
   CrashForm: { crash?: Crash };
   CrashDetail: { id: string };
-  SleepForm: { sleep?: SleepEntry; last?: SleepEntry };
+  SleepForm: { sleep?: SleepEntry; last?: SleepEntry; wakeDate?: DateKey };
   MedicationForm: { medication?: Medication };
   DoseHistory: object;
   JournalEditor: { entry?: JournalEntry };

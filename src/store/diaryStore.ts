@@ -66,10 +66,19 @@ export function storage(): DiaryStorage {
   return openedStorage;
 }
 
+const SHOWN_ON_TODAY = [
+  'activityEntries',
+  'plans',
+  'dayBudgets',
+  'dayNotes',
+  'symptomEntries',
+  'sleepEntries',
+] as const;
+
 /** What Today and the reminders need, however long the diary is. */
 const documentsAround = (date: DateKey): DocumentName[] => [
   ...WHOLE_DOCUMENTS,
-  ...documentsFor(['activityEntries', 'plans', 'dayBudgets'], rangeAround(date, 1, 0)),
+  ...documentsFor(SHOWN_ON_TODAY, rangeAround(date, 1, 0)),
   ...documentsFor(['goalProgress'], rangeAround(date, 7, 0)),
   ...documentsFor(['doseEvents'], rangeAround(date, LAST_TAKEN_DAYS, 2)),
 ];

@@ -71,6 +71,17 @@ const FACTS: { [C in Collection]: CollectionFacts<Records[C]> } = {
     stampFields: [],
     refersTo: {},
   },
+  dayNotes: {
+    name: 'rough totals and days marked too unwell',
+    keyOf: byDate,
+    dateOf: byDate,
+    storedAs: 'monthly',
+    isContent: always,
+    feedsFigures: true,
+    requiredInBackup: false,
+    stampFields: [],
+    refersTo: {},
+  },
   activityTypes: {
     name: 'the activity library',
     keyOf: byId,

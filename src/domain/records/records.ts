@@ -18,6 +18,8 @@ import { budget, type Settings, settingsSchema } from './settings';
 
 export const COST = { min: 0, max: 10 };
 export const BPM = { min: 20, max: 250 };
+export const ROUGH_TOTAL = { min: 0, max: 99 };
+export const POSTURES = ['lying', 'sitting', 'standing'] as const;
 export const JOURNAL_LIMIT = 10_000;
 /** A draft may run past the entry's limit, so that pasted text can be shortened later. */
 const DRAFT_LIMIT = 80_000;
@@ -40,6 +42,8 @@ const name = filledText(60, 'Enter a name.');
 const note = z.optional(text(1000));
 const cost = whole(COST.min, COST.max);
 export const scale = whole(0, 10);
+/** No time was given, and the stored one only stands for its day. */
+const untimed = z.optional(flag);
 const journalKind = oneOf(['journal', 'gratitude']);
 
 const schedule = {
@@ -75,6 +79,11 @@ export const recordSchemas = {
   settings: z.extend(settingsSchema, { clockDoubt: z.optional(clockDoubt) }),
   pastDefaultBudgets: pastDefaultBudget,
   dayBudgets: record({ date, budget }),
+  dayNotes: record({
+    date,
+    tooUnwell: z.optional(flag),
+    roughTotal: z.optional(whole(ROUGH_TOTAL.min, ROUGH_TOTAL.max)),
+  }),
   activityTypes: record({
     id,
     name,
@@ -84,7 +93,7 @@ export const recordSchemas = {
     hidden: flag,
     favourite: z.optional(flag),
   }),
-  activityEntries: record({ id, typeId: id, date, time: stamp, cost, note }),
+  activityEntries: record({ id, typeId: id, date, time: stamp, untimed, cost, note }),
   plans: record({ id, typeId: id, date, cost }),
   symptomTypes: record({
     id,
@@ -95,7 +104,16 @@ export const recordSchemas = {
     builtIn: flag,
     hidden: flag,
   }),
-  symptomEntries: record({ id, typeId: id, date, at: stamp, value: whole(0, BPM.max), note }),
+  symptomEntries: record({
+    id,
+    typeId: id,
+    date,
+    at: stamp,
+    untimed,
+    value: whole(0, BPM.max),
+    posture: z.optional(oneOf(POSTURES)),
+    note,
+  }),
   crashes: record({
     id,
     start: stamp,
@@ -192,6 +210,8 @@ export const recordsOf = <C extends Collection>(diary: Diary, collection: C): Re
 export const blankDiary = (settings: Settings): Diary =>
   ({ settings, ...Object.fromEntries(LIST_COLLECTIONS.map((list) => [list, []])) }) as Diary;
 
+export type DayNote = Records['dayNotes'];
+export type Posture = (typeof POSTURES)[number];
 export type ActivityType = Records['activityTypes'];
 export type ActivityEntry = Records['activityEntries'];
 export type Plan = Records['plans'];

@@ -5,11 +5,15 @@ import { replacementEdits } from '../records/replacement';
 import { type DateKey, shiftDate } from '../time/days';
 
 type Budgets = Pick<Diary, 'settings' | 'pastDefaultBudgets' | 'dayBudgets'>;
-type SpoonRecords = Budgets & Pick<Diary, 'activityEntries' | 'plans'>;
+type SpoonRecords = Budgets & Pick<Diary, 'activityEntries' | 'dayNotes' | 'plans'>;
 
 export interface SpoonBalance {
   budget: number;
   used: number;
+  /** `used` is a rough total that the user gave. */
+  isRough: boolean;
+  /** False when `used` is 0 only because nothing was logged. */
+  isLogged: boolean;
   /** Set aside for later, and not spent. */
   planned: number;
   remaining: number;
@@ -30,10 +34,37 @@ export const budgetOn = (diary: Budgets, date: DateKey): number =>
 const costOn = (items: readonly { date: DateKey; cost: number }[], date: DateKey): number =>
   sum(items.filter((item) => item.date === date).map((item) => item.cost));
 
+export interface SpoonsUsed {
+  used: number;
+  isRough: boolean;
+}
+
+/** A rough total stands for a day unless its entries add up to more. Null if it has neither. */
+export function spoonsUsed(
+  entries: readonly ActivityEntry[],
+  roughTotal: number | undefined,
+): SpoonsUsed | null {
+  const logged = sum(entries.map((entry) => entry.cost));
+  if (roughTotal !== undefined && roughTotal >= logged) return { used: roughTotal, isRough: true };
+  return entries.length ? { used: logged, isRough: false } : null;
+}
+
 export function balanceOn(diary: SpoonRecords, date: DateKey): SpoonBalance {
+  const isOnDate = (record: { date: DateKey }): boolean => record.date === date;
   const budget = budgetOn(diary, date);
-  const used = costOn(diary.activityEntries, date);
-  return { budget, used, planned: costOn(diary.plans, date), remaining: budget - used };
+  const spent = spoonsUsed(
+    diary.activityEntries.filter(isOnDate),
+    diary.dayNotes.find(isOnDate)?.roughTotal,
+  );
+  const used = spent?.used ?? 0;
+  return {
+    budget,
+    used,
+    isRough: spent?.isRough ?? false,
+    isLogged: spent !== null,
+    planned: costOn(diary.plans, date),
+    remaining: budget - used,
+  };
 }
 
 /** A quarter of the budget or less. */

@@ -1,3 +1,5 @@
+import { addMonths } from 'date-fns/addMonths';
+import { endOfMonth } from 'date-fns/endOfMonth';
 import { format } from 'date-fns/format';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
@@ -87,6 +89,26 @@ export function datesOf(range: DateRange): DateKey[] {
   return Array.from({ length: lengthOf(range) }, (_, index) => dateFromDayNumber(first + index));
 }
 
+/** Every date of `2027-01`. */
+export const rangeOfMonth = (month: string): DateRange => ({
+  from: `${month}-01`,
+  to: dateAt(endOfMonth(noonOn(`${month}-01`)).getTime()),
+});
+
+export const shiftMonth = (month: string, months: number): string =>
+  monthIn(dateAt(addMonths(noonOn(`${month}-01`), months).getTime()));
+
+/** Rows of seven from Monday, as on a calendar. Places outside the range are null. */
+export function calendarRows(range: DateRange): (DateKey | null)[][] {
+  const firstMonday = shiftDate(range.from, 1 - weekdayOf(range.from));
+  const rowCount = Math.ceil(lengthOf({ from: firstMonday, to: range.to }) / 7);
+  return Array.from({ length: rowCount }, (_, row) =>
+    datesOf(rangeAround(shiftDate(firstMonday, row * 7), 0, 6)).map((date) =>
+      isWithin(date, range) ? date : null,
+    ),
+  );
+}
+
 /** The diary's day at a moment, for someone whose day starts at `dayStartsAt`. */
 export function diaryDayAt(moment: number, dayStartsAt: Clock): DateKey {
   const stamp = stampAt(moment);
@@ -96,6 +118,9 @@ export function diaryDayAt(moment: number, dayStartsAt: Clock): DateKey {
 /** The moment of a clock time in a diary day: its small hours fall on the next calendar date. */
 export const momentInDiaryDay = (day: DateKey, clock: Clock, dayStartsAt: Clock): number =>
   momentOf(clock < dayStartsAt ? shiftDate(day, 1) : day, clock);
+
+/** Stands for a diary day in an entry with no time. Noon is in that day wherever it starts. */
+export const stampForDay = (day: DateKey): Stamp => stampAt(noonOn(day));
 
 /** Sorts by real time. Of two equal stamps, the one added later comes first. */
 export const newestFirst = <T>(records: readonly T[], stampOf: (record: T) => Stamp): T[] =>
