@@ -3,9 +3,10 @@ import { answerEdits } from '../../src/domain/medications/doseAnswers';
 import { nextDoses } from '../../src/domain/medications/doseDay';
 import { dosesIn } from '../../src/domain/medications/doses';
 import { medicationEdits } from '../../src/domain/medications/medications';
+import { gapsIn } from '../../src/domain/records/gaps';
 import { planReminders } from '../../src/domain/reminders/reminderPlan';
 import { reportHtml } from '../../src/report/reportHtml';
-import { lostRecordsText } from '../../src/wording/losses';
+import { gapNotice, lostRecordsText } from '../../src/wording/losses';
 import { at, diaryWith, edited, medicationDraft } from '../support/diaries';
 
 const lostDoses = (...months) => months.map((month) => ({ collection: 'doseEvents', month }));
@@ -24,9 +25,40 @@ test.each([
     'goal counts',
     [{ collection: 'goalProgress', month: '2026-12' }, { collection: 'goalProgress' }],
   ],
+  [
+    'doses from January, February, March, April, May and June 2026',
+    lostDoses(...[1, 2, 3, 4, 5, 6].map((month) => `2026-0${month}`)),
+  ],
+  [
+    'crashes, sleep, and goals',
+    ['crashes', 'sleepEntries', 'goals'].map((collection) => ({ collection })),
+  ],
+  ['', []],
   ['other records', [{ collection: 'notKnown' }]],
 ])('each kind and month is named once: %s', (text, gaps) => {
   expect(lostRecordsText(gaps)).toBe(text);
+});
+
+test('a list is told only of losses in its own collections and dates', () => {
+  const gaps = [...lostDoses('2026-11', '2026-12'), { collection: 'goals' }];
+  const december = { from: '2026-12-31', to: '2027-01-02' };
+  expect(gapsIn(gaps, ['doseEvents', 'crashes'], december)).toEqual(lostDoses('2026-12'));
+  expect(gapsIn(gaps, ['doseEvents'])).toEqual(lostDoses('2026-11', '2026-12'));
+});
+
+test.each([
+  [' from January, February and March 2026', lostDoses('2026-01', '2026-02', '2026-03')],
+  ['', lostDoses('2026-01', '2026-02', '2026-03', '2026-04')],
+  ['', [...lostDoses('2026-01'), { collection: 'crashes' }]],
+  ['', [{ collection: 'notKnown' }]],
+])('figures name up to three lost months, if nothing else was lost: "%s"', (which, gaps) => {
+  expect(gapNotice(gaps, { from: '2026-01-01', to: '2026-12-31' })).toBe(
+    `Some records${which} could not be read, so these figures may be incomplete.`,
+  );
+});
+
+test('lost goals put no warning on figures', () => {
+  expect(gapNotice([{ collection: 'goals' }], { from: '2026-01-01', to: '2026-12-31' })).toBeNull();
 });
 
 describe('a month of lost doses', () => {
@@ -58,6 +90,14 @@ describe('a month of lost doses', () => {
     const november = adherenceOf(dosesIn(damaged(), { ...RANGE, to: '2026-11-30' }, NOW));
     expect(november).toEqual({ taken: 8, skipped: 0, missed: 4, percent: 67 });
     expect(adherenceOf(dosesIn(damaged(), RANGE, NOW))).toEqual(november);
+  });
+
+  test('reads as unknown, not as missed', () => {
+    const day = { from: '2026-12-10', to: '2026-12-10' };
+    expect(dosesIn(damaged(), day, NOW).map(({ status }) => status)).toEqual([
+      'unknown',
+      'unknown',
+    ]);
   });
 
   test('is left out of the printed figure, which says so', () => {
