@@ -1,7 +1,7 @@
 // Changes to what is kept as a history: the usual budget, and medication schedules.
 import type { Edit } from '../domain/records/edits';
 import type { Diary } from '../domain/records/records';
-import { MONTHLY_COLLECTIONS } from '../domain/time/clockEvidence';
+import { CLOCK_WITNESSES } from '../domain/time/clockEvidence';
 import { clockRepairEdits } from '../domain/time/wrongClock';
 import { change, type Moment, monthsWith, type Undo } from './diaryStore';
 
@@ -10,7 +10,7 @@ export const changeHistory = (
   edit: (diary: Diary, moment: Moment) => readonly Edit[],
 ): Promise<Undo> =>
   change((diary, moment) => {
-    const reading = { ...moment, months: monthsWith(MONTHLY_COLLECTIONS) };
+    const reading = { ...moment, months: monthsWith(CLOCK_WITNESSES) };
     return clockRepairEdits(diary, reading, (repaired) => edit(repaired, moment));
   });
 

@@ -69,6 +69,7 @@ export function storage(): DiaryStorage {
 const SHOWN_ON_TODAY = [
   'activityEntries',
   'plans',
+  'clearedRepeats',
   'dayBudgets',
   'dayNotes',
   'symptomEntries',

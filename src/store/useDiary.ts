@@ -10,6 +10,7 @@ export const SMALL_COLLECTIONS = [
   'settings',
   'pastDefaultBudgets',
   'activityTypes',
+  'repeatingPlans',
   'symptomTypes',
   'crashes',
   'medications',

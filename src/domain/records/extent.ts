@@ -5,7 +5,7 @@ import type { Collection, Records } from './records';
 
 export interface Extent {
   entries: number;
-  /** Null when no entry has a date. */
+  /** When the diary was kept, which plans and budgets do not show. Null if no entry does. */
   range: DateRange | null;
 }
 
@@ -15,9 +15,9 @@ export function extentOf<C extends Collection>(
   collection: C,
   records: readonly Records[C][],
 ): Extent {
-  const { isContent, dateOf } = factsOf(collection);
+  const { isContent, dateOf, canBeAhead } = factsOf(collection);
   const content = records.filter(isContent);
-  const dates = content.flatMap((record) => dateOf(record) ?? []).sort();
+  const dates = canBeAhead ? [] : content.flatMap((record) => dateOf(record) ?? []).sort();
   const first = dates[0];
   const last = dates.at(-1);
   const range = first && last ? { from: dateIn(first), to: dateIn(last) } : null;

@@ -94,7 +94,20 @@ export const recordSchemas = {
     favourite: z.optional(flag),
   }),
   activityEntries: record({ id, typeId: id, date, time: stamp, untimed, cost, note }),
-  plans: record({ id, typeId: id, date, cost }),
+  plans: record({ id, typeId: id, date, cost, note }),
+  /** A change ends one record and starts another in the same series, so past days stay as they were. */
+  repeatingPlans: record({
+    id,
+    seriesId: id,
+    typeId: id,
+    cost,
+    note,
+    weekdays: listOf(whole(1, 7), 7).check(z.minLength(1, 'Choose at least one day.')),
+    from: date,
+    until: z.optional(date),
+  }),
+  /** One day of a repeat that was done, moved or removed. */
+  clearedRepeats: record({ seriesId: id, typeId: id, date }),
   symptomTypes: record({
     id,
     key: z.optional(oneOf(SYMPTOM_KEYS)),
@@ -215,6 +228,7 @@ export type Posture = (typeof POSTURES)[number];
 export type ActivityType = Records['activityTypes'];
 export type ActivityEntry = Records['activityEntries'];
 export type Plan = Records['plans'];
+export type RepeatingPlan = Records['repeatingPlans'];
 export type SymptomType = Records['symptomTypes'];
 export type SymptomKey = (typeof SYMPTOM_KEYS)[number];
 export type SymptomEntry = Records['symptomEntries'];

@@ -3,9 +3,10 @@ import { type Edit, put } from '../records/edits';
 import type { ActivityEntry, Diary } from '../records/records';
 import { replacementEdits } from '../records/replacement';
 import { type DateKey, shiftDate } from '../time/days';
+import { type PlanRecords, plansOn } from './plans';
 
 type Budgets = Pick<Diary, 'settings' | 'pastDefaultBudgets' | 'dayBudgets'>;
-type SpoonRecords = Budgets & Pick<Diary, 'activityEntries' | 'dayNotes' | 'plans'>;
+type SpoonRecords = Budgets & PlanRecords & Pick<Diary, 'activityEntries' | 'dayNotes'>;
 
 export interface SpoonBalance {
   budget: number;
@@ -31,8 +32,8 @@ export function defaultBudgetOn(diary: Budgets, date: DateKey): number {
 export const budgetOn = (diary: Budgets, date: DateKey): number =>
   diary.dayBudgets.find((day) => day.date === date)?.budget ?? defaultBudgetOn(diary, date);
 
-const costOn = (items: readonly { date: DateKey; cost: number }[], date: DateKey): number =>
-  sum(items.filter((item) => item.date === date).map((item) => item.cost));
+export const totalCost = (items: readonly { cost: number }[]): number =>
+  sum(items.map((item) => item.cost));
 
 export interface SpoonsUsed {
   used: number;
@@ -44,7 +45,7 @@ export function spoonsUsed(
   entries: readonly ActivityEntry[],
   roughTotal: number | undefined,
 ): SpoonsUsed | null {
-  const logged = sum(entries.map((entry) => entry.cost));
+  const logged = totalCost(entries);
   if (roughTotal !== undefined && roughTotal >= logged) return { used: roughTotal, isRough: true };
   return entries.length ? { used: logged, isRough: false } : null;
 }
@@ -62,7 +63,7 @@ export function balanceOn(diary: SpoonRecords, date: DateKey): SpoonBalance {
     used,
     isRough: spent?.isRough ?? false,
     isLogged: spent !== null,
-    planned: costOn(diary.plans, date),
+    planned: totalCost(plansOn(diary, date)),
     remaining: budget - used,
   };
 }
@@ -79,7 +80,9 @@ export function overspendWarning(
   if (!diary.settings.warnNegative || entry.date !== today) return null;
   const before = diary.activityEntries.find((other) => other.id === entry.id);
   const added = entry.cost - (before?.date === today ? before.cost : 0);
-  const left = balanceOn(diary, today).remaining - added;
+  // A rough total may already cover the entry, so the day is added up afresh.
+  const activityEntries = [...diary.activityEntries.filter((other) => other !== before), entry];
+  const left = balanceOn({ ...diary, activityEntries }, today).remaining;
   return added > 0 && left < 0 ? left : null;
 }
 

@@ -8,8 +8,9 @@ import { dateIn, type DateKey, dayNumber, shiftDate } from './days';
 export const TRAVEL_DAYS = 2;
 const QUIET_DAYS = 62;
 
-export const MONTHLY_COLLECTIONS = COLLECTIONS.filter(
-  (collection) => factsOf(collection).storedAs === 'monthly',
+/** The monthly collections whose records are dated no later than the clock that made them. */
+export const CLOCK_WITNESSES = COLLECTIONS.filter(
+  (collection) => factsOf(collection).storedAs === 'monthly' && !factsOf(collection).canBeAhead,
 );
 
 export const isBeyondTravel = (date: DateKey, today: DateKey): boolean =>
@@ -31,7 +32,7 @@ function datesSeen(diary: Diary, months: readonly string[], today: DateKey): Dat
     ...stamps.map(dateIn),
     ...diary.pastDefaultBudgets.map(({ until }) => shiftDate(until, 1)),
     ...months.map((month) => `${month}-01`),
-    ...MONTHLY_COLLECTIONS.flatMap((collection) => datesAfter(diary, collection, today)),
+    ...CLOCK_WITNESSES.flatMap((collection) => datesAfter(diary, collection, today)),
   ]).sort();
 }
 

@@ -31,7 +31,7 @@ export interface ClockReading {
   now: number;
   /** The diary's day. */
   today: DateKey;
-  /** Every month that holds records, loaded or not. */
+  /** Every month that holds records of the past, loaded or not. */
   months: readonly string[];
 }
 

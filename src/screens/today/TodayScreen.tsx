@@ -11,10 +11,10 @@ import { REMAINDER_SOURCES } from '../../hooks/useBalance';
 import { useGoalProgress } from '../../hooks/useGoalProgress';
 import { useDiary } from '../../store/useDiary';
 import { CrashCard } from './CrashCard';
+import { DayActivities } from './DayActivities';
 import { FavouriteButtons } from './FavouriteButtons';
 import { NextDoses } from './NextDoses';
 import { SpoonCard } from './SpoonCard';
-import { TodaysActivities } from './TodaysActivities';
 
 /** These sections are left out when they are empty, so their losses are told here. */
 const SECTION_SOURCES = ['crashes', 'medications', 'doseEvents', 'goals', 'goalProgress'] as const;
@@ -48,6 +48,7 @@ function ActiveGoals(): ReactElement | null {
 }
 
 export function TodayScreen(): ReactElement {
+  const today = useDiary((state) => state.today);
   return (
     <Screen title="Today">
       <SpoonCard />
@@ -59,7 +60,7 @@ export function TodayScreen(): ReactElement {
       <CrashCard />
       <AfterFirstFrame>
         <NextDoses />
-        <TodaysActivities />
+        <DayActivities date={today} />
         <ActiveGoals />
       </AfterFirstFrame>
     </Screen>

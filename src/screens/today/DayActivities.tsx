@@ -9,7 +9,7 @@ import { Row } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
 import { nameFinder } from '../../domain/records/libraries';
 import type { ActivityEntry, Plan } from '../../domain/records/records';
-import { newestFirst } from '../../domain/time/days';
+import { type DateKey, newestFirst } from '../../domain/time/days';
 import { useMonths } from '../../hooks/useMonths';
 import { open } from '../../routes/routes';
 import { removePlan } from '../../store/spoons';
@@ -73,8 +73,7 @@ const Entries = memo(function Entries({ entries, plans }: EntriesProps): ReactEl
   );
 });
 
-export function TodaysActivities(): ReactElement {
-  const today = useDiary((state) => state.today);
+export function DayActivities({ date: today }: { date: DateKey }): ReactElement {
   const range = { from: today, to: today };
   const isToday = ({ date }: ActivityEntry | Plan): boolean => date === today;
   const entries = useMonths(SOURCES, range, (diary) => diary.activityEntries.filter(isToday));
