@@ -15,9 +15,10 @@ import {
 } from '../../src/domain/time/days';
 import { followClock } from '../../src/store/clock';
 import { change } from '../../src/store/diaryStore';
-import { logSymptom } from '../../src/store/entries';
+import { rateSymptom } from '../../src/store/entries';
 import { saveMedication } from '../../src/store/medications';
 import { setDefaultBudget } from '../../src/store/settings';
+import { rightNow } from '../../src/store/useDiary';
 import { at, medicationDraft, SEEDED, symptomType } from '../support/diaries';
 import { install, launch, state, stored } from '../support/running';
 
@@ -69,7 +70,7 @@ describe('with the clock a year back', () => {
     await install('2025-01-06 07:00');
     await edit();
     await openAt('2026-12-20 07:00');
-    await logSymptom(symptomType('fatigue'), 5);
+    await rateSymptom(symptomType('fatigue'), { date: rightNow().today, value: 5 });
     await openAt('2026-01-06 07:00');
     await edit(changes);
     expect(doses('2026-01-06')).toEqual(today);
@@ -140,7 +141,7 @@ test('the longest flight westward is not taken for a wrong clock', async () => {
   await openAt('2027-01-07 00:30');
   await edit();
   await setDefaultBudget(8);
-  await logSymptom(symptomType('fatigue'), 5);
+  await rateSymptom(symptomType('fatigue'), { date: rightNow().today, value: 5 });
   setTimeZone('Pacific/Pago_Pago');
   expect(await openAt(Date.now() + MINUTE)).toEqual([]);
   expect(dateAt(Date.now())).toBe('2027-01-05');
@@ -203,7 +204,7 @@ describe('random edits and jumps', () => {
           today = shiftDate(today, daysLater);
           const moment = momentOf(today, clock);
           await openAt(moment);
-          await logSymptom(symptomType('fatigue'), 5);
+          await rateSymptom(symptomType('fatigue'), { date: rightNow().today, value: 5 });
           for (const error of errors) {
             await openAt(moment + error);
             for (const { id, budget, ...changes } of actions) {

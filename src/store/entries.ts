@@ -1,8 +1,9 @@
 // Symptoms, crashes, sleep and the journal.
 import { timeText } from '../device/clockFormat';
 import { requireCrashInOrder } from '../domain/records/crashes';
-import { freshId, put, remove } from '../domain/records/edits';
+import { put, remove } from '../domain/records/edits';
 import { requireRating } from '../domain/records/libraries';
+import { type DayRating, placeRating } from '../domain/records/ratings';
 import type {
   Crash,
   JournalDraft,
@@ -14,7 +15,7 @@ import type {
 import { requireNoOverlap, requireSleepInOrder } from '../domain/records/sleep';
 import { dateIn, rangeAround, stampAt } from '../domain/time/days';
 import { documentsFor } from '../storage/documents';
-import { change, changeToLatest, rightNow, save, type Undo } from './diaryStore';
+import { change, changeToLatest, save, storage, type Undo, withDiary } from './diaryStore';
 
 export const saveSymptom = (entry: SymptomEntry, type: SymptomType | undefined): Promise<Undo> =>
   change(() => {
@@ -22,13 +23,28 @@ export const saveSymptom = (entry: SymptomEntry, type: SymptomType | undefined):
     return [put('symptomEntries', entry)];
   });
 
-export function logSymptom(type: SymptomType, value: number, note?: string): Promise<Undo> {
-  const { now, today } = rightNow();
-  return saveSymptom(
-    { id: freshId(), typeId: type.id, date: today, at: stampAt(now), value, note },
-    type,
-  );
+export interface SavedRating {
+  entry: SymptomEntry;
+  undo: Undo;
 }
+
+/** Rates a symptom for today or a past day. */
+export const rateSymptom = (
+  type: SymptomType,
+  rating: Omit<DayRating, 'typeId'>,
+): Promise<SavedRating> =>
+  withDiary(
+    async ({ symptomEntries }, moment) => {
+      requireRating(type, rating.value);
+      const placed = placeRating(symptomEntries, { ...rating, typeId: type.id }, moment);
+      const undo = await storage().save([
+        put('symptomEntries', placed.entry),
+        ...placed.superseded.map((entry) => remove('symptomEntries', entry)),
+      ]);
+      return { entry: placed.entry, undo };
+    },
+    documentsFor(['symptomEntries'], { from: rating.date, to: rating.date }),
+  );
 
 export const deleteSymptom = (entry: SymptomEntry): Promise<Undo> =>
   save(remove('symptomEntries', entry));

@@ -7,7 +7,7 @@ export const target = { least: 48, scale: 56 };
 export const PAGE_WIDTH = 600;
 
 /** Phones scale text by themselves. In a browser, rem follows the reader's text size. */
-const scaled = (pixels: number): number =>
+export const scaled = (pixels: number): number =>
   Platform.OS === 'web' ? (`${pixels / 16}rem` as unknown as number) : pixels;
 
 interface Face {

@@ -1,10 +1,23 @@
-import type { ReactElement } from 'react';
+import {
+  memo,
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useLayoutEffect,
+  useRef,
+} from 'react';
 import { View } from 'react-native';
 
 import { themedStyles } from '../../theme/themedStyles';
 import { radius, space, target } from '../../theme/tokens';
 import { Tappable } from '../ui/Tappable';
-import { Text } from '../ui/Text';
+import { Hint, Text } from '../ui/Text';
+
+/** Points out one number, with a word or two beneath it. */
+export interface NumberMark {
+  value: number;
+  caption: string;
+}
 
 interface Props {
   name: string;
@@ -13,8 +26,43 @@ interface Props {
   across?: number;
   /** Null while nothing is chosen. Left out, each number is a button that acts at once. */
   value?: number | null;
+  mark?: NumberMark;
+  /** Fills the place after the last number. */
+  children?: ReactNode;
   onPick: (value: number) => unknown;
 }
+
+interface NumberProps {
+  number: number;
+  isChosen?: boolean;
+  caption?: string;
+  onPick: (value: number) => unknown;
+}
+
+const NumberButton = memo(function NumberButton({
+  number,
+  isChosen,
+  caption,
+  onPick,
+}: NumberProps) {
+  const styles = useStyles();
+  return (
+    <Tappable
+      role={isChosen === undefined ? 'button' : 'radio'}
+      aria-checked={isChosen}
+      aria-label={caption && `${number}, ${caption}`}
+      style={[styles.number, caption ? styles.marked : null, isChosen && styles.chosen]}
+      onPress={() => onPick(number)}
+    >
+      <>
+        <Text size="title" tone={isChosen ? 'onButton' : 'text'}>
+          {number}
+        </Text>
+        {caption ? <Hint style={styles.caption}>{caption}</Hint> : null}
+      </>
+    </Tappable>
+  );
+});
 
 /** Large number buttons, always in the same places. */
 export function NumberGrid({
@@ -23,10 +71,21 @@ export function NumberGrid({
   to = 10,
   across = 4,
   value,
+  mark,
+  children,
   onPick,
 }: Props): ReactElement {
   const styles = useStyles();
   const isChoice = value !== undefined;
+  const cell = [styles.cell, { width: `${100 / across}%` } as const];
+
+  // One lasting handler, so that only the numbers that look different are redrawn.
+  const latestOnPick = useRef(onPick);
+  useLayoutEffect(() => {
+    latestOnPick.current = onPick;
+  });
+  const pick = useCallback((number: number) => latestOnPick.current(number), []);
+
   return (
     <View
       collapsable={false}
@@ -35,19 +94,16 @@ export function NumberGrid({
       style={styles.grid}
     >
       {Array.from({ length: to - from + 1 }, (_, index) => from + index).map((number) => (
-        <View key={number} style={[styles.cell, { width: `${100 / across}%` }]}>
-          <Tappable
-            role={isChoice ? 'radio' : 'button'}
-            aria-checked={isChoice ? number === value : undefined}
-            style={[styles.number, number === value && styles.chosen]}
-            onPress={() => onPick(number)}
-          >
-            <Text size="title" tone={number === value ? 'onButton' : 'text'}>
-              {number}
-            </Text>
-          </Tappable>
+        <View key={number} style={cell}>
+          <NumberButton
+            number={number}
+            isChosen={isChoice ? number === value : undefined}
+            caption={number === mark?.value ? mark.caption : undefined}
+            onPick={pick}
+          />
         </View>
       ))}
+      {children ? <View style={[styles.cell, styles.lastPlace]}>{children}</View> : null}
     </View>
   );
 }
@@ -55,11 +111,15 @@ export function NumberGrid({
 const useStyles = themedStyles((palette) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
   cell: { padding: space.xs, minWidth: target.scale },
+  lastPlace: { flexGrow: 1, justifyContent: 'center' },
   number: {
+    flexGrow: 1,
     minHeight: target.scale + space.xs,
     alignItems: 'center',
     borderRadius: radius.control,
     backgroundColor: palette.raised,
   },
+  marked: { borderWidth: 1, borderStyle: 'dashed', borderColor: palette.outline },
+  caption: { textAlign: 'center' },
   chosen: { backgroundColor: palette.button, borderWidth: 2, borderColor: palette.accent },
 }));

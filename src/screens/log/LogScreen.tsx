@@ -4,18 +4,19 @@ import { ActivityRow } from '../../components/diary/ActivityRow';
 import { LongList } from '../../components/diary/LongList';
 import { newestDayFirst } from '../../components/diary/newestDayFirst';
 import { Screen } from '../../components/diary/Screen';
-import { SymptomButtons } from '../../components/diary/SymptomButtons';
+import { SymptomTiles } from '../../components/diary/symptoms/SymptomTiles';
 import { Section } from '../../components/ui/layout';
 import { Row } from '../../components/ui/Row';
 import { timeText } from '../../device/clockFormat';
 import { withoutBlanks } from '../../domain/lists';
-import { nameFinder, ratingText, UNNAMED } from '../../domain/records/libraries';
+import { nameFinder, UNNAMED } from '../../domain/records/libraries';
 import type { ActivityEntry, SymptomEntry } from '../../domain/records/records';
 import { dayText } from '../../domain/time/dateText';
 import { clockIn, newestFirst } from '../../domain/time/days';
 import { useNewestMonths } from '../../hooks/useNewestMonths';
 import { open } from '../../routes/routes';
 import { useDiary } from '../../store/useDiary';
+import { readingText } from '../../wording/ratings';
 
 const SOURCES = ['activityEntries', 'symptomEntries'] as const;
 
@@ -28,7 +29,7 @@ function SymptomRow({ entry }: { entry: SymptomEntry }): ReactElement {
       title={type?.name ?? UNNAMED}
       detail={withoutBlanks([timeText(clockIn(entry.at)), entry.note]).join(' · ')}
       detailLines={3}
-      value={ratingText(type, entry.value)}
+      value={readingText(type, entry)}
       onPress={() => open('SymptomEntryForm', { entry })}
     />
   );
@@ -54,7 +55,7 @@ export function LogScreen(): ReactElement {
         sources={SOURCES}
         header={
           <Section title="Log a symptom">
-            <SymptomButtons tiles />
+            <SymptomTiles date={today} />
           </Section>
         }
         items={items}

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { DaySymptoms } from '../../components/diary/DaySymptoms';
 import { GapNotice, ListGap } from '../../components/diary/GapNotice';
 import { GoalCard } from '../../components/diary/GoalCard';
 import { Screen } from '../../components/diary/Screen';
-import { SymptomButtons } from '../../components/diary/SymptomButtons';
+import { TooUnwellButton } from '../../components/diary/TooUnwellButton';
 import { AfterFirstFrame } from '../../components/ui/AfterFirstFrame';
 import { Section } from '../../components/ui/layout';
 import { isDone, progressIn } from '../../domain/records/goals';
@@ -54,9 +55,8 @@ export function TodayScreen(): ReactElement {
       <SpoonCard />
       <TodaysGaps />
       <FavouriteButtons />
-      <Section title="How is it now?">
-        <SymptomButtons />
-      </Section>
+      <DaySymptoms date={today} />
+      <TooUnwellButton date={today} />
       <CrashCard />
       <AfterFirstFrame>
         <NextDoses />

@@ -1,0 +1,93 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions, View, type ViewStyle } from 'react-native';
+
+import { themedStyles } from '../../../theme/themedStyles';
+import { radius, scaled, space, target } from '../../../theme/tokens';
+import { spokenName } from '../../ui/Button';
+import { Icon } from '../../ui/Icon';
+import { Tappable } from '../../ui/Tappable';
+import { Hint, Text } from '../../ui/Text';
+
+const LEAST_WIDTH = 72;
+const GUTTER = 3;
+/** Empty places that keep a short last row's tiles as wide as the rest. */
+const FILLERS = [1, 2, 3];
+
+/** Four across, or fewer when large text needs the room. */
+function usePlace(): ViewStyle {
+  const { fontScale } = useWindowDimensions();
+  const minWidth = scaled(LEAST_WIDTH * fontScale);
+  return { flexBasis: '25%', flexGrow: 1, minWidth, paddingHorizontal: GUTTER };
+}
+
+export function Tiles({ children }: { children: ReactNode }): ReactElement {
+  const place = usePlace();
+  return (
+    <View style={useStyles().grid}>
+      {children}
+      {FILLERS.map((filler) => (
+        <View key={filler} style={place} />
+      ))}
+    </View>
+  );
+}
+
+interface TileProps {
+  name: string;
+  /** With none, the tile shows a plus. */
+  value?: string;
+  detail?: string;
+  /** What a screen reader says for the value. */
+  spoken?: string;
+  onPress: () => unknown;
+}
+
+export function Tile({ name, value, detail, spoken = value, onPress }: TileProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[usePlace(), styles.place]}>
+      <Tappable aria-label={spokenName(name, spoken)} style={styles.tile} onPress={onPress}>
+        <>
+          <Text size="small" style={[styles.centred, styles.name]}>
+            {name}
+          </Text>
+          <View style={styles.reading}>
+            {value ? (
+              <Text size="strong" tone="accent" style={styles.centred}>
+                {value}
+              </Text>
+            ) : (
+              <Icon name="plus" tone="muted" size={16} />
+            )}
+            {detail ? <Hint>{detail}</Hint> : null}
+          </View>
+        </>
+      </Tappable>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -GUTTER },
+  place: { paddingVertical: GUTTER },
+  tile: {
+    flexGrow: 1,
+    minHeight: target.scale,
+    alignItems: 'center',
+    paddingVertical: space.xs,
+    borderRadius: radius.control,
+    backgroundColor: palette.surface,
+  },
+  name: { letterSpacing: -0.1 },
+  centred: { textAlign: 'center' },
+  reading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'center',
+    columnGap: space.xs,
+    maxWidth: '100%',
+    minHeight: 22,
+  },
+}));

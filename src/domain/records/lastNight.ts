@@ -1,0 +1,57 @@
+// The night before a day: what was logged for it, and what to offer when nothing was.
+import {
+  clockAt,
+  clockIn,
+  dateIn,
+  type DateKey,
+  HOUR,
+  momentOf,
+  newestFirst,
+  stampAt,
+} from '../time/days';
+import type { SleepEntry } from './records';
+import { sleepMinutes, type SleepTimes, sleepTimes } from './sleep';
+
+/** How far back a night still suggests the next one's times. */
+export const USUAL_NIGHT_DAYS = 7;
+const FIRST_OFFER = { bedtime: '23:00', wake: '08:00' };
+const NAP = { underMinutes: 180, from: '09:00', to: '21:00' };
+/** Someone who is up this much before their usual time has probably woken early. */
+const EARLY_WAKING = 3 * HOUR;
+
+const isNap = (sleep: SleepTimes): boolean =>
+  sleepMinutes(sleep) < NAP.underMinutes &&
+  dateIn(sleep.bedtime) === dateIn(sleep.wake) &&
+  clockIn(sleep.bedtime) >= NAP.from &&
+  clockIn(sleep.wake) <= NAP.to;
+
+/** The sleeps that ended on a date, without its naps. The longest is first. */
+export const nightEnding = (sleeps: readonly SleepEntry[], date: DateKey): SleepEntry[] =>
+  sleeps
+    .filter((sleep) => dateIn(sleep.wake) === date && !isNap(sleep))
+    .sort((a, b) => sleepMinutes(b) - sleepMinutes(a));
+
+/** The main sleep of the latest night before a date. */
+export function nightBefore(sleeps: readonly SleepEntry[], date: DateKey): SleepEntry | undefined {
+  const earlier = sleeps.filter((sleep) => dateIn(sleep.wake) < date && !isNap(sleep));
+  const [latest] = newestFirst(earlier, (sleep) => sleep.wake);
+  return latest && nightEnding(earlier, dateIn(latest.wake))[0];
+}
+
+/** The last night's times, moved to this date. Null if it is logged, or is not yet over. */
+export function nightToOffer(
+  sleeps: readonly SleepEntry[],
+  date: DateKey,
+  now: number,
+): SleepTimes | null {
+  if (nightEnding(sleeps, date).length) return null;
+  const last = nightBefore(sleeps, date);
+  const lastClocks = last && { bedtime: clockIn(last.bedtime), wake: clockIn(last.wake) };
+  const usual = lastClocks && lastClocks.bedtime !== lastClocks.wake ? lastClocks : FIRST_OFFER;
+  const times = sleepTimes(date, usual.bedtime, usual.wake);
+  const untilWaking = Date.parse(times.wake) - now;
+  if (untilWaking <= 0) return times;
+  const wokeEarly = { ...times, wake: stampAt(momentOf(date, clockAt(now))) };
+  const isOver = untilWaking <= EARLY_WAKING && Date.parse(wokeEarly.wake) <= now;
+  return isOver && sleepMinutes(wokeEarly) > 0 ? wokeEarly : null;
+}
