@@ -10,6 +10,7 @@ import { dosesIn } from '../src/domain/medications/doses';
 import { stamp } from '../src/domain/records/fields';
 import type { Diary } from '../src/domain/records/records';
 import { FIGURE_SECTIONS, READERS } from '../src/domain/records/settings';
+import { latestDate } from '../src/domain/time/currentDay';
 import { dateAt, type DateRange } from '../src/domain/time/days';
 import { requireDate } from '../src/domain/time/typed';
 import { PAGE_MARGIN } from '../src/files/types';
@@ -22,7 +23,7 @@ const USAGE =
   '[--format html|json] [--reader family|clinician]';
 
 function figures(diary: Diary, range: DateRange, now: number): object {
-  const period = periodOf(diary, range, dateAt(now));
+  const period = periodOf(diary, range, latestDate(diary, now));
   const { started, daysInCrash } = crashFigures(period);
   return {
     days: period.days.map(({ date, budget, used, fatigue }) => ({ date, budget, used, fatigue })),

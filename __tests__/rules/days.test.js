@@ -6,10 +6,10 @@ import { sleepMinutes, sleepTimes } from '../../src/domain/records/sleep';
 import {
   dateAt,
   dateFromDayNumber,
+  dateInDiaryDay,
   datesOf,
   diaryDayAt,
   lengthOf,
-  momentInDiaryDay,
   momentOf,
   mondayOfWeekKey,
   newestFirst,
@@ -67,7 +67,9 @@ test('a time within a diary day lands on that day', () => {
       clocks,
       fc.constantFrom('00:00', '04:00', '12:00'),
       (day, clock, startsAt) => {
-        expect(diaryDayAt(momentInDiaryDay(day, clock, startsAt), startsAt)).toBe(day);
+        expect(diaryDayAt(momentOf(dateInDiaryDay(day, clock, startsAt), clock), startsAt)).toBe(
+          day,
+        );
       },
     ),
     SEEDED,

@@ -1,18 +1,21 @@
 import * as fc from 'fast-check';
 
 import { searchActivities } from '../../src/domain/records/libraries';
-import { clockText, fullDate, weekdayDate } from '../../src/domain/time/dateText';
+import { clockText, fullDate, shortDate, weekdayDate } from '../../src/domain/time/dateText';
 import { clockFromMinutes, dateFromDayNumber } from '../../src/domain/time/days';
 import {
+  clocksMeantBy,
   datesMeantBy,
+  onlyDateIn,
   optionalText,
   readClock,
   readWhole,
+  requireClock,
   requireDate,
-  requireMoment,
+  requireDateByToday,
 } from '../../src/domain/time/typed';
 import { excerpt } from '../../src/wording/words';
-import { at, refusalOf, SEEDED } from '../support/diaries';
+import { refusalOf, SEEDED } from '../support/diaries';
 
 const TODAY = '2027-01-06';
 
@@ -93,7 +96,6 @@ test.each([
   [' Today ', ['2027-01-06']],
   ['yesterday', ['2027-01-05']],
   ['6 Jan', ['2027-01-06']],
-  ['7 Jan', ['2026-01-07']],
   ['2025 Dec 31', ['2025-12-31']],
   ['3/3/26', ['2026-03-03']],
   ['1/2/26', ['2026-02-01', '2026-01-02']],
@@ -109,21 +111,87 @@ test('a note of only spaces is no note', () => {
   expect([' Slowly ', '  '].map(optionalText)).toEqual(['Slowly', undefined]);
 });
 
-describe('a typed day and time', () => {
-  const context = { now: at('2027-01-06 15:00'), today: TODAY, dayStartsAt: '04:00' };
-  const read = (day, clock) => requireMoment('start', { day, clock }, context);
+test.each([
+  ['7 Jan', '2027-01-06', '2027-01-07'],
+  ['8 Dec', '2027-01-06', '2026-12-08'],
+  ['2 Jan', '2026-12-30', '2027-01-02'],
+  ['29 Feb', '2027-12-01', '2028-02-29'],
+  ['2 Jul', '2028-01-01', '2027-07-02'],
+  ['tomorrow', '2026-12-31', '2027-01-01'],
+])('%j typed on %s is the nearest such date, %s', (text, today, date) =>
+  expect(datesMeantBy(text, today)).toEqual([date]),
+);
 
-  test('can be now, and in the small hours falls on the next date', () => {
-    expect(read('today', '3 pm')).toEqual({ date: TODAY, moment: context.now });
-    expect(read('5 Jan', '2:00')).toEqual({ date: '2027-01-05', moment: at('2027-01-06 02:00') });
-  });
+test('a date within half a year needs no year', () => {
+  fc.assert(
+    fc.property(
+      fc.integer({ min: 400, max: 40_000 }),
+      fc.integer({ min: -182, max: 182 }),
+      (today, away) => {
+        const date = dateFromDayNumber(today + away);
+        expect(datesMeantBy(shortDate(date), dateFromDayNumber(today))).toEqual([date]);
+      },
+    ),
+    SEEDED,
+  );
+});
 
-  test.each([
-    ['today', '15:01', { 'start.clock': 'That time is still in the future.' }],
-    ['7 Jan 2027', '9:00', { 'start.day': 'That time is still in the future.' }],
-    ['soon', '9:00', { 'start.day': 'Type a date like 6 Jan 2027.' }],
-    ['today', 'soon', { 'start.clock': 'Type a time like 7:30, 0730 or 7:30 pm.' }],
-  ])('%s at %s is refused beside the field at fault', (day, clock, refusal) => {
-    expect(refusalOf(() => read(day, clock))).toEqual(refusal);
+test('the digits of every script are read in numbers, times and dates', () => {
+  expect([readWhole('۹۸'), readClock('٠٧:٣٠'), readClock('\u200f٧٫٣٠')]).toEqual([
+    98,
+    '07:30',
+    '07:30',
+  ]);
+  for (const numberingSystem of Intl.supportedValuesOf('numberingSystem')) {
+    // These are ideographs, which no number keypad types.
+    if (numberingSystem === 'hanidec') continue;
+    const { format } = new Intl.NumberFormat('en', { numberingSystem, useGrouping: false });
+    const written = (text) => text.replace(/\d/g, (digit) => format(Number(digit)));
+    expect([numberingSystem, readWhole(written('1234567890'))]).toEqual([
+      numberingSystem,
+      1234567890,
+    ]);
+    expect(readClock(written('19:45'))).toBe('19:45');
+    expect(datesMeantBy(written('25/12/2026'), TODAY)).toEqual(['2026-12-25']);
+  }
+});
+
+test.each([
+  ['11:30', ['11:30', '23:30']],
+  ['730', ['07:30', '19:30']],
+  ['٧:٣٠', ['07:30', '19:30']],
+  ['1', ['01:00', '13:00']],
+  ['12.59', ['00:59', '12:59']],
+  ['0730', ['07:30']],
+  ['07.10', ['07:10']],
+  ['13:00', ['13:00']],
+  ['2400', ['00:00']],
+  ['7:30 AM', ['07:30']],
+  ['12p', ['12:00']],
+  ['noon', ['12:00']],
+  ['soon', []],
+])('on a 12-hour phone %j can mean %j', (text, clocks) =>
+  expect(clocksMeantBy(text, true)).toEqual(clocks),
+);
+
+test('a time with no am or pm is asked about only on a 12-hour phone', () => {
+  expect(requireClock('wake', '7:00', false)).toBe('07:00');
+  expect(refusalOf(() => requireClock('wake', '7:00', true))).toEqual({
+    wake: 'Is that am or pm?',
   });
+});
+
+test('a date that must have come can be today, and not tomorrow', () => {
+  expect(requireDateByToday('from', '6 Jan', TODAY)).toBe(TODAY);
+  expect(refusalOf(() => requireDateByToday('from', '7 Jan', TODAY))).toEqual({
+    from: 'That date is still in the future.',
+  });
+});
+
+test('only a date with one reading is shown as read', () => {
+  expect(['5 Jan', '1/2/26', 'soon'].map((text) => onlyDateIn(text, TODAY))).toEqual([
+    '2027-01-05',
+    null,
+    null,
+  ]);
 });

@@ -12,7 +12,6 @@ import { state, stored } from '../support/running';
 import {
   addMedication,
   becomes,
-  control,
   field,
   go,
   pass,
@@ -78,7 +77,9 @@ describe('a time field', () => {
     try {
       await openMedicationForm();
       await type('Time 1', '12.15');
-      expect(control('pm', 'radio')).toBeChecked();
+      await tap('Save');
+      sees('Is that am or pm?');
+      expect(state().diary.medications).toEqual([]);
       await tap('am', 'radio');
       expect(field('Time 1').props.value).toBe('12:15 am');
       await type('Time 1', '830');

@@ -2,7 +2,7 @@ import { hasEntries, periodOf } from '../domain/insights/period';
 import { withoutBlanks } from '../domain/lists';
 import { dosesIn } from '../domain/medications/doses';
 import type { Diary } from '../domain/records/records';
-import { dateAt } from '../domain/time/days';
+import { latestDate } from '../domain/time/currentDay';
 import { gapNotice } from '../wording/losses';
 import { budgetSection } from './budgetSection';
 import { clinicianPage } from './clinicianCover';
@@ -57,7 +57,7 @@ function body(report: Report): Markup {
 /** The whole document. It has no script and loads nothing. */
 export function reportHtml(diary: Diary, request: ReportRequest, setting: ReportSetting): string {
   requireReportable(request);
-  const today = dateAt(setting.now);
+  const today = latestDate(diary, setting.now);
   const { from, to } = request.range;
   // Days still to come would read as days not logged.
   const range = { from, to: from <= today && to > today ? today : to };

@@ -8,7 +8,9 @@ import { type Dose, dosesIn } from '../domain/medications/doses';
 import type { Edit } from '../domain/records/edits';
 import { blankDiary, type Collection, type Diary } from '../domain/records/records';
 import { FIRST_RUN_SETTINGS } from '../domain/records/settings';
-import { dateAt, type DateKey, diaryDayAt, rangeAround } from '../domain/time/days';
+import { TRAVEL_DAYS } from '../domain/time/clockEvidence';
+import { currentDay, latestDate } from '../domain/time/currentDay';
+import { dateAt, type DateKey, rangeAround } from '../domain/time/days';
 import { requirePossibleClock } from '../domain/time/possibleClock';
 import type { DiaryStorage } from '../storage/diaryStorage';
 import { type DocumentName, documentsFor, WHOLE_DOCUMENTS } from '../storage/documents';
@@ -26,6 +28,8 @@ export interface DiaryState extends Moment {
    * `half-erased`: Delete all data has begun and could not finish.
    */
   status: 'opening' | 'open' | 'elsewhere' | 'newer' | 'closed' | 'half-erased';
+  /** Where Insights and reports end. It can be after `today`. */
+  latestDate: DateKey;
   /** Set until the user has chosen a way out. */
   trouble: Trouble | null;
   /** Every small collection, and the months of the others that have been needed so far. */
@@ -52,6 +56,7 @@ export const diaryStore = create<DiaryState>(() => ({
   canPutBack: false,
   now: Date.now(),
   today: dateAt(Date.now()),
+  latestDate: dateAt(Date.now()),
 }));
 
 /** Open, with no trouble waiting for the user. */
@@ -79,7 +84,7 @@ const SHOWN_ON_TODAY = [
 /** What Today and the reminders need, however long the diary is. */
 const documentsAround = (date: DateKey): DocumentName[] => [
   ...WHOLE_DOCUMENTS,
-  ...documentsFor(SHOWN_ON_TODAY, rangeAround(date, 1, 0)),
+  ...documentsFor(SHOWN_ON_TODAY, rangeAround(date, 1, TRAVEL_DAYS)),
   ...documentsFor(['goalProgress'], rangeAround(date, 7, 0)),
   ...documentsFor(['doseEvents'], rangeAround(date, LAST_TAKEN_DAYS, 2)),
 ];
@@ -96,7 +101,7 @@ function documentsForToday(): DocumentName[] {
 function nextState(before: DiaryState, clockMoved: boolean): DiaryState {
   const diary = storage().cache.refresh(before.diary);
   const now = Date.now();
-  const today = diaryDayAt(now, diary.settings.dayStartsAt);
+  const today = currentDay(diary, now);
   const { newFault } = storage();
   const areDosesStale =
     clockMoved ||
@@ -106,6 +111,7 @@ function nextState(before: DiaryState, clockMoved: boolean): DiaryState {
   return {
     ...before,
     diary,
+    latestDate: latestDate(diary, now, today),
     revision: storage().catalogue.revision,
     trouble: before.trouble ?? (newFault && { kind: newFault }),
     ...(areDosesStale && { now, today, dosesAroundNow: dosesIn(diary, currentRange(now), now) }),
@@ -206,7 +212,7 @@ export function changeToLatest(
 
 /** The true time and day, which the screen may trail by a moment. */
 export function rightNow(): Moment & { dayStartsAt: string } {
-  const { dayStartsAt } = diaryStore.getState().diary.settings;
+  const { diary } = diaryStore.getState();
   const now = Date.now();
-  return { now, today: diaryDayAt(now, dayStartsAt), dayStartsAt };
+  return { now, today: currentDay(diary, now), dayStartsAt: diary.settings.dayStartsAt };
 }

@@ -1,141 +1,74 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Platform } from 'react-native';
+// A day and a time that belong together.
+import type { ReactElement } from 'react';
 
-import { timeText } from '../../device/clockFormat';
-import { region } from '../../device/region';
+import { isTwelveHour, timeText } from '../../device/clockFormat';
 import type { FieldErrors } from '../../domain/inputError';
 import { fullDate } from '../../domain/time/dateText';
 import {
   type Clock,
-  clockAt,
-  clockFromMinutes,
   clockIn,
   dateAt,
+  dateIn,
   type DateKey,
-  minutesIntoDay,
   shiftDate,
-  type Stamp,
   stampAt,
 } from '../../domain/time/days';
-import { datesMeantBy, readClock, requireMoment, type TypedMoment } from '../../domain/time/typed';
+import {
+  type Dated,
+  dayToShow,
+  type MomentContext,
+  momentMeantBy,
+  requireMoment,
+  type TypedMoment,
+} from '../../domain/time/moments';
+import { onlyDateIn } from '../../domain/time/typed';
 import { rightNow } from '../../store/useDiary';
-import { Chip, Segmented } from '../ui/choices';
+import { countsTowardsText } from '../../wording/readings';
+import { Chip } from '../ui/choices';
 import { Wrap } from '../ui/layout';
-import type { FieldProps } from './Field';
-import { Stepper } from './Stepper';
-
-const STEP_MINUTES = 15;
-const NOON = 12 * 60;
-/** Each half of the day, by the minute at which it starts. */
-const HALVES = [
-  [0, 'am'],
-  [NOON, 'pm'],
-] as const;
-
-interface Props extends FieldProps {
-  value: string;
-  onChange: (text: string) => void;
-  children?: ReactNode;
-}
-
-interface AmOrPmProps {
-  label: string;
-  clock: Clock | null;
-  onChange: (clock: Clock) => void;
-}
-
-/** A number keyboard has no letters for this. */
-function AmOrPm({ label, clock, onChange }: AmOrPmProps): ReactElement {
-  const minutes = clock === null ? null : minutesIntoDay(clock);
-  const choose = (halfStart: number): void => {
-    const intoHalf = (minutes ?? minutesIntoDay(clockAt(Date.now()))) % NOON;
-    onChange(clockFromMinutes(halfStart + intoHalf));
-  };
-  return (
-    <Segmented<number>
-      name={`am or pm, ${label}`}
-      options={HALVES}
-      value={minutes === null ? null : minutes - (minutes % NOON)}
-      onChange={choose}
-    />
-  );
-}
-
-export function TimeField({ children, ...props }: Props): ReactElement {
-  const { label, value, onChange } = props;
-  const clock = readClock(value);
-  const step = (direction: number): void => {
-    const quarters = minutesIntoDay(clock ?? clockAt(Date.now())) / STEP_MINUTES;
-    const next = direction > 0 ? Math.floor(quarters) + 1 : Math.ceil(quarters) - 1;
-    onChange(timeText(clockFromMinutes(next * STEP_MINUTES)));
-  };
-  return (
-    <Stepper
-      steps={['Earlier', 'Later']}
-      onStep={step}
-      keyboardType={Platform.OS === 'android' ? 'decimal-pad' : 'numbers-and-punctuation'}
-      // Shows how the typed time was understood.
-      onBlur={() => clock && timeText(clock) !== value && onChange(timeText(clock))}
-      {...props}
-    >
-      {region.twelveHour() && (
-        <AmOrPm label={label} clock={clock} onChange={(chosen) => onChange(timeText(chosen))} />
-      )}
-      {children}
-    </Stepper>
-  );
-}
-
-export function DateField({ today, ...props }: Props & { today: DateKey }): ReactElement {
-  const step = (direction: number): void => {
-    const next = shiftDate(datesMeantBy(props.value, today)[0] ?? today, direction);
-    props.onChange(fullDate(next > today ? today : next));
-  };
-  return <Stepper steps={['Day before', 'Day after']} onStep={step} {...props} />;
-}
+import { DateField } from './DateField';
+import { Reading } from './Reading';
+import { TimeField } from './TimeField';
 
 /** Activities and symptoms follow the diary's day. Crashes and doses follow the calendar. */
 export type Calendar = 'diary' | 'calendar';
 
-function presentIn(calendar: Calendar): ReturnType<typeof rightNow> {
-  const present = rightNow();
+function contextIn(calendar: Calendar, stored?: Dated): MomentContext {
+  const context = { ...rightNow(), twelveHour: isTwelveHour(), stored };
   return calendar === 'diary'
-    ? present
-    : { now: present.now, today: dateAt(present.now), dayStartsAt: '00:00' };
+    ? context
+    : { ...context, today: dateAt(context.now), dayStartsAt: '00:00' };
 }
 
-export interface Dated {
-  date: DateKey;
-  stamp: Stamp;
-}
-
-export const typedMoment = ({ date, stamp }: Dated): TypedMoment => ({
+export const typedMoment = ({ date, stamp, untimed }: Dated): TypedMoment => ({
   day: fullDate(date),
-  clock: timeText(clockIn(stamp)),
+  clock: untimed ? '' : timeText(clockIn(stamp)),
 });
 
 export function typedNow(calendar: Calendar): TypedMoment {
-  const { now, today } = presentIn(calendar);
+  const { now, today } = contextIn(calendar);
   return typedMoment({ date: today, stamp: stampAt(now) });
 }
 
-/** A moment that was not edited keeps its day, seconds and offset. */
-export function readMoment(
+export const readMoment = (
   field: string,
   typed: TypedMoment,
   calendar: Calendar,
   stored?: Dated,
-): Dated {
-  const unedited = stored && typedMoment(stored);
-  if (stored && unedited?.day === typed.day && unedited.clock === typed.clock) return stored;
-  const { date, moment } = requireMoment(field, typed, presentIn(calendar));
-  return { date, stamp: stampAt(moment) };
+): Dated => requireMoment(field, typed, contextIn(calendar, stored));
+
+/** The diary day that a new entry would count towards, once that can be told. */
+export function diaryDayOf(typed: TypedMoment): DateKey | null {
+  const context = contextIn('diary');
+  return momentMeantBy(typed, context)?.date ?? onlyDateIn(typed.day, context.today);
 }
 
-interface MomentProps {
+interface Props {
   field: string;
   labels?: [string, string];
   calendar: Calendar;
+  /** What is being edited, as given to `readMoment`. */
+  stored?: Dated;
   value: TypedMoment;
   errors: FieldErrors;
   onChange: (value: TypedMoment) => void;
@@ -143,33 +76,45 @@ interface MomentProps {
 
 export function MomentFields({
   field,
-  labels = ['Day', 'Time'],
+  labels: [dayLabel, timeLabel] = ['Day', 'Time'],
   calendar,
+  stored,
   value,
   errors,
   onChange,
-}: MomentProps): ReactElement {
-  const { today } = presentIn(calendar);
+}: Props): ReactElement {
+  const context = contextIn(calendar, stored);
+  const { today } = context;
+  const meant = momentMeantBy(value, context);
+  const step = (clock: Clock, days: number): void => {
+    const day = meant
+      ? fullDate(dayToShow(shiftDate(dateIn(meant.stamp), days), clock, meant.date, context))
+      : value.day;
+    onChange({ day, clock: timeText(clock) });
+  };
   return (
     <>
       <DateField
-        label={labels[0]}
+        label={dayLabel}
         today={today}
         value={value.day}
         error={errors[`${field}.day`]}
         onChange={(day) => onChange({ ...value, day })}
       />
       <TimeField
-        label={labels[1]}
+        label={timeLabel}
+        placeholder={stored?.untimed ? 'Optional' : undefined}
         value={value.clock}
         error={errors[`${field}.clock`]}
         onChange={(clock) => onChange({ ...value, clock })}
+        onStep={step}
       >
+        <Reading>{meant && countsTowardsText(meant, timeText)}</Reading>
         <Wrap>
-          <Chip label="Now" about={labels[1]} onPress={() => onChange(typedNow(calendar))} />
+          <Chip label="Now" about={timeLabel} onPress={() => onChange(typedNow(calendar))} />
           <Chip
             label="Yesterday"
-            about={labels[0]}
+            about={dayLabel}
             onPress={() => onChange({ ...value, day: fullDate(shiftDate(today, -1)) })}
           />
         </Wrap>

@@ -27,6 +27,12 @@ export function sleepTimes(wakeDate: DateKey, bedtime: Clock, wake: Clock): Slee
 export const sleepMinutes = (sleep: SleepTimes): number =>
   Math.round((Date.parse(sleep.wake) - Date.parse(sleep.bedtime)) / MINUTE);
 
+const LONGEST_USUAL_MINUTES = 16 * 60;
+
+/** It happens, but more often a time was mistyped. */
+export const isUnusuallyLong = (sleep: SleepTimes): boolean =>
+  sleepMinutes(sleep) > LONGEST_USUAL_MINUTES;
+
 export const sleepSpanText = (sleep: SleepTimes, timeText: (clock: Clock) => string): string =>
   `${timeText(clockIn(sleep.bedtime))} to ${timeText(clockIn(sleep.wake))}`;
 

@@ -19,6 +19,7 @@ export interface DateRange {
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
+export const HALF_DAY_MINUTES = 12 * 60;
 export const EVERY_WEEKDAY = [1, 2, 3, 4, 5, 6, 7];
 
 export const stampAt = (moment: number): Stamp => formatISO(moment).replace('Z', '+00:00');
@@ -109,15 +110,16 @@ export function calendarRows(range: DateRange): (DateKey | null)[][] {
   );
 }
 
-/** The diary's day at a moment, for someone whose day starts at `dayStartsAt`. */
-export function diaryDayAt(moment: number, dayStartsAt: Clock): DateKey {
-  const stamp = stampAt(moment);
-  return clockIn(stamp) < dayStartsAt ? shiftDate(dateIn(stamp), -1) : dateIn(stamp);
-}
+/** The diary's day of a time as it was written, for someone whose day starts at `dayStartsAt`. */
+export const diaryDayIn = (stamp: Stamp, dayStartsAt: Clock): DateKey =>
+  clockIn(stamp) < dayStartsAt ? shiftDate(dateIn(stamp), -1) : dateIn(stamp);
 
-/** The moment of a clock time in a diary day: its small hours fall on the next calendar date. */
-export const momentInDiaryDay = (day: DateKey, clock: Clock, dayStartsAt: Clock): number =>
-  momentOf(clock < dayStartsAt ? shiftDate(day, 1) : day, clock);
+export const diaryDayAt = (moment: number, dayStartsAt: Clock): DateKey =>
+  diaryDayIn(stampAt(moment), dayStartsAt);
+
+/** The calendar date of a clock time in a diary day: its small hours fall on the next one. */
+export const dateInDiaryDay = (day: DateKey, clock: Clock, dayStartsAt: Clock): DateKey =>
+  clock < dayStartsAt ? shiftDate(day, 1) : day;
 
 /** Stands for a diary day in an entry with no time. Noon is in that day wherever it starts. */
 export const stampForDay = (day: DateKey): Stamp => stampAt(noonOn(day));

@@ -8,11 +8,29 @@ import {
   dateFromDayNumber,
   type DateKey,
   dayNumber,
-  momentInDiaryDay,
+  HALF_DAY_MINUTES,
+  minutesIntoDay,
   shiftDate,
 } from './days';
 
-const plain = (text: string): string => text.normalize('NFKC').trim().toLowerCase();
+const DIGIT = /\p{Nd}/u;
+
+/** Unicode lists each script's digits in a run from 0 to 9, and some runs follow each other. */
+function digitValue(codePoint: number): number {
+  let runStart = codePoint;
+  while (DIGIT.test(String.fromCodePoint(runStart - 1))) runStart -= 1;
+  return (codePoint - runStart) % 10;
+}
+
+/** Lower case, with Western digits and separators, and without marks of writing direction. */
+const plain = (text: string): string =>
+  text
+    .normalize('NFKC')
+    .replace(/\p{Nd}/gu, (digit) => `${digitValue(digit.codePointAt(0) ?? 0)}`)
+    .replace(/[\u066b\u060c]/g, '.')
+    .replace(/[\u061c\u200e\u200f]/g, '')
+    .trim()
+    .toLowerCase();
 
 /** Equal for two names that differ only in case, accents, spacing or the style of punctuation. */
 export const foldName = (text: string): string =>
@@ -31,6 +49,7 @@ export const optionalText = (text: string): string | undefined => text.trim() ||
 
 export const CLOCK_HELP = 'Type a time like 7:30, 0730 or 7:30 pm.';
 
+/** With no am or pm, it goes by the 24-hour clock. Forms use `clocksMeantBy`. */
 export function readClock(text: string): Clock | null {
   const typed = plain(text)
     .replace(/^(noon|midday)$/, '12:00')
@@ -47,6 +66,17 @@ export function readClock(text: string): Clock | null {
   return clockFromMinutes(hourOfDay * 60 + minute);
 }
 
+/** Every time that the text can mean: none if unreadable, two for `7:30` on a 12-hour phone. */
+export function clocksMeantBy(text: string, twelveHour: boolean): Clock[] {
+  const clock = readClock(text);
+  if (!clock) return [];
+  // A leading zero, like an hour past 12, belongs to the 24-hour clock.
+  const isBare = /^[1-9][^ap]*$/.test(plain(text)) && clock >= '01:00' && clock < '13:00';
+  if (!twelveHour || !isBare) return [clock];
+  const morning = minutesIntoDay(clock) % HALF_DAY_MINUTES;
+  return [morning, morning + HALF_DAY_MINUTES].map(clockFromMinutes);
+}
+
 function realDate(year: number, month: number, day: number): DateKey | null {
   const fullYear = year < 100 ? 2000 + year : year;
   if (fullYear < 1970 || fullYear > 2099 || !(month <= 12 && day <= 31)) return null;
@@ -60,12 +90,14 @@ interface DateParts {
   day?: number;
 }
 
-/** Without a year, the most recent such date. */
+/** Without a year, the nearest such date. Of two as near, the earlier. */
 function dateOfParts({ year, month = NaN, day = NaN }: DateParts, today: DateKey): DateKey | null {
   if (year !== undefined) return realDate(year, month, day);
   const thisYear = Number(today.slice(0, 4));
-  const dateThisYear = realDate(thisYear, month, day);
-  return dateThisYear && dateThisYear <= today ? dateThisYear : realDate(thisYear - 1, month, day);
+  const years = [thisYear - 1, thisYear, thisYear + 1];
+  const dates = withoutBlanks(years.map((nearYear) => realDate(nearYear, month, day)));
+  const distance = (date: DateKey): number => Math.abs(dayNumber(date) - dayNumber(today));
+  return dates.sort((a, b) => distance(a) - distance(b))[0] ?? null;
 }
 
 /** The ways to read the numbers in a date. `namedMonth` is 0 if the text names none. */
@@ -85,6 +117,7 @@ export function datesMeantBy(text: string, today: DateKey): DateKey[] {
   const typed = plain(text);
   if (typed === 'today') return [today];
   if (typed === 'yesterday') return [shiftDate(today, -1)];
+  if (typed === 'tomorrow') return [shiftDate(today, 1)];
   const numbers = (typed.match(/\d+/g) ?? []).map(Number);
   const words = typed.match(/[a-z]{3,}/g) ?? [];
   const month =
@@ -95,43 +128,43 @@ export function datesMeantBy(text: string, today: DateKey): DateKey[] {
   return distinct(withoutBlanks(readings));
 }
 
+/** Null unless the text can mean just one date. */
+export function onlyDateIn(text: string, today: DateKey): DateKey | null {
+  const [date, other] = datesMeantBy(text, today);
+  return date && !other ? date : null;
+}
+
+export const DATE_HELP = 'Type a date like 6 Jan 2027.';
+export const EITHER_WAY_ROUND =
+  'The day and month could be either way round. Name the month, as in 6 Jan.';
+export const AM_OR_PM = 'Is that am or pm?';
+export const DATE_IN_FUTURE = 'That date is still in the future.';
+
 export function requireDate(field: string, text: string, today: DateKey): DateKey {
   const [date, other] = datesMeantBy(text, today);
-  if (!date) throw new InputError({ [field]: 'Type a date like 6 Jan 2027.' });
-  if (other) {
-    throw new InputError({
-      [field]: 'The day and month could be either way round. Name the month, as in 6 Jan.',
-    });
-  }
+  if (!date) throw new InputError({ [field]: DATE_HELP });
+  if (other) throw new InputError({ [field]: EITHER_WAY_ROUND });
   return date;
 }
 
-export function requireClock(field: string, text: string): Clock {
+export function requireDateByToday(field: string, text: string, today: DateKey): DateKey {
+  const date = requireDate(field, text, today);
+  if (date > today) throw new InputError({ [field]: DATE_IN_FUTURE });
+  return date;
+}
+
+export function requireAmOrPm(field: string, text: string, twelveHour: boolean): void {
+  if (clocksMeantBy(text, twelveHour).length > 1) throw new InputError({ [field]: AM_OR_PM });
+}
+
+export function requireClock(field: string, text: string, twelveHour: boolean): Clock {
   const clock = readClock(text);
   if (!clock) throw new InputError({ [field]: CLOCK_HELP });
+  requireAmOrPm(field, text, twelveHour);
   return clock;
 }
 
 export function requirePast(field: string, moment: number, now: number): number {
   if (moment > now) throw new InputError({ [field]: 'That time is still in the future.' });
   return moment;
-}
-
-/** A day and a time as they stand in a form. */
-export interface TypedMoment {
-  day: string;
-  clock: string;
-}
-
-/** Errors are keyed `<field>.day` and `<field>.clock`. */
-export function requireMoment(
-  field: string,
-  typed: TypedMoment,
-  at: { now: number; today: DateKey; dayStartsAt: Clock },
-): { date: DateKey; moment: number } {
-  const date = requireDate(`${field}.day`, typed.day, at.today);
-  const clock = requireClock(`${field}.clock`, typed.clock);
-  const moment = momentInDiaryDay(date, clock, at.dayStartsAt);
-  const fieldAtFault = date > at.today ? 'day' : 'clock';
-  return { date, moment: requirePast(`${field}.${fieldAtFault}`, moment, at.now) };
 }

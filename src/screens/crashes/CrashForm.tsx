@@ -4,13 +4,7 @@ import { Field } from '../../components/forms/Field';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { NumberGrid } from '../../components/forms/NumberGrid';
 import { NoteField, TextField } from '../../components/forms/TextField';
-import {
-  type Dated,
-  MomentFields,
-  readMoment,
-  typedMoment,
-  typedNow,
-} from '../../components/forms/timeFields';
+import { MomentFields, readMoment, typedMoment, typedNow } from '../../components/forms/timeFields';
 import { openSheet } from '../../components/overlays/sheets';
 import { Button } from '../../components/ui/Button';
 import { Chip } from '../../components/ui/choices';
@@ -23,6 +17,7 @@ import { freshId } from '../../domain/records/edits';
 import { nameFinder } from '../../domain/records/libraries';
 import type { ActivityType } from '../../domain/records/records';
 import { dateIn, type Stamp } from '../../domain/time/days';
+import type { Dated } from '../../domain/time/moments';
 import { optionalText } from '../../domain/time/typed';
 import { useForm } from '../../hooks/useForm';
 import type { ScreenProps } from '../../routes/routes';
@@ -108,6 +103,7 @@ export function CrashForm({ route }: ScreenProps<'CrashForm'>): ReactElement {
       <MomentFields
         field="start"
         labels={['Start day', 'Start time']}
+        stored={start}
         calendar="calendar"
         errors={errors}
         {...form.field('start')}
@@ -119,6 +115,7 @@ export function CrashForm({ route }: ScreenProps<'CrashForm'>): ReactElement {
         <MomentFields
           field="end"
           labels={['End day', 'End time']}
+          stored={end}
           calendar="calendar"
           errors={errors}
           {...form.field('end')}

@@ -63,7 +63,7 @@ function Cards({ period, before }: { period: Period; before: Period }): ReactEle
 
 export function InsightsScreen(): ReactElement {
   const [days, setDays] = useState(7);
-  const today = useDiary((state) => state.today);
+  const today = useDiary((state) => state.latestDate);
   const diary = useInsightsDiary(today, days);
   const periods = useMemo(() => {
     if (!diary) return null;

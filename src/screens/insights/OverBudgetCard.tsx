@@ -15,7 +15,7 @@ const TITLE = 'After days over budget';
 
 /** Always the last 90 days, whatever range is chosen: fewer cannot answer the question. */
 export const OverBudgetCard = memo(function OverBudgetCard(): ReactElement {
-  const today = useDiary((state) => state.today);
+  const today = useDiary((state) => state.latestDate);
   // All that the longest range needs, so that choosing it does not wait for storage.
   const diary = useInsightsDiary(today, DAYS);
   if (!diary) return <Card title={TITLE}>{null}</Card>;

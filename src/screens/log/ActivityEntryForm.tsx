@@ -16,16 +16,17 @@ import { useDiary } from '../../store/useDiary';
 export function ActivityEntryForm({ route }: ScreenProps<'ActivityEntryForm'>): ReactElement {
   const { entry } = route.params;
   const name = nameFinder(useDiary((state) => state.diary.activityTypes))(entry.typeId);
-  const stored = { date: entry.date, stamp: entry.time };
+  const stored = { date: entry.date, stamp: entry.time, untimed: entry.untimed };
   const form = useForm(() => ({
     cost: `${entry.cost}`,
     when: typedMoment(stored),
     note: entry.note ?? '',
   }));
   const onSave = (): Promise<unknown> => {
-    const { date, stamp } = readMoment('when', form.draft.when, 'diary', stored);
+    const { date, stamp, untimed } = readMoment('when', form.draft.when, 'diary', stored);
     const cost = readWhole(form.draft.cost);
-    const edited = { ...entry, date, time: stamp, cost, note: optionalText(form.draft.note) };
+    const note = optionalText(form.draft.note);
+    const edited = { ...entry, date, time: stamp, untimed, cost, note };
     return spendSpoons(edited, overspendQuestion(name, cost));
   };
   return (
@@ -36,7 +37,13 @@ export function ActivityEntryForm({ route }: ScreenProps<'ActivityEntryForm'>): 
       deletion={{ what: 'entry', run: () => deleteActivity(entry) }}
     >
       <NumberField label="Spoons" {...COST} {...form.field('cost')} />
-      <MomentFields field="when" calendar="diary" errors={form.errors} {...form.field('when')} />
+      <MomentFields
+        field="when"
+        calendar="diary"
+        stored={stored}
+        errors={form.errors}
+        {...form.field('when')}
+      />
       <NoteField {...form.field('note')} />
     </FormScreen>
   );

@@ -15,17 +15,17 @@ import { useDiary } from '../../store/useDiary';
 export function SymptomEntryForm({ route }: ScreenProps<'SymptomEntryForm'>): ReactElement {
   const { entry } = route.params;
   const type = useDiary((state) => state.diary.symptomTypes.find(({ id }) => id === entry.typeId));
-  const stored = { date: entry.date, stamp: entry.at };
+  const stored = { date: entry.date, stamp: entry.at, untimed: entry.untimed };
   const form = useForm(() => ({
     value: `${entry.value}`,
     when: typedMoment(stored),
     note: entry.note ?? '',
   }));
   const onSave = (): Promise<unknown> => {
-    const { date, stamp } = readMoment('when', form.draft.when, 'diary', stored);
+    const { date, stamp, untimed } = readMoment('when', form.draft.when, 'diary', stored);
     const value = readWhole(form.draft.value);
     const note = optionalText(form.draft.note);
-    return saveSymptom({ ...entry, date, at: stamp, value, note }, type);
+    return saveSymptom({ ...entry, date, at: stamp, untimed, value, note }, type);
   };
   const scale =
     type?.kind === 'bpm'
@@ -39,7 +39,13 @@ export function SymptomEntryForm({ route }: ScreenProps<'SymptomEntryForm'>): Re
       deletion={{ what: 'entry', run: () => deleteSymptom(entry) }}
     >
       <NumberField {...scale} {...form.field('value')} />
-      <MomentFields field="when" calendar="diary" errors={form.errors} {...form.field('when')} />
+      <MomentFields
+        field="when"
+        calendar="diary"
+        stored={stored}
+        errors={form.errors}
+        {...form.field('when')}
+      />
       <NoteField {...form.field('note')} />
     </FormScreen>
   );

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Screen } from '../../components/diary/Screen';
+import { DateField } from '../../components/forms/DateField';
 import { TextField } from '../../components/forms/TextField';
-import { DateField } from '../../components/forms/timeFields';
 import { Button } from '../../components/ui/Button';
 import { ChoiceChips, Segmented } from '../../components/ui/choices';
 import { ButtonRow, Rows, Section } from '../../components/ui/layout';
@@ -10,6 +10,7 @@ import { Hint } from '../../components/ui/Text';
 import { Tick } from '../../components/ui/Toggle';
 import { toggled } from '../../domain/lists';
 import { FIGURE_SECTIONS, REPORT_SHORTCUTS } from '../../domain/records/settings';
+import { DATE_IN_FUTURE } from '../../domain/time/typed';
 import { overlongText, passagesFor } from '../../report/request';
 import { useDiary } from '../../store/useDiary';
 import { JournalChoices } from './JournalChoices';
@@ -30,7 +31,7 @@ const SECTION_NAMES = {
 };
 
 export function ReportsScreen(): ReactElement {
-  const today = useDiary((state) => state.today);
+  const today = useDiary((state) => state.latestDate);
   const form = useReportForm();
   const { draft, dates, range, choose } = form;
   const errors = { ...overlongText(draft), ...form.errors };
@@ -77,6 +78,7 @@ export function ReportsScreen(): ReactElement {
           error={range ? undefined : errors.to}
           onChange={(to) => form.typeDates({ to })}
         />
+        {range && range.to > today && <Hint>{`${DATE_IN_FUTURE} The report stops at today.`}</Hint>}
       </Section>
       <Section title="Sections">
         <Rows>

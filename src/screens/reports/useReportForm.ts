@@ -1,7 +1,7 @@
 import type { ReportChoices } from '../../domain/records/settings';
 import { fullDate } from '../../domain/time/dateText';
 import type { DateRange } from '../../domain/time/days';
-import { requireDate } from '../../domain/time/typed';
+import { requireDate, requireDateByToday } from '../../domain/time/typed';
 import { type Form, useForm } from '../../hooks/useForm';
 import { useMonths } from '../../hooks/useMonths';
 import { chosenRange, requireReportRange } from '../../report/request';
@@ -31,7 +31,7 @@ interface ReportForm extends Form<Draft> {
 }
 
 export function useReportForm(): ReportForm {
-  const today = useDiary((state) => state.today);
+  const today = useDiary((state) => state.latestDate);
   const form = useForm<Draft>(() => ({
     ...useDiary.getState().diary.settings.report,
     ...PRIVATE_OFF,
@@ -43,7 +43,10 @@ export function useReportForm(): ReportForm {
   const dates = draft.typed ?? { from: fullDate(keptRange.from), to: fullDate(keptRange.to) };
 
   const requireRange = ({ from, to }: TypedRange): DateRange => {
-    const range = { from: requireDate('from', from, today), to: requireDate('to', to, today) };
+    const range = {
+      from: requireDateByToday('from', from, today),
+      to: requireDate('to', to, today),
+    };
     requireReportRange(range);
     return range;
   };

@@ -4,7 +4,7 @@ import { BudgetSheet } from '../../components/diary/BudgetSheet';
 import { DeleteAllButton } from '../../components/diary/DeleteAllButton';
 import { Screen } from '../../components/diary/Screen';
 import { SheetActions } from '../../components/forms/SheetActions';
-import { TimeField } from '../../components/forms/timeFields';
+import { readTime, TimeField } from '../../components/forms/TimeField';
 import { openSheet, type Sheet } from '../../components/overlays/sheets';
 import { Segmented } from '../../components/ui/choices';
 import { Card, Rows, Section } from '../../components/ui/layout';
@@ -12,10 +12,9 @@ import { Row } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
 import { timeText } from '../../device/clockFormat';
 import { THEME_NAMES } from '../../domain/records/settings';
-import { requireClock } from '../../domain/time/typed';
 import { useForm } from '../../hooks/useForm';
 import { open } from '../../routes/routes';
-import { changeSettings, setDefaultBudget, useSetting } from '../../store/settings';
+import { changeSettings, moveDayStart, setDefaultBudget, useSetting } from '../../store/settings';
 import { attempt } from '../../store/toast';
 import { PALETTES } from '../../theme/palettes';
 import { spoonsText } from '../../wording/units';
@@ -29,12 +28,12 @@ const THEMES = THEME_NAMES.map((name) => [name, PALETTES[name].label] as const);
 function DayStartSheet({ sheet, startsAt }: { sheet: Sheet; startsAt: string }): ReactElement {
   const form = useForm(() => ({ dayStartsAt: timeText(startsAt) }));
   const onSave = (): Promise<unknown> =>
-    changeSettings({ dayStartsAt: requireClock('dayStartsAt', form.draft.dayStartsAt) });
+    moveDayStart(readTime('dayStartsAt', form.draft.dayStartsAt));
   return (
     <>
       <TimeField
         label="Time"
-        hint="Activities and symptoms before this time count towards the day before. Past entries do not move."
+        hint="Activities and symptoms before this time count towards the day before. Earlier days stay as they are."
         {...form.field('dayStartsAt')}
       />
       <SheetActions sheet={sheet} form={form} onSave={onSave} />

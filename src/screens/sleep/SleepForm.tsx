@@ -1,29 +1,41 @@
 import type { ReactElement } from 'react';
 
+import { DateField } from '../../components/forms/DateField';
 import { Field } from '../../components/forms/Field';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { NumberGrid } from '../../components/forms/NumberGrid';
 import { NumberField } from '../../components/forms/Stepper';
 import { NoteField } from '../../components/forms/TextField';
-import { DateField, TimeField } from '../../components/forms/timeFields';
+import { readTime, TimeField } from '../../components/forms/TimeField';
+import { ask } from '../../components/overlays/ask';
 import { Card } from '../../components/ui/layout';
 import { Text } from '../../components/ui/Text';
 import { timeText } from '../../device/clockFormat';
 import { InputError } from '../../domain/inputError';
 import { freshId } from '../../domain/records/edits';
 import {
+  isUnusuallyLong,
   REFRESHMENT_ENDS,
   sleepMinutes,
+  sleepSpanText,
   type SleepTimes,
   sleepTimes,
 } from '../../domain/records/sleep';
 import { durationText, fullDate } from '../../domain/time/dateText';
-import { type Clock, clockAt, clockIn, dateAt, dateIn, type DateKey } from '../../domain/time/days';
 import {
+  type Clock,
+  clockAt,
+  clockIn,
+  dateAt,
+  dateIn,
+  type DateKey,
+  shiftDate,
+} from '../../domain/time/days';
+import {
+  onlyDateIn,
   optionalText,
   readWhole,
-  requireClock,
-  requireDate,
+  requireDateByToday,
   requirePast,
 } from '../../domain/time/typed';
 import { useForm } from '../../hooks/useForm';
@@ -39,13 +51,21 @@ function likelyWakeDate(usualWake: Clock): DateKey {
   return usualWake > clockAt(now) ? today : dateAt(now);
 }
 
+const askAboutLength = (times: SleepTimes): Promise<boolean> =>
+  ask({
+    title: `A sleep of ${durationText(sleepMinutes(times))}?`,
+    message: `That is from ${sleepSpanText(times, timeText)}.`,
+    yes: 'Yes, save it',
+    no: 'Change times',
+  });
+
 export function SleepForm({ route }: ScreenProps<'SleepForm'>): ReactElement {
-  const { sleep, last = sleep } = route.params;
-  const today = useDiary((state) => dateAt(state.now));
+  const { sleep, last = sleep, wakeDate } = route.params;
+  const today = useDiary((state) => state.latestDate);
   const usualWake = last ? clockIn(last.wake) : '08:00';
   const form = useForm(() => ({
     id: sleep?.id ?? freshId(),
-    date: fullDate(sleep ? dateIn(sleep.wake) : likelyWakeDate(usualWake)),
+    date: fullDate(sleep ? dateIn(sleep.wake) : (wakeDate ?? likelyWakeDate(usualWake))),
     bedtime: timeText(last ? clockIn(last.bedtime) : '23:00'),
     wake: timeText(usualWake),
     refreshment: sleep?.refreshment ?? null,
@@ -59,9 +79,9 @@ export function SleepForm({ route }: ScreenProps<'SleepForm'>): ReactElement {
   const readTimes = (): SleepTimes => {
     if (sleep && !areTimesEdited) return sleep;
     return sleepTimes(
-      requireDate('date', draft.date, today),
-      requireClock('bedtime', draft.bedtime),
-      requireClock('wake', draft.wake),
+      requireDateByToday('date', draft.date, today),
+      readTime('bedtime', draft.bedtime),
+      readTime('wake', draft.wake),
     );
   };
   const duration = (): string => {
@@ -71,11 +91,17 @@ export function SleepForm({ route }: ScreenProps<'SleepForm'>): ReactElement {
       return '–';
     }
   };
-  const onSave = (): Promise<unknown> => {
+  const moveWakeDate = (days: number): void => {
+    const date = onlyDateIn(draft.date, today);
+    if (date) form.set({ date: fullDate(shiftDate(date, days)) });
+  };
+  const onSave = async (): Promise<unknown> => {
     const { bedtime, wake } = readTimes();
     requirePast('wake', Date.parse(wake), Date.now());
     if (draft.refreshment === null)
       throw new InputError({ refreshment: 'Choose how refreshed you felt.' });
+    const needsAsking = (!sleep || areTimesEdited) && isUnusuallyLong({ bedtime, wake });
+    if (needsAsking && !(await askAboutLength({ bedtime, wake }))) return null;
     const wakeUps = readWhole(draft.wakeUps);
     const note = optionalText(draft.note);
     return saveSleep({
@@ -97,7 +123,14 @@ export function SleepForm({ route }: ScreenProps<'SleepForm'>): ReactElement {
     >
       <DateField label="Wake date" today={today} {...form.field('date')} />
       <TimeField label="Bedtime" {...form.field('bedtime')} />
-      <TimeField label="Wake time" {...form.field('wake')} />
+      <TimeField
+        label="Wake time"
+        {...form.field('wake')}
+        onStep={(wake, days) => {
+          form.set({ wake: timeText(wake) });
+          if (days) moveWakeDate(days);
+        }}
+      />
       <Card>
         <Text size="strong" aria-live="polite">{`Duration: ${duration()}`}</Text>
       </Card>
