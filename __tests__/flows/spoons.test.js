@@ -4,10 +4,10 @@ import { save } from '../../src/store/diaryStore';
 import { saveSleep } from '../../src/store/entries';
 import { addToGoal } from '../../src/store/goals';
 import { deleteType, saveActivityType } from '../../src/store/libraries';
+import { planActivity } from '../../src/store/plans';
 import { setDefaultBudget } from '../../src/store/settings';
 import {
   activityNow,
-  planActivity,
   resetTodaysBudget,
   setTodaysBudget,
   spendSpoons,

@@ -20,6 +20,7 @@ import { PermissionsScreen } from '../screens/settings/PermissionsScreen';
 import { SleepForm } from '../screens/sleep/SleepForm';
 import { ActivityPickerScreen } from '../screens/today/ActivityPickerScreen';
 import { FavouritesScreen } from '../screens/today/FavouritesScreen';
+import { PlanForm } from '../screens/today/PlanForm';
 import { MenuDrawer } from './MenuDrawer';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -49,6 +50,7 @@ export function Navigator(): ReactElement {
       <Stack.Navigator screenOptions={OPTIONS}>
         <Stack.Screen name="Drawer" component={MenuDrawer} />
         <Stack.Screen name="ActivityPicker" getComponent={() => ActivityPickerScreen} />
+        <Stack.Screen name="PlanForm" getComponent={() => PlanForm} />
         <Stack.Screen name="Favourites" getComponent={() => FavouritesScreen} />
         <Stack.Screen name="ActivityEntryForm" getComponent={() => ActivityEntryForm} />
         <Stack.Screen name="SymptomEntryForm" getComponent={() => SymptomEntryForm} />

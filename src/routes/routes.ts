@@ -17,6 +17,7 @@ import type {
   SymptomEntry,
   SymptomType,
 } from '../domain/records/records';
+import type { DayPlan } from '../domain/spoons/plans';
 import type { DateKey } from '../domain/time/days';
 import { hideToast } from '../store/toast';
 
@@ -39,6 +40,7 @@ export type DrawerRoutes = Record<Destination, undefined>;
 export type PushedRoutes = {
   /** With no date, today. */
   ActivityPicker: { date?: DateKey };
+  PlanForm: { plan: DayPlan };
   Favourites: object;
   ActivityEntryForm: { entry: ActivityEntry };
   SymptomEntryForm: { entry: SymptomEntry };

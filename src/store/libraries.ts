@@ -1,17 +1,22 @@
 import { InputError } from '../domain/inputError';
-import { put, remove } from '../domain/records/edits';
-import { FAVOURITES_LIMIT, requireUnusedName } from '../domain/records/libraries';
+import { type Edit, put, remove } from '../domain/records/edits';
+import {
+  FAVOURITES_LIMIT,
+  hasRoomForFavourite,
+  requireUnusedName,
+} from '../domain/records/libraries';
 import type { ActivityType, SymptomType } from '../domain/records/records';
-import { change, type Undo } from './diaryStore';
+import { forgettingEdits } from '../domain/spoons/planEdits';
+import { nextPlannedDate, PLAN_SOURCES, type PlanRecords } from '../domain/spoons/plans';
+import { weekdayDate } from '../domain/time/dateText';
+import type { DocumentName } from '../storage/documents';
+import { change, diaryStore, publish, rightNow, storage, type Undo, withDiary } from './diaryStore';
 import { isReferredTo } from './references';
 
 export const saveActivityType = (type: ActivityType): Promise<Undo> =>
   change(({ activityTypes }) => {
     requireUnusedName(activityTypes, type);
-    const others = activityTypes.filter(
-      (other) => other.favourite && !other.hidden && other.id !== type.id,
-    );
-    if (type.favourite && !type.hidden && others.length >= FAVOURITES_LIMIT) {
+    if (type.favourite && !type.hidden && !hasRoomForFavourite(activityTypes, type)) {
       throw new InputError({ favourite: `Today has room for ${FAVOURITES_LIMIT} favourites.` });
     }
     return [put('activityTypes', type)];
@@ -23,17 +28,46 @@ export const saveSymptomType = (type: SymptomType): Promise<Undo> =>
     return [put('symptomTypes', type)];
   });
 
-export const deleteType = (
-  collection: 'activityTypes' | 'symptomTypes',
-  id: string,
-): Promise<Undo> =>
-  change(async (diary) => {
-    const type = diary[collection].find((other) => other.id === id);
+/** A favourite comes back as one only if Today has room for it. */
+export const showActivityAgain = (id: string): Promise<Undo> =>
+  change(({ activityTypes }) => {
+    const type = activityTypes.find((other) => other.id === id);
     if (!type) return [];
-    if (type.builtIn || (await isReferredTo(collection, id))) {
-      throw new InputError({
-        hidden: 'Your diary refers to this, so it cannot be deleted. You can hide it.',
-      });
-    }
-    return [remove(collection, type)];
+    const favourite = type.favourite && hasRoomForFavourite(activityTypes, type);
+    return [put('activityTypes', { ...type, hidden: false, favourite })];
   });
+
+/** Loads every month that has plans. Only for a caller whose turn it is. */
+async function everyPlan(): Promise<PlanRecords> {
+  const holdsPlans = ({ collection }: DocumentName): boolean =>
+    PLAN_SOURCES.some((source) => source === collection);
+  await storage().load(storage().documents().filter(holdsPlans));
+  publish();
+  return diaryStore.getState().diary;
+}
+
+type Library = 'activityTypes' | 'symptomTypes';
+
+const refusal = (reason: string): InputError =>
+  new InputError({ hidden: `${reason}, so it cannot be deleted. You can hide it.` });
+
+/** Its lapsed plans go with it. Throws if it cannot be deleted. */
+async function deletionEdits(library: Library, id: string): Promise<Edit[]> {
+  const type = diaryStore.getState().diary[library].find((other) => other.id === id);
+  if (!type) return [];
+  if (type.builtIn || (await isReferredTo(library, id))) throw refusal('Your diary refers to this');
+  const removal = remove(library, type);
+  if (library === 'symptomTypes') return [removal];
+
+  const plans = await everyPlan();
+  const plannedFor = nextPlannedDate(plans, id, rightNow().today);
+  if (plannedFor) throw refusal(`This is planned for ${weekdayDate(plannedFor)}`);
+  return [removal, ...forgettingEdits(plans, id)];
+}
+
+/** Refuses as `deleteType` would, and changes nothing. */
+export const requireDeletable = (library: Library, id: string): Promise<unknown> =>
+  withDiary(() => deletionEdits(library, id));
+
+export const deleteType = (library: Library, id: string): Promise<Undo> =>
+  change(() => deletionEdits(library, id));

@@ -11,10 +11,15 @@ function idsIn<C extends Collection>(
   return isContent(record) ? (refersTo[owner]?.(record) ?? []) : [];
 }
 
-/** Looks through every month. One that cannot be read might refer to it, so that counts too. */
+/**
+ * Looks through every month. One that cannot be read might refer to it, so that counts too.
+ * Plans are left out: they record nothing that happened.
+ */
 export async function isReferredTo(owner: Owner, id: string): Promise<boolean> {
   const canRefer = (collection: string): boolean =>
-    isCollection(collection) && owner in factsOf(collection).refersTo;
+    isCollection(collection) &&
+    !factsOf(collection).canBeAhead &&
+    owner in factsOf(collection).refersTo;
   if (diaryStore.getState().diary.gaps.some((gap) => canRefer(gap.collection))) return true;
   const names = storage()
     .documents()

@@ -2,9 +2,12 @@ import pLimit from 'p-limit';
 
 import { freshId, put, remove } from '../domain/records/edits';
 import { checked } from '../domain/records/fields';
-import { type ActivityEntry, type Plan, recordSchemas } from '../domain/records/records';
+import { type ActivityEntry, recordSchemas } from '../domain/records/records';
+import { loggingEdits } from '../domain/spoons/planEdits';
+import { type DayPlan, PLAN_SOURCES, plansOn } from '../domain/spoons/plans';
 import { overspendWarning } from '../domain/spoons/spoons';
-import { stampAt } from '../domain/time/days';
+import { type DateKey, stampAt, stampForDay } from '../domain/time/days';
+import { documentsFor } from '../storage/documents';
 import { change, rightNow, save, storage, type Undo, withDiary } from './diaryStore';
 
 /** Asks whether to log an entry that would leave this many spoons. */
@@ -17,36 +20,42 @@ export function activityNow(typeId: string, cost: number): ActivityEntry {
   return { id: freshId(), typeId, date: today, time: stampAt(now), cost };
 }
 
+/** Now, if the date is today. On another day it has no time. */
+export function activityOn(date: DateKey, typeId: string, cost: number): ActivityEntry {
+  const entry = activityNow(typeId, cost);
+  return entry.date === date ? entry : { ...entry, date, time: stampForDay(date), untimed: true };
+}
+
 type Outcome = { undo: Undo | null } | { wouldLeave: number };
 
 /** Checks and saves in one turn. `acceptedLeft` is the remainder that the user has agreed to. */
-const saveUnlessWarned = (
+async function saveUnlessWarned(
   entry: ActivityEntry,
-  plan: Plan | undefined,
+  plan: DayPlan | undefined,
   acceptedLeft?: number,
-): Promise<Outcome> =>
-  withDiary(async (diary, { today }) => {
-    checked(recordSchemas.activityEntries, entry);
-    const isPlanAlreadyDone = plan && !diary.plans.some(({ id }) => id === plan.id);
+): Promise<Outcome> {
+  const { date } = checked(recordSchemas.activityEntries, entry);
+  const needs = documentsFor(['activityEntries', ...PLAN_SOURCES], { from: date, to: date });
+  return withDiary(async (diary, { today }) => {
+    const isPlanAlreadyDone = plan && !plansOn(diary, date).some(({ id }) => id === plan.id);
     if (isPlanAlreadyDone) return { undo: null };
 
     const wouldLeave = overspendWarning(diary, entry, today);
     if (wouldLeave !== null && wouldLeave !== acceptedLeft) return { wouldLeave };
 
-    const edits = [put('activityEntries', entry)];
-    if (plan) edits.push(remove('plans', plan));
-    const undo = await storage().save(edits);
+    const undo = await storage().save(loggingEdits(diary, entry, plan));
     return { undo: undo.length ? undo : null };
-  });
+  }, needs);
+}
 
 /**
- * The one way to save an activity, so that the warning guards every path. Entries wait for each
- * other, so each is checked against the true remainder. Null if nothing was saved.
+ * The one way to save an activity, so that every path warns and completes a plan. Entries wait
+ * for each other, so each is checked against the true remainder. Null if nothing was saved.
  */
 export const spendSpoons = (
   entry: ActivityEntry,
   ask: AskToOverspend,
-  plan?: Plan,
+  plan?: DayPlan,
 ): Promise<Undo | null> =>
   oneAtATime(async () => {
     let outcome = await saveUnlessWarned(entry, plan);
@@ -60,11 +69,6 @@ export const spendSpoons = (
 
 export const deleteActivity = (entry: ActivityEntry): Promise<Undo> =>
   save(remove('activityEntries', entry));
-
-export const planActivity = (typeId: string, cost: number): Promise<Undo> =>
-  change((_, { today }) => [put('plans', { id: freshId(), typeId, date: today, cost })]);
-
-export const removePlan = (plan: Plan): Promise<Undo> => save(remove('plans', plan));
 
 export const setTodaysBudget = (budget: number): Promise<Undo> =>
   change((_, { today }) => [put('dayBudgets', { date: today, budget })]);

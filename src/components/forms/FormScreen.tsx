@@ -7,12 +7,19 @@ import { askToDelete, askToDiscard } from '../overlays/ask';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/layout';
 
+interface Deletion {
+  what: string;
+  /** Throws if the record cannot be deleted, so that the user is not asked in vain. */
+  check?: () => Promise<unknown>;
+  run: () => Promise<unknown>;
+}
+
 interface Props<Draft> {
   title: string;
   form: Form<Draft>;
   onSave: () => Promise<unknown>;
   /** Set for a record that exists and can be deleted. */
-  deletion?: { what: string; run: () => Promise<unknown> };
+  deletion?: Deletion;
   /** Set when leaving loses nothing, because the draft is kept as it is typed. */
   keepsDraft?: boolean;
   children: ReactNode;
@@ -38,6 +45,10 @@ export function FormScreen<Draft>({
     finished.current = true;
     goBack();
   };
+  const askThenDelete = async ({ what, check, run }: Deletion): Promise<void> => {
+    if (check && !(await form.submit(check))) return;
+    if (await askToDelete(what)) await finish(run);
+  };
 
   const footer = (
     <ButtonRow>
@@ -53,7 +64,7 @@ export function FormScreen<Draft>({
           look="link"
           icon="trash-2"
           label={`Delete ${deletion.what}`}
-          onPress={async () => (await askToDelete(deletion.what)) && finish(deletion.run)}
+          onPress={() => askThenDelete(deletion)}
         />
       )}
     </Screen>

@@ -60,6 +60,15 @@ const SYMPTOMS: [number, SymptomKey, string][] = [
   [107, 'sleepQuality', 'Sleep quality'],
 ];
 
+/** The cost that a built-in activity starts with. */
+export function builtInCost(name: string): number {
+  const row = Object.values(ACTIVITIES)
+    .flat()
+    .find(([, other]) => other === name);
+  if (!row) throw new Error(`There is no built-in activity called ${name}.`);
+  return row[2];
+}
+
 const builtInId = (number: number): string =>
   `5b00115e-d1a7-4000-8000-${`${number}`.padStart(12, '0')}`;
 

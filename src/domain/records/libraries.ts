@@ -11,6 +11,11 @@ export const FAVOURITES_LIMIT = 6;
 /** Stands for a name that was lost with a damaged library. */
 export const UNNAMED = 'Unnamed';
 
+export function hasRoomForFavourite(types: readonly ActivityType[], { id }: ActivityType): boolean {
+  const others = types.filter((other) => other.favourite && !other.hidden && other.id !== id);
+  return others.length < FAVOURITES_LIMIT;
+}
+
 export function nameFinder(types: readonly { id: string; name: string }[]): (id: string) => string {
   const byId = indexById(types);
   return (id) => byId.get(id)?.name ?? UNNAMED;

@@ -14,7 +14,7 @@ import { COST } from '../../domain/records/records';
 import { readWhole } from '../../domain/time/typed';
 import { useForm } from '../../hooks/useForm';
 import type { ScreenProps } from '../../routes/routes';
-import { deleteType, saveActivityType } from '../../store/libraries';
+import { deleteType, requireDeletable, saveActivityType } from '../../store/libraries';
 import { useDiary } from '../../store/useDiary';
 
 export function ActivityTypeForm({ route }: ScreenProps<'ActivityTypeForm'>): ReactElement {
@@ -45,7 +45,11 @@ export function ActivityTypeForm({ route }: ScreenProps<'ActivityTypeForm'>): Re
       }
       deletion={
         type && !type.builtIn
-          ? { what: 'activity', run: () => deleteType('activityTypes', type.id) }
+          ? {
+              what: 'activity',
+              check: () => requireDeletable('activityTypes', type.id),
+              run: () => deleteType('activityTypes', type.id),
+            }
           : undefined
       }
     >

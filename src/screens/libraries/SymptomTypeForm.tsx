@@ -10,7 +10,7 @@ import { freshId } from '../../domain/records/edits';
 import type { SymptomType } from '../../domain/records/records';
 import { useForm } from '../../hooks/useForm';
 import type { ScreenProps } from '../../routes/routes';
-import { deleteType, saveSymptomType } from '../../store/libraries';
+import { deleteType, requireDeletable, saveSymptomType } from '../../store/libraries';
 
 const KINDS = [
   ['scale', '0 to 10'],
@@ -42,7 +42,11 @@ export function SymptomTypeForm({ route }: ScreenProps<'SymptomTypeForm'>): Reac
       onSave={() => saveSymptomType({ ...draft, name: draft.name.trim() })}
       deletion={
         type && !type.builtIn
-          ? { what: 'symptom', run: () => deleteType('symptomTypes', type.id) }
+          ? {
+              what: 'symptom',
+              check: () => requireDeletable('symptomTypes', type.id),
+              run: () => deleteType('symptomTypes', type.id),
+            }
           : undefined
       }
     >

@@ -11,6 +11,7 @@ import { readWhole } from '../../domain/time/typed';
 import { useForm } from '../../hooks/useForm';
 import { finishFirstRun } from '../../store/wholeDiary';
 import { DISCLAIMER } from '../../wording/words';
+import { openBudgetHelp } from './BudgetHelpSheet';
 
 function BudgetStep(): ReactElement {
   const form = useForm(() => ({ defaultBudget: `${BUDGET.default}` }));
@@ -29,6 +30,12 @@ function BudgetStep(): ReactElement {
           min={BUDGET.min}
           max={BUDGET.max}
           {...form.field('defaultBudget')}
+        />
+        <Button
+          look="link"
+          icon="list"
+          label="Help me choose"
+          onPress={() => openBudgetHelp((budget) => form.set({ defaultBudget: `${budget}` }))}
         />
       </Card>
     </Page>

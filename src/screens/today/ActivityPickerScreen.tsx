@@ -1,8 +1,6 @@
 import { type ReactElement, useDeferredValue, useState } from 'react';
-import useLatestCallback from 'use-latest-callback';
 
 import { GapNotice } from '../../components/diary/GapNotice';
-import { LongList } from '../../components/diary/LongList';
 import { Screen, useGoBack } from '../../components/diary/Screen';
 import { MomentFields, readMoment, typedNow } from '../../components/forms/timeFields';
 import { overspendQuestion } from '../../components/overlays/ask';
@@ -10,21 +8,22 @@ import { Button } from '../../components/ui/Button';
 import { Segmented } from '../../components/ui/choices';
 import { Input } from '../../components/ui/Input';
 import { Hint } from '../../components/ui/Text';
-import { withoutBlanks } from '../../domain/lists';
-import { byCategory, searchActivities } from '../../domain/records/libraries';
 import type { ActivityType } from '../../domain/records/records';
-import type { SpoonBalance } from '../../domain/spoons/spoons';
+import type { Purpose } from '../../domain/spoons/outlook';
 import { dayText } from '../../domain/time/dateText';
-import type { DateKey } from '../../domain/time/days';
+import { type Tense, tenseOf } from '../../domain/time/tense';
 import { datesMeantBy } from '../../domain/time/typed';
-import { REMAINDER_SOURCES, useBalance } from '../../hooks/useBalance';
+import { REMAINDER_SOURCES } from '../../hooks/useBalance';
+import { useDayOutlook } from '../../hooks/useDayActivities';
 import { useForm } from '../../hooks/useForm';
-import { open } from '../../routes/routes';
-import { activityNow, planActivity, spendSpoons } from '../../store/spoons';
+import type { ScreenProps } from '../../routes/routes';
+import { planActivity } from '../../store/plans';
+import { activityNow, activityOn, spendSpoons } from '../../store/spoons';
 import { showToast } from '../../store/toast';
 import { type Undo, useDiary } from '../../store/useDiary';
-import { signed } from '../../wording/words';
-import { PickerRow } from './PickerRow';
+import { outlookText } from '../../wording/plans';
+import { AddedSoFar } from './AddedSoFar';
+import { PickerList } from './PickerList';
 
 const MODES = [
   ['now', 'Now'],
@@ -33,69 +32,58 @@ const MODES = [
 ] as const;
 type Mode = (typeof MODES)[number][0];
 
-function balanceText(
-  { budget, remaining, planned }: SpoonBalance,
-  date: DateKey,
-  today: DateKey,
-): string {
-  return withoutBlanks([
-    date !== today && dayText(date, today),
-    `${signed(remaining)} of ${budget} remaining`,
-    date === today && planned > 0 && `${planned} planned`,
-  ]).join(' · ');
-}
+const TITLES: Record<Tense, string> = {
+  past: 'Add activities',
+  present: 'Add activity',
+  future: 'Plan an activity',
+};
 
-/** A plan must fit beside the other plans. */
-const availableFor = (mode: Mode, { remaining, planned }: SpoonBalance): number =>
-  mode === 'plan' ? remaining - planned : remaining;
-
-export function ActivityPickerScreen(): ReactElement {
+export function ActivityPickerScreen({ route }: ScreenProps<'ActivityPicker'>): ReactElement {
   const goBack = useGoBack();
-  const activityTypes = useDiary((state) => state.diary.activityTypes);
   const today = useDiary((state) => state.today);
-  const [mode, setMode] = useState<Mode>('now');
+  // Opened for today, it stays with today when the day turns.
+  const [otherDay] = useState(route.params.date === today ? undefined : route.params.date);
+  const tense = tenseOf(otherDay ?? today, today);
+  const [todaysMode, setTodaysMode] = useState<Mode>(tense === 'future' ? 'plan' : 'now');
+  const mode = ({ past: 'untimed', present: todaysMode, future: 'plan' } as const)[tense];
   const [search, setSearch] = useState('');
-  const [costs, setCosts] = useState<Record<string, number>>({});
   const form = useForm(() => ({ when: typedNow('diary') }));
 
-  const dates = mode === 'earlier' ? datesMeantBy(form.draft.when.day, today) : [today];
+  const dates = mode === 'earlier' ? datesMeantBy(form.draft.when.day, today) : [otherDay ?? today];
   const date = dates[0] ?? today;
-  const balanceOnDate = useBalance(date);
-  const balance = dates.length === 1 ? balanceOnDate : null;
+  const outlook = useDayOutlook(date);
   // After a save the screen closes before its rows need to be redrawn.
-  const available = useDeferredValue(balance && availableFor(mode, balance));
+  const day = useDeferredValue(dates.length === 1 ? outlook : null);
+  const loggingPurpose: Purpose = date === today ? 'logging' : 'catching-up';
+  const purpose = mode === 'plan' ? 'planning' : loggingPurpose;
 
   const record = (type: ActivityType, cost: number): Promise<Undo | null> => {
-    if (mode === 'plan') return planActivity(type.id, cost);
+    if (mode === 'plan') return planActivity(type.id, cost, otherDay);
+    const ask = overspendQuestion(type.name, cost);
+    if (mode === 'untimed') return spendSpoons(activityOn(date, type.id, cost), ask);
     const earlier = mode === 'earlier' && readMoment('when', form.draft.when, 'diary');
     const entry = {
       ...activityNow(type.id, cost),
       ...(earlier && { date: earlier.date, time: earlier.stamp }),
     };
-    return spendSpoons(entry, overspendQuestion(type.name, cost));
+    return spendSpoons(entry, ask);
   };
-  const pick = useLatestCallback((type: ActivityType, cost: number) =>
+  const pick = (type: ActivityType, cost: number): Promise<boolean> =>
     form.submit(async () => {
       const undo = await record(type, cost);
-      if (!undo) return;
-      goBack();
-      const day = date === today ? '' : ` (${dayText(date, today)})`;
+      if (!undo) return null;
+      if (mode === 'untimed') setSearch('');
+      else goBack();
+      const when = date === today ? '' : ` (${dayText(date, today)})`;
       const verb = mode === 'plan' ? 'Planned' : 'Logged';
-      showToast(`${verb} ${type.name}${day}`, { undo });
-    }),
-  );
-  const changeCost = useLatestCallback((type: ActivityType, cost: number) =>
-    setCosts({ ...costs, [type.id]: cost }),
-  );
+      return showToast(`${verb} ${type.name}${when}`, { undo });
+    });
 
-  const matches = searchActivities(
-    activityTypes.filter((type) => !type.hidden),
-    search,
-  );
-  const name = search.trim();
   const header = (
     <>
-      <Segmented name="When" options={MODES} value={mode} onChange={setMode} />
+      {tense === 'present' && (
+        <Segmented name="When" options={MODES} value={todaysMode} onChange={setTodaysMode} />
+      )}
       {mode === 'earlier' && (
         <MomentFields field="when" calendar="diary" errors={form.errors} {...form.field('when')} />
       )}
@@ -106,37 +94,19 @@ export function ActivityPickerScreen(): ReactElement {
         value={search}
         onChange={setSearch}
       />
-      {balance && <Hint>{balanceText(balance, date, today)}</Hint>}
-      {balance && <GapNotice range={{ from: date, to: date }} sources={REMAINDER_SOURCES} />}
+      {day && <Hint>{outlookText(day, today)}</Hint>}
+      {day && <GapNotice range={{ from: date, to: date }} sources={REMAINDER_SOURCES} />}
     </>
   );
-  const addButton = (
-    <Button
-      look={matches.length ? 'link' : 'main'}
-      icon="plus"
-      label={name ? `Add “${name}”` : 'New activity'}
-      onPress={() => open('ActivityTypeForm', { name })}
-    />
+  const footer = mode === 'untimed' && (
+    <>
+      <AddedSoFar date={date} />
+      <Button look="main" label="Done" onPress={goBack} />
+    </>
   );
   return (
-    <Screen title="Add activity" isList>
-      <LongList
-        sources={['activityTypes']}
-        header={header}
-        footer={addButton}
-        items={byCategory(matches).flatMap(([category, types]) => [category, ...types])}
-        keyOf={(type) => type.id}
-        empty="No activity matches."
-        renderRow={(type) => (
-          <PickerRow
-            type={type}
-            cost={costs[type.id] ?? type.cost}
-            available={available}
-            onPick={pick}
-            onCost={changeCost}
-          />
-        )}
-      />
+    <Screen title={TITLES[tense]} footer={footer} isList>
+      <PickerList header={header} search={search} day={day} purpose={purpose} onPick={pick} />
     </Screen>
   );
 }

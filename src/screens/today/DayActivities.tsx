@@ -1,95 +1,78 @@
-import { memo, type ReactElement, useDeferredValue } from 'react';
+import { memo, type ReactElement, useDeferredValue, useMemo } from 'react';
 
 import { ActivityRow } from '../../components/diary/ActivityRow';
 import { ListGap } from '../../components/diary/GapNotice';
-import { ask } from '../../components/overlays/ask';
 import { Button } from '../../components/ui/Button';
 import { Card, Rows, Section } from '../../components/ui/layout';
-import { Row } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
 import { nameFinder } from '../../domain/records/libraries';
-import type { ActivityEntry, Plan } from '../../domain/records/records';
+import type { ActivityEntry } from '../../domain/records/records';
+import { type DayPlan, PLAN_SOURCES } from '../../domain/spoons/plans';
 import { type DateKey, newestFirst } from '../../domain/time/days';
-import { useMonths } from '../../hooks/useMonths';
+import { type Tense, tenseOf } from '../../domain/time/tense';
+import { useDayEntries, useDayPlans } from '../../hooks/useDayActivities';
 import { open } from '../../routes/routes';
-import { removePlan } from '../../store/spoons';
-import { attempt } from '../../store/toast';
 import { useDiary } from '../../store/useDiary';
-import { spoonsText } from '../../wording/units';
-import { logActivity } from './logActivity';
+import { PlanRow } from './PlanRow';
 
-const SOURCES = ['activityEntries', 'plans'] as const;
+const SOURCES = ['activityEntries', 'repeatingPlans', ...PLAN_SOURCES] as const;
 
-function PlanRow({ plan, name }: { plan: Plan; name: string }): ReactElement {
-  const drop = async (): Promise<void> => {
-    const question = {
-      title: name,
-      message: 'Take this off the plan? Its spoons have not been used.',
-      yes: 'Remove',
-    };
-    if (await ask(question)) await attempt(removePlan(plan));
-  };
-  const finish = (): Promise<boolean> => logActivity(name, plan.typeId, plan.cost, plan);
-  const action = <Button look="main" label="Done" about={name} onPress={finish} />;
-  return (
-    <Row
-      title={name}
-      detail={`Planned · ${spoonsText(plan.cost)}`}
-      onPress={drop}
-      action={action}
-    />
-  );
-}
+const WORDS: Record<Tense, { title: string; empty: string }> = {
+  past: { title: 'Activities', empty: 'No activities were logged' },
+  present: { title: "Today's activities", empty: 'No activities yet — rest counts too' },
+  future: { title: 'Planned', empty: 'Nothing is planned' },
+};
 
-interface EntriesProps {
+interface ListProps {
+  date: DateKey;
+  tense: Tense;
   entries: ActivityEntry[];
-  plans: Plan[];
+  plans: DayPlan[];
 }
 
-const Entries = memo(function Entries({ entries, plans }: EntriesProps): ReactElement {
+const List = memo(function List({ date, tense, entries, plans }: ListProps): ReactElement {
   const nameOf = nameFinder(useDiary((state) => state.diary.activityTypes));
-  const today = useDiary((state) => state.today);
   const isEmpty = !entries.length && !plans.length;
+  const planRows = plans.map((plan) => (
+    <PlanRow key={plan.id} plan={plan} name={nameOf(plan.typeId)} tense={tense} />
+  ));
+  const entryRows = newestFirst(entries, (entry) => entry.time).map((entry) => (
+    <ActivityRow key={entry.id} entry={entry} name={nameOf(entry.typeId)} />
+  ));
+  const rows = tense === 'past' ? [...entryRows, ...planRows] : [...planRows, ...entryRows];
   return (
     <>
-      <ListGap sources={SOURCES} range={{ from: today, to: today }}>
+      <ListGap sources={SOURCES} range={{ from: date, to: date }}>
         {isEmpty && (
           <Card>
-            <Text tone="muted">No activities yet — rest counts too</Text>
+            <Text tone="muted">{WORDS[tense].empty}</Text>
           </Card>
         )}
       </ListGap>
-      {!isEmpty && (
-        <Rows>
-          {plans.map((plan) => (
-            <PlanRow key={plan.id} plan={plan} name={nameOf(plan.typeId)} />
-          ))}
-          {newestFirst(entries, (entry) => entry.time).map((entry) => (
-            <ActivityRow key={entry.id} entry={entry} name={nameOf(entry.typeId)} />
-          ))}
-        </Rows>
-      )}
+      {!isEmpty && <Rows>{rows}</Rows>}
     </>
   );
 });
 
-export function DayActivities({ date: today }: { date: DateKey }): ReactElement {
-  const range = { from: today, to: today };
-  const isToday = ({ date }: ActivityEntry | Plan): boolean => date === today;
-  const entries = useMonths(SOURCES, range, (diary) => diary.activityEntries.filter(isToday));
-  const plans = useMonths(SOURCES, range, (diary) => diary.plans.filter(isToday));
-  // The meter is drawn first, and this list a moment later.
-  const shownEntries = useDeferredValue(entries);
-  const shownPlans = useDeferredValue(plans);
+/** The plans and entries of a past, present or future day. */
+export function DayActivities({ date }: { date: DateKey }): ReactElement {
+  const tense = useDiary((state) => tenseOf(date, state.today));
+  const entries = useDayEntries(date);
+  const plans = useDayPlans(date);
+  const day = useMemo(() => entries && plans && { date, entries, plans }, [date, entries, plans]);
+  // The meter is drawn first, and this list a moment later. Another day's list is never shown.
+  const shown = useDeferredValue(day);
   return (
-    <Section title="Today's activities">
-      {shownEntries && shownPlans && <Entries entries={shownEntries} plans={shownPlans} />}
-      <Button
-        look="link"
-        icon="star"
-        label="Choose favourites"
-        onPress={() => open('Favourites', {})}
-      />
+    <Section title={WORDS[tense].title}>
+      {shown?.date === date && <List {...shown} tense={tense} />}
+      {tense === 'present' && (
+        <Button
+          look="link"
+          icon="star"
+          label="Choose favourites"
+          onPress={() => open('Favourites', {})}
+        />
+      )}
     </Section>
   );
 }

@@ -1,18 +1,18 @@
 import { memo, type ReactElement } from 'react';
 
-import { NumberGrid } from '../../components/forms/NumberGrid';
-import { openSheet } from '../../components/overlays/sheets';
 import { Button } from '../../components/ui/Button';
 import { Row } from '../../components/ui/Row';
-import { Hint } from '../../components/ui/Text';
 import type { ActivityType } from '../../domain/records/records';
-import { signed } from '../../wording/words';
+import { showActivityAgain } from '../../store/libraries';
+import { attempt } from '../../store/toast';
+import { openCostSheet } from './CostSheet';
 
 interface Props {
   type: ActivityType;
   cost: number;
-  /** The spoons there are before this activity, when the day is known. */
-  available: number | null;
+  /** What it would do to the day, when the day is known. */
+  detail?: string;
+  isWarning: boolean;
   onPick: (type: ActivityType, cost: number) => unknown;
   onCost: (type: ActivityType, cost: number) => void;
 }
@@ -20,37 +20,31 @@ interface Props {
 export const PickerRow = memo(function PickerRow({
   type,
   cost,
-  available,
+  detail,
+  isWarning,
   onPick,
   onCost,
 }: Props): ReactElement {
-  const { name } = type;
-  const left = available === null ? null : available - cost;
-  const changeCost = (): void => {
-    openSheet(name, (sheet) => (
-      <>
-        <Hint>Spoons for this entry only</Hint>
-        <NumberGrid
-          name="Spoons"
-          value={cost}
-          onPick={(value) => {
-            onCost(type, value);
-            sheet.close();
-          }}
-        />
-        <Button look="link" label="Cancel" onPress={sheet.close} />
-      </>
-    ));
-  };
+  const changeCost = (): void => openCostSheet(type, cost, (chosen) => onCost(type, chosen));
   return (
     <Row
-      title={name}
-      detail={left === null ? undefined : `Leaves ${signed(left)}`}
-      detailTone={left !== null && left < 0 && cost > 0 ? 'warm' : 'muted'}
+      title={type.name}
+      detail={detail}
+      detailTone={isWarning ? 'warm' : 'muted'}
       onPress={() => onPick(type, cost)}
       action={
-        <Button label={`${cost}`} about={`change the cost of ${name}`} onPress={changeCost} />
+        <Button label={`${cost}`} about={`change the cost of ${type.name}`} onPress={changeCost} />
       }
     />
   );
 });
+
+export function HiddenActivityRow({ type }: { type: ActivityType }): ReactElement {
+  return (
+    <Row
+      title={type.name}
+      value="Show again"
+      onPress={() => attempt(showActivityAgain(type.id), `Showing ${type.name} again`)}
+    />
+  );
+}
