@@ -5,6 +5,7 @@ export const tourFile = (theme) =>
     ...diary,
     settings: { ...diary.settings, theme },
     crashes: diary.crashes.filter((crash) => crash.end),
+    sleepEntries: diary.sleepEntries.filter((sleep) => !sleep.wake.startsWith('2027-01-06')),
     activityEntries: diary.activityEntries.filter((entry) => entry.date !== '2027-01-06'),
   }));
 
@@ -36,6 +37,18 @@ export async function tour(app, page, look) {
   await app.tap('Cancel');
   await visit('heart rate', 'Heart rate', 'Save');
   await app.tap('Cancel');
+  await visit('check-in', 'Check in');
+  await visit('check-in, choosing symptoms', 'Choose symptoms');
+  await visit('check-in, going back', 'Done', '6', 'Back');
+  await visit('check-in, heart rate', 'Keep', 'Skip', 'Skip', 'Skip', 'Skip', ['Lying', 'radio']);
+  await app.type('Beats a minute (bpm)', '68');
+  await app.tap('Save');
+  await app.sees('Saved: Heart rate 68 bpm lying');
+  await look('check-in, standing');
+  await visit('check-in, sleep', 'Skip', 'Skip');
+  await visit('check-in, doses', 'Skip');
+  await visit('check-in, choosing doses', 'Choose');
+  await app.tap('Stop here');
   await visit('snooze', 'Snooze');
   await app.tap('Cancel');
   await visit('budget', "Edit today's budget");
@@ -60,7 +73,7 @@ export async function tour(app, page, look) {
   await visit('delete question', 'Delete entry');
   await app.tap('Cancel');
   await app.tap('Back');
-  await visit('symptom entry', /^Fatigue \d/);
+  await visit('symptom entry', /^Fatigue \d\d:/);
   await app.tap('Back');
 
   await go('Crashes');

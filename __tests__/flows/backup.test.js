@@ -91,6 +91,7 @@ const EVERYTHING = {
     name: 'Ache',
     kind: 'scale',
     higherIsBetter: true,
+    notInCheckIn: true,
     builtIn: true,
     hidden: true,
   },

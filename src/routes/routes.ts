@@ -48,7 +48,11 @@ export type PushedRoutes = {
   SymptomTypeForm: { type?: SymptomType };
   CrashForm: { crash?: Crash };
   CrashDetail: { id: string };
-  SleepForm: { sleep?: SleepEntry; last?: SleepEntry; wakeDate?: DateKey };
+  SleepForm: {
+    sleep?: SleepEntry;
+    last?: Pick<SleepEntry, 'bedtime' | 'wake'>;
+    wakeDate?: DateKey;
+  };
   MedicationForm: { medication?: Medication };
   DoseHistory: object;
   JournalEditor: { entry?: JournalEntry };

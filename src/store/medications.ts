@@ -1,6 +1,6 @@
 import { InputError } from '../domain/inputError';
 import { type Answer, answerEdits, asNeededIntake } from '../domain/medications/doseAnswers';
-import { dateInDoseKey, type Dose, dosesIn } from '../domain/medications/doses';
+import { dateInDoseKey, type Dose, dosesIn, dueUnanswered } from '../domain/medications/doses';
 import { type MedicationDraft, medicationEdits } from '../domain/medications/medications';
 import { put, remove } from '../domain/records/edits';
 import type { Diary, Medication } from '../domain/records/records';
@@ -55,3 +55,19 @@ export const answerDoses = (keys: readonly string[], answer: Answer): Promise<Un
       dosesWithKeys(diary, keys, now).flatMap((dose) => answerEdits(dose, answer, now)),
     documentsForDoses(keys),
   );
+
+/** By each dose's key. */
+export type DoseChoices = Partial<Record<string, 'taken' | 'skipped'>>;
+
+/** One save for them all. A dose that is not yet due, or was answered meanwhile, is left alone. */
+export function answerDueDoses(choices: DoseChoices): Promise<Undo> {
+  const keys = Object.keys(choices);
+  return change(
+    (diary, { now }) =>
+      dueUnanswered(dosesWithKeys(diary, keys, now), now).flatMap((dose) => {
+        const status = choices[dose.key];
+        return status ? answerEdits(dose, { status }, now) : [];
+      }),
+    documentsForDoses(keys),
+  );
+}

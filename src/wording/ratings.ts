@@ -21,8 +21,8 @@ export function readingText(type: SymptomType | undefined, { value, posture }: R
 export const loggedText = (type: SymptomType, rating: Rating): string =>
   `Logged ${type.name}: ${readingText(type, rating)}`;
 
-export const standingOffer = (lying: Rating): string =>
-  `Saved ${lying.value} bpm lying. You can add a standing reading, or leave it.`;
+export const STANDING_OFFER =
+  'The lying reading is saved. You can add a standing one, or leave it.';
 
 export const TIMED_RATINGS_STAY =
   'This day already has a timed rating. A new one is added beside it, and Log can change either.';

@@ -4,8 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import type { DateKey } from '../../domain/time/days';
 import { useDiary } from '../../store/useDiary';
 import { space } from '../../theme/tokens';
+import { Button } from '../ui/Button';
 import { Spread } from '../ui/layout';
 import { Heading } from '../ui/Text';
+import { openCheckIn } from './checkIn/openCheckIn';
 import { SleepTile } from './symptoms/SleepTile';
 import { SymptomTiles } from './symptoms/SymptomTiles';
 
@@ -18,6 +20,7 @@ export function DaySymptoms({ date }: { date: DateKey }): ReactElement {
         <Heading size="label" tone="muted">
           {isToday ? 'How is it now?' : 'How was it?'}
         </Heading>
+        <Button look="link" label="Check in" onPress={() => openCheckIn(date)} />
       </Spread>
       <SymptomTiles date={date}>
         <SleepTile date={date} />
@@ -27,5 +30,5 @@ export function DaySymptoms({ date }: { date: DateKey }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  heading: { alignItems: 'center', marginTop: -space.sm, marginBottom: space.xs },
+  heading: { alignItems: 'center', marginTop: -space.sm },
 });

@@ -50,7 +50,7 @@ const NumberButton = memo(function NumberButton({
     <Tappable
       role={isChosen === undefined ? 'button' : 'radio'}
       aria-checked={isChosen}
-      aria-label={caption && `${number}, ${caption}`}
+      aria-label={caption && `${number} ${caption}`}
       style={[styles.number, caption ? styles.marked : null, isChosen && styles.chosen]}
       onPress={() => onPick(number)}
     >

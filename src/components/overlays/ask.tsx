@@ -47,7 +47,11 @@ export const ask = (question: Question): Promise<boolean> =>
       sheet.close();
       resolve(yes);
     };
-    const sheet = openSheet(question.title, () => <Dialog {...question} answer={answer} />, true);
+    const sheet = openSheet(
+      question.title,
+      () => <Dialog {...question} answer={answer} />,
+      'dialog',
+    );
     sheet.onDismiss(() => answer(false));
   });
 

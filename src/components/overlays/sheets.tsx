@@ -20,10 +20,13 @@ export interface Sheet {
   onDismiss(handler: () => unknown): void;
 }
 
+/** A dialog is centred. With `own heading`, the title only names the sheet for screen readers. */
+type Look = 'sheet' | 'dialog' | 'own heading';
+
 interface OpenSheet {
   key: number;
   title: string;
-  centred: boolean;
+  look: Look;
   sheet: Sheet;
   content: ReactNode;
 }
@@ -34,7 +37,7 @@ let opened = 0;
 export function openSheet(
   title: string,
   render: (sheet: Sheet) => ReactNode,
-  centred = false,
+  look: Look = 'sheet',
 ): Sheet {
   const key = (opened += 1);
   let dismiss = (): unknown => sheet.close();
@@ -49,7 +52,7 @@ export function openSheet(
   hideToast();
   const content = render(sheet);
   useSheets.setState(({ stack }) => ({
-    stack: [...stack, { key, title, centred, sheet, content }],
+    stack: [...stack, { key, title, look, sheet, content }],
   }));
   return sheet;
 }
@@ -89,7 +92,7 @@ export function SheetHost(): ReactElement | null {
           collapsable={false}
           style={[
             styles.frame,
-            top.centred && styles.centred,
+            top.look === 'dialog' && styles.centred,
             { paddingTop: insets.top + space.lg },
           ]}
         >
@@ -106,12 +109,14 @@ export function SheetHost(): ReactElement | null {
               onAccessibilityEscape={open.sheet.dismiss}
               style={[
                 styles.sheet,
-                open.centred ? styles.dialog : { paddingBottom: insets.bottom },
+                open.look === 'dialog' ? styles.dialog : { paddingBottom: insets.bottom },
                 open !== top && styles.hidden,
               ]}
             >
               <Scroller contentStyle={styles.content}>
-                <Heading size={open.centred ? 'strong' : 'title'}>{open.title}</Heading>
+                {open.look !== 'own heading' && (
+                  <Heading size={open.look === 'dialog' ? 'strong' : 'title'}>{open.title}</Heading>
+                )}
                 {open.content}
               </Scroller>
             </View>

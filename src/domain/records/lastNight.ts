@@ -10,7 +10,7 @@ import {
   stampAt,
 } from '../time/days';
 import type { SleepEntry } from './records';
-import { sleepMinutes, type SleepTimes, sleepTimes } from './sleep';
+import { isUnusuallyLong, sleepMinutes, type SleepTimes, sleepTimes } from './sleep';
 
 /** How far back a night still suggests the next one's times. */
 export const USUAL_NIGHT_DAYS = 7;
@@ -46,7 +46,8 @@ export function nightToOffer(
 ): SleepTimes | null {
   if (nightEnding(sleeps, date).length) return null;
   const last = nightBefore(sleeps, date);
-  const lastClocks = last && { bedtime: clockIn(last.bedtime), wake: clockIn(last.wake) };
+  const lastClocks = last &&
+    !isUnusuallyLong(last) && { bedtime: clockIn(last.bedtime), wake: clockIn(last.wake) };
   const usual = lastClocks && lastClocks.bedtime !== lastClocks.wake ? lastClocks : FIRST_OFFER;
   const times = sleepTimes(date, usual.bedtime, usual.wake);
   const untilWaking = Date.parse(times.wake) - now;

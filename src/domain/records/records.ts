@@ -114,6 +114,7 @@ export const recordSchemas = {
     name,
     kind: oneOf(['scale', 'bpm']),
     higherIsBetter: z.optional(flag),
+    notInCheckIn: z.optional(flag),
     builtIn: flag,
     hidden: flag,
   }),

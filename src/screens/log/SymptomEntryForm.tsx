@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { FormScreen } from '../../components/forms/FormScreen';
+import { PostureChoice } from '../../components/forms/PostureChoice';
 import { NumberField } from '../../components/forms/Stepper';
 import { NoteField } from '../../components/forms/TextField';
 import { MomentFields, readMoment, typedMoment } from '../../components/forms/timeFields';
@@ -18,6 +19,7 @@ export function SymptomEntryForm({ route }: ScreenProps<'SymptomEntryForm'>): Re
   const stored = { date: entry.date, stamp: entry.at, untimed: entry.untimed };
   const form = useForm(() => ({
     value: `${entry.value}`,
+    posture: entry.posture,
     when: typedMoment(stored),
     note: entry.note ?? '',
   }));
@@ -25,7 +27,8 @@ export function SymptomEntryForm({ route }: ScreenProps<'SymptomEntryForm'>): Re
     const { date, stamp, untimed } = readMoment('when', form.draft.when, 'diary', stored);
     const value = readWhole(form.draft.value);
     const note = optionalText(form.draft.note);
-    return saveSymptom({ ...entry, date, at: stamp, untimed, value, note }, type);
+    const { posture } = form.draft;
+    return saveSymptom({ ...entry, date, at: stamp, untimed, value, posture, note }, type);
   };
   const scale =
     type?.kind === 'bpm'
@@ -39,6 +42,7 @@ export function SymptomEntryForm({ route }: ScreenProps<'SymptomEntryForm'>): Re
       deletion={{ what: 'entry', run: () => deleteSymptom(entry) }}
     >
       <NumberField {...scale} {...form.field('value')} />
+      {type?.kind === 'bpm' && <PostureChoice {...form.field('posture')} />}
       <MomentFields
         field="when"
         calendar="diary"

@@ -1,44 +1,39 @@
 import { type ReactElement, useState } from 'react';
 
-import type { Rating } from '../../../domain/records/ratings';
 import { readWhole } from '../../../domain/time/typed';
+import { readingText, STANDING_OFFER } from '../../../wording/ratings';
 import { PostureChoice } from '../../forms/PostureChoice';
 import { TextField } from '../../forms/TextField';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/layout';
+import { usePreviousRating } from './previousRating';
+import type { RatingProps } from './ratingProps';
 
-interface Props {
-  /** The reading that is being corrected. */
-  saved?: Rating;
+interface Props extends RatingProps {
   /** Asks for the standing reading that follows a lying one. */
-  isStanding?: boolean;
-  hint?: string;
-  error?: string;
-  /** A button beside Save. */
-  children?: ReactElement;
-  onSave: (rating: Rating) => Promise<unknown>;
+  isStanding: boolean;
 }
 
-export function HeartRateFields({
-  saved,
-  isStanding,
-  hint,
-  error,
-  children,
-  onSave,
-}: Props): ReactElement {
+export function HeartRateFields(props: Props): ReactElement {
+  const { type, date, saved, isStanding, error, children, onSave } = props;
+  const previous = usePreviousRating(type, date);
   const [typed, setTyped] = useState(saved ? `${saved.value}` : '');
   const [posture, setPosture] = useState(isStanding ? 'standing' : saved?.posture);
-  const save = (): Promise<unknown> => onSave({ value: readWhole(typed), posture });
+  const [lastTried, setLastTried] = useState<string>();
+  const save = (): Promise<unknown> => {
+    setLastTried(typed);
+    return onSave({ value: readWhole(typed), posture });
+  };
+  const previousText = previous && `Previous: ${readingText(type, previous)}, ${previous.caption}`;
   return (
     <>
       <TextField
         label={isStanding ? 'Standing, in beats a minute (bpm)' : 'Beats a minute (bpm)'}
-        hint={hint}
+        hint={isStanding ? STANDING_OFFER : previousText}
         inputMode="numeric"
         autoFocus
         value={typed}
-        error={error}
+        error={typed === lastTried ? error : undefined}
         onChange={setTyped}
         onSubmitEditing={save}
       />

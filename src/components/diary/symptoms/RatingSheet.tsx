@@ -8,18 +8,15 @@ import { optionalText } from '../../../domain/time/typed';
 import { useForm } from '../../../hooks/useForm';
 import { rateSymptom } from '../../../store/entries';
 import { showToast } from '../../../store/toast';
-import { rightNow, useDiary } from '../../../store/useDiary';
-import { loggedText, scaleHint, standingOffer, TIMED_RATINGS_STAY } from '../../../wording/ratings';
-import { FieldError } from '../../forms/Field';
-import { NumberGrid } from '../../forms/NumberGrid';
+import { rightNow } from '../../../store/useDiary';
+import { loggedText } from '../../../wording/ratings';
 import { NoteField } from '../../forms/TextField';
 import { askToDiscard } from '../../overlays/ask';
 import { openSheet, type Sheet } from '../../overlays/sheets';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/layout';
-import { Hint } from '../../ui/Text';
 import { HeartRateFields } from './HeartRateFields';
-import { usePreviousRating } from './previousRating';
+import { SymptomScale } from './SymptomScale';
 
 interface Props {
   sheet: Sheet;
@@ -30,9 +27,7 @@ interface Props {
 function RatingSheet({ sheet, type, date }: Props): ReactElement {
   const form = useForm(() => ({ note: '' }));
   const [withNote, setWithNote] = useState(false);
-  const [lying, setLying] = useState<Rating>();
-  const previous = usePreviousRating(type, date);
-  const isPast = useDiary((state) => date < state.today);
+  const [isStanding, setIsStanding] = useState(false);
   const { note } = form.draft;
   useEffect(() => {
     sheet.onDismiss(async () => {
@@ -45,38 +40,26 @@ function RatingSheet({ sheet, type, date }: Props): ReactElement {
     if (entry.posture === 'lying') {
       form.set({ note: '' });
       setWithNote(false);
-      setLying(entry);
+      setIsStanding(true);
     } else {
       sheet.close();
     }
     showToast(loggedText(type, entry), { undo });
   };
   const log = (rating: Rating): Promise<boolean> => form.submit(() => save(rating));
+  const shared = { type, date, error: form.errors.value, onSave: log };
 
   return (
     <>
       {withNote && <NoteField autoFocus {...form.field('note')} />}
       {type.kind === 'bpm' ? (
-        <HeartRateFields
-          key={lying ? 'standing' : 'first'}
-          isStanding={lying !== undefined}
-          hint={lying && standingOffer(lying)}
-          error={form.errors.value}
-          onSave={log}
-        />
+        <HeartRateFields key={`${isStanding}`} isStanding={isStanding} {...shared} />
       ) : (
-        <>
-          <Hint>{scaleHint(type)}</Hint>
-          {isPast && previous?.date === date && !previous.untimed && (
-            <Hint>{TIMED_RATINGS_STAY}</Hint>
-          )}
-          <NumberGrid name={type.name} mark={previous} onPick={(value) => log({ value })} />
-          <FieldError message={form.errors.value} />
-        </>
+        <SymptomScale {...shared} />
       )}
       <ButtonRow>
         {!withNote && <Button look="link" label="Add a note" onPress={() => setWithNote(true)} />}
-        <Button look="link" label={lying ? 'Not now' : 'Cancel'} onPress={sheet.dismiss} />
+        <Button look="link" label={isStanding ? 'Not now' : 'Cancel'} onPress={sheet.dismiss} />
       </ButtonRow>
     </>
   );

@@ -1,11 +1,10 @@
-import { type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { ratingsOn } from '../../../domain/records/ratings';
 import type { SymptomType } from '../../../domain/records/records';
 import type { DateKey } from '../../../domain/time/days';
 import { useMonths } from '../../../hooks/useMonths';
 import { useDiary } from '../../../store/useDiary';
-import { readingText } from '../../../wording/ratings';
 import { Hint } from '../../ui/Text';
 import { openRatingSheet } from './RatingSheet';
 import { Tile, Tiles } from './Tiles';
@@ -21,8 +20,7 @@ function SymptomTile({ type, date }: { type: SymptomType; date: DateKey }): Reac
     <Tile
       name={type.name}
       value={day ? latest && `${latest.value}` : '…'}
-      detail={latest?.posture}
-      spoken={latest && readingText(type, latest)}
+      detail={latest && type.kind === 'bpm' ? (latest.posture ?? 'bpm') : undefined}
       onPress={() => openRatingSheet(type, date)}
     />
   );

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 
+import { withoutBlanks } from '../../../domain/lists';
 import { themedStyles } from '../../../theme/themedStyles';
 import { radius, scaled, space, target } from '../../../theme/tokens';
-import { spokenName } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Tappable } from '../../ui/Tappable';
 import { Hint, Text } from '../../ui/Text';
@@ -37,16 +37,18 @@ interface TileProps {
   /** With none, the tile shows a plus. */
   value?: string;
   detail?: string;
-  /** What a screen reader says for the value. */
-  spoken?: string;
   onPress: () => unknown;
 }
 
-export function Tile({ name, value, detail, spoken = value, onPress }: TileProps): ReactElement {
+export function Tile({ name, value, detail, onPress }: TileProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={[usePlace(), styles.place]}>
-      <Tappable aria-label={spokenName(name, spoken)} style={styles.tile} onPress={onPress}>
+      <Tappable
+        aria-label={withoutBlanks([name, value, detail]).join(' ')}
+        style={styles.tile}
+        onPress={onPress}
+      >
         <>
           <Text size="small" style={[styles.centred, styles.name]}>
             {name}

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+
+import type { Rating } from '../../../domain/records/ratings';
+import type { SymptomType } from '../../../domain/records/records';
+import type { DateKey } from '../../../domain/time/days';
+import { rateSymptom } from '../../../store/entries';
+import { readingText } from '../../../wording/ratings';
+import { HeartRateFields } from '../symptoms/HeartRateFields';
+import { SymptomScale } from '../symptoms/SymptomScale';
+import { SkipButton } from './SkipButton';
+import type { CheckInFlow } from './useCheckIn';
+
+interface Props {
+  flow: CheckInFlow;
+  type: SymptomType;
+  date: DateKey;
+  isStanding: boolean;
+}
+
+export function SymptomStep({ flow, type, date, isStanding }: Props): ReactElement {
+  const { saved, error } = flow;
+  const rate = (rating: Rating): Promise<boolean> =>
+    flow.answer(async () => {
+      const { entry, undo } = await rateSymptom(type, { ...rating, date, corrects: saved?.id });
+      return { ...entry, text: `${type.name} ${readingText(type, entry)}`, undo };
+    });
+  const shared = { type, date, saved, error, onSave: rate, children: <SkipButton flow={flow} /> };
+  if (type.kind === 'scale') return <SymptomScale {...shared} />;
+  return <HeartRateFields key={`${flow.index} ${saved?.id}`} isStanding={isStanding} {...shared} />;
+}

@@ -1,0 +1,33 @@
+import type { LeftToAsk } from '../../../domain/records/checkIn';
+import type { DateKey } from '../../../domain/time/days';
+import { openAndReturn } from '../../../routes/openAndReturn';
+import { prepareCheckIn } from '../../../store/checkIn';
+import { showError } from '../../../store/toast';
+import { openSheet } from '../../overlays/sheets';
+import { CheckInSheet } from './CheckInSheet';
+import type { Place } from './useCheckIn';
+
+function show(date: DateKey, leftToAsk: LeftToAsk, start: Place): void {
+  const changeSleep = (place: Place): void => {
+    opened.close();
+    openAndReturn('SleepForm', { wakeDate: date, last: leftToAsk.night ?? undefined }, () => {
+      resumeAfterSleepForm(date, place).catch(showError);
+    });
+  };
+  const props = { date, leftToAsk, start, onChangeSleep: changeSleep };
+  const opened = openSheet(
+    'Check in',
+    (sheet) => <CheckInSheet sheet={sheet} {...props} />,
+    'own heading',
+  );
+}
+
+/** Goes on to the doses, or back to the sleep if the form was cancelled. */
+async function resumeAfterSleepForm(date: DateKey, place: Place): Promise<void> {
+  const leftToAsk = await prepareCheckIn(date);
+  if (leftToAsk.night) show(date, leftToAsk, { ...place, stepKey: 'sleep' });
+  else if (leftToAsk.doses.length) show(date, leftToAsk, { ...place, stepKey: 'doses' });
+}
+
+export const openCheckIn = (date: DateKey): Promise<void> =>
+  prepareCheckIn(date).then((leftToAsk) => show(date, leftToAsk, { answers: {} }), showError);

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+
+import type { Rating } from '../../../domain/records/ratings';
+import type { SymptomType } from '../../../domain/records/records';
+import type { DateKey } from '../../../domain/time/days';
+
+/** What the scale and the heart rate fields both take. */
+export interface RatingProps {
+  type: SymptomType;
+  date: DateKey;
+  /** The rating that is being corrected. */
+  saved?: Rating;
+  error?: string;
+  /** One more button, after the rest. */
+  children?: ReactElement;
+  onSave: (rating: Rating) => Promise<unknown>;
+}
