@@ -43,7 +43,7 @@ export function audit() {
       node.matches('input, textarea') ||
       [...node.childNodes].some((child) => child.nodeType === 3 && child.data.trim());
     // Seven days of 48 px do not fit across a 320 px screen.
-    const leastWidth = /^\d+ \w{3} \d{4}/.test(node.ariaLabel) ? 44 : 47.9;
+    const leastWidth = /(^|, )\d+ \w{3} \d{4}/.test(node.ariaLabel) ? 44 : 47.9;
     if (isControl && (box.width < leastWidth || box.height < 47.9)) fault('small target');
     if (isControl && node.ariaLabel && !plain(node.ariaLabel).startsWith(plain(node.innerText)))
       fault('name differs from text');

@@ -1,17 +1,13 @@
 import { freshId, put } from '../../src/domain/records/edits';
 import { balanceOn } from '../../src/domain/spoons/spoons';
+import { resetBudget, setBudget } from '../../src/store/budgets';
 import { save } from '../../src/store/diaryStore';
 import { saveSleep } from '../../src/store/entries';
 import { addToGoal } from '../../src/store/goals';
 import { deleteType, saveActivityType } from '../../src/store/libraries';
 import { planActivity } from '../../src/store/plans';
 import { setDefaultBudget } from '../../src/store/settings';
-import {
-  activityNow,
-  resetTodaysBudget,
-  setTodaysBudget,
-  spendSpoons,
-} from '../../src/store/spoons';
+import { activityNow, spendSpoons } from '../../src/store/spoons';
 import { disk } from '../support/asyncStorage';
 import { activity, activityType, sleep, stamp } from '../support/diaries';
 import { foreground, install, launch, settle, state, stored, waitUntil } from '../support/running';
@@ -55,12 +51,12 @@ test('a new default leaves past days alone, and an override can be reset', async
   }
   await waitUntil('2027-01-24 12:00');
   await setDefaultBudget(8);
-  await setTodaysBudget(4);
+  await setBudget('2027-01-24', 4);
   expect(await balance('2027-01-23')).toMatchObject({ used: 10, budget: 12 });
   expect([(await balance('2027-01-24')).budget, (await balance('2027-01-25')).budget]).toEqual([
     4, 8,
   ]);
-  await resetTodaysBudget();
+  await resetBudget('2027-01-24');
   expect((await balance('2027-01-24')).budget).toBe(8);
 });
 

@@ -6,8 +6,8 @@ import { COLLECTIONS } from '../../src/domain/records/records';
 import { useBalance } from '../../src/hooks/useBalance';
 import { useMonths } from '../../src/hooks/useMonths';
 import { useNewestMonths } from '../../src/hooks/useNewestMonths';
+import { setBudget } from '../../src/store/budgets';
 import { load, save } from '../../src/store/diaryStore';
-import { setTodaysBudget } from '../../src/store/spoons';
 import { SMALL_COLLECTIONS } from '../../src/store/useDiary';
 import { install, kill, launch, settle } from '../support/running';
 
@@ -43,7 +43,7 @@ test('a save redraws, and the loading of another month does not', async () => {
   const { result } = renderHook(draw);
   await act(() => load([{ collection: 'dayBudgets', shard: '2026-03' }]));
   expect(draw).toHaveBeenCalledTimes(1);
-  await act(() => setTodaysBudget(3));
+  await act(() => setBudget('2027-01-06', 3));
   expect(result.current).toContainEqual({ date: '2027-01-06', budget: 3 });
 });
 

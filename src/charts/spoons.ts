@@ -1,5 +1,6 @@
+import { overPlanned, overspent } from '../domain/spoons/dayGlance';
 import type { SpoonBalance } from '../domain/spoons/spoons';
-import { type Drawing, round } from './drawing';
+import { type Drawing, type Ink, round } from './drawing';
 
 const SPOON = { width: 18, height: 44 };
 
@@ -40,37 +41,65 @@ function spoonsPerRow(budget: number): number {
   return budget <= 45 ? 15 : 20;
 }
 
-/**
- * One spoon for each in the budget: solid if free, dashed if planned, an outline if used.
- * The height depends on the budget alone, so the controls below never move.
- */
-export function spoonMeter(
-  { budget, remaining, planned }: SpoonBalance,
-  width: number,
-  low: boolean,
-): Drawing {
-  const perRow = spoonsPerRow(budget);
+/** Spoons are packed no closer than this. */
+const LEAST_PITCH = 11;
+const ROW_GAP = 4;
+
+interface Grid {
+  perRow: number;
+  pitch: number;
+  scale: number;
+  rowHeight: number;
+}
+
+function gridOf(perRow: number, width: number, largestScale: number): Grid {
   const pitch = Math.min(width / perRow, 36);
-  const scale = Math.min(budget <= 15 ? 1 : 0.72, (pitch - 3) / SPOON.width);
-  const rowHeight = SPOON.height * scale + 4;
-  const run = (from: number, to: number): string => {
-    let d = '';
-    for (let index = from; index < to; index += 1) {
-      d += spoon(1 + (index % perRow) * pitch, Math.floor(index / perRow) * rowHeight, scale);
-    }
-    return d;
-  };
+  const scale = Math.min(largestScale, (pitch - 3) / SPOON.width);
+  return { perRow, pitch, scale, rowHeight: SPOON.height * scale + ROW_GAP };
+}
+
+/** Spoons beyond the budget share its rows, packed closer, for as long as they can be told apart. */
+function layOut(budget: number, count: number, width: number): Grid & { height: number } {
+  const usual = gridOf(spoonsPerRow(budget), width, budget <= 15 ? 1 : 0.72);
+  const rows = Math.ceil(budget / usual.perRow);
+  const packed = Math.min(Math.ceil(count / rows), Math.floor(width / LEAST_PITCH));
+  const grid = gridOf(Math.max(usual.perRow, packed), width, usual.scale);
+  const needed = Math.ceil(count / grid.perRow) * grid.rowHeight;
+  return { ...grid, height: Math.max(rows * usual.rowHeight, needed) - 2 };
+}
+
+/**
+ * One spoon for each in the budget: solid if free, dashed if planned, an outline if used. Those
+ * used or planned beyond it stand past a line. `ink` is for the free and planned ones.
+ */
+export function spoonMeter(balance: SpoonBalance, width: number, ink: Ink): Drawing {
+  const { budget, remaining, planned } = balance;
   const left = Math.max(0, remaining);
   const free = Math.max(0, left - planned);
-  const ink = low ? 'over' : 'bar';
+  const spentTo = budget + overspent(balance);
+  const count = spentTo + overPlanned(balance);
+  const { perRow, pitch, scale, rowHeight, height } = layOut(budget, count, width);
+  const xOf = (index: number): number => 1 + (index % perRow) * pitch;
+  const yOf = (index: number): number => Math.floor(index / perRow) * rowHeight;
+  const run = (from: number, to: number): string => {
+    let d = '';
+    for (let index = from; index < to; index += 1) d += spoon(xOf(index), yOf(index), scale);
+    return d;
+  };
+  const lineX = round(xOf(budget - 1) + (pitch + SPOON.width * scale) / 2);
+  const line = `M${lineX} ${round(yOf(budget - 1))}v${round(rowHeight - ROW_GAP)}`;
+  const dashed = { kind: 'stroke', width: 1.5, dash: '3 2.5' } as const;
   return {
     width,
-    height: Math.ceil(budget / perRow) * rowHeight - 2,
+    height,
     fontSize: 0,
     shapes: [
       { kind: 'fill', ink, d: run(0, free) },
-      { kind: 'stroke', ink, width: 1.5, dash: '3 2.5', d: run(free, left) },
+      { ...dashed, ink, d: run(free, left) },
       { kind: 'stroke', ink: 'guide', width: 1, d: run(left, budget) },
+      { kind: 'stroke', ink: 'over', width: 1.5, d: run(budget, spentTo) },
+      { ...dashed, ink: 'over', d: run(spentTo, count) },
+      { kind: 'stroke', ink: 'label', width: 1, dash: '2 2', d: count > budget ? line : '' },
     ],
   };
 }

@@ -4,6 +4,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MenuItem } from '../components/ui/MenuItem';
+import type { Destination } from '../routes/routes';
+import { showToday } from '../store/shownDay';
 import { space } from '../theme/tokens';
 import { BackupLine } from './BackupLine';
 import { DESTINATION_NAMES, DESTINATIONS } from './destinations';
@@ -14,6 +16,11 @@ export function Menu({ state, navigation }: DrawerContentComponentProps): ReactE
   const [wasOpened, setWasOpened] = useState(false);
   if (isOpen && !wasOpened) setWasOpened(true);
   if (!wasOpened) return null;
+  const go = (name: Destination): void => {
+    // Every way back to the home screen then finds today there.
+    showToday();
+    navigation.navigate(name);
+  };
   const padding = { paddingTop: insets.top + space.sm, paddingBottom: insets.bottom + space.sm };
   return (
     <ScrollView
@@ -28,10 +35,10 @@ export function Menu({ state, navigation }: DrawerContentComponentProps): ReactE
           label={name}
           icon={DESTINATIONS[name].icon}
           isCurrent={index === state.index}
-          onPress={() => navigation.navigate(name)}
+          onPress={() => go(name)}
         />
       ))}
-      {isOpen && <BackupLine onPress={() => navigation.navigate('Settings')} />}
+      {isOpen && <BackupLine onPress={() => go('Settings')} />}
     </ScrollView>
   );
 }

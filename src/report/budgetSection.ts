@@ -1,5 +1,6 @@
 import { averageOf, type Day, isOverBudget } from '../domain/insights/period';
 import { NOT_LOGGED } from '../wording/coverage';
+import { usedFigure } from '../wording/dayTotals';
 import { daysText } from '../wording/units';
 import { oneDecimal, paragraph } from '../wording/words';
 import { dayRows } from './dayRows';
@@ -20,14 +21,15 @@ export function budgetSection({ period: { days }, shows }: Report): Markup {
   ];
   const cellsOf = (day: Day): string[] => [
     `${day.budget}`,
-    `${day.used ?? NOT_LOGGED}`,
-    isOverBudget(day) ? `${(day.used ?? 0) - day.budget}` : '',
+    day.used === null ? NOT_LOGGED : usedFigure({ ...day, used: day.used }),
+    isOverBudget(day) ? usedFigure({ ...day, used: (day.used ?? 0) - day.budget }) : '',
     shows('crashes') && day.inCrash ? 'in a crash' : '',
   ];
   const rows = dayRows(days, cellsOf, (day) => day.used === null);
   const intro = paragraph(
     `Spoons used averaged ${oneDecimal(used.value)}`,
     `on the ${daysText(used.days)} with activities logged.`,
+    days.some((day) => day.isRough) && '“About” marks a rough total, given for a whole day.',
     'The budget is a limit, not a target.',
   );
   return section(title, intro, tables(columns, rows));

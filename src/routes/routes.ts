@@ -19,6 +19,7 @@ import type {
 } from '../domain/records/records';
 import type { DayPlan } from '../domain/spoons/plans';
 import type { DateKey } from '../domain/time/days';
+import { showDay } from '../store/shownDay';
 import { hideToast } from '../store/toast';
 
 export type Destination =
@@ -79,6 +80,14 @@ export function open<Name extends keyof PushedRoutes>(
   // An Undo left on screen would seem to belong to the new one.
   hideToast();
   navigationRef.dispatch(StackActions.push(name, params));
+}
+
+/** Shows a day on the home screen, from wherever the user is. */
+export function openDay(date: DateKey): void {
+  hideToast();
+  showDay(date);
+  if (navigationRef.getCurrentRoute()?.name === 'Today') return;
+  navigationRef.dispatch(StackActions.popTo('Drawer', { screen: 'Today' }));
 }
 
 export const isOnPushedScreen = (): boolean =>

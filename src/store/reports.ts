@@ -11,6 +11,7 @@ import { load } from './diaryStore';
 export const REPORT_SOURCES = [
   'activityEntries',
   'dayBudgets',
+  'dayNotes',
   'symptomEntries',
   'sleepEntries',
   'doseEvents',

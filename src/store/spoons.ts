@@ -8,7 +8,7 @@ import { type DayPlan, PLAN_SOURCES, plansOn } from '../domain/spoons/plans';
 import { overspendWarning } from '../domain/spoons/spoons';
 import { type DateKey, stampAt, stampForDay } from '../domain/time/days';
 import { documentsFor } from '../storage/documents';
-import { change, rightNow, save, storage, type Undo, withDiary } from './diaryStore';
+import { rightNow, save, storage, type Undo, withDiary } from './diaryStore';
 
 /** Asks whether to log an entry that would leave this many spoons. */
 export type AskToOverspend = (left: number) => Promise<boolean>;
@@ -69,11 +69,3 @@ export const spendSpoons = (
 
 export const deleteActivity = (entry: ActivityEntry): Promise<Undo> =>
   save(remove('activityEntries', entry));
-
-export const setTodaysBudget = (budget: number): Promise<Undo> =>
-  change((_, { today }) => [put('dayBudgets', { date: today, budget })]);
-
-export const resetTodaysBudget = (): Promise<Undo> =>
-  change(({ dayBudgets }, { today }) =>
-    dayBudgets.filter(({ date }) => date === today).map((day) => remove('dayBudgets', day)),
-  );

@@ -1,4 +1,4 @@
-import { Platform, type TextStyle } from 'react-native';
+import { PixelRatio, Platform, type TextStyle } from 'react-native';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const radius = { control: 8, card: 12, sheet: 16, pill: 24 };
@@ -9,6 +9,10 @@ export const PAGE_WIDTH = 600;
 /** Phones scale text by themselves. In a browser, rem follows the reader's text size. */
 export const scaled = (pixels: number): number =>
   Platform.OS === 'web' ? (`${pixels / 16}rem` as unknown as number) : pixels;
+
+/** A length that must keep pace with the text inside it. */
+export const growingWithText = (pixels: number): number =>
+  Platform.OS === 'web' ? scaled(pixels) : pixels * PixelRatio.getFontScale();
 
 interface Face {
   fontSize: number;
@@ -28,5 +32,6 @@ export const typeScale = {
   strong: face(16, 22, '500'),
   body: face(16, 23, '400'),
   small: face(14, 20, '400'),
+  caption: face(12, 16, '400'),
   label: { ...face(13, 18, '500'), letterSpacing: 0.8, textTransform: 'uppercase' },
 } satisfies Record<string, TextStyle>;

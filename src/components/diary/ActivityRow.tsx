@@ -1,12 +1,10 @@
 import { memo, type ReactElement } from 'react';
 
-import { timeText } from '../../device/clockFormat';
-import { withoutBlanks } from '../../domain/lists';
 import type { ActivityEntry } from '../../domain/records/records';
-import { clockIn } from '../../domain/time/days';
 import { open } from '../../routes/routes';
 import { spoonsText } from '../../wording/units';
 import { Row } from '../ui/Row';
+import { entryDetail } from './entryDetail';
 
 export const ActivityRow = memo(function ActivityRow({
   entry,
@@ -18,7 +16,7 @@ export const ActivityRow = memo(function ActivityRow({
   return (
     <Row
       title={name}
-      detail={withoutBlanks([timeText(clockIn(entry.time)), entry.note]).join(' · ')}
+      detail={entryDetail(entry.time, entry.untimed, entry.note)}
       detailLines={3}
       value={spoonsText(entry.cost)}
       onPress={() => open('ActivityEntryForm', { entry })}

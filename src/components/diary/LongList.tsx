@@ -18,6 +18,8 @@ interface Props<Item> extends Partial<Paging> {
   items: readonly (Item | string)[];
   keyOf: (item: Item) => string;
   renderRow: (item: Item) => ReactElement;
+  /** Draws headings that are more than their text. */
+  renderHeading?: (heading: string) => ReactElement;
   header?: ReactNode;
   footer?: ReactNode;
   /** The collections listed, so that a loss in any of them is shown. */
@@ -30,6 +32,7 @@ export function LongList<Item>({
   items,
   keyOf,
   renderRow,
+  renderHeading,
   header,
   footer,
   sources,
@@ -58,9 +61,11 @@ export function LongList<Item>({
       keyExtractor={(item) => (typeof item === 'string' ? item : keyOf(item))}
       renderItem={({ item, index }) =>
         typeof item === 'string' ? (
-          <Heading size="label" tone="muted" style={styles.heading}>
-            {item}
-          </Heading>
+          (renderHeading?.(item) ?? (
+            <Heading size="label" tone="muted" style={styles.heading}>
+              {item}
+            </Heading>
+          ))
         ) : (
           <View
             collapsable={false}

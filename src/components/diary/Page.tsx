@@ -11,6 +11,11 @@ import { TitleBar } from '../ui/TitleBar';
 
 export interface PageProps {
   title: string;
+  subtitle?: string;
+  /** A quiet link at the end of the title bar. */
+  action?: ReactNode;
+  /** What the page is about. When it changes, the page starts from its top. */
+  subject?: string;
   children: ReactNode;
   /** Stays in reach below the content, and above the keyboard. */
   footer?: ReactNode;
@@ -31,6 +36,9 @@ export function PageToast(): ReactElement | null {
 /** The frame of every screen: title bar, content, toast and footer, clear of the system bars. */
 export function Page({
   title,
+  subtitle,
+  action,
+  subject,
   children,
   footer,
   isList,
@@ -42,10 +50,16 @@ export function Page({
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      <TitleBar title={title} leading={leading} />
+      <TitleBar title={title} subtitle={subtitle} leading={leading} action={action} />
       {banner}
       <View style={styles.body}>
-        {isList ? children : <Scroller contentStyle={pageStyles.content}>{children}</Scroller>}
+        {isList ? (
+          children
+        ) : (
+          <Scroller subject={subject} contentStyle={pageStyles.content}>
+            {children}
+          </Scroller>
+        )}
         <View style={styles.toast}>{toast}</View>
       </View>
       <View

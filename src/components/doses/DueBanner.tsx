@@ -9,7 +9,7 @@ import { openSheet, type Sheet } from '../overlays/sheets';
 import { Button } from '../ui/Button';
 import { DoseList } from './DoseCard';
 
-function dueDoses({ dosesAroundNow, now, diary }: VisibleState): Dose[] {
+export function dueDoses({ dosesAroundNow, now, diary }: VisibleState): Dose[] {
   const remindedIds = diary.medications
     .filter((medication) => isReminded(medication, diary.settings))
     .map(({ id }) => id);

@@ -3,7 +3,7 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { Button as PaperButton, IconButton as PaperIconButton } from 'react-native-paper';
 
 import { usePalette } from '../../theme/themedStyles';
-import { radius, space, target } from '../../theme/tokens';
+import { radius, space, target, typeScale } from '../../theme/tokens';
 import { usePress } from './doubleTaps';
 import type { IconName } from './Icon';
 
@@ -20,6 +20,8 @@ export interface ButtonProps {
   about?: string;
   look?: keyof typeof PAPER_MODES;
   icon?: IconName;
+  /** Smaller type, for several on one line. */
+  dense?: boolean;
   'aria-busy'?: boolean;
   style?: StyleProp<ViewStyle>;
   onPress: () => unknown;
@@ -32,6 +34,7 @@ export function Button({
   label,
   about,
   look = 'plain',
+  dense,
   style,
   onPress,
   ...rest
@@ -46,7 +49,7 @@ export function Button({
       accessibilityLabel={spokenName(label, about)}
       style={[styles.button, style]}
       contentStyle={styles.content}
-      labelStyle={[styles.label, rest.icon && styles.labelAfterIcon]}
+      labelStyle={[styles.label, dense && styles.denseLabel, rest.icon && styles.labelAfterIcon]}
       onPress={(event) => press(onPress, event)}
     >
       {label}
@@ -95,6 +98,7 @@ const styles = StyleSheet.create({
   },
   content: { minHeight: target.least },
   label: { flexShrink: 1, minWidth: 0, marginHorizontal: space.sm, marginVertical: space.xs },
+  denseLabel: { ...typeScale.small, fontWeight: '500', marginHorizontal: space.xs },
   labelAfterIcon: { marginLeft: space.xl, marginRight: space.md },
   iconButton: { width: 'auto', height: 'auto', margin: 0, borderRadius: radius.control },
   iconContent: { minWidth: target.least, minHeight: target.least },

@@ -26,10 +26,12 @@ interface Props {
   children: ReactNode;
   style?: StyleProp<ViewStyle>;
   contentStyle: StyleProp<ViewStyle>;
+  /** When this changes, it goes back to the top. */
+  subject?: string;
 }
 
 /** Scrolls the first error into view, and the focused field when the keyboard opens. */
-export function Scroller({ children, style, contentStyle }: Props): ReactElement {
+export function Scroller({ children, style, contentStyle, subject }: Props): ReactElement {
   const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const revealing = useRef(false);
@@ -42,6 +44,10 @@ export function Scroller({ children, style, contentStyle }: Props): ReactElement
     // It fails for a field on another screen, which is that screen's to reveal.
     node.measureLayout(content.current, scrollTo, () => undefined);
   }, []);
+
+  useEffect(() => {
+    if (subject) scroll.current?.scrollTo({ y: 0, animated: false });
+  }, [subject]);
 
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidShow', () =>

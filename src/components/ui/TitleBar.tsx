@@ -1,24 +1,32 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Appbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { space } from '../../theme/tokens';
-import { Heading } from './Text';
+import { Heading, Hint } from './Text';
 
 const LEAST_HEIGHT = 56;
 
 interface Props {
   title: string;
+  subtitle?: string;
   leading?: ReactNode;
+  action?: ReactNode;
 }
 
-export function TitleBar({ title, leading }: Props): ReactElement {
+export function TitleBar({ title, subtitle, leading, action }: Props): ReactElement {
   const { top } = useSafeAreaInsets();
   const heading = (
-    <Heading aria-level={1} size="title">
-      {title}
-    </Heading>
+    <View style={styles.line}>
+      <View style={styles.words}>
+        <Heading aria-level={1} size="title">
+          {title}
+        </Heading>
+        {subtitle ? <Hint>{subtitle}</Hint> : null}
+      </View>
+      {action}
+    </View>
   );
   return (
     <Appbar safeAreaInsets={{ top }} style={[styles.bar, { minHeight: top + LEAST_HEIGHT }]}>
@@ -30,5 +38,18 @@ export function TitleBar({ title, leading }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { height: 'auto' },
-  title: { marginLeft: space.md, marginRight: space.md, paddingVertical: space.xs },
+  title: { marginLeft: space.md, marginRight: space.xs, paddingVertical: space.xs },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  words: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    maxWidth: '100%',
+    columnGap: space.sm,
+  },
 });

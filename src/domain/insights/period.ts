@@ -10,7 +10,7 @@ import type {
   SymptomKey,
 } from '../records/records';
 import { sleepMinutes } from '../records/sleep';
-import { budgetOn } from '../spoons/spoons';
+import { budgetOn, spoonsUsed } from '../spoons/spoons';
 import { dateIn, type DateKey, type DateRange, datesOf, isWithin } from '../time/days';
 
 /** Null always means "not logged", which is not zero. */
@@ -18,12 +18,14 @@ export interface Day {
   date: DateKey;
   budget: number;
   used: number | null;
+  /** `used` is a rough total that the user gave. */
+  isRough: boolean;
   fatigue: number | null;
   mood: number | null;
   sleepMinutes: number | null;
   refreshment: number | null;
   inCrash: boolean;
-  /** It has an activity or a symptom entry. */
+  /** It has an activity, a rough total or a symptom entry. */
   logged: boolean;
   activities: ActivityEntry[];
   symptoms: SymptomEntry[];
@@ -49,6 +51,7 @@ export function periodOf(diary: Diary, range: DateRange, today: DateKey): Period
     );
   const activitiesOn = byDate(diary.activityEntries, (entry) => entry.date);
   const symptomsOn = byDate(diary.symptomEntries, (entry) => entry.date);
+  const notesOn = byDate(diary.dayNotes, (note) => note.date);
   const sleepsOn = byDate(diary.sleepEntries, (entry) => dateIn(entry.wake));
   const touching = diary.crashes
     .map((crash) => ({ crash, dates: datesTouched(crash, today) }))
@@ -64,6 +67,7 @@ export function periodOf(diary: Diary, range: DateRange, today: DateKey): Period
 
   const days = datesOf(range).map((date): Day => {
     const activities = activitiesOn.get(date) ?? [];
+    const spent = spoonsUsed(activities, notesOn.get(date)?.[0]?.roughTotal);
     const symptoms = symptomsOn.get(date) ?? [];
     const sleeps = (sleepsOn.get(date) ?? []).sort(
       (a, b) => Date.parse(a.wake) - Date.parse(b.wake),
@@ -73,13 +77,14 @@ export function periodOf(diary: Diary, range: DateRange, today: DateKey): Period
     return {
       date,
       budget: budgetOn(diary, date),
-      used: activities.length ? sum(activities.map((entry) => entry.cost)) : null,
+      used: spent?.used ?? null,
+      isRough: spent?.isRough ?? false,
       fatigue: fatigueOf(symptoms),
       mood: moodOf(symptoms),
       sleepMinutes: sleeps.length ? sum(lengths) : null,
       refreshment: mainSleep?.refreshment ?? null,
       inCrash: touching.some(({ dates }) => isWithin(date, dates)),
-      logged: activities.length + symptoms.length > 0,
+      logged: spent !== null || symptoms.length > 0,
       activities,
       symptoms,
       sleeps,

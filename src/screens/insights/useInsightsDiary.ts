@@ -5,7 +5,7 @@ import { blankDiary, type Diary } from '../../domain/records/records';
 import { type DateKey, rangeEnding } from '../../domain/time/days';
 import { useMonths } from '../../hooks/useMonths';
 
-const DAY_SOURCES = ['activityEntries', 'dayBudgets', 'sleepEntries'] as const;
+const DAY_SOURCES = ['activityEntries', 'dayBudgets', 'dayNotes', 'sleepEntries'] as const;
 const RATING_SOURCES = ['symptomEntries'] as const;
 
 /** The last `days` days, those leading up to them, and the ratings of the period before. */

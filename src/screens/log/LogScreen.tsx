@@ -1,33 +1,65 @@
 import { type ReactElement, useMemo } from 'react';
 
 import { ActivityRow } from '../../components/diary/ActivityRow';
+import { entryDetail } from '../../components/diary/entryDetail';
 import { LongList } from '../../components/diary/LongList';
 import { newestDayFirst } from '../../components/diary/newestDayFirst';
 import { Screen } from '../../components/diary/Screen';
 import { SymptomTiles } from '../../components/diary/symptoms/SymptomTiles';
 import { Section } from '../../components/ui/layout';
 import { Row } from '../../components/ui/Row';
-import { timeText } from '../../device/clockFormat';
 import { withoutBlanks } from '../../domain/lists';
 import { nameFinder, UNNAMED } from '../../domain/records/libraries';
-import type { ActivityEntry, SymptomEntry } from '../../domain/records/records';
-import { dayText } from '../../domain/time/dateText';
-import { clockIn, newestFirst } from '../../domain/time/days';
+import type { ActivityEntry, DayNote, SymptomEntry } from '../../domain/records/records';
+import { newestFirst } from '../../domain/time/days';
 import { useNewestMonths } from '../../hooks/useNewestMonths';
-import { open } from '../../routes/routes';
+import { open, openDay } from '../../routes/routes';
 import { useDiary } from '../../store/useDiary';
+import { ROUGH_TOTAL_NAME, TOO_UNWELL } from '../../wording/dayTotals';
 import { readingText } from '../../wording/ratings';
+import { spoonsText } from '../../wording/units';
+import { DayHeading } from './DayHeading';
 
-const SOURCES = ['activityEntries', 'symptomEntries'] as const;
+const SOURCES = ['activityEntries', 'symptomEntries', 'dayNotes'] as const;
 
-const isSymptom = (entry: ActivityEntry | SymptomEntry): entry is SymptomEntry => 'at' in entry;
+type Item = ActivityEntry | SymptomEntry | DayNote;
+
+const isSymptom = (item: Item): item is SymptomEntry => 'at' in item;
+const isNote = (item: Item): item is DayNote => !('id' in item);
+
+function keyOf(item: Item): string {
+  if (isNote(item)) return `note ${item.date}`;
+  return isSymptom(item) ? `symptom ${item.id}` : item.id;
+}
+
+/** A day's note, and then its entries from the newest. */
+function inOrder(items: readonly Item[]): Item[] {
+  const entries = items.filter((item): item is ActivityEntry | SymptomEntry => !isNote(item));
+  return [
+    ...items.filter(isNote),
+    ...newestFirst(entries, (entry) => (isSymptom(entry) ? entry.at : entry.time)),
+  ];
+}
+
+function NoteRow({ note }: { note: DayNote }): ReactElement {
+  const hasTotal = note.roughTotal !== undefined;
+  return (
+    <Row
+      title={withoutBlanks([note.tooUnwell && TOO_UNWELL, hasTotal && ROUGH_TOTAL_NAME]).join(
+        ' · ',
+      )}
+      value={note.roughTotal === undefined ? undefined : spoonsText(note.roughTotal)}
+      onPress={() => openDay(note.date)}
+    />
+  );
+}
 
 function SymptomRow({ entry }: { entry: SymptomEntry }): ReactElement {
   const type = useDiary((state) => state.diary.symptomTypes.find(({ id }) => id === entry.typeId));
   return (
     <Row
       title={type?.name ?? UNNAMED}
-      detail={withoutBlanks([timeText(clockIn(entry.at)), entry.note]).join(' · ')}
+      detail={entryDetail(entry.at, entry.untimed, entry.note)}
       detailLines={3}
       value={readingText(type, entry)}
       onPress={() => open('SymptomEntryForm', { entry })}
@@ -40,13 +72,14 @@ export function LogScreen(): ReactElement {
   const today = useDiary((state) => state.today);
   const nameOf = nameFinder(useDiary((state) => state.diary.activityTypes));
   const items = useMemo(
-    () =>
-      newestDayFirst(records).flatMap(([date, entries]) => [
-        dayText(date, today),
-        ...newestFirst(entries, (entry) => (isSymptom(entry) ? entry.at : entry.time)),
-      ]),
-    [records, today],
+    () => newestDayFirst(records).flatMap(([date, ofDay]) => [date, ...inOrder(ofDay)]),
+    [records],
   );
+  const renderRow = (item: Item): ReactElement => {
+    if (isNote(item)) return <NoteRow note={item} />;
+    if (isSymptom(item)) return <SymptomRow entry={item} />;
+    return <ActivityRow entry={item} name={nameOf(item.typeId)} />;
+  };
 
   return (
     <Screen title="Log" isList>
@@ -59,14 +92,9 @@ export function LogScreen(): ReactElement {
           </Section>
         }
         items={items}
-        keyOf={(entry) => (isSymptom(entry) ? `symptom ${entry.id}` : entry.id)}
-        renderRow={(entry) =>
-          isSymptom(entry) ? (
-            <SymptomRow entry={entry} />
-          ) : (
-            <ActivityRow entry={entry} name={nameOf(entry.typeId)} />
-          )
-        }
+        keyOf={keyOf}
+        renderHeading={(date) => <DayHeading date={date} />}
+        renderRow={renderRow}
         empty="Symptoms and activities will be listed here, day by day."
       />
     </Screen>

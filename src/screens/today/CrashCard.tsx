@@ -1,29 +1,64 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { markCrashEnded } from '../../components/diary/markCrashEnded';
+import { TooUnwellButton } from '../../components/diary/TooUnwellButton';
 import { whenText } from '../../components/doses/doseWords';
 import { Button } from '../../components/ui/Button';
-import { ButtonRow, Card } from '../../components/ui/layout';
+import { ButtonRow, Card, Wrap } from '../../components/ui/layout';
 import { Hint } from '../../components/ui/Text';
-import { dateAt } from '../../domain/time/days';
+import { dateAt, type DateKey } from '../../domain/time/days';
+import { crashOn } from '../../hooks/useDayGlance';
 import { open } from '../../routes/routes';
 import { useDiary } from '../../store/useDiary';
-import { editTodaysBudget } from './editBudget';
+import { editBudget } from './editBudget';
 
 const BUDGET_OFFER = "Today's budget can be lower, if that would help.";
 
-export function CrashCard(): ReactElement {
+export function CrashCard({ today }: { today: DateKey }): ReactElement {
   const crash = useDiary((state) => state.diary.crashes.find(({ end }) => !end));
   const date = useDiary((state) => dateAt(state.now));
-  if (!crash)
-    return <Button look="outline" label="Log a crash" onPress={() => open('CrashForm', {})} />;
   return (
-    <Card title="A crash is ongoing">
-      <Hint>{`Since ${whenText(crash.start, date)}. ${BUDGET_OFFER}`}</Hint>
-      <ButtonRow across={3}>
-        <Button label="Lower today's budget" onPress={editTodaysBudget} />
-        <Button label="Mark ended" onPress={() => markCrashEnded(crash)} />
-      </ButtonRow>
-    </Card>
+    <>
+      <Wrap style={styles.links}>
+        {!crash && (
+          <Button
+            look="link"
+            icon="cloud"
+            label="Log a crash"
+            onPress={() => open('CrashForm', {})}
+          />
+        )}
+        <TooUnwellButton date={today} />
+      </Wrap>
+      {crash && (
+        <Card title="A crash is ongoing">
+          <Hint>{`Since ${whenText(crash.start, date)}. ${BUDGET_OFFER}`}</Hint>
+          <ButtonRow across={3}>
+            <Button label="Lower today's budget" onPress={() => editBudget(today)} />
+            <Button label="Mark ended" onPress={() => markCrashEnded(crash)} />
+          </ButtonRow>
+        </Card>
+      )}
+    </>
   );
 }
+
+export function PastCrash({ date }: { date: DateKey }): ReactElement {
+  const id = useDiary((state) => crashOn(state, date)?.id);
+  return (
+    <Wrap style={styles.links}>
+      {id && (
+        <Button
+          look="link"
+          icon="cloud"
+          label="See the crash"
+          onPress={() => open('CrashDetail', { id })}
+        />
+      )}
+      <TooUnwellButton date={date} />
+    </Wrap>
+  );
+}
+
+const styles = StyleSheet.create({ links: { justifyContent: 'space-evenly', columnGap: 0 } });

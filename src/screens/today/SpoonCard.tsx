@@ -1,59 +1,26 @@
 import type { ReactElement } from 'react';
 
-import { spoonMeter } from '../../charts/spoons';
 import { Button } from '../../components/ui/Button';
-import { Chart, useCardCanvas } from '../../components/ui/Chart';
 import { ButtonRow, Card } from '../../components/ui/layout';
-import { Hint, Text } from '../../components/ui/Text';
+import { Hint } from '../../components/ui/Text';
 import { timeText } from '../../device/clockFormat';
-import { withoutBlanks } from '../../domain/lists';
-import { isLow, type SpoonBalance } from '../../domain/spoons/spoons';
+import type { Tense } from '../../domain/spoons/dayGlance';
 import { weekdayDate } from '../../domain/time/dateText';
-import { dateAt } from '../../domain/time/days';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useBalance } from '../../hooks/useBalance';
+import { dateAt, type DateKey } from '../../domain/time/days';
 import { open } from '../../routes/routes';
 import { useSetting } from '../../store/settings';
 import { useDiary } from '../../store/useDiary';
-import { signed } from '../../wording/words';
-import { editTodaysBudget } from './editBudget';
+import { ROUGH_TOTAL_NAME } from '../../wording/dayTotals';
+import { editBudget } from './editBudget';
+import { editRoughTotal } from './editRoughTotal';
+import { FavouriteButtons } from './FavouriteButtons';
+import { Meter } from './Meter';
 
-function Meter({ balance }: { balance: SpoonBalance }): ReactElement {
-  const { width } = useCardCanvas();
-  const { budget, used, planned, remaining } = balance;
-  const low = isLow(balance);
-  const ofBudget = ` of ${budget} remaining`;
-  const overPlanned = planned - Math.max(0, remaining);
-  useAnnouncement(signed(remaining) + ofBudget, false);
-  return (
-    <>
-      <Text role="status" aria-live="polite" size="figure" tone={low ? 'warm' : 'text'}>
-        {signed(remaining)}
-        <Text size="title" tone="muted">
-          {ofBudget}
-        </Text>
-      </Text>
-      <Chart drawing={spoonMeter(balance, width, low)} />
-      <Hint>
-        {withoutBlanks([
-          `Budget ${budget}`,
-          `Used ${used}`,
-          planned > 0 && `${planned} more planned`,
-        ]).join(' · ')}
-      </Hint>
-      {overPlanned > 0 && (
-        <Text size="small" tone="warm">
-          {`The plan is ${overPlanned} more than today has left.`}
-        </Text>
-      )}
-    </>
-  );
-}
-
-function TodaysMeter(): ReactElement | null {
-  const balance = useBalance(useDiary((state) => state.today));
-  return balance && <Meter balance={balance} />;
-}
+const LABELS: Record<Tense, { add: string; budget: string }> = {
+  past: { add: 'Add activities', budget: "Edit this day's budget" },
+  today: { add: 'Add activity', budget: "Edit today's budget" },
+  future: { add: 'Plan an activity', budget: "Edit this day's budget" },
+};
 
 /** In the small hours, says which day the meter is counting. */
 function LateNightHint(): ReactElement | null {
@@ -62,15 +29,23 @@ function LateNightHint(): ReactElement | null {
   return day ? <Hint>{`Counting ${weekdayDate(day)}, until ${timeText(startsAt)}.`}</Hint> : null;
 }
 
-export function SpoonCard(): ReactElement {
+export function SpoonCard({ date, tense }: { date: DateKey; tense: Tense }): ReactElement {
+  const labels = LABELS[tense];
+  const isToday = tense === 'today';
+  // Without a date, the picker follows the day's turn.
+  const pick = (): void => open('ActivityPicker', isToday ? {} : { date });
   return (
     <Card>
-      <TodaysMeter />
+      <Meter date={date} tense={tense} />
+      {isToday && <FavouriteButtons />}
       <ButtonRow across={3}>
-        <Button look="main" label="Add activity" onPress={() => open('ActivityPicker', {})} />
-        <Button look="link" label="Edit today's budget" onPress={editTodaysBudget} />
+        <Button look="main" label={labels.add} onPress={pick} />
+        {tense === 'past' && (
+          <Button label={ROUGH_TOTAL_NAME} onPress={() => editRoughTotal(date)} />
+        )}
+        <Button look="link" label={labels.budget} onPress={() => editBudget(date)} />
       </ButtonRow>
-      <LateNightHint />
+      {isToday && <LateNightHint />}
     </Card>
   );
 }

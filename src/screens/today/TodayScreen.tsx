@@ -1,68 +1,45 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 
-import { DaySymptoms } from '../../components/diary/DaySymptoms';
 import { GapNotice, ListGap } from '../../components/diary/GapNotice';
-import { GoalCard } from '../../components/diary/GoalCard';
 import { Screen } from '../../components/diary/Screen';
-import { TooUnwellButton } from '../../components/diary/TooUnwellButton';
-import { AfterFirstFrame } from '../../components/ui/AfterFirstFrame';
-import { Section } from '../../components/ui/layout';
-import { isDone, progressIn } from '../../domain/records/goals';
+import { DueBanner, dueDoses } from '../../components/doses/DueBanner';
+import { Button } from '../../components/ui/Button';
+import { tenseOf } from '../../domain/spoons/dayGlance';
 import { REMAINDER_SOURCES } from '../../hooks/useBalance';
-import { useGoalProgress } from '../../hooks/useGoalProgress';
+import { openDay } from '../../routes/routes';
+import { useShownDay } from '../../store/shownDay';
 import { useDiary } from '../../store/useDiary';
-import { CrashCard } from './CrashCard';
-import { DayActivities } from './DayActivities';
-import { FavouriteButtons } from './FavouriteButtons';
-import { NextDoses } from './NextDoses';
+import { dayTitle } from '../../wording/dayTitles';
+import { DaySections } from './DaySections';
+import { DayStrip } from './DayStrip';
 import { SpoonCard } from './SpoonCard';
+import { useWayHome } from './useWayHome';
 
 /** These sections are left out when they are empty, so their losses are told here. */
 const SECTION_SOURCES = ['crashes', 'medications', 'doseEvents', 'goals', 'goalProgress'] as const;
 
-function TodaysGaps(): ReactElement {
-  const today = useDiary((state) => state.today);
-  const range = { from: today, to: today };
-  return (
-    <>
-      <GapNotice range={range} sources={REMAINDER_SOURCES} />
-      <ListGap range={range} sources={SECTION_SOURCES} />
-    </>
-  );
-}
-
-function ActiveGoals(): ReactElement | null {
-  const allGoals = useDiary((state) => state.diary.goals);
-  const progress = useGoalProgress(useDiary((state) => state.today));
-  if (!progress) return null;
-  const goals = allGoals.filter(
-    (goal) => !goal.archived && !isDone(goal, progressIn(progress, goal.id, 'once')),
-  );
-  if (!goals.length) return null;
-  return (
-    <Section title="Goals">
-      {goals.map((goal) => (
-        <GoalCard key={goal.id} goal={goal} />
-      ))}
-    </Section>
-  );
-}
-
+/** The home screen. It shows today, or any other day that is picked. */
 export function TodayScreen(): ReactElement {
   const today = useDiary((state) => state.today);
+  const date = useShownDay();
+  // The strip and the meter are drawn first, and the rest a moment later.
+  const sectionsDate = useDeferredValue(date);
+  const isAway = date !== today;
+  const isDoseDue = useDiary((state) => dueDoses(state).length > 0);
+  const range = { from: date, to: date };
+  useWayHome(isAway);
   return (
-    <Screen title="Today">
-      <SpoonCard />
-      <TodaysGaps />
-      <FavouriteButtons />
-      <DaySymptoms date={today} />
-      <TooUnwellButton date={today} />
-      <CrashCard />
-      <AfterFirstFrame>
-        <NextDoses />
-        <DayActivities date={today} />
-        <ActiveGoals />
-      </AfterFirstFrame>
+    <Screen
+      {...dayTitle(date, today)}
+      subject={date}
+      footer={isAway && isDoseDue && <DueBanner />}
+      action={isAway && <Button look="link" label="Back to today" onPress={() => openDay(today)} />}
+    >
+      <DayStrip date={date} today={today} />
+      <SpoonCard date={date} tense={tenseOf(date, today)} />
+      <GapNotice range={range} sources={REMAINDER_SOURCES} />
+      <ListGap range={range} sources={SECTION_SOURCES} />
+      <DaySections date={sectionsDate} />
     </Screen>
   );
 }

@@ -3,39 +3,39 @@ import type { ReactElement } from 'react';
 import { BudgetSheet } from '../../components/diary/BudgetSheet';
 import { openSheet, type Sheet } from '../../components/overlays/sheets';
 import { Button } from '../../components/ui/Button';
-import { budgetOn, defaultBudgetOn } from '../../domain/spoons/spoons';
+import { dayBudgetOn } from '../../domain/spoons/lighterDays';
+import type { DateKey } from '../../domain/time/days';
 import { useMonths } from '../../hooks/useMonths';
-import { resetTodaysBudget, setTodaysBudget } from '../../store/spoons';
+import { resetBudget, setBudget } from '../../store/budgets';
 import { attempt } from '../../store/toast';
 import { useDiary } from '../../store/useDiary';
+import { dayName } from '../../wording/dayTitles';
 
 const SOURCES = ['dayBudgets'] as const;
 
-function TodaysBudgetSheet({ sheet }: { sheet: Sheet }): ReactElement | null {
+function DayBudgetSheet({ sheet, date }: { sheet: Sheet; date: DateKey }): ReactElement | null {
   const today = useDiary((state) => state.today);
-  const budgets = useMonths(SOURCES, { from: today, to: today }, (diary) => ({
-    forToday: budgetOn(diary, today),
-    usual: defaultBudgetOn(diary, today),
-    isOverridden: diary.dayBudgets.some(({ date }) => date === today),
+  const day = useMonths(SOURCES, { from: date, to: date }, (diary) => ({
+    ...dayBudgetOn(diary, date),
+    isOverridden: diary.dayBudgets.some((other) => other.date === date),
   }));
-  if (!budgets) return null;
+  if (!day) return null;
   const reset = async (): Promise<void> => {
-    if (await attempt(resetTodaysBudget())) sheet.close();
+    if (await attempt(resetBudget(date))) sheet.close();
   };
   return (
     <BudgetSheet
       sheet={sheet}
-      budget={budgets.forToday}
-      hint="For today only."
-      onSave={setTodaysBudget}
+      budget={day.budget}
+      hint={date === today ? 'For today only.' : `${dayName(date, today)} only.`}
+      onSave={(budget) => setBudget(date, budget)}
     >
-      {budgets.isOverridden && (
-        <Button look="link" label={`Reset to ${budgets.usual}`} onPress={reset} />
-      )}
+      {day.isOverridden && <Button look="link" label={`Reset to ${day.usual}`} onPress={reset} />}
     </BudgetSheet>
   );
 }
 
-export function editTodaysBudget(): void {
-  openSheet("Today's budget", (sheet) => <TodaysBudgetSheet sheet={sheet} />);
+export function editBudget(date: DateKey): void {
+  const title = date === useDiary.getState().today ? "Today's budget" : "This day's budget";
+  openSheet(title, (sheet) => <DayBudgetSheet sheet={sheet} date={date} />);
 }

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spoonMeter } from '../../charts/spoons';
+import { Chart, useCardCanvas } from '../../components/ui/Chart';
+import { Spread } from '../../components/ui/layout';
+import { Hint, Text } from '../../components/ui/Text';
+import {
+  overPlanned,
+  overspent,
+  type Tense,
+  withoutLapsedPlans,
+} from '../../domain/spoons/dayGlance';
+import { isLow, type SpoonBalance } from '../../domain/spoons/spoons';
+import type { DateKey } from '../../domain/time/days';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useBalance } from '../../hooks/useBalance';
+import { meterWords } from '../../wording/meter';
+
+/** Whether the figure and the spoons take the warm colour. */
+function isWarm(balance: SpoonBalance, tense: Tense): boolean {
+  if (tense === 'today') return isLow(balance);
+  return overspent(balance) + overPlanned(balance) > 0;
+}
+
+function Reading({ balance, tense }: { balance: SpoonBalance; tense: Tense }): ReactElement {
+  const { width } = useCardCanvas();
+  const { figure, ofBudget, aside, warning } = meterWords(balance, tense);
+  const warm = isWarm(balance, tense);
+  const todaysInk = warm ? 'over' : 'bar';
+  // A past day's unused spoons are faint: they are gone, and nothing to point at.
+  const inks = { past: 'shade', today: todaysInk, future: 'bar' } as const;
+  useAnnouncement(figure + ofBudget, false);
+  return (
+    <>
+      <Spread>
+        <Text role="status" aria-live="polite" size="figure" tone={warm ? 'warm' : 'text'}>
+          {figure}
+          <Text tone="muted">{ofBudget}</Text>
+        </Text>
+        {aside ? <Hint>{aside}</Hint> : null}
+      </Spread>
+      <Chart drawing={spoonMeter(balance, width, inks[tense])} />
+      {warning && (
+        <Text size="small" tone="warm">
+          {warning}
+        </Text>
+      )}
+    </>
+  );
+}
+
+export function Meter({ date, tense }: { date: DateKey; tense: Tense }): ReactElement {
+  const balance = useBalance(date);
+  if (!balance) return <View style={styles.whileLoading} />;
+  return <Reading balance={withoutLapsedPlans(balance, tense)} tense={tense} />;
+}
+
+const styles = StyleSheet.create({ whileLoading: { height: 96 } });
