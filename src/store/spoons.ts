@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 
-import { freshId, put, remove } from '../domain/records/edits';
+import { freshId, remove } from '../domain/records/edits';
 import { checked } from '../domain/records/fields';
 import { type ActivityEntry, recordSchemas } from '../domain/records/records';
 import { loggingEdits } from '../domain/spoons/planEdits';
