@@ -32,6 +32,13 @@ export async function tour(app, page, look) {
   await app.isOn('Today');
   await look('Today, with a toast');
   await visit('Today', 'Close message');
+  await visit('plan', 'Wash hair Planned');
+  await visit('move a plan', 'Move to another day');
+  await app.tap('Cancel');
+  await visit('plan form', 'Repeat or change', ['Wed', 'checkbox']);
+  await app.save('Today');
+  await visit('repeating plan', 'Wash hair Planned');
+  await app.tap('Cancel');
   await visit('scale', 'Brain fog');
   await visit('scale with a note', 'Add a note');
   await app.tap('Cancel');

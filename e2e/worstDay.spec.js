@@ -14,6 +14,9 @@ async function everyScreen(app, page, theme, look, prepare = async () => {}) {
   await look('disclaimer');
   await app.tap('I understand');
   await look('first budget');
+  await app.tap('Help me choose');
+  await app.tap('Get dressed', 'checkbox');
+  await look('help me choose');
   await page.reload();
   await prepare();
   await app.pick(tourFile(theme));
