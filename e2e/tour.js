@@ -104,6 +104,8 @@ export async function tour(app, page, look) {
 
   await go('Sleep');
   await visit('sleep form', 'Log sleep');
+  await visit('date calendar', 'Pick, Wake date');
+  await app.tap('Cancel');
   await app.tap('Back');
   await go('Medications');
   await visit('medication form', 'Ivabradine');

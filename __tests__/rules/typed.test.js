@@ -35,6 +35,8 @@ test.each([
   ['23:59', '23:59'],
   ['0:30 am', '00:30'],
   ['7p', '19:00'],
+  ['7 p. m.', '19:00'],
+  ...['12400', 'noon am', 'midnight am', '7 pxm'].map((text) => [text, null]),
   ['8', '08:00'],
   ['20', '20:00'],
   ...['', '25:00', '24:30', '0:30 pm', '7:60', '7:3', '13 am', 'soon', '-7:30', '73000'].map(
@@ -78,7 +80,9 @@ test('whole numbers are read as typed, and nothing else is', () => {
   expect([' 72 ', '72 bpm', '７２', '072', '72.0', '72,', '72spoon'].map(readWhole)).toEqual(
     Array(7).fill(72),
   );
-  expect(['', '7.5', '-3', '1e2', '7 2', '1,000'].map(readWhole)).toEqual(Array(6).fill(NaN));
+  expect(['', '7.5', '-3', '1e2', '7 2', '1,000', '٧٫٥'].map(readWhole)).toEqual(
+    Array(7).fill(NaN),
+  );
 });
 
 test('search ignores case, accents and word order', () => {
@@ -101,10 +105,9 @@ test.each([
   ['1/2/26', ['2026-02-01', '2026-01-02']],
   ['1 Jan 1970', ['1970-01-01']],
   ['31 Dec 2099', ['2099-12-31']],
-  ...['31 Dec 1969', '1 Jan 2100', '6 Jan 2027 8', '1/2/2026/4', 'Jan', '0/0'].map((text) => [
-    text,
-    [],
-  ]),
+  ...['31 Dec 1969', '1 Jan 2100', '1 Jan 100', '6 Jan 2027 8', '1/2/2026/4', 'Jan', '0/0'].map(
+    (text) => [text, []],
+  ),
 ])('the date %j means %j', (text, dates) => expect(datesMeantBy(text, TODAY)).toEqual(dates));
 
 test('a note of only spaces is no note', () => {
