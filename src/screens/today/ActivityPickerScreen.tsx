@@ -2,7 +2,7 @@ import { type ReactElement, useDeferredValue, useState } from 'react';
 
 import { GapNotice } from '../../components/diary/GapNotice';
 import { Screen, useGoBack } from '../../components/diary/Screen';
-import { MomentFields, readMoment, typedNow } from '../../components/forms/timeFields';
+import { diaryDayOf, MomentFields, readMoment, typedNow } from '../../components/forms/timeFields';
 import { overspendQuestion } from '../../components/overlays/ask';
 import { Button } from '../../components/ui/Button';
 import { Segmented } from '../../components/ui/choices';
@@ -12,7 +12,6 @@ import type { ActivityType } from '../../domain/records/records';
 import type { Purpose } from '../../domain/spoons/outlook';
 import { dayText } from '../../domain/time/dateText';
 import { type Tense, tenseOf } from '../../domain/time/tense';
-import { datesMeantBy } from '../../domain/time/typed';
 import { REMAINDER_SOURCES } from '../../hooks/useBalance';
 import { useDayOutlook } from '../../hooks/useDayActivities';
 import { useForm } from '../../hooks/useForm';
@@ -49,11 +48,11 @@ export function ActivityPickerScreen({ route }: ScreenProps<'ActivityPicker'>): 
   const [search, setSearch] = useState('');
   const form = useForm(() => ({ when: typedNow('diary') }));
 
-  const dates = mode === 'earlier' ? datesMeantBy(form.draft.when.day, today) : [otherDay ?? today];
-  const date = dates[0] ?? today;
+  const knownDate = mode === 'earlier' ? diaryDayOf(form.draft.when) : (otherDay ?? today);
+  const date = knownDate ?? today;
   const outlook = useDayOutlook(date);
   // After a save the screen closes before its rows need to be redrawn.
-  const day = useDeferredValue(dates.length === 1 ? outlook : null);
+  const day = useDeferredValue(knownDate ? outlook : null);
   const loggingPurpose: Purpose = date === today ? 'logging' : 'catching-up';
   const purpose = mode === 'plan' ? 'planning' : loggingPurpose;
 
