@@ -58,7 +58,11 @@ const NumberButton = memo(function NumberButton({
         <Text size="title" tone={isChosen ? 'onButton' : 'text'}>
           {number}
         </Text>
-        {caption ? <Hint style={styles.caption}>{caption}</Hint> : null}
+        {caption ? (
+          <Hint allowFontScaling={false} style={styles.caption}>
+            {caption}
+          </Hint>
+        ) : null}
       </>
     </Tappable>
   );
@@ -120,6 +124,7 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.raised,
   },
   marked: { borderWidth: 1, borderStyle: 'dashed', borderColor: palette.outline },
-  caption: { textAlign: 'center' },
+  // One size, or large text would break the word and move the numbers from their places.
+  caption: { fontSize: 13, lineHeight: 16, textAlign: 'center' },
   chosen: { backgroundColor: palette.button, borderWidth: 2, borderColor: palette.accent },
 }));

@@ -55,10 +55,12 @@ export function DosesStep({ doses, date, sheet }: Props): ReactElement {
   }, [sheet, hasChoices]);
 
   if (!choices) {
-    const allTaken: DoseChoices = Object.fromEntries(doses.map(({ key }) => [key, 'taken']));
+    const isOnlyOne = doses.length === 1;
+    const saveAll = (status: 'taken' | 'skipped'): Promise<void> =>
+      save(Object.fromEntries(doses.map(({ key }) => [key, status])));
     return (
       <>
-        <Hint>No answer is recorded for these. Did you take them?</Hint>
+        <Hint>No answer is recorded yet.</Hint>
         {[...groupBy(doses, (dose) => dueText(dose, date))].map(([due, group]) => (
           <Stack key={due}>
             <Text size="strong">{due}</Text>
@@ -68,10 +70,14 @@ export function DosesStep({ doses, date, sheet }: Props): ReactElement {
         <ButtonRow>
           <Button
             look="main"
-            label={doses.length === 1 ? 'Taken' : 'All taken'}
-            onPress={() => save(allTaken)}
+            label={isOnlyOne ? 'Taken' : 'All taken'}
+            onPress={() => saveAll('taken')}
           />
-          <Button look="outline" label="Choose" onPress={() => setChoices({})} />
+          {isOnlyOne ? (
+            <Button look="outline" label="Skipped" onPress={() => saveAll('skipped')} />
+          ) : (
+            <Button look="outline" label="Choose" onPress={() => setChoices({})} />
+          )}
         </ButtonRow>
       </>
     );
