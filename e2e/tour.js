@@ -68,6 +68,14 @@ export async function tour(app, page, look) {
   await app.tap('Log anyway');
   await app.sees('−2 of 3 remaining');
   await visit('Today, overspent', 'Close message');
+  await visit('a future day', ['Sat', 'radio']);
+  await visit('lighter days', 'Keep these days lighter');
+  await app.tap('Cancel');
+  await visit('a past day', ['Tue', 'radio']);
+  await visit('rough total', 'Rough total');
+  await visit("a past day's doses", 'Cancel', /^\d+ of \d+ marked taken/);
+  await visit('go to a day', /^Close$/, '3 to 9 Jan');
+  await app.tap('6 Jan 2027', 'radio');
   await visit('favourites', 'Choose favourites');
   await visit('menu', 'Back', 'Open menu');
   await app.tap('Log');

@@ -93,6 +93,23 @@ test('each day has its budget and spoons, and four blank days alike share a row'
   ]);
 });
 
+test('a rough total is counted and marked, unless the entries add up to more', () => {
+  const html = printed({
+    activityEntries: [activity('2027-01-12', 6)],
+    dayNotes: [
+      { date: '2027-01-11', roughTotal: 14 },
+      { date: '2027-01-12', roughTotal: 2 },
+    ],
+  });
+  const { paragraphs, rows } = under('Daily budget and spoons used', html);
+  expect(paragraphs[0]).toContain('averaged 10.0 on the 2 days');
+  expect(rows.slice(1, 3)).toEqual([
+    'Mon 11 Jan 2027|12|about 14|about 2|',
+    'Tue 12 Jan 2027|12|6||',
+  ]);
+  expect(textOf(html)).toContain('A hollow bar is a rough total.');
+});
+
 test('a long table repeats its header and keeps every logged day', () => {
   const activityEntries = Array.from({ length: 17 }, (_, index) =>
     activity(`2027-01-${`${index + 1}`.padStart(2, '0')}`, 2),

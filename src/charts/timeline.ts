@@ -34,9 +34,10 @@ function spoonBars(days: readonly Day[], columns: Columns, panel: Panel): Shape[
   const width = Math.min(columns.step * 0.68, 28);
   let within = '';
   let over = '';
+  let rough = '';
   let unlogged = '';
   let budgetLine = '';
-  days.forEach(({ used, budget }, index) => {
+  days.forEach(({ used, isRough, budget }, index) => {
     const centre = columns.centre(index);
     if (budget !== days[index - 1]?.budget) {
       const edge = round(centre - columns.step / 2);
@@ -48,7 +49,9 @@ function spoonBars(days: readonly Day[], columns: Columns, panel: Panel): Shape[
     }
     // A logged 0 gets a sliver, so that it differs from a day not logged.
     const height = Math.max(2, panel.bottom - panel.y(Math.min(used, budget)));
-    within += box(centre - width / 2, panel.bottom - height, width, height);
+    const bar = box(centre - width / 2, panel.bottom - height, width, height);
+    if (isRough) rough += bar;
+    else within += bar;
     if (used > budget)
       over += box(centre - width / 2, panel.y(used), width, panel.y(budget) - panel.y(used));
   });
@@ -57,6 +60,7 @@ function spoonBars(days: readonly Day[], columns: Columns, panel: Panel): Shape[
     { kind: 'fill', ink: 'over', d: over },
     { kind: 'fill', ink: 'label', d: unlogged },
     { kind: 'stroke', ink: 'label', width: 1, dash: '3 3', d: `${budgetLine}H${columns.width}` },
+    ...(rough ? [{ kind: 'stroke', ink: 'bar', width: 1, d: rough } as const] : []),
   ];
 }
 

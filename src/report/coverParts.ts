@@ -5,7 +5,7 @@ import { rangeText } from '../domain/time/dateText';
 import { loggedText } from '../wording/coverage';
 import { gapNotice } from '../wording/losses';
 import { overBudgetBasis, overBudgetFinding } from '../wording/overBudget';
-import { timelineAlternative } from '../wording/timeline';
+import { roughBarsKey, timelineAlternative } from '../wording/timeline';
 import { DISCLAIMER, paragraph } from '../wording/words';
 import { type Content, html, type Markup } from './markup';
 import { passagesFor, type Report } from './request';
@@ -72,6 +72,7 @@ export function timeline(
   if (!parts.spoons && !parts.fatigue) return null;
   const key = paragraph(
     parts.spoons && 'Dark tips are over budget; a dot is a day with no activity logged.',
+    parts.spoons && roughBarsKey(period.days),
     parts.crashes && period.crashes.length > 0 && 'Shading is a crash.',
     caption,
   );

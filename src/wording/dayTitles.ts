@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 
 import { dayText, fullDate, shortDate, weekdayDate, weekdayName } from '../domain/time/dateText';
-import { type DateKey, type DateRange, noonOn, weekdayOf } from '../domain/time/days';
+import { type DateKey, type DateRange, monthIn, noonOn, weekdayOf } from '../domain/time/days';
 
 /** The year is given only when it is not this one. */
 const dateFrom = (date: DateKey, today: DateKey): string =>
@@ -21,5 +21,8 @@ export function dayName(date: DateKey, today: DateKey): string {
   return title === dayText(date, today) ? `${title}, ${subtitle}` : `${title} ${subtitle}`;
 }
 
-export const weekText = ({ from, to }: DateRange, today: DateKey): string =>
-  `${shortDate(from)} to ${dateFrom(to, today)}`;
+/** `3 to 9 Jan`, or `31 Jan to 6 Feb`. */
+export function weekText({ from, to }: DateRange, today: DateKey): string {
+  const start = monthIn(from) === monthIn(to) ? Number(from.slice(8)) : shortDate(from);
+  return `${start} to ${dateFrom(to, today)}`;
+}

@@ -18,7 +18,7 @@ function planWarning(balance: SpoonBalance, limit: string): string | undefined {
 
 function pastWords(balance: SpoonBalance): MeterWords {
   const { budget, isLogged, isRough } = balance;
-  if (!isLogged) return { figure: '–', ofBudget: ' No spoons logged', aside: `Budget ${budget}` };
+  if (!isLogged) return { figure: '', ofBudget: 'No spoons logged', aside: `Budget ${budget}` };
   return {
     figure: usedFigure(balance),
     ofBudget: ` of ${budget} used`,

@@ -2,6 +2,9 @@ import { averageOf, type Day, isOverBudget } from '../domain/insights/period';
 import { daysText, outOfTen } from './units';
 import { paragraph } from './words';
 
+export const roughBarsKey = (days: readonly Day[]): string | false =>
+  days.some((day) => day.isRough) && 'A hollow bar is a rough total.';
+
 /** The timeline for someone who cannot see it. */
 export function timelineAlternative(
   days: readonly Day[],

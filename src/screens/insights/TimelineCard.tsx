@@ -12,7 +12,7 @@ import { withoutBlanks } from '../../domain/lists';
 import { weekdayDate } from '../../domain/time/dateText';
 import { loggedText, NOT_LOGGED } from '../../wording/coverage';
 import { OPEN_CRASH } from '../../wording/crashes';
-import { timelineAlternative } from '../../wording/timeline';
+import { roughBarsKey, timelineAlternative } from '../../wording/timeline';
 import { oneDecimal } from '../../wording/words';
 import { activitiesText, spoonsUsedText } from './dayFacts';
 
@@ -80,6 +80,7 @@ export function TimelineCard({ period }: { period: Period }): ReactElement {
       <Hint>
         {withoutBlanks([
           'Effort often shows one to three days later. A dot in place of a bar is a day with no activity logged.',
+          roughBarsKey(days),
           crashes.length > 0 && 'Shading is a crash.',
           crashes.some((crash) => !crash.end) && OPEN_CRASH,
           `The diary was ${loggedText(period)}.`,

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { MonthCalendar } from '../../components/forms/MonthCalendar';
 import { openSheet } from '../../components/overlays/sheets';
 import { Button, IconButton } from '../../components/ui/Button';
+import { Swipeable } from '../../components/ui/Swipeable';
 import { weekAround } from '../../domain/spoons/dayGlance';
 import { type DateKey, datesOf, shiftDate } from '../../domain/time/days';
 import { openDay } from '../../routes/routes';
@@ -55,7 +56,7 @@ export function DayStrip({ date, today }: Props): ReactElement {
         />
         <IconButton repeats icon="chevron-right" name="Week after" onPress={() => move(1)} />
       </View>
-      <View collapsable={false} role="radiogroup" aria-label="Day" style={styles.week}>
+      <Swipeable role="radiogroup" aria-label="Day" style={styles.week} onSwipe={move}>
         {halves.map((half, index) => (
           <View
             key={index}
@@ -69,14 +70,14 @@ export function DayStrip({ date, today }: Props): ReactElement {
             ))}
           </View>
         ))}
-      </View>
+      </Swipeable>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   // It runs into the page's margins, so that seven thumb-sized days fit a small phone.
-  strip: { marginTop: -space.lg, marginHorizontal: -space.md },
+  strip: { marginTop: -space.lg, marginHorizontal: 2 - space.lg },
   heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   calendar: { flexShrink: 1 },
   week: { flexDirection: 'row', flexWrap: 'wrap' },

@@ -15,7 +15,11 @@ import { isLow, type SpoonBalance } from '../../domain/spoons/spoons';
 import type { DateKey } from '../../domain/time/days';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBalance } from '../../hooks/useBalance';
+import { growingWithText } from '../../theme/tokens';
 import { meterWords } from '../../wording/meter';
+
+/** Kept on a day with no figure, so that the buttons stay where they are. */
+const FIGURE_HEIGHT = 44;
 
 /** Whether the figure and the spoons take the warm colour. */
 function isWarm(balance: SpoonBalance, tense: Tense): boolean {
@@ -33,7 +37,7 @@ function Reading({ balance, tense }: { balance: SpoonBalance; tense: Tense }): R
   useAnnouncement(figure + ofBudget, false);
   return (
     <>
-      <Spread>
+      <Spread style={styles.figures}>
         <Text role="status" aria-live="polite" size="figure" tone={warm ? 'warm' : 'text'}>
           {figure}
           <Text tone="muted">{ofBudget}</Text>
@@ -56,4 +60,7 @@ export function Meter({ date, tense }: { date: DateKey; tense: Tense }): ReactEl
   return <Reading balance={withoutLapsedPlans(balance, tense)} tense={tense} />;
 }
 
-const styles = StyleSheet.create({ whileLoading: { height: 96 } });
+const styles = StyleSheet.create({
+  figures: { minHeight: growingWithText(FIGURE_HEIGHT) },
+  whileLoading: { height: 96 },
+});
