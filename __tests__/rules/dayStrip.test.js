@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { weekAround } from '../../src/domain/spoons/dayGlance';
 import { daysToOffer, lighterDayEdits } from '../../src/domain/spoons/lighterDays';

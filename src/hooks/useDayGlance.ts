@@ -1,8 +1,9 @@
 import { datesTouched } from '../domain/records/crashes';
 import type { Crash } from '../domain/records/records';
-import { type DayGlance, tenseOf, withoutLapsedPlans } from '../domain/spoons/dayGlance';
+import { type DayGlance, withoutLapsedPlans } from '../domain/spoons/dayGlance';
 import { type DayBudget, dayBudgetOn, isLighter } from '../domain/spoons/lighterDays';
 import { type DateKey, isWithin } from '../domain/time/days';
+import { tenseOf } from '../domain/time/tense';
 import { useDiary, type VisibleState } from '../store/useDiary';
 import { useBalance } from './useBalance';
 import { useMonths } from './useMonths';

@@ -1,5 +1,6 @@
-import { overPlanned, type Tense } from '../domain/spoons/dayGlance';
+import { overPlanned } from '../domain/spoons/dayGlance';
 import type { SpoonBalance } from '../domain/spoons/spoons';
+import type { Tense } from '../domain/time/tense';
 import { ROUGH_TOTAL_NAME, usedFigure } from './dayTotals';
 import { signed } from './words';
 
@@ -46,7 +47,7 @@ function futureWords(balance: SpoonBalance): MeterWords {
   };
 }
 
-const WORDS_FOR = { past: pastWords, today: todaysWords, future: futureWords };
+const WORDS_FOR = { past: pastWords, present: todaysWords, future: futureWords };
 
 export const meterWords = (balance: SpoonBalance, tense: Tense): MeterWords =>
   WORDS_FOR[tense](balance);

@@ -1,13 +1,7 @@
 // What the strip of days shows.
 import { type DateKey, type DateRange, dayNumber, rangeAround, shiftDate } from '../time/days';
+import type { Tense } from '../time/tense';
 import type { SpoonBalance } from './spoons';
-
-export type Tense = 'past' | 'today' | 'future';
-
-export function tenseOf(date: DateKey, today: DateKey): Tense {
-  if (date === today) return 'today';
-  return date < today ? 'past' : 'future';
-}
 
 /** The seven days that hold a date. Today is in the middle of its own, and the rest follow on. */
 export function weekAround(date: DateKey, today: DateKey): DateRange {

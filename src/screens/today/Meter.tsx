@@ -5,14 +5,10 @@ import { spoonMeter } from '../../charts/spoons';
 import { Chart, useCardCanvas } from '../../components/ui/Chart';
 import { Spread } from '../../components/ui/layout';
 import { Hint, Text } from '../../components/ui/Text';
-import {
-  overPlanned,
-  overspent,
-  type Tense,
-  withoutLapsedPlans,
-} from '../../domain/spoons/dayGlance';
+import { overPlanned, overspent, withoutLapsedPlans } from '../../domain/spoons/dayGlance';
 import { isLow, type SpoonBalance } from '../../domain/spoons/spoons';
 import type { DateKey } from '../../domain/time/days';
+import type { Tense } from '../../domain/time/tense';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBalance } from '../../hooks/useBalance';
 import { growingWithText } from '../../theme/tokens';
@@ -23,7 +19,7 @@ const FIGURE_HEIGHT = 44;
 
 /** Whether the figure and the spoons take the warm colour. */
 function isWarm(balance: SpoonBalance, tense: Tense): boolean {
-  if (tense === 'today') return isLow(balance);
+  if (tense === 'present') return isLow(balance);
   return overspent(balance) + overPlanned(balance) > 0;
 }
 
@@ -33,7 +29,7 @@ function Reading({ balance, tense }: { balance: SpoonBalance; tense: Tense }): R
   const warm = isWarm(balance, tense);
   const todaysInk = warm ? 'over' : 'bar';
   // A past day's unused spoons are faint: they are gone, and nothing to point at.
-  const inks = { past: 'shade', today: todaysInk, future: 'bar' } as const;
+  const inks = { past: 'shade', present: todaysInk, future: 'bar' } as const;
   useAnnouncement(figure + ofBudget, false);
   return (
     <>

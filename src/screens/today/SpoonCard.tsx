@@ -4,9 +4,9 @@ import { Button } from '../../components/ui/Button';
 import { ButtonRow, Card } from '../../components/ui/layout';
 import { Hint } from '../../components/ui/Text';
 import { timeText } from '../../device/clockFormat';
-import type { Tense } from '../../domain/spoons/dayGlance';
 import { weekdayDate } from '../../domain/time/dateText';
 import { dateAt, type DateKey } from '../../domain/time/days';
+import type { Tense } from '../../domain/time/tense';
 import { open } from '../../routes/routes';
 import { useSetting } from '../../store/settings';
 import { useDiary } from '../../store/useDiary';
@@ -18,7 +18,7 @@ import { Meter } from './Meter';
 
 const LABELS: Record<Tense, { add: string; budget: string }> = {
   past: { add: 'Add activities', budget: "Edit this day's budget" },
-  today: { add: 'Add activity', budget: "Edit today's budget" },
+  present: { add: 'Add activity', budget: "Edit today's budget" },
   future: { add: 'Plan an activity', budget: "Edit this day's budget" },
 };
 
@@ -31,7 +31,7 @@ function LateNightHint(): ReactElement | null {
 
 export function SpoonCard({ date, tense }: { date: DateKey; tense: Tense }): ReactElement {
   const labels = LABELS[tense];
-  const isToday = tense === 'today';
+  const isToday = tense === 'present';
   // Without a date, the picker follows the day's turn.
   const pick = (): void => open('ActivityPicker', isToday ? {} : { date });
   return (

@@ -4,7 +4,7 @@ import { GapNotice, ListGap } from '../../components/diary/GapNotice';
 import { Screen } from '../../components/diary/Screen';
 import { DueBanner, dueDoses } from '../../components/doses/DueBanner';
 import { Button } from '../../components/ui/Button';
-import { tenseOf } from '../../domain/spoons/dayGlance';
+import { tenseOf } from '../../domain/time/tense';
 import { REMAINDER_SOURCES } from '../../hooks/useBalance';
 import { openDay } from '../../routes/routes';
 import { useShownDay } from '../../store/shownDay';
