@@ -11,7 +11,18 @@ import { save } from '../../src/store/diaryStore';
 import { activity, stamp } from '../support/diaries';
 import { device } from '../support/files';
 import { state } from '../support/running';
-import { addMedication, field, go, pass, sees, seesNo, start, tap, type } from '../support/screens';
+import {
+  addMedication,
+  field,
+  go,
+  pass,
+  relaunch,
+  sees,
+  seesNo,
+  start,
+  tap,
+  type,
+} from '../support/screens';
 
 const valueOf = (label) => field(label).props.value;
 
@@ -182,6 +193,14 @@ test('an entry at 01:30 stays on the meter when the day is set to start at 04:00
   await type('Time', '01:15');
   await tap('Save');
   expect(state().diary.activityEntries).toMatchObject([{ time: stamp('2027-01-06 01:15') }]);
+});
+
+test('an entry logged further east, in next month, is still on the meter', async () => {
+  await start(10, '2027-01-31 23:30');
+  await store({ date: '2027-02-01', time: '2027-02-01T08:00:00+09:00' });
+  await relaunch();
+  sees('8 of 10 remaining');
+  sees('Counting Mon 1 Feb 2027, which you have already begun.');
 });
 
 test('an entry with no time keeps none when moved, until it is given one', async () => {

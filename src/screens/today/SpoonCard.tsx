@@ -22,11 +22,14 @@ const LABELS: Record<Tense, { add: string; budget: string }> = {
   future: { add: 'Plan an activity', budget: "Edit this day's budget" },
 };
 
-/** In the small hours, says which day the meter is counting. */
+/** In the small hours, or after travel west, says which day the meter is counting. */
 function LateNightHint(): ReactElement | null {
   const day = useDiary(({ now, today }) => today !== dateAt(now) && today);
   const startsAt = useSetting('dayStartsAt');
-  return day ? <Hint>{`Counting ${weekdayDate(day)}, until ${timeText(startsAt)}.`}</Hint> : null;
+  const isAhead = useDiary(({ now, today }) => today > dateAt(now));
+  if (!day) return null;
+  const why = isAhead ? 'which you have already begun' : `until ${timeText(startsAt)}`;
+  return <Hint>{`Counting ${weekdayDate(day)}, ${why}.`}</Hint>;
 }
 
 export function SpoonCard({ date, tense }: { date: DateKey; tense: Tense }): ReactElement {
