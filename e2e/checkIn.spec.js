@@ -1,4 +1,5 @@
 import { expect, madeUpFile, test } from './app';
+import { audit } from './audit';
 
 const TODAY = '2027-01-06';
 const EVENING = `${TODAY}T21:00:00+00:00`;
@@ -157,6 +158,7 @@ test('after changing the sleep times, the check-in goes on to the doses', async 
   await app.tap('Choose');
   await app.control('Taken', 'radio').first().click();
   await app.control('Skipped', 'radio').last().click();
+  expect(await page.evaluate(audit)).toEqual([]);
   await app.tap('Save');
   await app.sees('Saved: 1 dose taken and 1 dose skipped');
   await expect(app.control('Last night 11 h 0 m')).toBeVisible();
