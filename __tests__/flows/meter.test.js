@@ -1,5 +1,5 @@
 // The real actions in any order, against a ledger that lists every entry and every planned day.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { PLAN_SOURCES, plansOn } from '../../src/domain/spoons/plans';
 import { balanceOn } from '../../src/domain/spoons/spoons';
