@@ -23,6 +23,7 @@ export function outlookText(day: DayOutlook, today: DateKey): string {
   const { date, budget, used, isRough } = day;
   const planned = totalCost(day.plans);
   if (date > today) return `${dayText(date, today)} · ${planned} of ${budget} planned`;
+  if (date < today && !day.isLogged) return `${dayText(date, today)} · budget ${budget}`;
   const rough = isRough && 'by your rough total';
   const parts =
     date < today

@@ -4,7 +4,7 @@ import type { DateKey } from '../time/days';
 import { type DayPlan, planCompletedBy } from './plans';
 import { type SpoonBalance, totalCost } from './spoons';
 
-export interface DayOutlook extends Pick<SpoonBalance, 'budget' | 'used' | 'isRough'> {
+export interface DayOutlook extends Pick<SpoonBalance, 'budget' | 'used' | 'isRough' | 'isLogged'> {
   date: DateKey;
   /** What the entries add up to, which a rough total may exceed. */
   logged: number;
