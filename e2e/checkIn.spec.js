@@ -178,6 +178,39 @@ test("yesterday's check-in names its day, and ends with that day's doses", async
   await app.sees('Saved: 7 doses taken');
 });
 
+test('after a lying heart rate comes the standing one, and Log can change a posture', async ({
+  app,
+}) => {
+  await app.start();
+  await app.tap('Heart rate');
+  await app.type('Beats a minute (bpm)', '68');
+  await app.tap('Lying', 'radio');
+  await app.tap('Save');
+  await app.type('Standing, in beats a minute (bpm)', '104');
+  await app.tap('Save');
+  await app.sees('Logged Heart rate: 104 bpm standing');
+  await app.go('Log');
+  await app.tap(/68 bpm lying$/);
+  await app.tap('Sitting', 'radio');
+  await app.save('Log');
+  await app.sees('68 bpm sitting');
+});
+
+test('a heart rate out of range is refused, and the check-in waits', async ({ app, page }) => {
+  await app.start();
+  await app.tap('Check in');
+  for (const name of SCALES_BEFORE_HEART_RATE) {
+    await asks(page, name);
+    await app.tap('Skip');
+  }
+  await app.type('Beats a minute (bpm)', '680');
+  await app.tap('Save');
+  await expect(page.getByRole('dialog').getByRole('alert')).toContainText('250');
+  await app.tap('Skip');
+  await asks(page, 'Sleep quality');
+  await expect(page.getByRole('dialog').getByRole('alert')).toHaveCount(0);
+});
+
 test('Too unwell to log marks the day in one tap, and another takes it back', async ({
   app,
   page,

@@ -1,22 +1,23 @@
 import { dosesIn } from '../domain/medications/doses';
-import { dosesToAsk, type LeftToAsk } from '../domain/records/checkIn';
+import { dosesToAsk, type PreparedCheckIn } from '../domain/records/checkIn';
 import { put } from '../domain/records/edits';
 import { nightToOffer, USUAL_NIGHT_DAYS } from '../domain/records/lastNight';
-import { PREVIOUS_RATING_DAYS } from '../domain/records/ratings';
+import { previousRatingRange } from '../domain/records/ratings';
 import { type DateKey, rangeAround } from '../domain/time/days';
 import { documentsFor } from '../storage/documents';
 import { change, load, rightNow, save, type Undo } from './diaryStore';
 
 /** Loads all that a day's check-in reads, so that no step waits for it. */
-export async function prepareCheckIn(date: DateKey): Promise<LeftToAsk> {
+export async function prepareCheckIn(date: DateKey): Promise<PreparedCheckIn> {
   const doseRange = rangeAround(date, 1, 1);
   const diary = await load([
-    ...documentsFor(['symptomEntries'], rangeAround(date, PREVIOUS_RATING_DAYS, 0)),
+    ...documentsFor(['symptomEntries'], previousRatingRange(date)),
     ...documentsFor(['sleepEntries'], rangeAround(date, USUAL_NIGHT_DAYS, 0)),
     ...documentsFor(['doseEvents'], doseRange),
   ]);
   const { now, dayStartsAt } = rightNow();
   return {
+    ratings: diary.symptomEntries,
     night: nightToOffer(diary.sleepEntries, date, now),
     doses: dosesToAsk(dosesIn(diary, doseRange, now), date, now, dayStartsAt),
   };

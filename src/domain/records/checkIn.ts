@@ -2,13 +2,18 @@
 import { type Dose, dueUnanswered, isOpen } from '../medications/doses';
 import { type Clock, type DateKey, diaryDayAt } from '../time/days';
 import type { Rating } from './ratings';
-import type { SymptomType } from './records';
+import type { SymptomEntry, SymptomType } from './records';
 import type { SleepTimes } from './sleep';
 
 /** What a day still lacks besides its symptoms. */
 export interface LeftToAsk {
   night: SleepTimes | null;
   doses: readonly Dose[];
+}
+
+export interface PreparedCheckIn extends LeftToAsk {
+  /** As they stood at the start, for marking each previous value. */
+  ratings: readonly SymptomEntry[];
 }
 
 export type CheckInStep = { key: string } & (

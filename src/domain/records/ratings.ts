@@ -1,6 +1,13 @@
 // A day's symptom ratings: which one stands for the day, and what a new one changes.
 import { InputError } from '../inputError';
-import { type DateKey, newestFirst, stampAt, stampForDay } from '../time/days';
+import {
+  type DateKey,
+  type DateRange,
+  newestFirst,
+  rangeAround,
+  stampAt,
+  stampForDay,
+} from '../time/days';
 import { freshId } from './edits';
 import type { SymptomEntry } from './records';
 
@@ -13,8 +20,7 @@ export interface DayRating extends Rating {
   corrects?: string;
 }
 
-/** How far back a rating still counts as the previous one. */
-export const PREVIOUS_RATING_DAYS = 7;
+const PREVIOUS_RATING_DAYS = 7;
 
 /** Latest first. One with no time was given after the day had ended, so it leads. */
 export function ratingsOn(
@@ -27,13 +33,17 @@ export function ratingsOn(
   return [...sorted.filter((entry) => entry.untimed), ...sorted.filter((entry) => !entry.untimed)];
 }
 
-/** The latest rating from `from` up to and including `to`. */
-export function latestRating(
+/** The days in which a rating counts as the previous one. */
+export const previousRatingRange = (date: DateKey): DateRange =>
+  rangeAround(date, PREVIOUS_RATING_DAYS, 0);
+
+/** The latest rating on this date or in the days before it. */
+export function previousRating(
   entries: readonly SymptomEntry[],
   typeId: string,
-  from: DateKey,
-  to: DateKey,
+  day: DateKey,
 ): SymptomEntry | undefined {
+  const { from, to } = previousRatingRange(day);
   const ratings = entries.filter(
     (entry) => entry.typeId === typeId && entry.date >= from && entry.date <= to,
   );

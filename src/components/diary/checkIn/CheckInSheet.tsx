@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import type { CheckInStep, LeftToAsk } from '../../../domain/records/checkIn';
+import type { CheckInStep, PreparedCheckIn } from '../../../domain/records/checkIn';
+import { previousRating } from '../../../domain/records/ratings';
 import { dayText } from '../../../domain/time/dateText';
 import type { DateKey } from '../../../domain/time/days';
 import { useDiary } from '../../../store/useDiary';
@@ -23,20 +24,14 @@ function titleOf(step: CheckInStep): string {
 interface Props {
   sheet: Sheet;
   date: DateKey;
-  leftToAsk: LeftToAsk;
+  prepared: PreparedCheckIn;
   start: Place;
   onChangeSleep: (place: Place) => void;
 }
 
-export function CheckInSheet({
-  sheet,
-  date,
-  leftToAsk,
-  start,
-  onChangeSleep,
-}: Props): ReactElement {
+export function CheckInSheet({ sheet, date, prepared, start, onChangeSleep }: Props): ReactElement {
   const today = useDiary((state) => state.today);
-  const flow = useCheckIn(sheet, leftToAsk, start);
+  const flow = useCheckIn(sheet, prepared, start);
   const { steps, index, place } = flow;
   const step = steps[index];
   const lastSaved = steps
@@ -62,6 +57,7 @@ export function CheckInSheet({
         <SymptomStep
           flow={flow}
           type={step.type}
+          previous={previousRating(prepared.ratings, step.type.id, date)}
           date={date}
           isStanding={step.kind === 'standing'}
         />

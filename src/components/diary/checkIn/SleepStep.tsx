@@ -28,7 +28,7 @@ interface Props {
 export function SleepStep({ flow, night, onChangeTimes }: Props): ReactElement {
   const { saved } = flow;
   const duration = durationText(sleepMinutes(night));
-  const save = (refreshment: number): Promise<boolean> =>
+  const save = (refreshment: number): Promise<void> =>
     flow.answer(async () => {
       const id = saved?.id ?? freshId();
       const undo = await saveSleep({ id, ...night, refreshment, wakeUps: 0 });

@@ -1,4 +1,4 @@
-import type { LeftToAsk } from '../../../domain/records/checkIn';
+import type { PreparedCheckIn } from '../../../domain/records/checkIn';
 import type { DateKey } from '../../../domain/time/days';
 import { openAndReturn } from '../../../routes/openAndReturn';
 import { prepareCheckIn } from '../../../store/checkIn';
@@ -7,14 +7,14 @@ import { openSheet } from '../../overlays/sheets';
 import { CheckInSheet } from './CheckInSheet';
 import type { Place } from './useCheckIn';
 
-function show(date: DateKey, leftToAsk: LeftToAsk, start: Place): void {
+function show(date: DateKey, prepared: PreparedCheckIn, start: Place): void {
   const changeSleep = (place: Place): void => {
     opened.close();
-    openAndReturn('SleepForm', { wakeDate: date, last: leftToAsk.night ?? undefined }, () => {
+    openAndReturn('SleepForm', { wakeDate: date, last: prepared.night ?? undefined }, () => {
       resumeAfterSleepForm(date, place).catch(showError);
     });
   };
-  const props = { date, leftToAsk, start, onChangeSleep: changeSleep };
+  const props = { date, prepared, start, onChangeSleep: changeSleep };
   const opened = openSheet(
     'Check in',
     (sheet) => <CheckInSheet sheet={sheet} {...props} />,
@@ -24,10 +24,10 @@ function show(date: DateKey, leftToAsk: LeftToAsk, start: Place): void {
 
 /** Goes on to the doses, or back to the sleep if the form was cancelled. */
 async function resumeAfterSleepForm(date: DateKey, place: Place): Promise<void> {
-  const leftToAsk = await prepareCheckIn(date);
-  if (leftToAsk.night) show(date, leftToAsk, { ...place, stepKey: 'sleep' });
-  else if (leftToAsk.doses.length) show(date, leftToAsk, { ...place, stepKey: 'doses' });
+  const prepared = await prepareCheckIn(date);
+  if (prepared.night) show(date, prepared, { ...place, stepKey: 'sleep' });
+  else if (prepared.doses.length) show(date, prepared, { ...place, stepKey: 'doses' });
 }
 
 export const openCheckIn = (date: DateKey): Promise<void> =>
-  prepareCheckIn(date).then((leftToAsk) => show(date, leftToAsk, { answers: {} }), showError);
+  prepareCheckIn(date).then((prepared) => show(date, prepared, { answers: {} }), showError);

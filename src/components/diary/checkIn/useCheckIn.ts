@@ -1,10 +1,10 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
+import { InputError } from '../../../domain/inputError';
 import { type CheckInStep, checkInSteps, type LeftToAsk } from '../../../domain/records/checkIn';
 import type { Rating } from '../../../domain/records/ratings';
-import { useForm } from '../../../hooks/useForm';
 import { takeAnswerBack } from '../../../store/checkIn';
-import { showToast } from '../../../store/toast';
+import { clearFailure, showError, showToast } from '../../../store/toast';
 import { type Undo, useDiary } from '../../../store/useDiary';
 import type { Sheet } from '../../overlays/sheets';
 
@@ -30,17 +30,17 @@ export interface CheckInFlow {
   saved?: StepAnswer;
   error?: string;
   /** Saves, and moves on only once that has worked. */
-  answer(save: () => Promise<StepAnswer>): Promise<boolean>;
-  removeAnswer(): Promise<boolean>;
+  answer(save: () => Promise<StepAnswer>): Promise<void>;
+  removeAnswer(): Promise<void>;
   skip(): void;
   back(): void;
 }
 
 export function useCheckIn(sheet: Sheet, leftToAsk: LeftToAsk, start: Place): CheckInFlow {
   const types = useDiary((state) => state.diary.symptomTypes);
-  const form = useForm(() => ({}));
+  const isSaving = useRef(false);
   const [place, setPlace] = useState(start);
-  const [triedKey, setTriedKey] = useState<string>();
+  const [refusal, setRefusal] = useState<{ place: Place; message: string }>();
   const steps = checkInSteps(types, leftToAsk, place.answers);
   const index = Math.max(
     0,
@@ -56,9 +56,19 @@ export function useCheckIn(sheet: Sheet, leftToAsk: LeftToAsk, start: Place): Ch
     else sheet.close();
     return next !== undefined;
   };
-  const submit = (action: () => Promise<void>): Promise<boolean> => {
-    setTriedKey(key);
-    return form.submit(action);
+  // Unlike a form, it draws nothing while it saves: that would double the cost of a step.
+  const submit = async (action: () => Promise<void>): Promise<void> => {
+    if (isSaving.current) return;
+    isSaving.current = true;
+    clearFailure();
+    try {
+      await action();
+    } catch (error) {
+      if (error instanceof InputError) setRefusal({ place, message: error.message });
+      else showError(error);
+    } finally {
+      isSaving.current = false;
+    }
   };
 
   return {
@@ -66,7 +76,7 @@ export function useCheckIn(sheet: Sheet, leftToAsk: LeftToAsk, start: Place): Ch
     steps,
     index,
     saved,
-    error: triedKey === key ? Object.values(form.errors)[0] : undefined,
+    error: refusal?.place === place ? refusal.message : undefined,
     answer: (save) =>
       submit(async () => {
         const answer = await save();

@@ -6,8 +6,8 @@ import { PostureChoice } from '../../forms/PostureChoice';
 import { TextField } from '../../forms/TextField';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/layout';
-import { usePreviousRating } from './previousRating';
 import type { RatingProps } from './ratingProps';
+import { whenRated } from './whenRated';
 
 interface Props extends RatingProps {
   /** Asks for the standing reading that follows a lying one. */
@@ -15,8 +15,7 @@ interface Props extends RatingProps {
 }
 
 export function HeartRateFields(props: Props): ReactElement {
-  const { type, date, saved, isStanding, error, children, onSave } = props;
-  const previous = usePreviousRating(type, date);
+  const { type, date, saved, previous, isStanding, error, children, onSave } = props;
   const [typed, setTyped] = useState(saved ? `${saved.value}` : '');
   const [posture, setPosture] = useState(isStanding ? 'standing' : saved?.posture);
   const [lastTried, setLastTried] = useState<string>();
@@ -24,7 +23,8 @@ export function HeartRateFields(props: Props): ReactElement {
     setLastTried(typed);
     return onSave({ value: readWhole(typed), posture });
   };
-  const previousText = previous && `Previous: ${readingText(type, previous)}, ${previous.caption}`;
+  const previousText =
+    previous && `Previous: ${readingText(type, previous)}, ${whenRated(previous, date)}`;
   return (
     <>
       <TextField

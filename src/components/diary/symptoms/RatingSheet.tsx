@@ -1,11 +1,12 @@
 import { type ReactElement, useEffect, useState } from 'react';
 
-import type { Rating } from '../../../domain/records/ratings';
+import { previousRating, previousRatingRange, type Rating } from '../../../domain/records/ratings';
 import type { SymptomType } from '../../../domain/records/records';
 import { dayText } from '../../../domain/time/dateText';
 import type { DateKey } from '../../../domain/time/days';
 import { optionalText } from '../../../domain/time/typed';
 import { useForm } from '../../../hooks/useForm';
+import { useMonths } from '../../../hooks/useMonths';
 import { rateSymptom } from '../../../store/entries';
 import { showToast } from '../../../store/toast';
 import { rightNow } from '../../../store/useDiary';
@@ -18,6 +19,8 @@ import { ButtonRow } from '../../ui/layout';
 import { HeartRateFields } from './HeartRateFields';
 import { SymptomScale } from './SymptomScale';
 
+const SOURCES = ['symptomEntries'] as const;
+
 interface Props {
   sheet: Sheet;
   type: SymptomType;
@@ -28,6 +31,9 @@ function RatingSheet({ sheet, type, date }: Props): ReactElement {
   const form = useForm(() => ({ note: '' }));
   const [withNote, setWithNote] = useState(false);
   const [isStanding, setIsStanding] = useState(false);
+  const previous = useMonths(SOURCES, previousRatingRange(date), ({ symptomEntries }) =>
+    previousRating(symptomEntries, type.id, date),
+  );
   const { note } = form.draft;
   useEffect(() => {
     sheet.onDismiss(async () => {
@@ -37,17 +43,23 @@ function RatingSheet({ sheet, type, date }: Props): ReactElement {
 
   const save = async (rating: Rating): Promise<void> => {
     const { entry, undo } = await rateSymptom(type, { ...rating, date, note: optionalText(note) });
-    if (entry.posture === 'lying') {
+    if (rating.posture === 'lying') {
       form.set({ note: '' });
       setWithNote(false);
       setIsStanding(true);
     } else {
       sheet.close();
+      showToast(loggedText(type, entry), { undo });
     }
-    showToast(loggedText(type, entry), { undo });
   };
   const log = (rating: Rating): Promise<boolean> => form.submit(() => save(rating));
-  const shared = { type, date, error: form.errors.value, onSave: log };
+  const shared = {
+    type,
+    date,
+    previous: previous ?? undefined,
+    error: form.errors.value,
+    onSave: log,
+  };
 
   return (
     <>

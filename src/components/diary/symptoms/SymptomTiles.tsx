@@ -1,20 +1,28 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode, useDeferredValue } from 'react';
 
 import { ratingsOn } from '../../../domain/records/ratings';
-import type { SymptomType } from '../../../domain/records/records';
+import type { SymptomEntry, SymptomType } from '../../../domain/records/records';
 import type { DateKey } from '../../../domain/time/days';
 import { useMonths } from '../../../hooks/useMonths';
 import { useDiary } from '../../../store/useDiary';
+import { useSheets } from '../../overlays/sheets';
 import { Hint } from '../../ui/Text';
 import { openRatingSheet } from './RatingSheet';
 import { Tile, Tiles } from './Tiles';
 
 const SOURCES = ['symptomEntries'] as const;
 
-function SymptomTile({ type, date }: { type: SymptomType; date: DateKey }): ReactElement {
-  const day = useMonths(SOURCES, { from: date, to: date }, ({ symptomEntries }) => ({
-    latest: ratingsOn(symptomEntries, type.id, date)[0],
-  }));
+interface TileProps {
+  type: SymptomType;
+  date: DateKey;
+}
+
+/** `day` is null until its month has loaded. */
+const RatedTile = memo(function RatedTile({
+  type,
+  date,
+  day,
+}: TileProps & { day: { latest?: SymptomEntry } | null }) {
   const latest = day?.latest;
   return (
     <Tile
@@ -24,6 +32,16 @@ function SymptomTile({ type, date }: { type: SymptomType; date: DateKey }): Reac
       onPress={() => openRatingSheet(type, date)}
     />
   );
+});
+
+function SymptomTile({ type, date }: TileProps): ReactElement {
+  const day = useMonths(SOURCES, { from: date, to: date }, ({ symptomEntries }) => ({
+    latest: ratingsOn(symptomEntries, type.id, date)[0],
+  }));
+  // Under a sheet the tile can wait, so that the check-in's next step is drawn first.
+  const deferred = useDeferredValue(day);
+  const isCovered = useSheets.getState().stack.length > 0;
+  return <RatedTile type={type} date={date} day={isCovered ? deferred : day} />;
 }
 
 interface Props {

@@ -9,15 +9,17 @@ import { Tappable } from '../../ui/Tappable';
 import { Hint, Text } from '../../ui/Text';
 
 const LEAST_WIDTH = 72;
+/** A longer word would be broken in a tile of one place. */
+const LONGEST_WORD = 11;
 const GUTTER = 3;
 /** Empty places that keep a short last row's tiles as wide as the rest. */
 const FILLERS = [1, 2, 3];
 
 /** Four across, or fewer when large text needs the room. */
-function usePlace(): ViewStyle {
-  const { fontScale } = useWindowDimensions();
-  const minWidth = scaled(LEAST_WIDTH * fontScale);
-  return { flexBasis: '25%', flexGrow: 1, minWidth, paddingHorizontal: GUTTER };
+function usePlace(span = 1): ViewStyle {
+  const { fontScale, width } = useWindowDimensions();
+  const minWidth = scaled(Math.min(LEAST_WIDTH * fontScale * span, width - 2 * space.lg));
+  return { flexBasis: `${25 * span}%`, flexGrow: span, minWidth, paddingHorizontal: GUTTER };
 }
 
 export function Tiles({ children }: { children: ReactNode }): ReactElement {
@@ -42,8 +44,10 @@ interface TileProps {
 
 export function Tile({ name, value, detail, onPress }: TileProps): ReactElement {
   const styles = useStyles();
+  const hasLongWord = name.split(' ').some((word) => word.length > LONGEST_WORD);
+  const place = usePlace(hasLongWord ? 2 : 1);
   return (
-    <View style={[usePlace(), styles.place]}>
+    <View style={[place, styles.place]}>
       <Tappable
         aria-label={withoutBlanks([name, value, detail]).join(' ')}
         style={styles.tile}
