@@ -18,6 +18,7 @@ test('the strip, the meter and the symptoms are in view without scrolling', asyn
 
 test('a swipe moves by a week, and the calendar jumps to any date', async ({ app, page }) => {
   await app.startFrom(madeUpFile({ days: 60 }));
+  await app.control('Today', 'radio').hover();
   const { y } = await app.control('Today', 'radio').boundingBox();
   await page.mouse.move(80, y + 20);
   await page.mouse.down();

@@ -30,7 +30,7 @@ function DueSheet({ sheet, keys }: { sheet: Sheet; keys: string[] }): ReactEleme
 }
 
 /** The reminder inside the app. It opens over the screen, so nothing being typed is lost. */
-export function DueBanner(): ReactElement {
+export function DueBanner({ isInset }: { isInset?: boolean }): ReactElement {
   const count = useDiary((state) => dueDoses(state).length);
   const show = (): void => {
     const keys = dueDoses(useDiary.getState()).map((dose) => dose.key);
@@ -42,7 +42,7 @@ export function DueBanner(): ReactElement {
         <Button
           icon="bell"
           label={count === 1 ? 'A dose is due' : `${count} doses are due`}
-          style={styles.banner}
+          style={!isInset && styles.banner}
           onPress={show}
         />
       )}

@@ -1,5 +1,5 @@
-import { type ReactElement, useMemo } from 'react';
-import { PanResponder, View, type ViewProps } from 'react-native';
+import { type ReactElement, useRef } from 'react';
+import { type GestureResponderEvent, View, type ViewProps } from 'react-native';
 
 /** Farther than a shaky tap wanders. */
 const LEAST_SWIPE = 40;
@@ -11,14 +11,27 @@ interface Props extends ViewProps {
 
 /** Notices a sideways swipe. Nothing slides, and buttons must offer the same. */
 export function Swipeable({ onSwipe, ...view }: Props): ReactElement {
-  const { panHandlers } = useMemo(
-    () =>
-      PanResponder.create({
-        onMoveShouldSetPanResponderCapture: (_, { dx, dy }) =>
-          Math.abs(dx) > Math.max(LEAST_SWIPE, 2 * Math.abs(dy)),
-        onPanResponderRelease: (_, { dx }) => dx !== 0 && onSwipe(dx < 0 ? 1 : -1),
-      }),
-    [onSwipe],
+  const start = useRef({ x: 0, y: 0 });
+  const noteStart = ({ nativeEvent }: GestureResponderEvent): boolean => {
+    start.current = { x: nativeEvent.pageX, y: nativeEvent.pageY };
+    return false;
+  };
+  const isSwipe = ({ nativeEvent }: GestureResponderEvent): boolean => {
+    const across = Math.abs(nativeEvent.pageX - start.current.x);
+    const down = Math.abs(nativeEvent.pageY - start.current.y);
+    return across > LEAST_SWIPE && across > 2 * down;
+  };
+  const finish = (event: GestureResponderEvent): void => {
+    if (isSwipe(event)) onSwipe(event.nativeEvent.pageX < start.current.x ? 1 : -1);
+  };
+  return (
+    <View
+      {...view}
+      collapsable={false}
+      onStartShouldSetResponderCapture={noteStart}
+      onMoveShouldSetResponderCapture={isSwipe}
+      onResponderTerminationRequest={() => false}
+      onResponderRelease={finish}
+    />
   );
-  return <View collapsable={false} {...view} {...panHandlers} />;
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MonthCalendar } from '../../components/forms/MonthCalendar';
 import { openSheet } from '../../components/overlays/sheets';
@@ -8,7 +8,7 @@ import { Swipeable } from '../../components/ui/Swipeable';
 import { weekAround } from '../../domain/spoons/dayGlance';
 import { type DateKey, datesOf, shiftDate } from '../../domain/time/days';
 import { openDay } from '../../routes/routes';
-import { growingWithText, space } from '../../theme/tokens';
+import { growingWithText, space, target } from '../../theme/tokens';
 import { weekText } from '../../wording/dayTitles';
 import { StripDay } from './StripDay';
 
@@ -38,12 +38,13 @@ function offerCalendar({ date, today }: Props): void {
 
 export function DayStrip({ date, today }: Props): ReactElement {
   const week = weekAround(date, today);
+  const isNarrow = useWindowDimensions().width < 7 * target.least + space.lg;
   const dates = datesOf(week);
   const move = (weeks: number): void => openDay(shiftDate(date, weeks * 7));
   // Large text folds the week in two, rather than leaving one day on a line of its own.
   const halves = [dates.slice(0, 4), dates.slice(4)];
   return (
-    <View style={styles.strip}>
+    <View collapsable={false} style={[styles.strip, isNarrow && styles.edgeToEdge]}>
       <View style={styles.heading}>
         <IconButton repeats icon="chevron-left" name="Week before" onPress={() => move(-1)} />
         <Button
@@ -76,10 +77,10 @@ export function DayStrip({ date, today }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // It runs into the page's margins, so that seven thumb-sized days fit a small phone.
-  strip: { marginTop: -space.lg, marginHorizontal: 2 - space.lg },
+  strip: { marginTop: -space.lg, marginHorizontal: -space.sm },
+  edgeToEdge: { marginHorizontal: -space.lg },
   heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   calendar: { flexShrink: 1 },
-  week: { flexDirection: 'row', flexWrap: 'wrap' },
+  week: { flexDirection: 'row', flexWrap: 'wrap', userSelect: 'none' },
   half: { flexDirection: 'row', maxWidth: '100%' },
 });

@@ -32,7 +32,7 @@ export function TodayScreen(): ReactElement {
     <Screen
       {...dayTitle(date, today)}
       subject={date}
-      footer={isAway && isDoseDue && <DueBanner />}
+      footer={isAway && isDoseDue && <DueBanner isInset />}
       action={isAway && <Button look="link" label="Back to today" onPress={() => openDay(today)} />}
     >
       <DayStrip date={date} today={today} />
