@@ -1,26 +1,21 @@
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
-import { GapNotice } from '../../components/diary/GapNotice';
 import { Screen, useGoBack } from '../../components/diary/Screen';
 import { diaryDayOf, MomentFields, readMoment, typedNow } from '../../components/forms/timeFields';
 import { overspendQuestion } from '../../components/overlays/ask';
 import { Button } from '../../components/ui/Button';
 import { Segmented } from '../../components/ui/choices';
 import { Input } from '../../components/ui/Input';
-import { Hint } from '../../components/ui/Text';
 import type { ActivityType } from '../../domain/records/records';
 import type { Purpose } from '../../domain/spoons/outlook';
 import { dayText } from '../../domain/time/dateText';
 import { type Tense, tenseOf } from '../../domain/time/tense';
-import { REMAINDER_SOURCES } from '../../hooks/useBalance';
-import { useDayOutlook } from '../../hooks/useDayActivities';
 import { useForm } from '../../hooks/useForm';
 import type { ScreenProps } from '../../routes/routes';
 import { planActivity } from '../../store/plans';
 import { activityNow, activityOn, spendSpoons } from '../../store/spoons';
 import { showToast } from '../../store/toast';
 import { type Undo, useDiary } from '../../store/useDiary';
-import { outlookText } from '../../wording/plans';
 import { AddedSoFar } from './AddedSoFar';
 import { PickerList } from './PickerList';
 
@@ -50,9 +45,6 @@ export function ActivityPickerScreen({ route }: ScreenProps<'ActivityPicker'>): 
 
   const knownDate = mode === 'earlier' ? diaryDayOf(form.draft.when) : (otherDay ?? today);
   const date = knownDate ?? today;
-  const outlook = useDayOutlook(date);
-  // After a save the screen closes before its rows need to be redrawn.
-  const day = useDeferredValue(knownDate ? outlook : null);
   const loggingPurpose: Purpose = date === today ? 'logging' : 'catching-up';
   const purpose = mode === 'plan' ? 'planning' : loggingPurpose;
 
@@ -93,8 +85,6 @@ export function ActivityPickerScreen({ route }: ScreenProps<'ActivityPicker'>): 
         value={search}
         onChange={setSearch}
       />
-      {day && <Hint>{outlookText(day, today)}</Hint>}
-      {day && <GapNotice range={{ from: date, to: date }} sources={REMAINDER_SOURCES} />}
     </>
   );
   const footer = mode === 'untimed' && (
@@ -105,7 +95,13 @@ export function ActivityPickerScreen({ route }: ScreenProps<'ActivityPicker'>): 
   );
   return (
     <Screen title={TITLES[tense]} footer={footer} isList>
-      <PickerList header={header} search={search} day={day} purpose={purpose} onPick={pick} />
+      <PickerList
+        header={header}
+        search={search}
+        date={knownDate}
+        purpose={purpose}
+        onPick={pick}
+      />
     </Screen>
   );
 }

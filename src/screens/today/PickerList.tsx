@@ -1,15 +1,27 @@
-import { type ReactElement, type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import {
+  memo,
+  type ReactElement,
+  type ReactNode,
+  useDeferredValue,
+  useMemo,
+  useState,
+} from 'react';
 import useLatestCallback from 'use-latest-callback';
 
+import { GapNotice } from '../../components/diary/GapNotice';
 import { LongList } from '../../components/diary/LongList';
 import { Button } from '../../components/ui/Button';
+import { Hint } from '../../components/ui/Text';
 import { byCategory, searchActivities } from '../../domain/records/libraries';
 import type { ActivityType } from '../../domain/records/records';
 import { costToOffer, type DayOutlook, effectOf, type Purpose } from '../../domain/spoons/outlook';
+import type { DateKey } from '../../domain/time/days';
 import { foldName } from '../../domain/time/typed';
+import { REMAINDER_SOURCES } from '../../hooks/useBalance';
+import { useDayOutlook } from '../../hooks/useDayActivities';
 import { open } from '../../routes/routes';
 import { useDiary } from '../../store/useDiary';
-import { effectText } from '../../wording/plans';
+import { effectText, outlookText } from '../../wording/plans';
 import { HiddenActivityRow, PickerRow } from './PickerRow';
 
 const SOURCES = ['activityTypes'] as const;
@@ -20,8 +32,6 @@ const HIDDEN_HEADING = 'Hidden activities';
 interface Props {
   header: ReactNode;
   search: string;
-  /** Null while the day is not known. */
-  day: DayOutlook | null;
   purpose: Purpose;
   onPick: (type: ActivityType, cost: number) => Promise<boolean>;
 }
@@ -35,7 +45,23 @@ function listItems(matches: readonly ActivityType[], isSearch: boolean): (Activi
   ];
 }
 
-export function PickerList({ header, search, day, purpose, onPick }: Props): ReactElement {
+function DayStanding({ day }: { day: DayOutlook }): ReactElement {
+  const today = useDiary((state) => state.today);
+  return (
+    <>
+      <Hint>{outlookText(day, today)}</Hint>
+      <GapNotice range={{ from: day.date, to: day.date }} sources={REMAINDER_SOURCES} />
+    </>
+  );
+}
+
+const List = memo(function List({
+  header,
+  search,
+  day,
+  purpose,
+  onPick,
+}: Props & { day: DayOutlook | null }): ReactElement {
   const activityTypes = useDiary((state) => state.diary.activityTypes);
   const [costs, setCosts] = useState<Record<string, number | undefined>>({});
   const name = search.trim();
@@ -83,7 +109,12 @@ export function PickerList({ header, search, day, purpose, onPick }: Props): Rea
   return (
     <LongList
       sources={SOURCES}
-      header={header}
+      header={
+        <>
+          {header}
+          {day && <DayStanding day={day} />}
+        </>
+      }
       footer={!isFirstFrame && addButton}
       items={isFirstFrame ? items.slice(0, FIRST_FRAME_ITEMS) : items}
       keyOf={(type) => type.id}
@@ -91,4 +122,13 @@ export function PickerList({ header, search, day, purpose, onPick }: Props): Rea
       renderRow={renderRow}
     />
   );
+});
+
+/** The activities, with what each would do to the day. `date` is null while that is not known. */
+export function PickerList({ date, ...list }: Props & { date: DateKey | null }): ReactElement {
+  const today = useDiary((state) => state.today);
+  const outlook = useDayOutlook(date ?? today);
+  // After a save the screen closes before its rows need to be redrawn.
+  const day = useDeferredValue(date ? outlook : null);
+  return <List {...list} day={day} />;
 }
