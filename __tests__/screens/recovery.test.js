@@ -1,6 +1,7 @@
 import { act } from '@testing-library/react-native';
 
 import { HOUR } from '../../src/domain/time/days';
+import { load } from '../../src/store/diaryStore';
 import { attempt } from '../../src/store/toast';
 import { disk } from '../support/asyncStorage';
 import { SAMPLE_TEXT } from '../support/diaries';
@@ -89,14 +90,14 @@ test('Try again says how it went', async () => {
   sees('That worked. Your diary has opened.');
 });
 
-test('damage found by a save from a sheet lets the user through, and keeps the note', async () => {
+test('damage found while a sheet is open lets the user through, and keeps the note', async () => {
   await startFrom(SAMPLE_TEXT);
   await tap('Pain');
   await tap('Add a note');
   await type('Note', 'Behind the eyes');
-  spoil('symptomEntries/2027-01');
-  await tap('6');
-  sees('Affected: symptoms from January 2027.');
+  spoil('sleepEntries/2026-12');
+  await act(() => load([{ collection: 'sleepEntries', shard: '2026-12' }]));
+  sees('Affected: sleep from December 2026.');
   await tap(CARRY_ON);
   expect(field('Note').props.value).toBe('Behind the eyes');
   await tap('6');
