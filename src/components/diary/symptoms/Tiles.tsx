@@ -1,14 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
 import { withoutBlanks } from '../../../domain/lists';
 import { themedStyles } from '../../../theme/themedStyles';
-import { radius, scaled, space, target } from '../../../theme/tokens';
+import { growingWithText, radius, space, target } from '../../../theme/tokens';
 import { Icon } from '../../ui/Icon';
 import { Tappable } from '../../ui/Tappable';
 import { Hint, Text } from '../../ui/Text';
 
 const LEAST_WIDTH = 72;
+const LEAST_WIDE_WIDTH = 120;
 /** A longer word would be broken in a tile of one place. */
 const LONGEST_WORD = 11;
 const GUTTER = 3;
@@ -16,14 +17,13 @@ const GUTTER = 3;
 const FILLERS = [1, 2, 3];
 
 /** Four across, or fewer when large text needs the room. */
-function usePlace(span = 1): ViewStyle {
-  const { fontScale, width } = useWindowDimensions();
-  const minWidth = scaled(Math.min(LEAST_WIDTH * fontScale * span, width - 2 * space.lg));
+function placeFor(span = 1): ViewStyle {
+  const minWidth = growingWithText(span === 1 ? LEAST_WIDTH : LEAST_WIDE_WIDTH);
   return { flexBasis: `${25 * span}%`, flexGrow: span, minWidth, paddingHorizontal: GUTTER };
 }
 
 export function Tiles({ children }: { children: ReactNode }): ReactElement {
-  const place = usePlace();
+  const place = placeFor();
   return (
     <View style={useStyles().grid}>
       {children}
@@ -45,7 +45,7 @@ interface TileProps {
 export function Tile({ name, value, detail, onPress }: TileProps): ReactElement {
   const styles = useStyles();
   const hasLongWord = name.split(' ').some((word) => word.length > LONGEST_WORD);
-  const place = usePlace(hasLongWord ? 2 : 1);
+  const place = placeFor(hasLongWord ? 2 : 1);
   return (
     <View style={[place, styles.place]}>
       <Tappable
