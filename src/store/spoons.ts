@@ -7,6 +7,7 @@ import { loggingEdits } from '../domain/spoons/planEdits';
 import { type DayPlan, PLAN_SOURCES, plansOn } from '../domain/spoons/plans';
 import { overspendWarning } from '../domain/spoons/spoons';
 import { type DateKey, stampAt, stampForDay } from '../domain/time/days';
+import { requirePossibleClock } from '../domain/time/possibleClock';
 import { documentsFor } from '../storage/documents';
 import { rightNow, save, storage, type Undo, withDiary } from './diaryStore';
 
@@ -34,6 +35,7 @@ async function saveUnlessWarned(
   plan: DayPlan | undefined,
   acceptedLeft?: number,
 ): Promise<Outcome> {
+  requirePossibleClock(Date.now());
   const { date } = checked(recordSchemas.activityEntries, entry);
   const needs = documentsFor(['activityEntries', ...PLAN_SOURCES], { from: date, to: date });
   return withDiary(async (diary, { today }) => {

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { Progress } from '../ui/Progress';
 
 import { type Extent } from '../../domain/records/extent';
 import type { Gap } from '../../domain/records/records';
@@ -11,9 +10,10 @@ import { lostRecordsText } from '../../wording/losses';
 import { FieldError } from '../forms/Field';
 import { Button } from '../ui/Button';
 import { Stack } from '../ui/layout';
+import { Progress } from '../ui/Progress';
 import { askToReplace } from './replaceQuestions';
 
-interface Progress {
+interface RestoreProgress {
   step: 'Checking the file' | 'Restoring';
   share: number;
 }
@@ -28,7 +28,7 @@ function goAheadWith(incoming: Extent, gaps: readonly Gap[]): Promise<boolean> {
 /** Shared by Settings, first run and recovery. */
 export function RestoreButton(): ReactElement {
   const form = useForm(() => ({}));
-  const [progress, setProgress] = useState<Progress | null>(null);
+  const [progress, setProgress] = useState<RestoreProgress | null>(null);
   const restore = async (): Promise<void> => {
     const restored = await restoreBackup({
       goAheadWith,

@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { Platform } from 'react-native';
-import { Progress } from '../../components/ui/Progress';
 
 import { offerPutBack } from '../../components/diary/replaceQuestions';
 import { RestoreButton } from '../../components/diary/RestoreButton';
 import { ask } from '../../components/overlays/ask';
 import { Button } from '../../components/ui/Button';
 import { Card, Section } from '../../components/ui/layout';
+import { Progress } from '../../components/ui/Progress';
 import { Hint, Text } from '../../components/ui/Text';
 import { stampText } from '../../device/clockFormat';
 import type { Gap } from '../../domain/records/records';
@@ -65,9 +65,7 @@ export function BackupSection(): ReactElement {
             onPress={() => saveTo('folder')}
           />
         )}
-        {progress !== null && (
-          <Progress name="Preparing the backup" share={progress} />
-        )}
+        {progress !== null && <Progress name="Preparing the backup" share={progress} />}
         {preparedAt && <Hint>{`Last prepared ${stampText(preparedAt)}`}</Hint>}
         <RestoreButton />
         {canPutBack && <Button label="Put back the replaced diary" onPress={offerPutBack} />}

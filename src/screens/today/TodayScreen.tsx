@@ -1,4 +1,5 @@
 import { type ReactElement, useDeferredValue } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { GapNotice, ListGap } from '../../components/diary/GapNotice';
 import { Screen } from '../../components/diary/Screen';
@@ -9,6 +10,7 @@ import { REMAINDER_SOURCES } from '../../hooks/useBalance';
 import { openDay } from '../../routes/routes';
 import { useShownDay } from '../../store/shownDay';
 import { useDiary } from '../../store/useDiary';
+import { space } from '../../theme/tokens';
 import { dayTitle } from '../../wording/dayTitles';
 import { DaySections } from './DaySections';
 import { DayStrip } from './DayStrip';
@@ -39,7 +41,15 @@ export function TodayScreen(): ReactElement {
       <SpoonCard date={date} tense={tenseOf(date, today)} />
       <GapNotice range={range} sources={REMAINDER_SOURCES} />
       <ListGap range={range} sources={SECTION_SOURCES} />
-      <DaySections date={sectionsDate} />
+      <View collapsable={false} style={[styles.sections, sectionsDate !== date && styles.outdated]}>
+        <DaySections date={sectionsDate} />
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  sections: { gap: space.md },
+  // While they still show the day just left, a tap would act on that day.
+  outdated: { pointerEvents: 'none' },
+});
