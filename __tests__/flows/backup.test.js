@@ -121,6 +121,7 @@ const EVERYTHING = {
     wake: at,
     refreshment: 1,
     wakeUps: 2,
+    nap: false,
     note: 'N',
   },
   medications: { id: 'm', ...schedule, active: false, paused: true, remindersOff: true },

@@ -9,7 +9,7 @@ import type {
   SymptomEntry,
   SymptomKey,
 } from '../records/records';
-import { sleepMinutes } from '../records/sleep';
+import { isNap, sleepMinutes } from '../records/sleep';
 import { budgetOn, spoonsUsed } from '../spoons/spoons';
 import { dateIn, type DateKey, type DateRange, datesOf, isWithin } from '../time/days';
 
@@ -22,15 +22,17 @@ export interface Day {
   isRough: boolean;
   fatigue: number | null;
   mood: number | null;
+  /** Every sleep of the date, naps included. Null if it had no night. */
   sleepMinutes: number | null;
   refreshment: number | null;
   inCrash: boolean;
+  tooUnwell: boolean;
   /** It has an activity, a rough total or a symptom entry. */
   logged: boolean;
   activities: ActivityEntry[];
   symptoms: SymptomEntry[];
   sleeps: SleepEntry[];
-  /** The longest, which gives the night's refreshment. */
+  /** The longest that is not a nap, which gives the night's refreshment. */
   mainSleep: SleepEntry | undefined;
 }
 
@@ -67,13 +69,15 @@ export function periodOf(diary: Diary, range: DateRange, today: DateKey): Period
 
   const days = datesOf(range).map((date): Day => {
     const activities = activitiesOn.get(date) ?? [];
-    const spent = spoonsUsed(activities, notesOn.get(date)?.[0]?.roughTotal);
+    const note = notesOn.get(date)?.[0];
+    const spent = spoonsUsed(activities, note?.roughTotal);
     const symptoms = symptomsOn.get(date) ?? [];
     const sleeps = (sleepsOn.get(date) ?? []).sort(
       (a, b) => Date.parse(a.wake) - Date.parse(b.wake),
     );
-    const lengths = sleeps.map(sleepMinutes);
-    const mainSleep = sleeps[lengths.indexOf(Math.max(...lengths))];
+    const nights = sleeps.filter((sleep) => !isNap(sleep));
+    const lengths = nights.map(sleepMinutes);
+    const mainSleep = nights[lengths.indexOf(Math.max(...lengths))];
     return {
       date,
       budget: budgetOn(diary, date),
@@ -81,9 +85,10 @@ export function periodOf(diary: Diary, range: DateRange, today: DateKey): Period
       isRough: spent?.isRough ?? false,
       fatigue: fatigueOf(symptoms),
       mood: moodOf(symptoms),
-      sleepMinutes: sleeps.length ? sum(lengths) : null,
+      sleepMinutes: mainSleep ? sum(sleeps.map(sleepMinutes)) : null,
       refreshment: mainSleep?.refreshment ?? null,
       inCrash: touching.some(({ dates }) => isWithin(date, dates)),
+      tooUnwell: note?.tooUnwell ?? false,
       logged: spent !== null || symptoms.length > 0,
       activities,
       symptoms,

@@ -10,20 +10,13 @@ import {
   stampAt,
 } from '../time/days';
 import type { SleepEntry } from './records';
-import { isUnusuallyLong, sleepMinutes, type SleepTimes, sleepTimes } from './sleep';
+import { isNap, isUnusuallyLong, sleepMinutes, type SleepTimes, sleepTimes } from './sleep';
 
 /** How far back a night still suggests the next one's times. */
 export const USUAL_NIGHT_DAYS = 7;
 const FIRST_OFFER = { bedtime: '23:00', wake: '08:00' };
-const NAP = { underMinutes: 180, from: '09:00', to: '21:00' };
 /** Someone who is up this much before their usual time has probably woken early. */
 const EARLY_WAKING = 3 * HOUR;
-
-const isNap = (sleep: SleepTimes): boolean =>
-  sleepMinutes(sleep) < NAP.underMinutes &&
-  dateIn(sleep.bedtime) === dateIn(sleep.wake) &&
-  clockIn(sleep.bedtime) >= NAP.from &&
-  clockIn(sleep.wake) <= NAP.to;
 
 /** The sleeps that ended on a date, without its naps. The longest is first. */
 export const nightEnding = (sleeps: readonly SleepEntry[], date: DateKey): SleepEntry[] =>

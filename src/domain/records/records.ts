@@ -144,6 +144,8 @@ export const recordSchemas = {
     wake: stamp,
     refreshment: scale,
     wakeUps: whole(0, 30),
+    /** Absent means that its times decide. */
+    nap: z.optional(flag),
     note,
   }),
   medications: record({

@@ -27,6 +27,21 @@ export function sleepTimes(wakeDate: DateKey, bedtime: Clock, wake: Clock): Slee
 export const sleepMinutes = (sleep: SleepTimes): number =>
   Math.round((Date.parse(sleep.wake) - Date.parse(sleep.bedtime)) / MINUTE);
 
+/** A night with no sleep at all is stored with its bedtime at its wake time. */
+export const isSleepless = (sleep: SleepTimes): boolean => sleepMinutes(sleep) === 0;
+
+const NAP = { underMinutes: 180, from: '09:00', to: '21:00' };
+
+/** The user's word, or else a short sleep in the daytime. */
+export function isNap(sleep: SleepTimes & Pick<SleepEntry, 'nap'>): boolean {
+  if (sleep.nap !== undefined) return sleep.nap;
+  const isInDaytime =
+    dateIn(sleep.bedtime) === dateIn(sleep.wake) &&
+    clockIn(sleep.bedtime) >= NAP.from &&
+    clockIn(sleep.wake) <= NAP.to;
+  return isInDaytime && !isSleepless(sleep) && sleepMinutes(sleep) < NAP.underMinutes;
+}
+
 const LONGEST_USUAL_MINUTES = 16 * 60;
 
 /** It happens, but more often a time was mistyped. */
