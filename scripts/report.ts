@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 
 import { afterOverBudget } from '../src/domain/insights/afterOverBudget';
 import { crashFigures } from '../src/domain/insights/crashPattern';
+import { heartRateRise } from '../src/domain/insights/heartRate';
 import { periodOf } from '../src/domain/insights/period';
 import { symptomFigures } from '../src/domain/insights/symptoms';
 import { adherenceOf } from '../src/domain/medications/adherence';
@@ -37,6 +38,7 @@ function figures(diary: Diary, range: DateRange, now: number): object {
     sleep: period.days.flatMap(({ date, sleepMinutes: minutes }) =>
       minutes === null ? [] : [{ date, minutes }],
     ),
+    heartRateRise: heartRateRise(diary, period.days),
     adherence: adherenceOf(dosesIn(diary, range, now)),
     afterOverBudget: afterOverBudget(period.days).state,
   };

@@ -1,4 +1,5 @@
-import { dateIn, type DateKey, weekdayOf, weekKeyOf } from '../time/days';
+import { groupBy, sum } from '../lists';
+import { dateIn, type DateRange, dayNumber, weekdayOf, weekKeyOf } from '../time/days';
 import { ROUNDING_MARGIN } from './comparison';
 import { type ActivityTally, topActivities } from './energy';
 import { type Average, averageOf, type Day, type Period } from './period';
@@ -8,39 +9,37 @@ export const WEEK_NEEDS_DAYS = 3;
 const LEAST_GAP = 1;
 const ACTIVITIES_NAMED = 3;
 
-export interface Week {
+/** An ISO week, with its first and last dates within the range. */
+export interface Week extends DateRange {
   key: string;
-  /** Its first and last dates within the range. */
-  from: DateKey;
-  to: DateKey;
   days: Day[];
   crashesStarted: number;
   daysInCrash: number;
 }
 
+/** The period's days by ISO week, oldest first. The first and last weeks may be short. */
 export function weeksOf({ days, crashes }: Period): Week[] {
-  const weeks: Week[] = [];
-  for (const day of days) {
-    const { date } = day;
-    let week = weeks.at(-1);
-    if (!week || weekdayOf(date) === 1) {
-      week = {
-        key: weekKeyOf(date),
-        from: date,
-        to: date,
-        days: [],
-        crashesStarted: 0,
-        daysInCrash: 0,
-      };
-      weeks.push(week);
-    }
-    week.to = date;
-    week.days.push(day);
-    week.crashesStarted += crashes.filter((crash) => dateIn(crash.start) === date).length;
-    week.daysInCrash += day.inCrash ? 1 : 0;
-  }
-  return weeks;
+  const startedOn = groupBy(crashes, (crash) => dateIn(crash.start));
+  const byMonday = groupBy(days, ({ date }) => dayNumber(date) - weekdayOf(date));
+  return [...byMonday.values()].flatMap((inWeek) => {
+    const first = inWeek[0];
+    const last = inWeek.at(-1);
+    if (!first || !last) return [];
+    return {
+      key: weekKeyOf(first.date),
+      from: first.date,
+      to: last.date,
+      days: inWeek,
+      crashesStarted: sum(inWeek.map(({ date }) => startedOn.get(date)?.length ?? 0)),
+      daysInCrash: inWeek.filter((day) => day.inCrash).length,
+    };
+  });
 }
+
+/** A range longer than this is drawn by weeks. */
+const MOST_DAYS_DRAWN = 120;
+
+export const isDrawnByWeeks = ({ days }: Period): boolean => days.length > MOST_DAYS_DRAWN;
 
 export interface RankedWeek extends Week {
   fatigue: Average;

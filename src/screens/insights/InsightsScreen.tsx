@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 
 import { GapNotice } from '../../components/diary/GapNotice';
 import { Screen } from '../../components/diary/Screen';
@@ -13,27 +13,11 @@ import { useDiary } from '../../store/useDiary';
 import { loggedText } from '../../wording/coverage';
 import { gapNotice } from '../../wording/losses';
 import { plainWords } from '../../wording/plainWords';
-import { CrashPatternCard } from './CrashPatternCard';
-import { OverBudgetCard } from './OverBudgetCard';
-import { SleepCard } from './SleepCard';
+import { LowerCards } from './LowerCards';
 import { TimelineCard } from './TimelineCard';
-import { TrendCards } from './TrendCards';
 import { useInsightsDiary } from './useInsightsDiary';
-import { WeeksCard } from './WeeksCard';
 
 const RANGES = [7, 30, 90].map((days) => [days, `${days} days`] as const);
-
-const LowerCards = memo(function LowerCards({ period }: { period: Period }): ReactElement {
-  return (
-    <>
-      <SleepCard period={period} />
-      <OverBudgetCard />
-      <CrashPatternCard period={period} />
-      <WeeksCard period={period} />
-      <TrendCards period={period} />
-    </>
-  );
-});
 
 function Cards({ period, before }: { period: Period; before: Period }): ReactElement | null {
   // The cards below the fold are drawn after the first two are on screen.
