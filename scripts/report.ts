@@ -40,7 +40,7 @@ function figures(diary: Diary, range: DateRange, now: number): object {
     ),
     heartRateRise: heartRateRise(diary, period.days),
     adherence: adherenceOf(dosesIn(diary, range, now)),
-    afterOverBudget: afterOverBudget(period.days).state,
+    afterOverBudget: afterOverBudget(diary, range.to).state,
   };
 }
 

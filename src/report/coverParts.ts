@@ -4,7 +4,7 @@ import { afterOverBudget } from '../domain/insights/afterOverBudget';
 import { rangeText } from '../domain/time/dateText';
 import { loggedText } from '../wording/coverage';
 import { gapNotice } from '../wording/losses';
-import { overBudgetBasis, overBudgetFinding } from '../wording/overBudget';
+import { overBudgetBasis, overBudgetCaveat, overBudgetFinding } from '../wording/overBudget';
 import { roughBarsKey, timelineAlternative } from '../wording/timeline';
 import { DISCLAIMER, paragraph } from '../wording/words';
 import { type Content, html, type Markup } from './markup';
@@ -85,8 +85,12 @@ export function timeline(
 
 export function overBudget({ period, shows }: Report): Markup | null {
   if (!shows('budget') || !shows('symptoms')) return null;
-  const result = afterOverBudget(period.days);
-  return result.state === 'too-few-days'
-    ? null
-    : html`<p>${overBudgetFinding(result)} ${overBudgetBasis(result)}</p>`;
+  const result = afterOverBudget(period.diary, period.range.to);
+  if (result.state === 'too-few-days') return null;
+  const text = paragraph(
+    overBudgetFinding(result),
+    overBudgetBasis(result),
+    overBudgetCaveat(result),
+  );
+  return html`<p>${text}</p>`;
 }

@@ -12,6 +12,7 @@ import { familyPage, familyTitle } from './familyCover';
 import { html, type Markup } from './markup';
 import { medicationSection } from './medicationSection';
 import {
+  rangeSoFar,
   type Report,
   type ReportRequest,
   type ReportSetting,
@@ -58,9 +59,7 @@ function body(report: Report): Markup {
 export function reportHtml(diary: Diary, request: ReportRequest, setting: ReportSetting): string {
   requireReportable(request);
   const today = latestDate(diary, setting.now);
-  const { from, to } = request.range;
-  // Days still to come would read as days not logged.
-  const range = { from, to: from <= today && to > today ? today : to };
+  const range = rangeSoFar(request.range, today);
   const report: Report = {
     ...setting,
     request,

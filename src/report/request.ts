@@ -43,6 +43,12 @@ export interface Report extends ReportSetting {
 export const chosenRange = (choices: ReportChoices, today: DateKey): DateRange =>
   choices.range ?? rangeEnding(today, choices.lastDays);
 
+/** Days still to come would read as days not logged. */
+export const rangeSoFar = ({ from, to }: DateRange, today: DateKey): DateRange => ({
+  from,
+  to: from <= today && to > today ? today : to,
+});
+
 export function requireReportRange(range: DateRange): void {
   const days = lengthOf(range);
   if (days < 1) throw new InputError({ to: 'The end date is before the start date.' });

@@ -1,12 +1,20 @@
 import { timeText } from '../device/clockFormat';
 import { region } from '../device/region';
 import { SaveFailure } from '../domain/failures';
+import { OVER_BUDGET_SOURCES, overBudgetRange } from '../domain/insights/afterOverBudget';
+import { latestDate } from '../domain/time/currentDay';
 import { files } from '../files/files';
 import { PAGE_MARGIN } from '../files/types';
 import { reportHtml } from '../report/reportHtml';
-import { paperFor, reportFileName, type ReportRequest, requireReportable } from '../report/request';
-import { documentsFor } from '../storage/documents';
-import { load } from './diaryStore';
+import {
+  paperFor,
+  rangeSoFar,
+  reportFileName,
+  type ReportRequest,
+  requireReportable,
+} from '../report/request';
+import { type DocumentName, documentsFor } from '../storage/documents';
+import { diaryStore, load } from './diaryStore';
 
 export const REPORT_SOURCES = [
   'activityEntries',
@@ -18,12 +26,21 @@ export const REPORT_SOURCES = [
   'journalEntries',
 ] as const;
 
+/** The finding looks further back than the report's own range. */
+function documentsForFinding({ range }: ReportRequest): DocumentName[] {
+  const { to } = rangeSoFar(range, latestDate(diaryStore.getState().diary, Date.now()));
+  return documentsFor(OVER_BUDGET_SOURCES, overBudgetRange(to));
+}
+
 export async function createReport(
   request: ReportRequest,
   output: 'share' | 'print',
 ): Promise<void> {
   requireReportable(request);
-  const diary = await load(documentsFor(REPORT_SOURCES, request.range));
+  const diary = await load([
+    ...documentsFor(REPORT_SOURCES, request.range),
+    ...documentsForFinding(request),
+  ]);
   const paper = paperFor(region.country());
   const margin = files.printerSetsMargins ? 0 : PAGE_MARGIN;
   const html = reportHtml(diary, request, { now: Date.now(), timeText, paper, margin });

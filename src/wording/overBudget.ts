@@ -1,5 +1,11 @@
 // What followed days over budget.
-import { type AfterOverBudget, NEEDS, unmetNeed } from '../domain/insights/afterOverBudget';
+import {
+  type AfterOverBudget,
+  MOST_DAYS,
+  NEEDS,
+  unmetNeed,
+} from '../domain/insights/afterOverBudget';
+import { rangeText } from '../domain/time/dateText';
 import { daysText } from './units';
 import { oneDecimal, paragraph } from './words';
 
@@ -9,47 +15,58 @@ export const LATE_COST = paragraph(
   'A blank day may mean too unwell to log.',
 );
 
-function whatIsNeeded(result: AfterOverBudget): string {
-  const need = unmetNeed(result);
-  if (need === 'span') {
-    const soFar = `${result.span === 1 ? 'is' : 'are'} ${result.span}`;
-    return `This needs ${NEEDS.span} days since the first entry, and so far there ${soFar}.`;
-  }
-  if (need === 'days') {
-    return (
-      `This needs ${NEEDS.days} days with both spoons and fatigue logged, ` +
-      'and fatigue rated on the days after.'
-    );
-  }
-  return paragraph(
-    `This needs ${NEEDS.eachSide} days on each side of the budget to compare.`,
-    'There is no need to go over to find out.',
-  );
+const LOST = 'Some records could not be read.';
+
+const WAITING_FOR = {
+  span: `entries spread over ${NEEDS.span} days in a year`,
+  days: `${NEEDS.days} days with spoons, fatigue and a rating soon after`,
+  eachSide: `${NEEDS.eachSide} comparable days on each side of the budget`,
+};
+
+/** A few words, for the line that is shared by cards that cannot speak yet. It sets no target. */
+export function overBudgetWaiting(result: AfterOverBudget): string {
+  return unmetNeed(result) === 'eachSide' ? 'too few days to compare' : 'needs more logged days';
 }
 
 export function overBudgetFinding(result: AfterOverBudget): string {
   switch (result.state) {
     case 'higher':
       return paragraph(
-        'In the three days after going over budget, fatigue was about',
-        `${oneDecimal(result.gap ?? 0)} points higher than after similar days within it.`,
+        `Fatigue was about ${oneDecimal(result.gap ?? 0)} points higher`,
+        'in the three days after going over budget.',
         "This is a pattern, not proof, and not anyone's fault.",
       );
     case 'unclear':
+      return 'No clear pattern after going over budget. A diary can easily miss a real effect.';
+    case 'too-few-days': {
+      const need = unmetNeed(result) ?? 'days';
       return paragraph(
-        'These days show no clear pattern after going over budget.',
-        'That does not mean going over has no cost: a diary can easily miss a real effect.',
+        `This needs ${WAITING_FOR[need]}.`,
+        need === 'eachSide' && 'There is no need to go over to find out.',
       );
-    case 'too-few-days':
-      return `Too few days to say. ${whatIsNeeded(result)}`;
+    }
   }
 }
 
-export function overBudgetBasis({ over, within }: AfterOverBudget): string {
+/** A warning to show beside the finding, never folded. */
+export const overBudgetCaveat = ({ hasLostRecords }: AfterOverBudget): string | null =>
+  hasLostRecords ? LOST : null;
+
+/** It names its dates, which are not those of the range on show. */
+export function overBudgetBasis({ over, within, range }: AfterOverBudget): string {
   const compared = over + within;
-  if (!compared) return 'No day has enough logged around it to compare yet.';
+  if (!compared) return 'No day has enough logged around it to compare.';
   return (
-    `Based on the ${daysText(compared)} with enough logged to compare: ` +
+    `Based on ${daysText(compared)} in ${rangeText(range)}: ` +
     `${over} over budget and ${within} within it.`
   );
 }
+
+export const overBudgetMethod = (result: AfterOverBudget): string =>
+  paragraph(
+    overBudgetBasis(result),
+    `It looks at the whole diary, up to ${MOST_DAYS} days, whatever range is chosen.`,
+    'Days over budget are set against days within it that were alike in fatigue, budget, weekday',
+    'and the days before.',
+    'A pattern is named only when chance is unlikely, so a real one can be missed.',
+  );

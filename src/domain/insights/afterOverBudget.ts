@@ -1,25 +1,41 @@
-// Was fatigue higher in the three days after going over budget? docs/numbers.md gives the method.
-import { mean, withoutBlanks } from '../lists';
-import { EVERY_WEEKDAY, weekdayOf } from '../time/days';
+// Was fatigue higher in the three days after going over budget? docs/findings.md gives the method.
+import { gapsIn, touches } from '../records/gaps';
+import type { Diary, Gap } from '../records/records';
+import { type DateKey, type DateRange, EVERY_WEEKDAY, rangeEnding, weekdayOf } from '../time/days';
 import { LEAST_DIFFERENCE, ROUNDING_MARGIN } from './comparison';
-import { type Column, dot, isZero, orthogonalBasis, remainder } from './leastSquares';
-import { type Day, isOverBudget } from './period';
+import { adjustedGap, type Observation } from './leastSquares';
+import { type Day, isOverBudget, periodOf } from './period';
+import { windowMeans } from './windowMeans';
 
 export const NEEDS = { span: 60, days: 26, eachSide: 5 };
+export const MOST_DAYS = 365;
 const DAYS_AFTER = 3;
-const RATED_AFTER_NEEDED = 2;
 const DAYS_BEFORE = 7;
-const LEAST_SHIFT = 4;
-const SIGNIFICANCE = 0.05;
+/** Standard errors. A gap that rests on few days of one kind has to be stronger. */
+const STRENGTH_NEEDED = { always: 2.4, sharedByFewest: 6 };
 
-export interface AfterOverBudget {
+const SPOON_SOURCES = ['activityEntries', 'dayBudgets', 'dayNotes'] as const;
+/** The monthly records that must be loaded for `overBudgetRange`. */
+export const OVER_BUDGET_SOURCES = [...SPOON_SOURCES, 'symptomEntries'] as const;
+
+export const overBudgetRange = (lastDay: DateKey): DateRange => rangeEnding(lastDay, MOST_DAYS);
+
+export interface OverBudgetComparison {
   state: 'higher' | 'unclear' | 'too-few-days';
-  /** Days from the first logged one to the end of the range. */
+  /** Days from the first logged one to the last, both included. */
   span: number;
+  /** The days compared, on each side of the budget. */
   over: number;
   within: number;
   /** Points of fatigue, when it could be worked out. */
   gap: number | null;
+}
+
+export interface AfterOverBudget extends OverBudgetComparison {
+  /** From the first logged day that was looked at, to the last day asked for. */
+  range: DateRange;
+  /** Some of the records that it would have used were lost. */
+  hasLostRecords: boolean;
 }
 
 type DayCounts = Pick<AfterOverBudget, 'span' | 'over' | 'within'>;
@@ -31,66 +47,69 @@ export function unmetNeed({ span, over, within }: DayCounts): keyof typeof NEEDS
   return Math.min(over, within) < NEEDS.eachSide ? 'eachSide' : null;
 }
 
-interface UsableDay {
-  overBudget: boolean;
-  fatigueAfter: number;
-  /** What else could explain the fatigue that followed. */
-  controls: number[];
+/** For each weekday, six marks of which at most one is set. Monday needs none. */
+const WEEKDAY_MARKS = EVERY_WEEKDAY.map((weekday) =>
+  EVERY_WEEKDAY.slice(1).map((other) => Number(other === weekday)),
+);
+
+function comparableDays(days: readonly Day[]): Observation[] {
+  const fatigueIn = windowMeans(days.map((day) => day.fatigue));
+  const wentOver = days.map(isOverBudget);
+  const observations: Observation[] = [];
+  days.slice(0, -DAYS_AFTER).forEach((day, index) => {
+    const after = fatigueIn(index + 1, index + DAYS_AFTER);
+    if (day.used === null || day.fatigue === null || after === null) return;
+    const controls = [
+      day.fatigue,
+      fatigueIn(index - DAYS_BEFORE, index - 1) ?? day.fatigue,
+      day.budget,
+      Number(wentOver[index - 1] ?? false),
+      Number(wentOver[index - 2] ?? false),
+      ...(WEEKDAY_MARKS[weekdayOf(day.date) - 1] ?? []),
+    ];
+    observations.push({ isFlagged: isOverBudget(day), outcome: after, controls });
+  });
+  return observations;
 }
 
-function usableDays(days: readonly Day[]): UsableDay[] {
-  const fatigueIn = (from: number, to: number): number[] =>
-    withoutBlanks(days.slice(Math.max(0, from), to).map((day) => day.fatigue));
-  return days.slice(0, -DAYS_AFTER).flatMap((day, index) => {
-    const after = fatigueIn(index + 1, index + 1 + DAYS_AFTER);
-    if (day.used === null || day.fatigue === null || after.length < RATED_AFTER_NEEDED) return [];
-    const weekday = weekdayOf(day.date);
-    const controls = [
-      1,
-      day.fatigue,
-      mean(fatigueIn(index - DAYS_BEFORE, index)) ?? day.fatigue,
-      day.budget,
-      ...EVERY_WEEKDAY.map((other) => Number(other === weekday)),
-    ];
-    return [{ overBudget: isOverBudget(day), fatigueAfter: mean(after) ?? 0, controls }];
+function loggedSpan(days: readonly Day[]): number {
+  const logged = days.map((day) => day.logged);
+  return logged.includes(true) ? logged.lastIndexOf(true) - logged.indexOf(true) + 1 : 0;
+}
+
+/** The rule itself, on consecutive days. */
+export function compareOverBudget(days: readonly Day[]): OverBudgetComparison {
+  const observations = comparableDays(days);
+  const over = observations.filter((day) => day.isFlagged).length;
+  const within = observations.length - over;
+  const counts = { span: loggedSpan(days), over, within };
+  if (unmetNeed(counts)) return { state: 'too-few-days', ...counts, gap: null };
+
+  const adjusted = adjustedGap(observations);
+  if (!adjusted) return { state: 'unclear', ...counts, gap: null };
+  const { gap, strength } = adjusted;
+  const needed = STRENGTH_NEEDED.always + STRENGTH_NEEDED.sharedByFewest / Math.min(over, within);
+  const isFound = gap >= LEAST_DIFFERENCE - ROUNDING_MARGIN && strength >= needed;
+  return { state: isFound ? 'higher' : 'unclear', ...counts, gap };
+}
+
+/** In a month that lost entries or budgets, a day could seem to be on the wrong side of its budget. */
+function withoutDoubtfulSpoons(days: readonly Day[], gaps: readonly Gap[]): Day[] {
+  const lostMonths = gapsIn(gaps, SPOON_SOURCES);
+  return days.map((day) => {
+    const isDoubtful = lostMonths.some((gap) => touches(gap, { from: day.date, to: day.date }));
+    return isDoubtful ? { ...day, used: null } : day;
   });
 }
 
-function controlColumns(usable: readonly UsableDay[]): Column[] {
-  const firstRow = usable[0]?.controls ?? [];
-  return firstRow.map((_, column) => usable.map(({ controls }) => controls[column] ?? 0));
-}
-
-/** The share of rotations of `flag`, the true one included, that fit at least as well. */
-function chanceOfFit(outcome: Column, flag: Column): number {
-  // Rotating keeps both lengths, so dot products rank as the correlations do.
-  const observed = dot(outcome, flag);
-  let alignments = 1;
-  let asStrong = 1;
-  for (let shift = LEAST_SHIFT; shift <= flag.length - LEAST_SHIFT; shift += 1) {
-    alignments += 1;
-    if (dot(outcome, flag, shift) >= observed - ROUNDING_MARGIN) asStrong += 1;
-  }
-  return asStrong / alignments;
-}
-
-export function afterOverBudget(days: readonly Day[]): AfterOverBudget {
-  const usable = usableDays(days);
-  const firstLogged = days.findIndex((day) => day.logged);
-  const span = firstLogged < 0 ? 0 : days.length - firstLogged;
-  const over = usable.filter((day) => day.overBudget).length;
-  const counts = { span, over, within: usable.length - over };
-  if (unmetNeed(counts)) return { state: 'too-few-days', ...counts, gap: null };
-
-  const basis = orthogonalBasis(controlColumns(usable));
-  const unexplained = (valueOf: (day: UsableDay) => number): Column =>
-    remainder(usable.map(valueOf), basis);
-  const outcome = unexplained((day) => day.fatigueAfter);
-  const flag = unexplained((day) => Number(day.overBudget));
-  if (isZero(outcome) || isZero(flag)) return { state: 'unclear', ...counts, gap: null };
-
-  const gap = dot(outcome, flag) / dot(flag, flag);
-  const found =
-    gap >= LEAST_DIFFERENCE - ROUNDING_MARGIN && chanceOfFit(outcome, flag) <= SIGNIFICANCE;
-  return { state: found ? 'higher' : 'unclear', ...counts, gap };
+/** As it stood on `lastDay`, from the whole diary up to then, or its last `MOST_DAYS`. */
+export function afterOverBudget(diary: Diary, lastDay: DateKey): AfterOverBudget {
+  const lookedAt = overBudgetRange(lastDay);
+  const { days } = periodOf({ ...diary, sleepEntries: [], crashes: [] }, lookedAt, lastDay);
+  const lost = gapsIn(diary.gaps, [...OVER_BUDGET_SOURCES, 'pastDefaultBudgets'], lookedAt);
+  return {
+    ...compareOverBudget(withoutDoubtfulSpoons(days, diary.gaps)),
+    range: { from: days.find((day) => day.logged)?.date ?? lastDay, to: lastDay },
+    hasLostRecords: lost.length > 0,
+  };
 }
