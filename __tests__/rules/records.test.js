@@ -89,10 +89,10 @@ describe('a crash', () => {
 });
 
 describe('a sleep', () => {
-  test('must end after it begins', () => {
+  test('cannot end before it begins, though a sleepless night has no length', () => {
     const refusalFor = (wake) =>
       refusalOf(() => requireSleepInOrder(sleep('2027-01-05 23:00', wake)));
-    expect(['2027-01-05 23:01', '2027-01-05 23:00'].map(refusalFor)).toEqual([
+    expect(['2027-01-05 23:00', '2027-01-05 22:59'].map(refusalFor)).toEqual([
       null,
       { wake: 'Waking must come after bedtime.' },
     ]);

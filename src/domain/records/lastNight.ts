@@ -10,11 +10,18 @@ import {
   stampAt,
 } from '../time/days';
 import type { SleepEntry } from './records';
-import { isNap, isUnusuallyLong, sleepMinutes, type SleepTimes, sleepTimes } from './sleep';
+import {
+  isNap,
+  isUnusuallyLong,
+  sleepKind,
+  sleepMinutes,
+  type SleepTimes,
+  sleepTimes,
+} from './sleep';
 
 /** How far back a night still suggests the next one's times. */
 export const USUAL_NIGHT_DAYS = 7;
-const FIRST_OFFER = { bedtime: '23:00', wake: '08:00' };
+export const FIRST_OFFER = { bedtime: '23:00', wake: '08:00' };
 /** Someone who is up this much before their usual time has probably woken early. */
 const EARLY_WAKING = 3 * HOUR;
 
@@ -24,12 +31,15 @@ export const nightEnding = (sleeps: readonly SleepEntry[], date: DateKey): Sleep
     .filter((sleep) => dateIn(sleep.wake) === date && !isNap(sleep))
     .sort((a, b) => sleepMinutes(b) - sleepMinutes(a));
 
-/** The main sleep of the latest night before a date. */
-export function nightBefore(sleeps: readonly SleepEntry[], date: DateKey): SleepEntry | undefined {
-  const earlier = sleeps.filter((sleep) => dateIn(sleep.wake) < date && !isNap(sleep));
-  const [latest] = newestFirst(earlier, (sleep) => sleep.wake);
-  return latest && nightEnding(earlier, dateIn(latest.wake))[0];
+/** The main sleep of the latest night that had any. */
+export function latestNight(sleeps: readonly SleepEntry[]): SleepEntry | undefined {
+  const nights = sleeps.filter((sleep) => sleepKind(sleep) === 'night');
+  const [latest] = newestFirst(nights, (sleep) => sleep.wake);
+  return latest && nightEnding(nights, dateIn(latest.wake))[0];
 }
+
+export const nightBefore = (sleeps: readonly SleepEntry[], date: DateKey): SleepEntry | undefined =>
+  latestNight(sleeps.filter((sleep) => dateIn(sleep.wake) < date));
 
 /** The last night's times, moved to this date. Null if it is logged, or is not yet over. */
 export function nightToOffer(

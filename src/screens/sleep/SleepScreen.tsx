@@ -5,26 +5,35 @@ import { Screen } from '../../components/diary/Screen';
 import { Button } from '../../components/ui/Button';
 import { Row } from '../../components/ui/Row';
 import { timeText } from '../../device/clockFormat';
+import { latestNight } from '../../domain/records/lastNight';
 import type { SleepEntry } from '../../domain/records/records';
-import { sleepMinutes, sleepSpanText } from '../../domain/records/sleep';
+import { isNap, isSleepless, sleepMinutes, sleepSpanText } from '../../domain/records/sleep';
 import { durationText, weekdayDate } from '../../domain/time/dateText';
 import { dateIn, newestFirst } from '../../domain/time/days';
 import { useNewestMonths } from '../../hooks/useNewestMonths';
 import { open } from '../../routes/routes';
+import { SLEEP_KIND_NAMES } from '../../wording/sleepKinds';
 import { counted } from '../../wording/words';
 
 const SOURCES = ['sleepEntries'] as const;
 
 function detailText(sleep: SleepEntry): string {
+  if (isSleepless(sleep)) return SLEEP_KIND_NAMES.sleepless;
+  const span = sleepSpanText(sleep, timeText);
+  const when = isNap(sleep) ? `${SLEEP_KIND_NAMES.nap} · ${span}` : span;
   const quality = `Refreshed ${sleep.refreshment} of 10 · ${counted(sleep.wakeUps, 'wake-up')}`;
-  return `${sleepSpanText(sleep, timeText)}\n${quality}`;
+  return `${when}\n${quality}`;
 }
 
 export function SleepScreen(): ReactElement {
   const { records, ...paging } = useNewestMonths(SOURCES);
   const sleeps = useMemo(() => newestFirst(records, ({ wake }) => wake), [records]);
   const footer = (
-    <Button look="main" label="Log sleep" onPress={() => open('SleepForm', { last: sleeps[0] })} />
+    <Button
+      look="main"
+      label="Log sleep"
+      onPress={() => open('SleepForm', { last: latestNight(sleeps) })}
+    />
   );
   return (
     <Screen title="Sleep" isList footer={footer}>
