@@ -1,5 +1,16 @@
 // A chart as plain shapes. The screen and the PDF each give the inks their own colours.
-export type Ink = 'bar' | 'over' | 'line' | 'shade' | 'guide' | 'label';
+export type Ink =
+  | 'bar'
+  | 'over'
+  | 'line'
+  | 'shade'
+  | 'guide'
+  | 'label'
+  | 'lighter'
+  | 'hard'
+  | 'veryHard'
+  | 'crash'
+  | 'onCrash';
 
 export type Shape =
   | { kind: 'fill'; ink: Ink; d: string }

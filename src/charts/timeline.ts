@@ -1,5 +1,8 @@
 // "Effort, and the days after": spoons against budget, fatigue beneath and crashes shaded.
-import type { Day } from '../domain/insights/period';
+import { averageOf, type Day } from '../domain/insights/period';
+import type { Week } from '../domain/insights/weeks';
+import { mean } from '../domain/lists';
+import { type DateKey, weekdayOf } from '../domain/time/days';
 import {
   box,
   type Canvas,
@@ -26,11 +29,47 @@ export interface TimelineOptions {
   fatigue: boolean;
   crashes: boolean;
   panelHeight: number;
-  /** The index of a day to mark. */
+  /** Draws a column for each of these weeks, in place of each day. */
+  weeks?: readonly Week[];
+  /** Dates to mark on the time axis. */
+  doseChanges?: readonly DateKey[];
+  /** The index of a column to mark. */
   chosen?: number;
 }
 
-function spoonBars(days: readonly Day[], columns: Columns, panel: Panel): Shape[] {
+type Column = Pick<Day, 'date' | 'budget' | 'used' | 'isRough' | 'fatigue'>;
+
+/** A week as its average day. Its budget is that of the days whose spoons were logged. */
+export function averageDay({ from, days }: Week): Column {
+  const withSpoons = days.filter((day) => day.used !== null);
+  return {
+    date: from,
+    budget: mean((withSpoons.length ? withSpoons : days).map((day) => day.budget)) ?? 0,
+    used: averageOf(days, 'used')?.value ?? null,
+    isRough: withSpoons.some((day) => day.isRough),
+    fatigue: averageOf(days, 'fatigue')?.value ?? null,
+  };
+}
+
+/** The days' places within columns of weeks, so that a short crash is not drawn a week long. */
+function daysWithin(weekColumns: Columns, days: readonly Day[]): Columns {
+  const step = weekColumns.step / 7;
+  const left = weekColumns.left + (days[0] ? weekdayOf(days[0].date) - 1 : 0) * step;
+  const centre = (index: number): number => left + (index + 0.5) * step;
+  return { ...weekColumns, left, step, count: days.length, centre };
+}
+
+const DOSE_ROW = 10;
+const DOSE_KEY = 'dose change';
+
+const triangle = (x: number, top: number): string => `M${round(x)} ${round(top)}l4 7h-8z`;
+
+function doseKey({ width, fontSize }: Canvas, baseline: number): Shape[] {
+  const d = triangle(width - textWidth(DOSE_KEY, fontSize) - 4, baseline - 8);
+  return [{ kind: 'fill', ink: 'line', d }, label(width, baseline, DOSE_KEY, 'end')];
+}
+
+function spoonBars(days: readonly Column[], columns: Columns, panel: Panel): Shape[] {
   const width = Math.min(columns.step * 0.68, 28);
   let within = '';
   let over = '';
@@ -114,7 +153,9 @@ export function timelineChart(
   options: TimelineOptions,
 ): Drawing {
   const { fontSize } = canvas;
-  const columns = columnsFor(days.length, canvas);
+  const drawn: readonly Column[] = options.weeks?.map(averageDay) ?? days;
+  const columns = columnsFor(drawn.length, canvas);
+  const dayColumns = options.weeks ? daysWithin(columns, days) : columns;
   const shaded = options.crashes && days.some((day) => day.inCrash);
   const top = shaded ? fontSize + 4 : 0;
   const shapes: Shape[] = [];
@@ -127,13 +168,13 @@ export function timelineChart(
   };
 
   if (options.spoons) {
-    const max = Math.max(...days.map((day) => Math.max(day.budget, day.used ?? 0)));
+    const max = Math.ceil(Math.max(...drawn.map((day) => Math.max(day.budget, day.used ?? 0))));
     shapes.push(...budgetKey(canvas, bottom + fontSize + 6));
-    const panel = addPanel('Spoons used', max);
-    const budget = days[0]?.budget ?? 0;
+    const panel = addPanel(options.weeks ? 'Spoons a day' : 'Spoons used', max);
+    const budget = Math.round(drawn[0]?.budget ?? 0);
     const leastApart = (fontSize * max) / options.panelHeight;
     shapes.push(...valueAxis(columns, panel, spoonMarks(budget, max, leastApart)));
-    shapes.push(...spoonBars(days, columns, panel));
+    shapes.push(...spoonBars(drawn, columns, panel));
   }
   if (options.fatigue) {
     const panel = addPanel('Fatigue (lower is better)', 10);
@@ -142,7 +183,7 @@ export function timelineChart(
       ...dottedLine(
         columns,
         panel,
-        days.map((day) => day.fatigue),
+        drawn.map((day) => day.fatigue),
       ),
     );
   }
@@ -155,16 +196,26 @@ export function timelineChart(
       d: box(columns.centre(options.chosen) - width / 2, top + 1, width, bottom - top - 1),
     });
   }
+  const doseMarks = days.flatMap(({ date }, index) =>
+    options.doseChanges?.includes(date) ? triangle(dayColumns.centre(index), bottom + 3) : [],
+  );
+  const axisTop = bottom + (doseMarks.length ? DOSE_ROW : 0);
+  let height = axisTop + dateAxisHeight(canvas);
+  if (doseMarks.length) {
+    shapes.push({ kind: 'fill', ink: 'line', d: doseMarks.join('') });
+    shapes.push(...doseKey(canvas, height + fontSize));
+    height += fontSize + 4;
+  }
   return {
     ...canvas,
-    height: bottom + dateAxisHeight(canvas),
+    height,
     shapes: [
-      ...(shaded ? crashBands(days, columns, top, bottom) : []),
+      ...(shaded ? crashBands(days, dayColumns, top, bottom) : []),
       ...shapes,
       ...dateAxis(
         columns,
-        days.map((day) => day.date),
-        bottom,
+        drawn.map((day) => day.date),
+        axisTop,
       ),
     ],
   };

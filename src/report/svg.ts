@@ -10,6 +10,11 @@ const INKS: Record<Ink, string> = {
   shade: COLOURS.shade,
   guide: COLOURS.guide,
   label: COLOURS.muted,
+  lighter: COLOURS.paleTeal,
+  hard: COLOURS.sand,
+  veryHard: COLOURS.tan,
+  crash: COLOURS.brown,
+  onCrash: COLOURS.paper,
 };
 
 function svgShape(shape: Shape): Markup | null {

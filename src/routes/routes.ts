@@ -19,7 +19,7 @@ import type {
 } from '../domain/records/records';
 import type { DayPlan } from '../domain/spoons/plans';
 import type { DateKey } from '../domain/time/days';
-import { showDay } from '../store/shownDay';
+import { insightsLeft, type InsightsView, showDay, showToday } from '../store/shownDay';
 import { hideToast } from '../store/toast';
 
 export type Destination =
@@ -36,7 +36,9 @@ export type Destination =
   | 'Libraries'
   | 'Settings';
 
-export type DrawerRoutes = Record<Destination, undefined>;
+export type DrawerRoutes = Record<Exclude<Destination, 'Insights'>, undefined> & {
+  Insights: InsightsView | undefined;
+};
 
 export type PushedRoutes = {
   /** With no date, today. */
@@ -83,11 +85,19 @@ export function open<Name extends keyof PushedRoutes>(
 }
 
 /** Shows a day on the home screen, from wherever the user is. */
-export function openDay(date: DateKey): void {
+export function openDay(date: DateKey, origin?: InsightsView): void {
   hideToast();
-  showDay(date);
+  showDay(date, origin);
   if (navigationRef.getCurrentRoute()?.name === 'Today') return;
   navigationRef.dispatch(StackActions.popTo('Drawer', { screen: 'Today' }));
+}
+
+/** Goes back to the view of Insights from which a day was opened. */
+export function returnToInsights(): void {
+  const params = insightsLeft() ?? undefined;
+  hideToast();
+  showToday();
+  navigationRef.dispatch(StackActions.popTo('Drawer', { screen: 'Insights', params }));
 }
 
 export const isOnPushedScreen = (): boolean =>

@@ -14,6 +14,9 @@ export interface Palette {
   /** Low spoons and messages about input. There is no red. */
   warm: string;
   outline: string;
+  /** Grounds for the calendar's two worst kinds of day. */
+  veryHardDay: string;
+  crashDay: string;
 }
 
 export const PALETTES: Record<ThemeName, Palette> = {
@@ -30,6 +33,8 @@ export const PALETTES: Record<ThemeName, Palette> = {
     onButton: '#A9C9C3',
     warm: '#C4A07E',
     outline: '#76828F',
+    veryHardDay: '#3B3835',
+    crashDay: '#54432F',
   },
   night: {
     label: 'Night',
@@ -44,6 +49,8 @@ export const PALETTES: Record<ThemeName, Palette> = {
     onButton: '#9FAC93',
     warm: '#B08C68',
     outline: '#726A5F',
+    veryHardDay: '#2C241B',
+    crashDay: '#3F2F1E',
   },
   mist: {
     label: 'Mist',
@@ -58,6 +65,8 @@ export const PALETTES: Record<ThemeName, Palette> = {
     onButton: '#2C504B',
     warm: '#765433',
     outline: '#6C787E',
+    veryHardDay: '#D9CFC0',
+    crashDay: '#CDB596',
   },
 };
 

@@ -28,6 +28,7 @@ const face = (size: number, lineHeight: number, fontWeight: Face['fontWeight']):
 
 export const typeScale = {
   figure: face(34, 42, '500'),
+  headline: face(22, 30, '500'),
   title: face(20, 28, '500'),
   strong: face(16, 22, '500'),
   body: face(16, 23, '400'),

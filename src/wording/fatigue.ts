@@ -1,29 +1,41 @@
 import type { Direction } from '../domain/insights/comparison';
+import { unratedBadDays } from '../domain/insights/dayKinds';
 import { averageOf, type Period } from '../domain/insights/period';
-import { fatigueChange } from '../domain/insights/symptoms';
-import { daysText, outOfTen } from './units';
-import { oneDecimal } from './words';
+import type { Change, RecentChange } from '../domain/insights/recentChange';
+import { counted, oneDecimal, paragraph } from './words';
 
-const COMPARED: Record<Direction, string> = {
-  lower: 'lower than',
-  similar: 'about the same as',
-  higher: 'worse than',
+const SPOONS: Record<Direction, string> = {
+  lower: 'Less was done',
+  similar: 'About as much was done',
+  higher: 'More was done',
 };
 
-export function fatigueSentence({ days }: Period): string {
-  const fatigue = averageOf(days, 'fatigue');
-  if (!fatigue) return 'Fatigue was not rated on these days.';
-  return (
-    `Fatigue averaged ${outOfTen(fatigue)} (10 is the worst), ` +
-    `on the ${daysText(fatigue.days)} it was rated.`
-  );
-}
+const FATIGUE: Record<Direction, string> = {
+  lower: 'lower',
+  similar: 'about the same',
+  higher: 'worse',
+};
 
-export function fatigueChangeSentence(before: Period, period: Period): string | null {
-  const change = fatigueChange(before.days, period.days);
-  if (!change) return null;
-  return (
-    `That is ${COMPARED[change.direction]} in the ${before.days.length} days before: ` +
-    `${oneDecimal(change.before.value)}, rated on ${daysText(change.before.days)}.`
+const fatigueText = ({ before, after, direction }: Change): string =>
+  `Fatigue was ${FATIGUE[direction]}: ${oneDecimal(after.value)} against ${oneDecimal(before.value)}.`;
+
+/** Spoons come first, since level fatigue on fewer spoons is a decline. */
+export const changeSentences = ({ days, spoons, fatigue }: RecentChange): string =>
+  paragraph(
+    `${SPOONS[spoons.direction]}: ${oneDecimal(spoons.after.value)} spoons a day in the last ${days} days, ` +
+      `${oneDecimal(spoons.before.value)} in the ${days} before.`,
+    fatigue && fatigueText(fatigue),
   );
+
+export const changeBasis = ({ spoons, fatigue }: RecentChange): string =>
+  paragraph(
+    `Spoons are averaged over ${spoons.after.days} logged days against ${spoons.before.days}, leaving out today.`,
+    fatigue && `Fatigue is averaged over ${fatigue.after.days} against ${fatigue.before.days}.`,
+  );
+
+/** The worst days are the hardest to rate, so an average can flatter. */
+export function unratedCaveat({ days }: Period): string | null {
+  const unrated = unratedBadDays(days);
+  if (!unrated || !averageOf(days, 'fatigue')) return null;
+  return `Fatigue leaves out ${counted(unrated, 'unrated day')} in a crash or too unwell.`;
 }

@@ -1,14 +1,55 @@
-import type { Period } from '../domain/insights/period';
-import { withoutBlanks } from '../domain/lists';
-import { crashSentence } from './crashes';
-import { energySentence } from './energy';
-import { fatigueChangeSentence, fatigueSentence } from './fatigue';
+// The headline figures of a period. No praise, blame, cause or forecast.
+import { crashFigures } from '../domain/insights/crashPattern';
+import type { HeadlineBudget, LoweredDays } from '../domain/insights/headlineBudget';
+import { averageOf, type Period } from '../domain/insights/period';
+import { shortDate } from '../domain/time/dateText';
+import { NOT_ENDED } from './crashes';
+import { daysText } from './units';
+import { oneDecimal } from './words';
 
-/** A period in a few sentences. No praise, blame, cause or forecast. */
-export const plainWords = (before: Period, period: Period): string[] =>
-  withoutBlanks([
-    crashSentence(period),
-    fatigueSentence(period),
-    fatigueChangeSentence(before, period),
-    energySentence(period),
-  ]);
+export interface Headline {
+  figure: string;
+  meaning: string;
+}
+
+function loweredText({ days, lowest, highest }: LoweredDays): string {
+  const budgets = lowest === highest ? `${lowest}` : `${lowest}–${highest}`;
+  return `; lowered to ${budgets} on ${daysText(days)}`;
+}
+
+export function budgetHeadline({ usual, earlier, changes, lowered }: HeadlineBudget): Headline {
+  const latest = changes.at(-1);
+  const unit = usual === 1 ? 'spoon a day' : 'spoons a day';
+  const since = latest ? `, since ${shortDate(latest.date)}` : '';
+  return {
+    figure: earlier === usual ? `${usual}` : `${earlier} → ${usual}`,
+    meaning: `${unit}${since}${lowered ? loweredText(lowered) : ''}`,
+  };
+}
+
+/** What the headline's two ends leave out. */
+export function budgetStepsSentence({ earlier, changes }: HeadlineBudget): string | null {
+  if (changes.length < 2) return null;
+  const budgets = [earlier, ...changes.map(({ to }) => to)];
+  const spread = `between ${Math.min(...budgets)} and ${Math.max(...budgets)}`;
+  return `The budget changed ${changes.length} times, ${spread}.`;
+}
+
+export function crashHeadline(period: Period): Headline {
+  const { daysInCrash, hasOpen } = crashFigures(period);
+  if (!daysInCrash) return { figure: 'No crash', meaning: 'was logged' };
+  const verb = daysInCrash === 1 ? 'was' : 'were';
+  return {
+    figure: daysText(daysInCrash),
+    meaning: `of ${period.days.length} ${verb} in a crash${hasOpen ? ` (one ${NOT_ENDED})` : ''}`,
+  };
+}
+
+export function fatigueHeadline({ days }: Period): Headline {
+  const fatigue = averageOf(days, 'fatigue');
+  if (!fatigue) return { figure: 'Fatigue', meaning: 'was not rated' };
+  return {
+    figure: oneDecimal(fatigue.value),
+    meaning: `fatigue out of 10, on ${daysText(fatigue.days)}`,
+  };
+}

@@ -25,14 +25,20 @@ export function Chart({
   drawing: Drawing;
   description?: string;
 }): ReactElement {
-  const { accent, warm, text, raised, outline, muted } = usePalette();
+  const { accent, warm, text, raised, outline, muted, button, veryHardDay, crashDay } =
+    usePalette();
   const inks: Record<Ink, string> = {
     bar: accent,
     over: warm,
     line: text,
-    shade: raised,
+    shade: veryHardDay,
     guide: outline,
     label: muted,
+    lighter: button,
+    hard: raised,
+    veryHard: veryHardDay,
+    crash: crashDay,
+    onCrash: text,
   };
   const { width, height, fontSize, shapes } = drawing;
   return (

@@ -8,8 +8,12 @@ export const ROUNDING_MARGIN = 1e-9;
 
 export type Direction = 'lower' | 'similar' | 'higher';
 
+/** An average as it is shown, to one decimal place, in whole tenths. */
+export const inTenths = (value: number): number => Math.round(value * 10);
+
+/** Judged on the figures as they are shown, so that the words never disagree with them. */
 export function directionOf(value: number, baseline: number): Direction {
-  if (Math.abs(value - baseline) < LEAST_DIFFERENCE) return 'similar';
+  if (Math.abs(inTenths(value) - inTenths(baseline)) < inTenths(LEAST_DIFFERENCE)) return 'similar';
   return value < baseline ? 'lower' : 'higher';
 }
 

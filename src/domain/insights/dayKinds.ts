@@ -1,4 +1,5 @@
 // What kind of day it was, for the calendars on Insights and in the PDF.
+import { groupBy } from '../lists';
 import { ROUNDING_MARGIN } from './comparison';
 import type { Day } from './period';
 
@@ -22,3 +23,16 @@ export function kindOf(day: Pick<Day, 'inCrash' | 'fatigue' | 'tooUnwell'>): Day
   if (fatigue < KIND_STARTS_AT.hard) return 'lighter';
   return fatigue < KIND_STARTS_AT.veryHard ? 'hard' : 'very-hard';
 }
+
+/** The kinds that occur, in the order of `DAY_KINDS`, each with its days. */
+export function daysByKind(days: readonly Day[]): [DayKind, Day[]][] {
+  const groups = groupBy(days, kindOf);
+  return DAY_KINDS.flatMap((kind): [DayKind, Day[]][] => {
+    const ofKind = groups.get(kind);
+    return ofKind ? [[kind, ofKind]] : [];
+  });
+}
+
+/** Bad days with no rating, which an average of fatigue therefore leaves out. */
+export const unratedBadDays = (days: readonly Day[]): number =>
+  days.filter((day) => day.fatigue === null && (day.inCrash || day.tooUnwell)).length;

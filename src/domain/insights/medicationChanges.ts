@@ -51,3 +51,39 @@ export function medicationCourses(diary: Diary, range: DateRange): MedicationCou
       Number(b.current) - Number(a.current) || compareText(a.schedule.name, b.schedule.name),
   );
 }
+
+export interface DoseChange {
+  name: string;
+  change: MedicationChange;
+}
+
+function changesAmount(change: MedicationChange): boolean {
+  if (change.kind !== 'edited') return true;
+  const { before, after } = change;
+  return (
+    before.dose !== after.dose ||
+    before.times.length !== after.times.length ||
+    before.weekdays.length !== after.weekdays.length
+  );
+}
+
+/**
+ * Changes in how much is taken, oldest first. A new name or time is not one, and nor is listing
+ * a medication as the diary began.
+ */
+export function doseChanges(
+  diary: Diary,
+  range: DateRange,
+  diaryStart: DateKey | null,
+): DoseChange[] {
+  const isFirstListing = ({ kind, date }: MedicationChange): boolean =>
+    kind === 'added' && diaryStart !== null && date <= diaryStart;
+  return diary.medications
+    .flatMap((medication) =>
+      changesOf(medication, schedulesOf(diary, medication))
+        .filter((change) => isWithin(change.date, range))
+        .filter((change) => changesAmount(change) && !isFirstListing(change))
+        .map((change) => ({ name: medication.name, change })),
+    )
+    .sort((a, b) => compareText(a.change.date, b.change.date));
+}

@@ -117,5 +117,22 @@ export const isOverBudget = (day: Day): boolean => day.used !== null && day.used
 
 export const loggedDays = ({ days }: Period): number => days.filter((day) => day.logged).length;
 
+/** Each day counts once, under the first of these that fits it. */
+export interface Coverage {
+  logged: number;
+  tooUnwell: number;
+  onlySleepOrCrash: number;
+}
+
+export function coverageOf(days: readonly Day[]): Coverage {
+  const unlogged = days.filter((day) => !day.logged);
+  const unmarked = unlogged.filter((day) => !day.tooUnwell);
+  return {
+    logged: days.length - unlogged.length,
+    tooUnwell: unlogged.length - unmarked.length,
+    onlySleepOrCrash: unmarked.filter((day) => day.inCrash || day.sleeps.length > 0).length,
+  };
+}
+
 export const hasEntries = ({ days, crashes }: Period): boolean =>
-  crashes.length > 0 || days.some((day) => day.logged || day.sleeps.length > 0);
+  crashes.length > 0 || days.some((day) => day.logged || day.tooUnwell || day.sleeps.length > 0);

@@ -14,9 +14,17 @@ const TOPICS = {
     'After effort, symptoms can get much worse, typically 12 to 48 hours later. This is post-exertional malaise, or PEM. A bad spell is called a crash, and can last days or weeks.',
     'So someone can seem fine during a visit, and be in bed two days on. Crashes also happen despite careful pacing. They are nobody’s fault.',
   ],
-  'Reading the charts': [
-    'Bars are spoons used, and the dashed line is that day’s budget. The line beneath is fatigue, where higher is worse. Shaded days were spent in a crash.',
-    'Low bars in a crash show how little was possible. A gap is a day not logged, which may mean too unwell to log.',
+  'The three figures': [
+    'The first is how many spoons a whole day holds. “12 → 8” means that it has shrunk by a third.',
+    'The second is days spent in a crash. The third is fatigue, where 10 is the worst. Level fatigue on fewer spoons is not “the same”: it was held level by doing less.',
+  ],
+  'The calendar': [
+    'One dot is a lighter day, two a hard day and three a very hard one. A bar is a crash, and a cross is a day too unwell to log.',
+    'A lighter day is not a well day. An empty day was not rated, which can mean that it was one of the worst.',
+  ],
+  'The timeline': [
+    'Bars are spoons used, and the dashed line is the budget. The line beneath is fatigue. Shaded days were spent in a crash, and low bars there show how little was possible.',
+    'A triangle marks a change of dose. It shows when, and says nothing about its effect.',
     'Good weeks hold more activity because there was room for it. Pushing to do more can make this kind of illness worse.',
   ],
   'What tends to help': [

@@ -1,4 +1,5 @@
-import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { type RouteProp, useRoute } from '@react-navigation/native';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 
 import { GapNotice } from '../../components/diary/GapNotice';
 import { Screen } from '../../components/diary/Screen';
@@ -6,22 +7,34 @@ import { Button } from '../../components/ui/Button';
 import { Segmented } from '../../components/ui/choices';
 import { Card } from '../../components/ui/layout';
 import { Hint, Text } from '../../components/ui/Text';
-import { hasEntries, type Period, periodOf } from '../../domain/insights/period';
-import { rangeEnding, shiftDate } from '../../domain/time/days';
-import { open } from '../../routes/routes';
-import { useDiary } from '../../store/useDiary';
-import { loggedText } from '../../wording/coverage';
+import { sinceDiaryStart } from '../../domain/insights/diaryStart';
+import { hasEntries } from '../../domain/insights/period';
+import { type DrawerRoutes, open, openDay } from '../../routes/routes';
+import type { InsightsView } from '../../store/shownDay';
 import { gapNotice } from '../../wording/losses';
-import { plainWords } from '../../wording/plainWords';
+import { CalendarCard } from './CalendarCard';
+import { Headlines } from './Headlines';
 import { LowerCards } from './LowerCards';
 import { TimelineCard } from './TimelineCard';
-import { useInsightsDiary } from './useInsightsDiary';
+import { type Overview, useOverview } from './useOverview';
 
-const RANGES = [7, 30, 90].map((days) => [days, `${days} days`] as const);
+const RANGES = [
+  [7, '7 days'],
+  [30, '30 days'],
+  [90, '90 days'],
+  [365, 'Year'],
+] as const satisfies [number, string][];
 
-function Cards({ period, before }: { period: Period; before: Period }): ReactElement | null {
-  // The cards below the fold are drawn after the first two are on screen.
-  const settled = useDeferredValue<Period | null>(period, null);
+interface CardsProps {
+  overview: Overview;
+  view: InsightsView;
+  onChangeView: (view: InsightsView) => void;
+}
+
+function Cards({ overview, view, onChangeView }: CardsProps): ReactElement | null {
+  const { period, diaryStart, change } = overview;
+  // What is below the calendar is drawn once the top is on screen.
+  const settled = useDeferredValue<Overview | null>(overview, null);
   if (!hasEntries(period)) {
     // After a loss it may be untrue that nothing was logged.
     if (gapNotice(period.diary.gaps, period.range)) return null;
@@ -33,40 +46,46 @@ function Cards({ period, before }: { period: Period; before: Period }): ReactEle
   }
   return (
     <>
-      <Card title="In plain words">
-        {plainWords(before, period).map((sentence) => (
-          <Text key={sentence}>{sentence}</Text>
-        ))}
-        <Hint>{`The diary was ${loggedText(period)}.`}</Hint>
-      </Card>
-      <TimelineCard key={period.days.length} period={period} />
-      {settled?.days.length === period.days.length && <LowerCards period={settled} />}
+      <Headlines period={period} diaryStart={diaryStart} change={change} />
+      <CalendarCard
+        period={sinceDiaryStart(period, diaryStart)}
+        month={view.month}
+        onChooseMonth={(month) => onChangeView({ ...view, month })}
+        onOpenDay={(date) => openDay(date, view)}
+      />
+      {settled && (
+        <>
+          <TimelineCard overview={settled} />
+          <LowerCards period={settled.period} />
+        </>
+      )}
     </>
   );
 }
 
 export function InsightsScreen(): ReactElement {
-  const [days, setDays] = useState(7);
-  const today = useDiary((state) => state.latestDate);
-  const diary = useInsightsDiary(today, days);
-  const periods = useMemo(() => {
-    if (!diary) return null;
-    return {
-      period: periodOf(diary, rangeEnding(today, days), today),
-      before: periodOf(diary, rangeEnding(shiftDate(today, -days), days), today),
-    };
-  }, [days, diary, today]);
+  const { params } = useRoute<RouteProp<DrawerRoutes, 'Insights'>>();
+  const [view, setView] = useState<InsightsView>(params ?? { days: 7 });
+  const overview = useOverview(view.days);
   return (
-    <Screen title="Insights">
-      <Segmented name="Range" options={RANGES} value={days} onChange={setDays} />
-      <Button
-        look="link"
-        icon="book-open"
-        label="For family: how to read this"
-        onPress={() => open('ForFamily', {})}
+    <Screen
+      title="Insights"
+      action={<Button look="link" label="For family" onPress={() => open('ForFamily', {})} />}
+    >
+      <Segmented<number>
+        name="Range"
+        options={RANGES}
+        value={view.days}
+        onChange={(days) => setView({ days })}
       />
-      {periods && <GapNotice range={{ from: periods.before.range.from, to: today }} />}
-      {periods ? <Cards {...periods} /> : <Hint>Reading the diary…</Hint>}
+      {overview ? (
+        <>
+          <GapNotice range={overview.rangeRead} />
+          <Cards key={view.days} overview={overview} view={view} onChangeView={setView} />
+        </>
+      ) : (
+        <Hint>Reading the diary…</Hint>
+      )}
     </Screen>
   );
 }

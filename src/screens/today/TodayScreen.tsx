@@ -12,6 +12,7 @@ import { useShownDay } from '../../store/shownDay';
 import { useDiary } from '../../store/useDiary';
 import { space } from '../../theme/tokens';
 import { dayTitle } from '../../wording/dayTitles';
+import { BackToInsights } from './BackToInsights';
 import { DaySections } from './DaySections';
 import { DayStrip } from './DayStrip';
 import { SpoonCard } from './SpoonCard';
@@ -37,6 +38,7 @@ export function TodayScreen(): ReactElement {
       footer={isAway && isDoseDue && <DueBanner isInset />}
       action={isAway && <Button look="link" label="Back to today" onPress={() => openDay(today)} />}
     >
+      <BackToInsights />
       <DayStrip date={date} today={today} />
       <SpoonCard date={date} tense={tenseOf(date, today)} />
       <GapNotice range={range} sources={REMAINDER_SOURCES} />

@@ -4,8 +4,8 @@ import { AppState, BackHandler, Platform } from 'react-native';
 
 import { useSheets } from '../../components/overlays/sheets';
 import { MINUTE } from '../../domain/time/days';
-import { isOnPushedScreen } from '../../routes/routes';
-import { showToday } from '../../store/shownDay';
+import { isOnPushedScreen, returnToInsights } from '../../routes/routes';
+import { showToday, useIsFromInsights } from '../../store/shownDay';
 
 /** Long enough to look something up in another app. */
 const SPELL_AWAY = 10 * MINUTE;
@@ -25,18 +25,23 @@ function returnAfterSpellAway(): () => void {
   return () => subscription.remove();
 }
 
-function returnOnBack(): () => void {
+function returnOnBack(goBack: () => void): () => void {
   const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-    showToday();
+    goBack();
     return true;
   });
   return () => subscription.remove();
 }
 
-/** From another day, Android's Back and a spell away both lead to today. */
+/** From another day, a spell away leads to today. Android's Back leads there or to Insights. */
 export function useWayHome(isAway: boolean): void {
+  const isFromInsights = useIsFromInsights();
   useEffect(() => (isAway ? returnAfterSpellAway() : undefined), [isAway]);
   useFocusEffect(
-    useCallback(() => (isAway && Platform.OS === 'android' ? returnOnBack() : undefined), [isAway]),
+    useCallback(() => {
+      if (Platform.OS !== 'android') return undefined;
+      if (isFromInsights) return returnOnBack(returnToInsights);
+      return isAway ? returnOnBack(showToday) : undefined;
+    }, [isAway, isFromInsights]),
   );
 }

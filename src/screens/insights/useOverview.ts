@@ -1,0 +1,42 @@
+import { useMemo } from 'react';
+
+import { LEAD_UP_DAYS } from '../../domain/insights/crashPattern';
+import { diaryStartIn } from '../../domain/insights/diaryStart';
+import { type Period, periodOf } from '../../domain/insights/period';
+import { daysCompared, type RecentChange, recentChange } from '../../domain/insights/recentChange';
+import { blankDiary } from '../../domain/records/records';
+import { type DateKey, type DateRange, rangeEnding } from '../../domain/time/days';
+import { useMonths } from '../../hooks/useMonths';
+import { useStoredMonths } from '../../hooks/useNewestMonths';
+import { useDiary } from '../../store/useDiary';
+
+const ENTRY_SOURCES = ['activityEntries', 'dayNotes', 'sleepEntries', 'symptomEntries'] as const;
+const SOURCES = [...ENTRY_SOURCES, 'dayBudgets'] as const;
+
+export interface Overview {
+  period: Period;
+  diaryStart: DateKey | null;
+  change: RecentChange | null;
+  /** The period, and the days before it that the figures draw on. */
+  rangeRead: DateRange;
+}
+
+/** The last `days` days. Null until their months are loaded. */
+export function useOverview(days: number): Overview | null {
+  const today = useDiary((state) => state.today);
+  const lastDate = useDiary((state) => state.latestDate);
+  const storedMonths = useStoredMonths(ENTRY_SOURCES);
+  const daysRead = Math.max(days + LEAD_UP_DAYS, 2 * daysCompared(days));
+  const loaded = useMonths(SOURCES, rangeEnding(lastDate, daysRead), (diary) => diary);
+  return useMemo(() => {
+    if (!loaded) return null;
+    const diary = { ...blankDiary(loaded.settings), ...loaded };
+    const period = periodOf(diary, rangeEnding(lastDate, days), lastDate);
+    return {
+      period,
+      diaryStart: diaryStartIn(period, storedMonths),
+      change: recentChange(period, today),
+      rangeRead: rangeEnding(lastDate, daysRead),
+    };
+  }, [days, daysRead, lastDate, loaded, storedMonths, today]);
+}
