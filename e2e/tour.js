@@ -138,7 +138,8 @@ export async function tour(app, page, look) {
     'Day before',
     'Show the three days before each',
   );
-  await visit('for family', 'For family:');
+  await visit('Insights, a year', ['Year', 'radio'], 'Week before');
+  await visit('for family', 'For family');
   await app.tap('Back');
   await go('Reports');
   await visit(

@@ -12,10 +12,10 @@ import {
 import { typicalBudget, whatEnergyBuys } from '../../src/domain/insights/energy';
 import { averageOf, periodOf } from '../../src/domain/insights/period';
 import { sleepAndNextDay } from '../../src/domain/insights/sleepAndNextDay';
-import { fatigueChange, symptomFigures } from '../../src/domain/insights/symptoms';
+import { symptomFigures } from '../../src/domain/insights/symptoms';
 import { goodAndBadWeeks, weeksOf } from '../../src/domain/insights/weeks';
 import { datesOf, rangeEnding, shiftDate } from '../../src/domain/time/days';
-import { plainWords } from '../../src/wording/plainWords';
+import { crashHeadline } from '../../src/wording/plainWords';
 import {
   activity,
   activityType,
@@ -186,27 +186,13 @@ test("a day's energy buys the four commonest activities that cost anything, at t
   expect(typicalBudget(threeWeeks)).toEqual({ typical: 12, lowest: 4, highest: 12 });
 });
 
-test('two periods are compared only when each has fatigue on half its days', () => {
-  const change = (values) => {
-    const lists = {
-      symptomEntries: [...rated('2027-01-04', values), ...rated('2027-01-11', [6, 6, 6, 6])],
-    };
-    return fatigueChange(period(lists, 7, '2027-01-10').days, period(lists, 7).days);
-  };
-  expect(change([4, 4, 4])).toBeNull();
-  expect(change([4, 4, 4, 4])).toEqual({
-    before: { value: 4, days: 4 },
-    after: { value: 6, days: 4 },
-    direction: 'higher',
-  });
-});
-
 test('a long open crash never reads as good weeks', () => {
   const threeWeeks = period({ crashes: [crash('2026-12-01 09:00')] });
   expect(weeksOf(threeWeeks).map((week) => week.daysInCrash)).toEqual([7, 7, 7]);
-  expect(plainWords(threeWeeks, threeWeeks)[0]).toBe(
-    'There was 1 crash (not marked ended), covering all of these 21 days.',
-  );
+  expect(crashHeadline(threeWeeks)).toEqual({
+    figure: '21 days',
+    meaning: 'of 21 were in a crash (one not marked ended)',
+  });
 });
 
 test('the typical budget starts from the first day logged', () => {

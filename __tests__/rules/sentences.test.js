@@ -1,44 +1,12 @@
 import { loggedText, sparseCaveat } from '../../src/wording/coverage';
 import { crashSentence, crashSummary } from '../../src/wording/crashes';
-import { energySentence } from '../../src/wording/energy';
 import { extentText } from '../../src/wording/extent';
-import { fatigueChangeSentence, fatigueSentence } from '../../src/wording/fatigue';
 import { overBudgetBasis, overBudgetFinding } from '../../src/wording/overBudget';
 import { scheduleText } from '../../src/wording/schedules';
 import { timelineAlternative } from '../../src/wording/timeline';
 import { excerpt, signed } from '../../src/wording/words';
 import { activity, crash } from '../support/diaries';
 import { period, rated, TODAY } from '../support/periods';
-
-describe('fatigue', () => {
-  test('is given with its scale and the days that it was rated', () => {
-    expect(fatigueSentence(period({ symptomEntries: rated('2027-01-11', [5, 6, 6]) }))).toBe(
-      'Fatigue averaged 5.7 out of 10 (10 is the worst), on the 3 days it was rated.',
-    );
-    expect(fatigueSentence(period({}))).toBe('Fatigue was not rated on these days.');
-  });
-
-  const changeTo = (values) => {
-    const symptomEntries = [
-      ...rated('2027-01-04', [5, 5, 5, 5, 5]),
-      ...rated('2027-01-11', values),
-    ];
-    const before = period({ symptomEntries }, 7, '2027-01-10');
-    return fatigueChangeSentence(before, period({ symptomEntries }, 7));
-  };
-
-  test.each([
-    [[8, 8, 8, 8], 'worse than'],
-    [[2, 2, 2, 2], 'lower than'],
-    [[5, 5, 5, 6], 'about the same as'],
-  ])('of %j is "%s" a week at 5', (values, words) => {
-    expect(changeTo(values)).toBe(`That is ${words} in the 7 days before: 5.0, rated on 5 days.`);
-  });
-
-  test('is not compared when the later week is thinly rated', () => {
-    expect(changeTo([9, 9, 9])).toBeNull();
-  });
-});
 
 describe('crashes', () => {
   const symptomEntries = rated('2027-01-11', [5, 5, 5, 5]);
@@ -72,29 +40,6 @@ describe('crashes', () => {
     expect(loggedText(period(lists, 9))).toBe('logged on 4 of 9 days');
     expect(sparseCaveat(period(lists, 9))).toContain('there may have been more');
     expect(sparseCaveat(period(lists, 8))).toBeNull();
-  });
-});
-
-describe('the budget', () => {
-  test('is given plainly when it never moved', () => {
-    expect(energySentence(period({}))).toBe("A day's budget was 12 spoons, for everything in it.");
-  });
-
-  test('is the middle one, with its range, when it moved', () => {
-    const dayBudgets = [
-      { date: '2027-01-16', budget: 30 },
-      { date: TODAY, budget: 4 },
-    ];
-    expect(energySentence(period({ dayBudgets }, 3))).toContain(
-      'typically 12 spoons (from 4 to 30)',
-    );
-  });
-
-  test('is set beside what activities cost', () => {
-    const activityEntries = [activity(TODAY, 2, 'Stairs'), activity(TODAY, 1, 'Reading')];
-    expect(energySentence(period({ activityEntries }))).toContain(
-      '“Reading” took 1 and “Stairs” 2.',
-    );
   });
 });
 
