@@ -1,5 +1,5 @@
 // The top of Insights. Each sentence is checked against sums made straight from a list of days.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { calendarCells, calendarChart } from '../../src/charts/calendar';
 import { timelineChart } from '../../src/charts/timeline';
@@ -128,8 +128,8 @@ describe('on any diary', () => {
       const [used, usedBefore] = spoons.map(tenthsOf);
       const hasMoved = Math.abs(used - usedBefore) >= Math.max(5, usedBefore / 10);
       expect(numbersIn(spoonWords)).toEqual([used / 10, 7, usedBefore / 10, 7]);
-      expect(spoonWords.startsWith('Less')).toBe(hasMoved && used < usedBefore);
-      expect(spoonWords.startsWith('More')).toBe(hasMoved && used > usedBefore);
+      expect(spoonWords.startsWith('Days held less')).toBe(hasMoved && used < usedBefore);
+      expect(spoonWords.startsWith('Days held more')).toBe(hasMoved && used > usedBefore);
       expect(Boolean(fatigueWords)).toBe(fatigue.every((ratings) => ratings.length >= 4));
       if (!fatigueWords) return;
       const [now, then] = fatigue.map(tenthsOf);
@@ -188,7 +188,7 @@ test('level fatigue on a budget cut from 12 to 4 reads as a fall', () => {
     meaning: 'spoons a day, since 19 Dec',
   });
   expect(changeSentences(recentChange(shown, TODAY))).toBe(
-    'Less was done: 4.0 spoons a day in the last 30 days, 10.0 in the 30 before. ' +
+    'Days held less: 4.0 spoons each in the last 30 days, 10.0 in the 30 before. ' +
       'Fatigue was about the same: 5.0 against 5.0.',
   );
 });
@@ -206,7 +206,7 @@ test('4.1 against 3.6 is not "about the same"', () => {
 test('a long range is compared half against half', () => {
   const facts = [...repeated(45, { used: 9 }), ...repeated(45, { used: 3 })];
   expect(changeSentences(recentChange(period(listsOf(facts), 90), TODAY))).toBe(
-    'Less was done: 3.0 spoons a day in the last 45 days, 9.0 in the 45 before.',
+    'Days held less: 3.0 spoons each in the last 45 days, 9.0 in the 45 before.',
   );
 });
 
@@ -232,7 +232,7 @@ test('crashes, sleep and days too unwell are never "logged on 0 days"', () => {
     'logged only for sleep or a crash on 2 of 7 days',
   );
   expect(loggedText(week({ used: 1 }, { tooUnwell: true }))).toBe(
-    'logged on 1 of 7 days; marked too unwell to log on 1 more',
+    'logged on 1 of 7 days; too unwell to log on 1 more',
   );
   expect(hasEntries(week({ tooUnwell: true }))).toBe(true);
 });
@@ -287,4 +287,12 @@ test('a year has a point for each week, and shades only the days of a crash', ()
   const filled = (ink) => shapes.find((shape) => shape.kind === 'fill' && shape.ink === ink).d;
   expect(filled('line').match(/M/g)).toHaveLength(52);
   expect(filled('shade')).toMatch(/h2v/);
+});
+
+test('a long crash with few ratings says so, and does not suggest other crashes', () => {
+  const shown = period(listsOf([{ fatigue: 4 }, ...repeated(6, { inCrash: true })]), 7);
+  expect(fatigueHeadline(shown).meaning).toBe('fatigue out of 10, on only 1 day');
+  expect(coverageSentences(shown, null)).toBe(
+    'Logged on 1 of 7 days; only sleep or a crash on 6 more.',
+  );
 });

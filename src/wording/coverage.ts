@@ -1,7 +1,7 @@
 // How much of a period was logged.
 import { mayHideCrashes } from '../domain/insights/crashPattern';
 import { sinceDiaryStart } from '../domain/insights/diaryStart';
-import { coverageOf, type Period } from '../domain/insights/period';
+import { coverageOf, isMostlyUnknown, type Period } from '../domain/insights/period';
 import { shortDate } from '../domain/time/dateText';
 import type { DateKey } from '../domain/time/days';
 import { daysText } from './units';
@@ -12,14 +12,20 @@ export const NOT_LOGGED = 'not logged';
 export function loggedText({ days }: Period): string {
   const { logged, tooUnwell, onlySleepOrCrash } = coverageOf(days);
   const counts = [
-    { words: 'logged', count: logged },
-    { words: 'logged only for sleep or a crash', count: onlySleepOrCrash },
-    { words: 'marked too unwell to log', count: tooUnwell },
+    { leading: 'logged', following: 'logged', count: logged },
+    {
+      leading: 'logged only for sleep or a crash',
+      following: 'only sleep or a crash',
+      count: onlySleepOrCrash,
+    },
+    { leading: 'marked too unwell to log', following: 'too unwell to log', count: tooUnwell },
   ].filter(({ count }) => count > 0);
   const outOf = `of ${daysText(days.length)}`;
   if (!counts.length) return `logged on 0 ${outOf}`;
   return counts
-    .map(({ words, count }, index) => `${words} on ${count} ${index ? 'more' : outOf}`)
+    .map(({ leading, following, count }, index) =>
+      index ? `${following} on ${count} more` : `${leading} on ${count} ${outOf}`,
+    )
     .join('; ');
 }
 
@@ -33,6 +39,6 @@ export function coverageSentences(period: Period, diaryStart: DateKey | null): s
   return paragraph(
     kept.range.from > period.range.from && `The diary began on ${shortDate(kept.range.from)}.`,
     `${logged.charAt(0).toUpperCase()}${logged.slice(1)}.`,
-    mayHideCrashes(kept) && 'Crashes may have gone unlogged.',
+    isMostlyUnknown(kept) && 'Crashes may have gone unlogged.',
   );
 }

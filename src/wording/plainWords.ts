@@ -1,4 +1,5 @@
 // The headline figures of a period. No praise, blame, cause or forecast.
+import { coversHalf } from '../domain/insights/comparison';
 import { crashFigures } from '../domain/insights/crashPattern';
 import type { HeadlineBudget, LoweredDays } from '../domain/insights/headlineBudget';
 import { averageOf, type Period } from '../domain/insights/period';
@@ -48,8 +49,9 @@ export function crashHeadline(period: Period): Headline {
 export function fatigueHeadline({ days }: Period): Headline {
   const fatigue = averageOf(days, 'fatigue');
   if (!fatigue) return { figure: 'Fatigue', meaning: 'was not rated' };
+  const only = coversHalf(fatigue.days, days.length) ? '' : 'only ';
   return {
     figure: oneDecimal(fatigue.value),
-    meaning: `fatigue out of 10, on ${daysText(fatigue.days)}`,
+    meaning: `fatigue out of 10, on ${only}${daysText(fatigue.days)}`,
   };
 }

@@ -30,11 +30,8 @@ interface Props {
 export function Headlines({ period, diaryStart, change }: Props): ReactElement {
   const styles = useStyles();
   const budget = headlineBudget(period, diaryStart);
-  const headlines = [
-    budgetHeadline(budget),
-    crashHeadline(sinceDiaryStart(period, diaryStart)),
-    fatigueHeadline(period),
-  ];
+  const kept = sinceDiaryStart(period, diaryStart);
+  const headlines = [budgetHeadline(budget), crashHeadline(kept), fatigueHeadline(kept)];
   const comparison = change && <Text>{changeSentences(change)}</Text>;
   // A fall in what a day holds comes first, even when the budget does not show it.
   const leadsWithFall = change?.spoons.direction === 'lower' && budget.usual >= budget.earlier;
@@ -53,8 +50,8 @@ export function Headlines({ period, diaryStart, change }: Props): ReactElement {
       <Hint>
         {paragraph(
           budgetStepsSentence(budget),
-          coverageSentences(period, diaryStart),
           unratedCaveat(period),
+          coverageSentences(period, diaryStart),
         )}
       </Hint>
     </>
