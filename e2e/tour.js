@@ -136,8 +136,12 @@ export async function tour(app, page, look) {
     'Insights, 30 days',
     ['30 days', 'radio'],
     'Day before',
-    'Show the three days before each',
+    'How this is worked out, crash pattern',
   );
+  await visit('fatigue chart', /^Fatigue .*open chart/, 'Day by day');
+  await app.tap('Back');
+  await visit('crashes per week', 'Crashes per week');
+  await app.tap('Back');
   await visit('Insights, a year', ['Year', 'radio'], 'Week before');
   await visit('for family', 'For family');
   await app.tap('Back');

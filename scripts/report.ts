@@ -30,7 +30,7 @@ function figures(diary: Diary, range: DateRange, now: number): object {
     days: period.days.map(({ date, budget, used, fatigue }) => ({ date, budget, used, fatigue })),
     symptoms: symptomFigures(diary, period.days).map(({ type, average, max, daysRated }) => ({
       name: type.name,
-      average: Math.round(average * 100) / 100,
+      average: average === null ? null : Math.round(average * 100) / 100,
       max,
       daysRated,
     })),

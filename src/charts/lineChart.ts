@@ -1,6 +1,15 @@
 import type { DateKey } from '../domain/time/days';
-import { box, type Canvas, type Drawing, type Shape } from './drawing';
-import { columnsFor, dateAxis, dateAxisHeight, dottedLine, panelFor, valueAxis } from './frame';
+import { box, type Canvas, type Drawing, round, type Shape } from './drawing';
+import {
+  type Columns,
+  columnsFor,
+  dateAxis,
+  dateAxisHeight,
+  dottedLine,
+  type Panel,
+  panelFor,
+  valueAxis,
+} from './frame';
 
 export interface Series {
   dates: DateKey[];
@@ -9,15 +18,29 @@ export interface Series {
   max: number;
   /** A second figure on the same scale, drawn as bars behind the line. */
   bars?: number[];
+  /** Where a value is the top of a range, its bottom. */
+  lows?: (number | null)[];
 }
 
-export function lineChart({ dates, values, max, bars = [] }: Series, canvas: Canvas): Drawing {
-  const top = Math.max(
-    max,
-    ...values.map((value) => (value && value > max ? 2 * Math.ceil(value / 2) : 0)),
-  );
+export const scaleTop = ({ values, max }: Series): number =>
+  Math.max(max, ...values.map((value) => (value && value > max ? 2 * Math.ceil(value / 2) : 0)));
+
+/** An upright line for each value that is a range. */
+export function spans(columns: Columns, panel: Panel, { values, lows = [] }: Series): Shape[] {
+  const lines = lows.map((low, index) => {
+    const high = values[index] ?? null;
+    if (low === null || high === null) return '';
+    return `M${round(columns.centre(index))} ${round(panel.y(low))}V${round(panel.y(high))}`;
+  });
+  const d = lines.join('');
+  return d ? [{ kind: 'stroke', ink: 'line', width: 2, d }] : [];
+}
+
+export function lineChart(series: Series, canvas: Canvas): Drawing {
+  const { dates, values, bars = [] } = series;
+  const top = scaleTop(series);
   const columns = columnsFor(dates.length, canvas);
-  const panel = panelFor(canvas.fontSize * 0.8, 96, top);
+  const panel = panelFor(canvas.fontSize * 0.8, 140, top);
   const barWidth = Math.min(columns.step * 0.7, 40);
   const behind = bars
     .map((value, index) =>
@@ -36,6 +59,7 @@ export function lineChart({ dates, values, max, bars = [] }: Series, canvas: Can
     { kind: 'stroke', ink: 'guide', width: 1, d: behind },
     ...valueAxis(columns, panel, top % 2 ? [0, top] : [0, top / 2, top]),
     ...dateAxis(columns, dates, panel.bottom),
+    ...spans(columns, panel, series),
     ...dottedLine(columns, panel, values),
   ];
   return { ...canvas, height: panel.bottom + dateAxisHeight(canvas), shapes };

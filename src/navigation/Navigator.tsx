@@ -9,6 +9,7 @@ import { CrashDetailScreen } from '../screens/crashes/CrashDetailScreen';
 import { CrashForm } from '../screens/crashes/CrashForm';
 import { GoalForm } from '../screens/goals/GoalForm';
 import { ForFamilyScreen } from '../screens/insights/ForFamilyScreen';
+import { TrendScreen } from '../screens/insights/TrendScreen';
 import { JournalEditor } from '../screens/journal/JournalEditor';
 import { ActivityTypeForm } from '../screens/libraries/ActivityTypeForm';
 import { SymptomTypeForm } from '../screens/libraries/SymptomTypeForm';
@@ -65,6 +66,7 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="GoalForm" getComponent={() => GoalForm} />
         <Stack.Screen name="Breathing" getComponent={() => BreathingScreen} />
         <Stack.Screen name="ForFamily" getComponent={() => ForFamilyScreen} />
+        <Stack.Screen name="Trend" getComponent={() => TrendScreen} />
         <Stack.Screen name="Permissions" getComponent={() => PermissionsScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -2,7 +2,7 @@ import { type MedicationCourse, medicationCourses } from '../domain/insights/med
 import type { Period } from '../domain/insights/period';
 import {
   comparableHalves,
-  type SymptomFigures,
+  type ScaleFigures,
   symptomFigures,
   worstFirst,
 } from '../domain/insights/symptoms';
@@ -40,7 +40,7 @@ const oneLine = (text: string, room: number): string =>
 const symptomLabel = (type: SymptomType): string =>
   higherIsBetter(type) ? `${oneLine(type.name, 16)} (10 is the best)` : oneLine(type.name, 32);
 
-const averageCell = (figures: SymptomFigures | undefined): string =>
+const averageCell = (figures: ScaleFigures | undefined): string =>
   figures ? `${oneDecimal(figures.average)} (${daysText(figures.daysRated)})` : 'too few days';
 
 function worstSymptoms({ diary, days }: Period): Markup {

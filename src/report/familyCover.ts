@@ -4,7 +4,7 @@ import { typicalBudget, whatEnergyBuys } from '../domain/insights/energy';
 import { averageOf, type Period } from '../domain/insights/period';
 import { sparseCaveat } from '../wording/coverage';
 import { NOT_ENDED } from '../wording/crashes';
-import { budgetSpread } from '../wording/energy';
+import { budgetSpread, costText } from '../wording/energy';
 import { LATE_COST } from '../wording/overBudget';
 import { daysText, outOfTen, spoonsText } from '../wording/units';
 import { excerpt, paragraph } from '../wording/words';
@@ -62,16 +62,14 @@ function budgetHeadline(period: Period): Markup {
 
 function energyBuys(period: Period, crowded: boolean): Markup {
   const { typical } = typicalBudget(period);
-  const items = whatEnergyBuys(period).map(({ name, typicalCost }) => {
-    const drawn = svg(
-      spoonRow(Math.ceil(typicalCost), 150, crowded ? 0.5 : 0.9),
-      spoonsText(typicalCost),
-    );
+  const items = whatEnergyBuys(period).map((activity) => {
+    const { name, typicalCost } = activity;
+    const drawn = svg(spoonRow(typicalCost, 150, crowded ? 0.5 : 0.9), spoonsText(typicalCost));
     const hasWideLetters = roomTakenBy(name) > name.length;
     return html`
       <div>
         ${drawn}
-        <p>${excerpt(name, hasWideLetters ? 16 : 32)}: ${typicalCost}&nbsp;of&nbsp;${typical}</p>
+        <p>${excerpt(name, hasWideLetters ? 16 : 32)}: ${costText(activity)}&nbsp;of&nbsp;${typical}</p>
       </div>`;
   });
   return html`

@@ -8,12 +8,12 @@ export const NOT_ENDED = 'not marked ended';
 export const OPEN_CRASH = `A crash that is ${NOT_ENDED} counts up to today.`;
 
 export function crashSentence(period: Period): string {
-  const { count, daysInCrash, hasOpen } = crashFigures(period);
+  const { count, daysInCrash, open } = crashFigures(period);
   const total = period.days.length;
   if (!count) return `No crash was logged in these ${total} days.`;
   const verb = count === 1 ? 'was' : 'were';
-  const openNote = count === 1 ? NOT_ENDED : `including one ${NOT_ENDED}`;
-  const crashes = hasOpen ? `${crashesText(count)} (${openNote})` : crashesText(count);
+  const openNote = count === 1 ? NOT_ENDED : `including ${open === 1 ? 'one' : open} ${NOT_ENDED}`;
+  const crashes = open ? `${crashesText(count)} (${openNote})` : crashesText(count);
   const covered = daysInCrash === total ? 'all' : daysInCrash;
   return paragraph(
     `There ${verb} ${crashes}, covering ${covered} of these ${total} days.`,

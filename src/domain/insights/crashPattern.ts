@@ -15,6 +15,7 @@ export interface CrashFigures {
   /** Its whole length, including days outside the range. */
   longest: number;
   hasOpen: boolean;
+  open: number;
 }
 
 export function crashFigures({ crashes, days, range, today }: Period): CrashFigures {
@@ -24,6 +25,7 @@ export function crashFigures({ crashes, days, range, today }: Period): CrashFigu
     daysInCrash: days.filter((day) => day.inCrash).length,
     longest: Math.max(0, ...crashes.map((crash) => crashDays(crash, today))),
     hasOpen: crashes.some((crash) => !crash.end),
+    open: crashes.filter((crash) => !crash.end).length,
   };
 }
 
@@ -51,19 +53,23 @@ export interface CrashPattern {
   /** Of the crashes that have ended. */
   typicalDays: number | null;
   ended: number;
+  /** The whole length of each that has ended, shortest first. */
+  lengths: number[];
 }
 
 export function crashPattern({ diary, crashes, today }: Period): CrashPattern {
   const activityName = nameFinder(diary.activityTypes);
   const symptomName = nameFinder(diary.symptomTypes);
   const ended = crashes.filter((crash) => crash.end);
+  const lengths = ended.map((crash) => crashDays(crash, today)).sort((a, b) => a - b);
   return {
     triggers: mostCommon(withoutBlanks(crashes.map((crash) => triggerOf(crash, activityName))), 1),
     symptoms: mostCommon(
       crashes.flatMap((crash) => distinct(crash.symptomIds).map(symptomName)),
       3,
     ),
-    typicalDays: median(ended.map((crash) => crashDays(crash, today))),
+    typicalDays: median(lengths),
+    lengths,
     ended: ended.length,
   };
 }

@@ -1,9 +1,13 @@
-import { compareText, groupBy, median } from '../lists';
+import { compareText, groupBy } from '../lists';
 import { nameFinder } from '../records/libraries';
 import type { ActivityEntry, Diary } from '../records/records';
 import type { Period } from './period';
 
 const ACTIVITIES_NAMED = 4;
+
+/** A median that is always one of the values, never halfway between two. */
+const lowerMiddle = (sorted: readonly number[]): number =>
+  sorted[Math.floor((sorted.length - 1) / 2)] ?? 0;
 
 export interface TypicalBudget {
   typical: number;
@@ -16,7 +20,7 @@ export function typicalBudget({ days }: Period): TypicalBudget {
   const firstLogged = days.findIndex((day) => day.logged);
   const budgets = days.slice(Math.max(0, firstLogged)).map((day) => day.budget);
   return {
-    typical: median(budgets) ?? 0,
+    typical: lowerMiddle([...budgets].sort((a, b) => a - b)),
     lowest: Math.min(...budgets),
     highest: Math.max(...budgets),
   };
@@ -25,18 +29,26 @@ export function typicalBudget({ days }: Period): TypicalBudget {
 export interface ActivityTally {
   name: string;
   times: number;
+  /** A cost that it really had: the middle one, or the lower of the middle two. */
   typicalCost: number;
+  lowestCost: number;
+  highestCost: number;
 }
 
 /** Most often logged first. */
 export function topActivities(diary: Diary, entries: readonly ActivityEntry[]): ActivityTally[] {
   const nameOf = nameFinder(diary.activityTypes);
   return [...groupBy(entries, (entry) => entry.typeId)]
-    .map(([typeId, logs]) => ({
-      name: nameOf(typeId),
-      times: logs.length,
-      typicalCost: median(logs.map((entry) => entry.cost)) ?? 0,
-    }))
+    .map(([typeId, logs]) => {
+      const costs = logs.map((entry) => entry.cost).sort((a, b) => a - b);
+      return {
+        name: nameOf(typeId),
+        times: logs.length,
+        typicalCost: lowerMiddle(costs),
+        lowestCost: costs[0] ?? 0,
+        highestCost: costs.at(-1) ?? 0,
+      };
+    })
     .sort((a, b) => b.times - a.times || compareText(a.name, b.name));
 }
 
@@ -45,5 +57,5 @@ export const whatEnergyBuys = ({ diary, days }: Period): ActivityTally[] =>
     diary,
     days.flatMap((day) => day.activities),
   )
-    .filter((activity) => activity.typicalCost > 0)
+    .filter((activity) => activity.highestCost > 0)
     .slice(0, ACTIVITIES_NAMED);

@@ -10,7 +10,7 @@ export const PAIR_MINUTES = 15;
 export interface PostureFigures {
   /** Null for readings that were given none. */
   posture: Posture | null;
-  readings: number;
+  daysRated: number;
   min: number;
   max: number;
   /** Taken per day first. Null with no posture, where only the range means anything. */
@@ -35,7 +35,7 @@ export function byPosture(days: readonly Day[], typeId: string): PostureFigures[
     const all = daily.flat();
     return {
       posture,
-      readings: all.length,
+      daysRated: dailyMeans.length,
       min: all.reduce((a, b) => Math.min(a, b)),
       max: all.reduce((a, b) => Math.max(a, b)),
       average: posture && { value, days: dailyMeans.length },

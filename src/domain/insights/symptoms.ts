@@ -2,16 +2,21 @@ import { groupBy, mean } from '../lists';
 import { higherIsBetter } from '../records/libraries';
 import type { Diary, SymptomType } from '../records/records';
 import { coversHalf, type Direction, directionOf } from './comparison';
+import { byPosture } from './heartRate';
 import { type Average, averageOf, type Day } from './period';
 
 export interface SymptomFigures {
   type: SymptomType;
-  /** Taken per day first, then across days. */
-  average: number;
+  /** Taken per day first, then across days. Null for heart rate in more than one posture. */
+  average: number | null;
   min: number;
   max: number;
   daysRated: number;
 }
+
+export type ScaleFigures = SymptomFigures & { average: number };
+
+const isScale = (figures: SymptomFigures): figures is ScaleFigures => figures.type.kind === 'scale';
 
 /** Each symptom rated on these days, in the library's order. */
 export function symptomFigures(diary: Diary, days: readonly Day[]): SymptomFigures[] {
@@ -26,22 +31,25 @@ export function symptomFigures(diary: Diary, days: readonly Day[]): SymptomFigur
     const all = ratings.flat();
     const min = all.reduce((a, b) => Math.min(a, b));
     const max = all.reduce((a, b) => Math.max(a, b));
-    return [{ type, average, min, max, daysRated: ratings.length }];
+    const mixesPostures = type.kind === 'bpm' && byPosture(days, type.id).length > 1;
+    return [{ type, average: mixesPostures ? null : average, min, max, daysRated: ratings.length }];
   });
 }
 
 /** The 0–10 scales, furthest from their good end first. */
-export function worstFirst(figures: readonly SymptomFigures[]): SymptomFigures[] {
-  const burden = ({ type, average }: SymptomFigures): number =>
+export function worstFirst(figures: readonly SymptomFigures[]): ScaleFigures[] {
+  const burden = ({ type, average }: ScaleFigures): number =>
     higherIsBetter(type) ? 10 - average : average;
-  return figures.filter(({ type }) => type.kind === 'scale').sort((a, b) => burden(b) - burden(a));
+  return figures.filter(isScale).sort((a, b) => burden(b) - burden(a));
 }
 
 /** For each half of these days, the symptoms that were rated often enough to compare. */
-export function comparableHalves(diary: Diary, days: readonly Day[]): SymptomFigures[][] {
+export function comparableHalves(diary: Diary, days: readonly Day[]): ScaleFigures[][] {
   const middle = Math.floor(days.length / 2);
   return [days.slice(0, middle), days.slice(middle)].map((half) =>
-    symptomFigures(diary, half).filter(({ daysRated }) => coversHalf(daysRated, half.length)),
+    symptomFigures(diary, half)
+      .filter(isScale)
+      .filter(({ daysRated }) => coversHalf(daysRated, half.length)),
   );
 }
 

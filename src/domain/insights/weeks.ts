@@ -1,12 +1,13 @@
 import { groupBy, sum } from '../lists';
+import type { Diary } from '../records/records';
 import { dateIn, type DateRange, dayNumber, weekdayOf, weekKeyOf } from '../time/days';
-import { ROUNDING_MARGIN } from './comparison';
 import { type ActivityTally, topActivities } from './energy';
 import { type Average, averageOf, type Day, type Period } from './period';
 
 export const WEEK_NEEDS_DAYS = 3;
 /** In points of fatigue, between the best week and the worst. */
 const LEAST_GAP = 1;
+const FULL_WEEK_DAYS = 5;
 const ACTIVITIES_NAMED = 3;
 
 /** An ISO week, with its first and last dates within the range. */
@@ -43,32 +44,73 @@ export const isDrawnByWeeks = ({ days }: Period): boolean => days.length > MOST_
 
 export interface RankedWeek extends Week {
   fatigue: Average;
+  used: Average | null;
+  daysTooUnwell: number;
+  /** Fatigue was rated on too few days to stand for a whole week. */
+  isThin: boolean;
   activities: ActivityTally[];
 }
 
-export type WeekComparison =
-  | { state: 'too-few' | 'similar'; weeks: number }
-  | { state: 'ranked'; weeks: number; best: RankedWeek; worst: RankedWeek };
+export interface ComparedWeeks {
+  /** Unless ranked, `best` and `worst` are only the least and the most fatigue. */
+  state: 'ranked' | 'similar' | 'no-best';
+  weeks: number;
+  best: RankedWeek;
+  worst: RankedWeek;
+  /** The week with most days in a crash, if that is more than either of these had. */
+  moreCrashDays: Week | null;
+}
+
+export type WeekComparison = { state: 'too-few'; weeks: number } | ComparedWeeks;
+
+type RatedWeek = Week & { fatigue: Average };
+
+/** As shown, to one decimal, so that the words never disagree with the figures. */
+const tenthsOf = ({ fatigue }: RatedWeek): number => Math.round(fatigue.value * 10);
+
+const areApart = (lower: RatedWeek, higher: RatedWeek): boolean =>
+  tenthsOf(higher) - tenthsOf(lower) >= LEAST_GAP * 10;
+
+const daysTooUnwellIn = ({ days }: Week): number =>
+  days.filter((day) => day.tooUnwell && !day.inCrash).length;
+
+/** Fatigue can be low in a crash because nothing could be done. */
+const canBeBest = (week: Week): boolean => !week.daysInCrash && !daysTooUnwellIn(week);
+
+const described = (diary: Diary, week: RatedWeek): RankedWeek => ({
+  ...week,
+  used: averageOf(week.days, 'used'),
+  daysTooUnwell: daysTooUnwellIn(week),
+  isThin: week.fatigue.days < FULL_WEEK_DAYS,
+  activities: topActivities(
+    diary,
+    week.days.flatMap((day) => day.activities),
+  ).slice(0, ACTIVITIES_NAMED),
+});
 
 export function goodAndBadWeeks(period: Period): WeekComparison {
-  const rated = weeksOf(period)
+  const all = weeksOf(period);
+  const rated = all
     .flatMap((week) => {
       const fatigue = averageOf(week.days, 'fatigue');
       return fatigue && fatigue.days >= WEEK_NEEDS_DAYS ? [{ ...week, fatigue }] : [];
     })
     .sort((a, b) => a.fatigue.value - b.fatigue.value);
-  const best = rated[0];
-  const worst = rated.at(-1);
+  const least = rated[0];
+  const most = rated.at(-1);
   const weeks = rated.length;
-  if (!best || !worst || weeks < 2) return { state: 'too-few', weeks };
-  const gap = worst.fatigue.value - best.fatigue.value;
-  if (gap < LEAST_GAP - ROUNDING_MARGIN) return { state: 'similar', weeks };
-  const ranked = (week: typeof best): RankedWeek => ({
-    ...week,
-    activities: topActivities(
-      period.diary,
-      week.days.flatMap((day) => day.activities),
-    ).slice(0, ACTIVITIES_NAMED),
-  });
-  return { state: 'ranked', weeks, best: ranked(best), worst: ranked(worst) };
+  if (!least || !most || weeks < 2) return { state: 'too-few', weeks };
+
+  const best = rated.find((week) => canBeBest(week) && areApart(week, most));
+  const unranked = areApart(least, most) ? 'no-best' : 'similar';
+  const first = best ?? least;
+  const mostInCrash = all.reduce((a, b) => (b.daysInCrash >= a.daysInCrash ? b : a));
+  const crashDaysShown = Math.max(first.daysInCrash, most.daysInCrash);
+  return {
+    state: best ? 'ranked' : unranked,
+    weeks,
+    best: described(period.diary, first),
+    worst: described(period.diary, most),
+    moreCrashDays: mostInCrash.daysInCrash > crashDaysShown ? mostInCrash : null,
+  };
 }

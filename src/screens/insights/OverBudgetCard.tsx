@@ -1,21 +1,25 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Card } from '../../components/ui/layout';
 import { Hint, Text } from '../../components/ui/Text';
-import { useDiary } from '../../store/useDiary';
+import type { AfterOverBudget } from '../../domain/insights/afterOverBudget';
+import { rangeText } from '../../domain/time/dateText';
 import { overBudgetCaveat, overBudgetFinding, overBudgetMethod } from '../../wording/overBudget';
-import { paragraph } from '../../wording/words';
-import { useOverBudgetFinding } from './useOverBudgetFinding';
+import { oneDecimal, paragraph } from '../../wording/words';
+import { Fold } from './Fold';
 
-const TITLE = 'After days over budget';
-
-export const OverBudgetCard = memo(function OverBudgetCard(): ReactElement {
-  const result = useOverBudgetFinding(useDiary((state) => state.latestDate));
-  if (!result) return <Card title={TITLE}>{null}</Card>;
+export function OverBudgetCard({ result }: { result: AfterOverBudget }): ReactElement {
+  const { state, gap, over, within, range } = result;
   return (
-    <Card title={TITLE}>
-      <Text>{paragraph(overBudgetFinding(result), overBudgetCaveat(result))}</Text>
-      <Hint>{overBudgetMethod(result)}</Hint>
+    <Card title="After days over budget">
+      <Text size="title">
+        {state === 'higher' ? `+${oneDecimal(gap ?? 0)} fatigue` : `${over} over, ${within} within`}
+      </Text>
+      <Hint>{rangeText(range)}</Hint>
+      <Text size="small">{paragraph(overBudgetFinding(result), overBudgetCaveat(result))}</Text>
+      <Fold about="after days over budget">
+        <Hint>{overBudgetMethod(result)}</Hint>
+      </Fold>
     </Card>
   );
-});
+}

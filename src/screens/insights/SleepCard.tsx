@@ -1,30 +1,55 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { Card, Spread } from '../../components/ui/layout';
 import { Hint, Text } from '../../components/ui/Text';
-import type { Average, Period } from '../../domain/insights/period';
-import { REFRESHING, sleepAndNextDay } from '../../domain/insights/sleepAndNextDay';
-import { sleepFinding } from '../../wording/sleepAndNextDay';
+import type { Average } from '../../domain/insights/period';
+import type { SleepAndNextDay } from '../../domain/insights/sleepAndNextDay';
+import { themedStyles } from '../../theme/themedStyles';
+import { space } from '../../theme/tokens';
+import { SLEEP_METHOD, sleepFinding } from '../../wording/sleepAndNextDay';
+import { spoonsBeside } from '../../wording/weeks';
 import { counted, oneDecimal } from '../../wording/words';
+import { Fold } from './Fold';
 
-function After({ kind, fatigue }: { kind: string; fatigue: Average | null }): ReactElement {
+interface AfterProps {
+  kind: string;
+  fatigue: Average | null;
+  used: Average | null;
+}
+
+function After({ kind, fatigue, used }: AfterProps): ReactElement {
+  const styles = useStyles();
+  if (!fatigue) return <Hint>{`No ${kind} nights to show.`}</Hint>;
   return (
-    <Spread>
-      <Text>{`After ${counted(fatigue?.days ?? 0, `${kind} night`)}`}</Text>
-      <Text size="strong">{fatigue ? oneDecimal(fatigue.value) : '–'}</Text>
-    </Spread>
+    <View style={styles.after}>
+      <Spread>
+        <Text>{`After ${counted(fatigue.days, `${kind} night`)}`}</Text>
+        <Text size="strong">{oneDecimal(fatigue.value)}</Text>
+      </Spread>
+      <View style={styles.track}>
+        <View style={[styles.bar, { width: `${fatigue.value * 10}%` }]} />
+      </View>
+      <Hint>{spoonsBeside(used)}</Hint>
+    </View>
   );
 }
 
-export function SleepCard({ period }: { period: Period }): ReactElement {
-  const result = sleepAndNextDay(period);
-  const { afterRefreshing, afterOther } = result;
+export function SleepCard({ sleep }: { sleep: SleepAndNextDay }): ReactElement {
   return (
-    <Card title="Sleep and the next day">
-      <After kind="refreshing" fatigue={afterRefreshing} />
-      <After kind="other" fatigue={afterOther} />
-      <Hint>Average fatigue, out of 10. A refreshing night was rated {REFRESHING} or more.</Hint>
-      <Text>{sleepFinding(result)}</Text>
+    <Card title="Sleep and the next day’s fatigue">
+      <After kind="refreshing" fatigue={sleep.afterRefreshing} used={sleep.usedAfterRefreshing} />
+      <After kind="other" fatigue={sleep.afterOther} used={sleep.usedAfterOther} />
+      <Text size="small">{sleepFinding(sleep)}</Text>
+      <Fold about="sleep and the next day">
+        <Hint>{SLEEP_METHOD}</Hint>
+      </Fold>
     </Card>
   );
 }
+
+const useStyles = themedStyles((palette) => ({
+  after: { gap: space.xs },
+  track: { height: 8, borderRadius: 4, backgroundColor: palette.raised },
+  bar: { height: 8, borderRadius: 4, backgroundColor: palette.accent },
+}));

@@ -1,134 +1,123 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { lineChart } from '../../charts/lineChart';
-import { Chart, useCardCanvas } from '../../components/ui/Chart';
+import type { Series } from '../../charts/lineChart';
+import { crashSeries, SMALL_LINE, smallLine, trendSeries } from '../../charts/trendChart';
+import { Chart } from '../../components/ui/Chart';
+import { Icon } from '../../components/ui/Icon';
 import { Card, Spread } from '../../components/ui/layout';
-import { Hint, Text } from '../../components/ui/Text';
-import { averageOf, type DayMeasure, type Period } from '../../domain/insights/period';
-import { weeksOf } from '../../domain/insights/weeks';
-import { withoutBlanks } from '../../domain/lists';
-import { durationText, shortRange } from '../../domain/time/dateText';
-import { loggedText } from '../../wording/coverage';
-import { OPEN_CRASH } from '../../wording/crashes';
-import { daysText } from '../../wording/units';
-import { counted, oneDecimal } from '../../wording/words';
+import { Tappable } from '../../components/ui/Tappable';
+import { Heading, Hint, Text } from '../../components/ui/Text';
+import { crashFigures } from '../../domain/insights/crashPattern';
+import type { Period } from '../../domain/insights/period';
+import { crashWeeks, ratedSubjects, type Trend, trendsOf } from '../../domain/insights/trends';
+import type { DateRange } from '../../domain/time/days';
+import { open } from '../../routes/routes';
+import { growingWithText, space } from '../../theme/tokens';
+import {
+  CRASHES_PER_WEEK,
+  crashesStartedText,
+  crashWeeksAlternative,
+  earlierCrashesText,
+  subjectName,
+  trendAlternative,
+  trendCaution,
+  trendFigure,
+} from '../../wording/trends';
 
-interface Trend {
-  measure: DayMeasure;
-  title: string;
-  scale: string;
-  needs: string;
+interface LineProps {
+  name: string;
+  caution?: string;
+  figure: string;
+  series: Series;
+  description: string;
+  onPress: () => void;
 }
 
-const TRENDS: Trend[] = [
-  {
-    measure: 'fatigue',
-    title: 'Daily fatigue',
-    scale: '0 to 10. Lower is better.',
-    needs: 'a fatigue rating',
-  },
-  {
-    measure: 'mood',
-    title: 'Daily mood',
-    scale: '0 to 10. Higher is better.',
-    needs: 'a mood rating',
-  },
-  {
-    measure: 'sleepMinutes',
-    title: 'Sleep duration',
-    scale: 'Hours. More is not always better.',
-    needs: 'a logged sleep',
-  },
-  {
-    measure: 'refreshment',
-    title: 'Refreshment after sleep',
-    scale: '0 to 10. Higher is better.',
-    needs: 'a logged sleep',
-  },
-];
-
-function TrendCard({ period, trend }: { period: Period; trend: Trend }): ReactElement {
-  const { days } = period;
-  const { measure, title, scale, needs } = trend;
-  const canvas = useCardCanvas();
-  const average = averageOf(days, measure);
-  if (!average) {
-    return (
-      <Card title={title}>
-        <Hint>{`This needs ${needs} in these ${days.length} days.`}</Hint>
-      </Card>
-    );
-  }
-  const isDuration = measure === 'sleepMinutes';
-  const unit = isDuration ? 60 : 1;
-  const valueText = isDuration ? durationText : oneDecimal;
-  const logged = withoutBlanks(days.map((day) => day[measure]));
-  const values = days.map(({ [measure]: value }) => (value === null ? null : value / unit));
-  const extremes = `from ${valueText(Math.min(...logged))} to ${valueText(Math.max(...logged))}`;
-  const description = [
-    `${title} over ${days.length} days: ${counted(logged.length, 'point')}, ${extremes}.`,
-    `The latest is ${valueText(logged.at(-1) ?? 0)}.`,
-  ].join(' ');
+function Line({ name, caution, figure, series, description, onPress }: LineProps): ReactElement {
+  const spoken = `${[name, caution, figure].filter(Boolean).join(' ')}, open chart`;
   return (
-    <Card title={title}>
-      <Hint>{scale}</Hint>
-      <Chart
-        drawing={lineChart({ dates: days.map((day) => day.date), values, max: 10 }, canvas)}
-        description={description}
-      />
-      <Hint>
-        Average {valueText(average.value)}, on {average.days} of {days.length} days.
-      </Hint>
-    </Card>
-  );
-}
-
-function CrashesPerWeek({ period }: { period: Period }): ReactElement {
-  const canvas = useCardCanvas();
-  const weeks = weeksOf(period);
-  const series = {
-    dates: weeks.map((week) => week.from),
-    values: weeks.map((week) =>
-      week.days.some((day) => day.logged || day.inCrash) ? week.crashesStarted : null,
-    ),
-    bars: weeks.map((week) => week.daysInCrash),
-    max: 7,
-  };
-  const withCrash = weeks.filter((week) => week.daysInCrash);
-  const share = `${withCrash.length} of ${counted(weeks.length, 'week')}`;
-  const footnote = withoutBlanks([
-    'Weeks run from Monday, so the first and last may be short.',
-    `The diary was ${loggedText(period)}.`,
-    period.crashes.some((crash) => !crash.end) && OPEN_CRASH,
-  ]).join(' ');
-  return (
-    <Card title="Crashes per week">
-      <Hint>Dots are crashes that started, and bars are days in a crash. Lower is better.</Hint>
-      <Chart
-        drawing={lineChart(series, canvas)}
-        description={`Crashes per week: ${share} had days in a crash.`}
-      />
-      {withCrash.map((week) => (
-        <Spread key={week.key}>
-          <Text size="small">{shortRange(week)}</Text>
-          <Text size="small">
-            {week.crashesStarted} started · {week.daysInCrash} of {daysText(week.days.length)} in a
-            crash
+    <Tappable aria-label={spoken} onPress={onPress}>
+      <View style={styles.line}>
+        <View style={styles.name}>
+          <Text>{name}</Text>
+          {caution ? (
+            <Text size="caption" tone="muted">
+              {caution}
+            </Text>
+          ) : null}
+        </View>
+        <View style={styles.figures}>
+          <View style={styles.drawing}>
+            <Chart drawing={smallLine(series)} description={description} />
+          </View>
+          <Text size="strong" style={styles.figure}>
+            {figure}
           </Text>
-        </Spread>
-      ))}
-      <Hint>{footnote}</Hint>
+          <Icon name="chevron-right" size={18} />
+        </View>
+      </View>
+    </Tappable>
+  );
+}
+
+function TrendLine({ trend, range }: { trend: Trend; range: DateRange }): ReactElement {
+  const { subject } = trend;
+  const of = subject.kind === 'symptom' ? { symptomId: subject.type.id } : 'sleep';
+  return (
+    <Line
+      name={subjectName(subject)}
+      caution={trendCaution(trend)}
+      figure={trendFigure(trend)}
+      series={trendSeries(trend)}
+      description={trendAlternative(trend)}
+      onPress={() => open('Trend', { range, of })}
+    />
+  );
+}
+
+/** A line for every symptom that was rated, for sleep and for crashes. Each opens its chart. */
+export function TrendCards({ period }: { period: Period }): ReactElement {
+  const { range } = period;
+  const trends = trendsOf(period, [
+    ...ratedSubjects(period),
+    { kind: 'sleepMinutes' },
+    { kind: 'refreshment' },
+  ]);
+  const weeks = crashWeeks(period);
+  return (
+    <Card>
+      <Spread>
+        <Heading>Symptoms and sleep</Heading>
+        {trends.length > 0 && <Hint>Average</Hint>}
+      </Spread>
+      <View>
+        {trends.map((trend) => (
+          <TrendLine key={JSON.stringify(trend.subject)} trend={trend} range={range} />
+        ))}
+        <Line
+          name={CRASHES_PER_WEEK}
+          caution={earlierCrashesText(crashFigures(period))}
+          figure={crashesStartedText(weeks)}
+          series={crashSeries(weeks)}
+          description={crashWeeksAlternative(weeks)}
+          onPress={() => open('Trend', { range, of: 'crashes' })}
+        />
+      </View>
     </Card>
   );
 }
 
-export function TrendCards({ period }: { period: Period }): ReactElement {
-  return (
-    <>
-      {TRENDS.map((trend) => (
-        <TrendCard key={trend.measure} period={period} trend={trend} />
-      ))}
-      <CrashesPerWeek period={period} />
-    </>
-  );
-}
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    paddingVertical: space.xs,
+  },
+  name: { flexGrow: 100, flexBasis: growingWithText(104), maxWidth: '100%' },
+  figures: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, maxWidth: '100%' },
+  drawing: { width: SMALL_LINE.width, flexShrink: 1 },
+  figure: { flexGrow: 1, minWidth: growingWithText(72), textAlign: 'right', marginRight: space.xs },
+});

@@ -1,61 +1,61 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Card } from '../../components/ui/layout';
+import { Card, Wrap } from '../../components/ui/layout';
 import { Hint, Text } from '../../components/ui/Text';
-import type { Period } from '../../domain/insights/period';
-import { goodAndBadWeeks, type RankedWeek, WEEK_NEEDS_DAYS } from '../../domain/insights/weeks';
-import { shortRange } from '../../domain/time/dateText';
-import { daysText, outOfTen } from '../../wording/units';
-import { counted } from '../../wording/words';
+import type { ComparedWeeks, RankedWeek } from '../../domain/insights/weeks';
+import { growingWithText, space } from '../../theme/tokens';
+import { datesText } from '../../wording/trends';
+import {
+  spoonsBeside,
+  weekCautions,
+  weeksMethod,
+  weeksNote,
+  weekTitles,
+} from '../../wording/weeks';
+import { oneDecimal } from '../../wording/words';
+import { Fold } from './Fold';
 
-interface WeekFactsProps {
-  title: string;
-  /** Introduces the week's activities. */
-  lead: string;
-  week: RankedWeek;
-}
-
-function WeekFacts({ title, lead, week }: WeekFactsProps): ReactElement {
-  const activities = week.activities.map(({ name, times }) => `${name} ×${times}`).join(', ');
-  const crash = week.daysInCrash
-    ? ` In a crash on ${week.daysInCrash} of ${daysText(week.days.length)}.`
-    : '';
+function WeekFacts({ title, week }: { title: string; week: RankedWeek }): ReactElement {
   return (
-    <View>
-      <Text size="strong">{`${title}: ${shortRange(week)}`}</Text>
-      <Text>
-        Fatigue {outOfTen(week.fatigue)}, rated on {daysText(week.fatigue.days)}.{crash}
+    <View style={styles.week}>
+      <Text size="small">{title}</Text>
+      <Hint>{datesText(week)}</Hint>
+      <Text size="small">
+        <Text size="title">{oneDecimal(week.fatigue.value)}</Text> fatigue
       </Text>
-      <Text>{activities ? `${lead}: ${activities}.` : 'No activities were logged.'}</Text>
+      <Text size="small">{spoonsBeside(week.used)}</Text>
+      {weekCautions(week).map((caution) => (
+        <Text key={caution} size="small" tone="warm">
+          {caution}
+        </Text>
+      ))}
+      {week.activities.length > 0 && (
+        <Hint style={styles.activities}>{week.activities.map(({ name }) => name).join(', ')}</Hint>
+      )}
     </View>
   );
 }
 
-export function WeeksCard({ period }: { period: Period }): ReactElement {
-  const result = goodAndBadWeeks(period);
+export function WeeksCard({ weeks }: { weeks: ComparedWeeks }): ReactElement {
+  const [bestTitle, worstTitle] = weekTitles(weeks);
+  const note = weeksNote(weeks);
   return (
     <Card title="Good and bad weeks">
-      {result.state === 'ranked' ? (
-        <>
-          <WeekFacts title="Best week" lead="What there was room for" week={result.best} />
-          <WeekFacts title="Worst week" lead="Logged most often" week={result.worst} />
-          <Text>
-            People do more when they feel better. These lists do not show what made a week better or
-            worse.
-          </Text>
-        </>
-      ) : (
-        <Text>
-          {result.state === 'similar'
-            ? 'These weeks were similar: their average fatigue was less than a point apart.'
-            : 'Too few weeks to compare. This needs two.'}
-        </Text>
-      )}
-      <Hint>
-        This range has {counted(result.weeks, 'week')} with fatigue rated on {WEEK_NEEDS_DAYS} days
-        or more.
-      </Hint>
+      <Wrap style={styles.both}>
+        <WeekFacts title={bestTitle} week={weeks.best} />
+        <WeekFacts title={worstTitle} week={weeks.worst} />
+      </Wrap>
+      {note ? <Text size="small">{note}</Text> : null}
+      <Fold about="good and bad weeks">
+        <Hint>{weeksMethod(weeks)}</Hint>
+      </Fold>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  both: { gap: space.lg },
+  week: { flexGrow: 1, flexBasis: growingWithText(116), maxWidth: '100%' },
+  activities: { marginTop: space.xs },
+});
