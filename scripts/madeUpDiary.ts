@@ -19,6 +19,7 @@ import {
   stampAt,
   weekdayOf,
 } from '../src/domain/time/days';
+import { normalFrom, rating, seededRandom } from './chance';
 
 export interface Recipe {
   seed: number;
@@ -55,16 +56,6 @@ const MEDICATIONS: [string, string, string[]][] = [
   ['Melatonin', '2 mg', ['22:00']],
 ];
 
-function seededRandom(seed: number): () => number {
-  let state = seed;
-  return () => {
-    state = (state + 0x6d2b79f5) | 0;
-    let mixed = Math.imul(state ^ (state >>> 15), 1 | state);
-    mixed = (mixed + Math.imul(mixed ^ (mixed >>> 7), 61 | mixed)) ^ mixed;
-    return ((mixed ^ (mixed >>> 14)) >>> 0) / 2 ** 32;
-  };
-}
-
 export function madeUpDiary({
   seed,
   days,
@@ -76,9 +67,7 @@ export function madeUpDiary({
   bare,
 }: Recipe): Diary {
   const random = seededRandom(seed);
-  const normal = (): number =>
-    Math.sqrt(-2 * Math.log(1 - random())) * Math.cos(2 * Math.PI * random());
-  const rating = (value: number): number => Math.max(0, Math.min(10, Math.round(value)));
+  const normal = (): number => normalFrom(random);
   const settings = { ...FIRST_RUN_SETTINGS, defaultBudget: busy ? 20 : 10, onboarded: true };
   const diary = blankDiary(settings);
   Object.assign(diary, missingBuiltIns(diary));

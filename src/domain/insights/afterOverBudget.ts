@@ -11,8 +11,9 @@ export const NEEDS = { span: 60, days: 26, eachSide: 5 };
 export const MOST_DAYS = 365;
 const DAYS_AFTER = 3;
 const DAYS_BEFORE = 7;
-/** Standard errors. A gap that rests on few days of one kind has to be stronger. */
-const STRENGTH_NEEDED = { always: 2.4, sharedByFewest: 6 };
+/** In standard errors. A young diary needs more, since each new day can still swing its answer. */
+const STRENGTH_NEEDED = { young: 2.9, settled: 2.45 };
+const SETTLED_SPAN = 120;
 
 const SPOON_SOURCES = ['activityEntries', 'dayBudgets', 'dayNotes'] as const;
 /** The monthly records that must be loaded for `overBudgetRange`. */
@@ -55,6 +56,7 @@ const WEEKDAY_MARKS = EVERY_WEEKDAY.map((weekday) =>
 function comparableDays(days: readonly Day[]): Observation[] {
   const fatigueIn = windowMeans(days.map((day) => day.fatigue));
   const wentOver = days.map(isOverBudget);
+  const firstWeekday = days[0] ? weekdayOf(days[0].date) : 0;
   const observations: Observation[] = [];
   days.slice(0, -DAYS_AFTER).forEach((day, index) => {
     const after = fatigueIn(index + 1, index + DAYS_AFTER);
@@ -65,7 +67,7 @@ function comparableDays(days: readonly Day[]): Observation[] {
       day.budget,
       Number(wentOver[index - 1] ?? false),
       Number(wentOver[index - 2] ?? false),
-      ...(WEEKDAY_MARKS[weekdayOf(day.date) - 1] ?? []),
+      ...(WEEKDAY_MARKS[(firstWeekday - 1 + index) % WEEKDAY_MARKS.length] ?? []),
     ];
     observations.push({ isFlagged: isOverBudget(day), outcome: after, controls });
   });
@@ -88,7 +90,7 @@ export function compareOverBudget(days: readonly Day[]): OverBudgetComparison {
   const adjusted = adjustedGap(observations);
   if (!adjusted) return { state: 'unclear', ...counts, gap: null };
   const { gap, strength } = adjusted;
-  const needed = STRENGTH_NEEDED.always + STRENGTH_NEEDED.sharedByFewest / Math.min(over, within);
+  const needed = counts.span < SETTLED_SPAN ? STRENGTH_NEEDED.young : STRENGTH_NEEDED.settled;
   const isFound = gap >= LEAST_DIFFERENCE - ROUNDING_MARGIN && strength >= needed;
   return { state: isFound ? 'higher' : 'unclear', ...counts, gap };
 }

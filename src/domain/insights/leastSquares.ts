@@ -1,7 +1,7 @@
 // Just enough linear algebra to allow for what other columns of figures explain.
 import { ROUNDING_MARGIN } from './comparison';
 
-type Column = readonly number[];
+type Column = Float64Array;
 
 /** The dot product, with `b` read from `lag` places further on. */
 function dot(a: Column, b: Column, lag = 0): number {
@@ -18,8 +18,8 @@ interface Axis {
 }
 
 /** What is left of a column after removing what the axes explain. Null if nothing is. */
-function remainder(column: Column, axes: readonly Axis[]): Axis | null {
-  const rest = [...column];
+function remainder(column: readonly number[], axes: readonly Axis[]): Axis | null {
+  const rest = new Float64Array(column);
   const { length } = rest;
   for (const { values, squares } of axes) {
     const weight = dot(rest, values) / squares;
@@ -38,7 +38,7 @@ export interface Observation {
 }
 
 function axesOf(observations: readonly Observation[]): Axis[] {
-  const constant = observations.map(() => 1);
+  const constant = new Float64Array(observations.length).fill(1);
   const axes: Axis[] = [{ values: constant, squares: constant.length }];
   observations[0]?.controls.forEach((_, index) => {
     const column = observations.map(({ controls }) => controls[index] ?? 0);

@@ -1,4 +1,5 @@
 // Was fatigue different after refreshing nights? docs/findings.md gives the method.
+import { mean, withoutBlanks } from '../lists';
 import { weekdayOf } from '../time/days';
 import { LEAST_DIFFERENCE, ROUNDING_MARGIN } from './comparison';
 import { adjustedGap, type Observation } from './leastSquares';
@@ -9,8 +10,9 @@ export const REFRESHING = 6;
 export const NIGHTS_NEEDED = 5;
 const DAYS_AROUND = 4;
 const SATURDAY = 6;
-/** Standard errors. */
-const STRENGTH_NEEDED = 2.8;
+/** In standard errors. Few nights, or worse fatigue after better sleep, are more often chance. */
+const STRENGTH_NEEDED = { usual: 2.6, doubtful: 3.1 };
+const MANY_NIGHTS = 40;
 
 export interface SleepAndNextDay {
   /** Fatigue on the wake date. Its `days` is the number of nights. */
@@ -23,33 +25,29 @@ export interface SleepAndNextDay {
   conclusion: 'lower' | 'higher' | 'unclear' | 'too-few-days';
 }
 
-const wasRefreshing = ({ refreshment }: Day): boolean | null =>
-  refreshment === null ? null : refreshment >= REFRESHING;
+/** 1 after a refreshing night, 0 after any other, and null with no night logged. */
+const refreshingMark = ({ refreshment }: Day): number | null =>
+  refreshment === null ? null : Number(refreshment >= REFRESHING);
 
 /** Sleep and fatigue both worsen in a bad spell, so each night is set against those around it. */
 function comparableNights(days: readonly Day[]): Observation[] {
   const fatigueIn = windowMeans(days.map((day) => day.fatigue));
-  const refreshmentIn = windowMeans(days.map((day) => day.refreshment));
   const usualFatigue = fatigueIn(0, days.length) ?? 0;
-  const usualRefreshment = refreshmentIn(0, days.length) ?? 0;
-  return days.flatMap((day, index) => {
-    const isFlagged = wasRefreshing(day);
-    if (isFlagged === null || day.fatigue === null) return [];
-    const fatigueBefore = fatigueIn(index - DAYS_AROUND, index - 1);
+  const marks = days.map(refreshingMark);
+  const usualMark = mean(withoutBlanks(marks)) ?? 0;
+  return days.flatMap(({ date, fatigue }, index) => {
+    if (marks[index] === null || fatigue === null) return [];
     const fatigueAfter = fatigueIn(index + 1, index + DAYS_AROUND);
-    const refreshmentBefore = refreshmentIn(index - DAYS_AROUND, index - 1);
-    const refreshmentAfter = refreshmentIn(index + 1, index + DAYS_AROUND);
-    const before = fatigueBefore ?? fatigueAfter ?? usualFatigue;
+    const before = fatigueIn(index - DAYS_AROUND, index - 1) ?? fatigueAfter ?? usualFatigue;
     const after = fatigueAfter ?? before;
     const controls = [
       days[index - 1]?.fatigue ?? before,
       days[index + 1]?.fatigue ?? after,
       before + after,
-      (refreshmentBefore ?? refreshmentAfter ?? usualRefreshment) +
-        (refreshmentAfter ?? refreshmentBefore ?? usualRefreshment),
-      Number(weekdayOf(day.date) >= SATURDAY),
+      (marks[index - 1] ?? usualMark) + (marks[index + 1] ?? usualMark),
+      Number(weekdayOf(date) >= SATURDAY),
     ];
-    return [{ isFlagged, outcome: day.fatigue, controls }];
+    return [{ isFlagged: marks[index] === 1, outcome: fatigue, controls }];
   });
 }
 
@@ -64,14 +62,16 @@ function conclusionFrom(
   const shownGap = afterRefreshing.value - afterOther.value;
   if (Math.abs(shownGap) < LEAST_DIFFERENCE - ROUNDING_MARGIN) return 'unclear';
   const strength = adjustedGap(comparableNights(days))?.strength ?? 0;
-  if (strength * Math.sign(shownGap) < STRENGTH_NEEDED) return 'unclear';
+  const isDoubtful = shownGap > 0 || afterRefreshing.days + afterOther.days < MANY_NIGHTS;
+  const needed = isDoubtful ? STRENGTH_NEEDED.doubtful : STRENGTH_NEEDED.usual;
+  if (strength * Math.sign(shownGap) < needed) return 'unclear';
   return shownGap < 0 ? 'lower' : 'higher';
 }
 
 export function sleepAndNextDay({ days }: Pick<Period, 'days'>): SleepAndNextDay {
   const rated = days.filter((day) => day.fatigue !== null);
-  const refreshing = rated.filter((day) => wasRefreshing(day) === true);
-  const other = rated.filter((day) => wasRefreshing(day) === false);
+  const refreshing = rated.filter((day) => refreshingMark(day) === 1);
+  const other = rated.filter((day) => refreshingMark(day) === 0);
   const afterRefreshing = averageOf(refreshing, 'fatigue');
   const afterOther = averageOf(other, 'fatigue');
   return {
