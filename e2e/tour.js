@@ -105,15 +105,21 @@ export async function tour(app, page, look) {
   await app.tap('It has ended', 'switch');
   await app.save('Crashes');
   await visit('crash', 'Wed 6 Jan 2027');
-  await app.tap('Back');
+  await visit('second crash', 'Back', 'Log a crash', ['2', 'radio'], 'Save');
+  await app.tap('Join into one crash');
+  await app.isOn('Crashes');
   await app.go('Today');
   await look('Today, in a crash');
+  await visit('how I am', 'How I am', ['No need to reply', 'checkbox']);
+  await visit('my own words', 'My own words');
+  await app.tap('Cancel');
+  await app.tap('Back');
 
   await go('Sleep');
   await visit('sleep form', 'Log sleep');
   await visit('date calendar', 'Pick, Wake date');
-  await app.tap('Cancel');
-  await app.tap('Back');
+  await visit('sleepless night', 'Cancel', ['No sleep', 'radio']);
+  await app.save('Sleep');
   await go('Medications');
   await visit('medication form', 'Ivabradine');
   await visit('dose history', 'Back', 'History');

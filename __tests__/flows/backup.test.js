@@ -51,6 +51,7 @@ const EVERYTHING = {
     backupPreparedAt: at,
     clockDoubt: { noticedAt: 1, lastDate: date, defaultBudget: 9, pastDefaultBudgets: [] },
     report,
+    howIAm: { facts: ['fatigue'], phrases: ['Tea'], ownPhrases: ['Tea', 'Toast'] },
   },
   pastDefaultBudgets: { until: date, budget: 9 },
   dayBudgets: { date, budget: 3 },

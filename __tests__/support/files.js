@@ -13,6 +13,9 @@ export const device = {
       pickedFolder: null,
       printError: null,
       shareError: null,
+      sharedTexts: [],
+      /** `shared`, `dismissed`, or `abandoned` inside the chosen app. */
+      shareOutcome: 'shared',
       bytesRead: 0,
       /** The most bytes that one call has read or written. */
       largestTransfer: 0,
@@ -228,6 +231,18 @@ export const sharing = {
   async shareAsync(uri, options) {
     if (device.shareError) throw device.shareError;
     device.shared.push({ uri, content: contentOf(uri).toString(), ...options });
+  },
+};
+
+/** React Native's Share. Android always says it was shared, and iOS may never answer. */
+export const textSharing = {
+  async share({ message }) {
+    if (typeof message !== 'string') throw new Error('At least one of URL or message is required');
+    if (device.shareError) throw device.shareError;
+    device.sharedTexts.push(message);
+    const outcome = require('react-native').Platform.OS === 'ios' ? device.shareOutcome : 'shared';
+    if (outcome === 'abandoned') return new Promise(() => undefined);
+    return { action: `${outcome}Action`, activityType: null };
   },
 };
 

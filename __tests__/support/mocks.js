@@ -7,6 +7,10 @@ jest.mock('expo-notifications', () => require('./notifications').library);
 jest.mock('expo-file-system', () => require('./files').fileSystem);
 jest.mock('expo-print', () => require('./files').print);
 jest.mock('expo-sharing', () => require('./files').sharing);
+jest.mock('react-native/Libraries/Share/Share', () => ({
+  __esModule: true,
+  default: require('./files').textSharing,
+}));
 jest.mock('expo-document-picker', () => require('./files').picker);
 jest.mock('expo-localization', () => ({
   getCalendars: () => [

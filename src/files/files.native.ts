@@ -1,7 +1,7 @@
 import { File } from 'expo-file-system';
 import { type FilePrintOptions, printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
+import { Platform, Share } from 'react-native';
 
 import { pickBackup, startBackup } from './backupFile';
 import { cacheFile, OUTBOX, sweepCache } from './cache';
@@ -36,6 +36,11 @@ export const files: Files = {
     } catch (error) {
       if (!hasCode(error, 'ERR_PRINT_INCOMPLETE')) throw error;
     }
+  },
+
+  async shareText(message) {
+    await Share.share({ message });
+    return 'offered';
   },
 
   startBackup,

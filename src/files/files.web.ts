@@ -40,6 +40,20 @@ export const files: Files = {
   sharePdf: print,
   print,
 
+  async shareText(text) {
+    if (!navigator.share) {
+      await navigator.clipboard.writeText(text);
+      return 'copied';
+    }
+    try {
+      await navigator.share({ text });
+    } catch (error) {
+      const isCancelled = error instanceof DOMException && error.name === 'AbortError';
+      if (!isCancelled) throw error;
+    }
+    return 'offered';
+  },
+
   offersFolder: false,
 
   startBackup(fileName) {

@@ -25,6 +25,11 @@ export interface Files {
   printerSetsMargins: boolean;
   sharePdf(html: string, paper: Paper, fileName: string): Promise<void>;
   print(html: string, paper: Paper): Promise<void>;
+  /**
+   * Cancelling is no error. On iOS it may never settle, if the user backs out of the chosen app.
+   * A browser with no share sheet copies the text.
+   */
+  shareText(text: string): Promise<'offered' | 'copied'>;
   /** Set where the share sheet may offer nowhere on the phone itself. */
   offersFolder: boolean;
   startBackup(fileName: string): OutgoingBackup;

@@ -8,6 +8,7 @@ import { BreathingScreen } from '../screens/breathe/BreathingScreen';
 import { CrashDetailScreen } from '../screens/crashes/CrashDetailScreen';
 import { CrashForm } from '../screens/crashes/CrashForm';
 import { GoalForm } from '../screens/goals/GoalForm';
+import { HowIAmScreen } from '../screens/howIAm/HowIAmScreen';
 import { ForFamilyScreen } from '../screens/insights/ForFamilyScreen';
 import { TrendScreen } from '../screens/insights/TrendScreen';
 import { JournalEditor } from '../screens/journal/JournalEditor';
@@ -53,6 +54,7 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="ActivityPicker" getComponent={() => ActivityPickerScreen} />
         <Stack.Screen name="PlanForm" getComponent={() => PlanForm} />
         <Stack.Screen name="Favourites" getComponent={() => FavouritesScreen} />
+        <Stack.Screen name="HowIAm" getComponent={() => HowIAmScreen} />
         <Stack.Screen name="ActivityEntryForm" getComponent={() => ActivityEntryForm} />
         <Stack.Screen name="SymptomEntryForm" getComponent={() => SymptomEntryForm} />
         <Stack.Screen name="ActivityTypeForm" getComponent={() => ActivityTypeForm} />

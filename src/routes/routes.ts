@@ -45,11 +45,13 @@ export type PushedRoutes = {
   ActivityPicker: { date?: DateKey };
   PlanForm: { plan: DayPlan };
   Favourites: object;
+  HowIAm: object;
   ActivityEntryForm: { entry: ActivityEntry };
   SymptomEntryForm: { entry: SymptomEntry };
   ActivityTypeForm: { type?: ActivityType; name?: string };
   SymptomTypeForm: { type?: SymptomType };
-  CrashForm: { crash?: Crash };
+  /** With a date, a new crash starts on that past day. */
+  CrashForm: { crash?: Crash; date?: DateKey };
   CrashDetail: { id: string };
   SleepForm: {
     sleep?: SleepEntry;

@@ -1,8 +1,16 @@
 // Symptoms, crashes, sleep and the journal.
 import { timeText } from '../device/clockFormat';
 import { requireCrashInOrder } from '../domain/records/crashes';
+import {
+  clashesOnSaving,
+  endingEdits,
+  followingEdits,
+  joiningEdits,
+  type OverlapAnswer,
+  overlapping,
+} from '../domain/records/crashOverlaps';
 import { put, remove } from '../domain/records/edits';
-import { requireRating } from '../domain/records/libraries';
+import { nameFinder, requireRating } from '../domain/records/libraries';
 import { type DayRating, placeRating } from '../domain/records/ratings';
 import type {
   Crash,
@@ -13,7 +21,7 @@ import type {
   SymptomType,
 } from '../domain/records/records';
 import { requireNoOverlap, requireSleepInOrder } from '../domain/records/sleep';
-import { dateIn, rangeAround, stampAt } from '../domain/time/days';
+import { dateIn, rangeAround } from '../domain/time/days';
 import { documentsFor } from '../storage/documents';
 import { change, changeToLatest, save, storage, type Undo, withDiary } from './diaryStore';
 
@@ -49,14 +57,26 @@ export const rateSymptom = (
 export const deleteSymptom = (entry: SymptomEntry): Promise<Undo> =>
   save(remove('symptomEntries', entry));
 
-export const saveCrash = (crash: Crash): Promise<Undo> =>
-  change(() => {
-    requireCrashInOrder(crash);
-    return [put('crashes', crash)];
-  });
+/** Null calls the save off. */
+export type AskAboutOverlap = (crash: Crash, others: Crash[]) => Promise<OverlapAnswer | null>;
 
-export const endCrash = (crash: Crash): Promise<Undo> =>
-  saveCrash({ ...crash, end: stampAt(Date.now()) });
+export const joinCrashes = (crash: Crash): Promise<Undo> =>
+  change(({ crashes, activityTypes }) =>
+    joiningEdits(crash, overlapping(crash, crashes), nameFinder(activityTypes)),
+  );
+
+export async function saveCrash(crash: Crash, ask: AskAboutOverlap): Promise<Undo | null> {
+  requireCrashInOrder(crash);
+  const others = await withDiary(async ({ crashes }) => clashesOnSaving(crash, crashes));
+  if (!others.length) return save(put('crashes', crash));
+  const answer = await ask(crash, others);
+  if (!answer) return null;
+  if (answer === 'join') return joinCrashes(crash);
+  return change(({ crashes }) => followingEdits(crash, overlapping(crash, crashes)));
+}
+
+export const endOpenCrashes = (): Promise<Undo> =>
+  change(({ crashes }, { now }) => endingEdits(crashes, now));
 
 export const deleteCrash = (crash: Crash): Promise<Undo> => save(remove('crashes', crash));
 

@@ -28,6 +28,8 @@ const face = (size: number, lineHeight: number, fontWeight: Face['fontWeight']):
 
 export const typeScale = {
   figure: face(34, 42, '500'),
+  largeStrong: face(28, 36, '500'),
+  large: face(24, 32, '400'),
   headline: face(22, 30, '500'),
   title: face(20, 28, '500'),
   strong: face(16, 22, '500'),

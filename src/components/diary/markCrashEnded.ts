@@ -1,6 +1,10 @@
-import type { Crash } from '../../domain/records/records';
-import { endCrash } from '../../store/entries';
+import { openCrashes } from '../../domain/records/crashOverlaps';
+import { endOpenCrashes } from '../../store/entries';
 import { attempt } from '../../store/toast';
+import { useDiary } from '../../store/useDiary';
 
-export const markCrashEnded = (crash: Crash): Promise<boolean> =>
-  attempt(endCrash(crash), 'Crash marked ended');
+export function markCrashEnded(): Promise<boolean> {
+  const count = openCrashes(useDiary.getState().diary.crashes).length;
+  const done = count > 1 ? `${count} ongoing crashes marked ended` : 'Crash marked ended';
+  return attempt(endOpenCrashes(), done);
+}

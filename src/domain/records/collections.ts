@@ -46,7 +46,10 @@ const FACTS: { [C in Collection]: CollectionFacts<Records[C]> } = {
     dateOf: undated,
     storedAs: 'whole',
     canBeAhead: false,
-    isContent: ({ report }) => Boolean(report.whatHelps || report.duringCrash || report.toDiscuss),
+    isContent: ({ report, howIAm }) =>
+      Boolean(
+        report.whatHelps || report.duringCrash || report.toDiscuss || howIAm?.ownPhrases.length,
+      ),
     feedsFigures: true,
     requiredInBackup: true,
     stampFields: ['disclaimerAcceptedAt', 'backupPreparedAt'],

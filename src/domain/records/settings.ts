@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import { clock, date, flag, listOf, oneOf, stamp, text, whole } from './fields';
+import { clock, date, filledText, flag, listOf, oneOf, stamp, text, whole } from './fields';
 
 export const BUDGET = { min: 1, max: 50, default: 12 };
 export const THEME_NAMES = ['dusk', 'night', 'mist'] as const;
@@ -26,6 +26,18 @@ const reportChoicesSchema = z.object({
   toDiscuss: passage,
 });
 
+export const HOW_I_AM_FACTS = ['crash', 'spoons', 'fatigue'] as const;
+export const OWN_PHRASES = { most: 12, length: 200 };
+
+export const phrase = filledText(OWN_PHRASES.length, 'Write a few words.');
+
+export const howIAmSchema = z.object({
+  facts: z._default(listOf(oneOf(HOW_I_AM_FACTS), 3), () => [...HOW_I_AM_FACTS]),
+  /** Those on the card, ready-made or the user's own, in the order that they were picked. */
+  phrases: z._default(listOf(phrase, 50), () => []),
+  ownPhrases: z._default(listOf(phrase, OWN_PHRASES.most), () => []),
+});
+
 export const settingsSchema = z.object(
   {
     defaultBudget: budget,
@@ -43,12 +55,15 @@ export const settingsSchema = z.object(
     snoozeMinutes: z._default(oneOf(SNOOZE_MINUTES), 10),
     backupPreparedAt: z.optional(stamp),
     report: z.prefault(reportChoicesSchema, {}),
+    howIAm: z.optional(howIAmSchema),
   },
   'Use an object.',
 );
 
 export type Settings = z.infer<typeof settingsSchema>;
 export type ReportChoices = Settings['report'];
+export type HowIAmChoices = z.infer<typeof howIAmSchema>;
+export type HowIAmFact = (typeof HOW_I_AM_FACTS)[number];
 export type ThemeName = Settings['theme'];
 
 export const FIRST_RUN_SETTINGS: Settings = settingsSchema.parse({

@@ -8,13 +8,17 @@ import { Button } from '../../components/ui/Button';
 import { ButtonRow, Card } from '../../components/ui/layout';
 import { Hint, Text } from '../../components/ui/Text';
 import { stampText } from '../../device/clockFormat';
+import { aroundCrash } from '../../domain/insights/aroundCrash';
 import { triggerOf } from '../../domain/records/crashes';
+import { overlapping } from '../../domain/records/crashOverlaps';
 import { nameFinder } from '../../domain/records/libraries';
 import { open, type ScreenProps } from '../../routes/routes';
-import { deleteCrash } from '../../store/entries';
+import { deleteCrash, joinCrashes } from '../../store/entries';
 import { attempt } from '../../store/toast';
 import { useDiary } from '../../store/useDiary';
-import { crashLengthText } from './crashText';
+import { NO_CAUSE } from '../../wording/aroundCrash';
+import { crashLengthText, JOINING_KEEPS, overlapText } from './crashText';
+import { CrashPicture, DayRows } from './DaysAround';
 
 export function CrashDetailScreen({ route }: ScreenProps<'CrashDetail'>): ReactElement {
   const goBack = useGoBack();
@@ -23,6 +27,8 @@ export function CrashDetailScreen({ route }: ScreenProps<'CrashDetail'>): ReactE
   const crash = diary.crashes.find(({ id }) => id === route.params.id);
   if (!crash) return <Screen title="Crash">{null}</Screen>;
 
+  const around = aroundCrash(crash, today);
+  const others = overlapping(crash, diary.crashes);
   const facts = Object.entries({
     Started: stampText(crash.start),
     Ended: crash.end && stampText(crash.end),
@@ -38,6 +44,7 @@ export function CrashDetailScreen({ route }: ScreenProps<'CrashDetail'>): ReactE
   return (
     <Screen title="Crash">
       <Card title={crashLengthText(crash, today)}>
+        <CrashPicture {...around} />
         {facts.map(([label, value]) => (
           <View key={label}>
             <Hint>{label}</Hint>
@@ -46,11 +53,22 @@ export function CrashDetailScreen({ route }: ScreenProps<'CrashDetail'>): ReactE
         ))}
       </Card>
       <ButtonRow>
-        {!crash.end && (
-          <Button look="main" label="Mark ended" onPress={() => markCrashEnded(crash)} />
-        )}
+        {!crash.end && <Button look="main" label="Mark ended" onPress={markCrashEnded} />}
         <Button label="Edit" onPress={() => open('CrashForm', { crash })} />
       </ButtonRow>
+      {others.length > 0 && (
+        <Card>
+          <Text>{overlapText(others)}</Text>
+          <Hint>{JOINING_KEEPS}</Hint>
+          <Button
+            label="Join into one crash"
+            onPress={() => attempt(joinCrashes(crash), 'Crashes joined')}
+          />
+        </Card>
+      )}
+      <DayRows title="The three days before" range={around.before} withActivities />
+      <Hint>{NO_CAUSE}</Hint>
+      {around.after && <DayRows title="The days after" range={around.after} />}
       <Button look="link" icon="trash-2" label="Delete crash" onPress={onDelete} />
     </Screen>
   );

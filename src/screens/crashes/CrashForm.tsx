@@ -16,16 +16,37 @@ import { SEVERITY_ENDS, triggerOf } from '../../domain/records/crashes';
 import { freshId } from '../../domain/records/edits';
 import { nameFinder } from '../../domain/records/libraries';
 import type { ActivityType } from '../../domain/records/records';
-import { dateIn, type Stamp } from '../../domain/time/days';
-import type { Dated } from '../../domain/time/moments';
+import {
+  dateIn,
+  type DateKey,
+  momentOf,
+  shiftDate,
+  type Stamp,
+  stampAt,
+  stampForDay,
+} from '../../domain/time/days';
+import type { Dated, TypedMoment } from '../../domain/time/moments';
 import { optionalText } from '../../domain/time/typed';
 import { useForm } from '../../hooks/useForm';
 import type { ScreenProps } from '../../routes/routes';
 import { saveCrash } from '../../store/entries';
-import { useDiary } from '../../store/useDiary';
+import { rightNow, useDiary } from '../../store/useDiary';
+import { askAboutOverlap } from './askAboutOverlap';
 
 const dated = (stamp: Stamp | undefined): Dated | undefined =>
   stamp ? { date: dateIn(stamp), stamp } : undefined;
+
+/** One from before yesterday starts as ended, or it would cover every day since. */
+function timesStartingOn(date: DateKey): {
+  start: TypedMoment;
+  hasEnded?: true;
+  end?: TypedMoment;
+} {
+  const start = typedMoment({ date, stamp: stampForDay(date) });
+  if (date >= shiftDate(rightNow().today, -1)) return { start };
+  const end = typedMoment({ date, stamp: stampAt(momentOf(date, '23:59')) });
+  return { start, hasEnded: true, end };
+}
 
 function chooseActivity(
   types: readonly ActivityType[],
@@ -51,7 +72,7 @@ function chooseActivity(
 }
 
 export function CrashForm({ route }: ScreenProps<'CrashForm'>): ReactElement {
-  const { crash } = route.params;
+  const { crash, date } = route.params;
   const activityTypes = useDiary((state) => state.diary.activityTypes);
   const symptomTypes = useDiary((state) => state.diary.symptomTypes);
   const start = dated(crash?.start);
@@ -62,6 +83,7 @@ export function CrashForm({ route }: ScreenProps<'CrashForm'>): ReactElement {
     start: start ? typedMoment(start) : typedNow('calendar'),
     hasEnded: end !== undefined,
     end: end ? typedMoment(end) : typedNow('calendar'),
+    ...(date && timesStartingOn(date)),
     triggerTypeId: crash?.triggerTypeId,
     triggerText: (crash && triggerOf(crash, nameFinder(activityTypes))) ?? '',
     symptomIds: crash?.symptomIds ?? [],
@@ -71,16 +93,19 @@ export function CrashForm({ route }: ScreenProps<'CrashForm'>): ReactElement {
 
   const onSave = (): Promise<unknown> => {
     if (draft.severity === null) throw new InputError({ severity: 'Choose a severity.' });
-    return saveCrash({
-      id: draft.id,
-      start: readMoment('start', draft.start, 'calendar', start).stamp,
-      end: draft.hasEnded ? readMoment('end', draft.end, 'calendar', end).stamp : undefined,
-      severity: draft.severity,
-      triggerTypeId: draft.triggerTypeId,
-      triggerText: draft.triggerTypeId ? undefined : optionalText(draft.triggerText),
-      symptomIds: draft.symptomIds,
-      notes: optionalText(draft.notes),
-    });
+    return saveCrash(
+      {
+        id: draft.id,
+        start: readMoment('start', draft.start, 'calendar', start).stamp,
+        end: draft.hasEnded ? readMoment('end', draft.end, 'calendar', end).stamp : undefined,
+        severity: draft.severity,
+        triggerTypeId: draft.triggerTypeId,
+        triggerText: draft.triggerTypeId ? undefined : optionalText(draft.triggerText),
+        symptomIds: draft.symptomIds,
+        notes: optionalText(draft.notes),
+      },
+      askAboutOverlap,
+    );
   };
   const pickTrigger = (): void =>
     chooseActivity(

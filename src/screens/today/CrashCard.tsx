@@ -7,6 +7,7 @@ import { whenText } from '../../components/doses/doseWords';
 import { Button } from '../../components/ui/Button';
 import { ButtonRow, Card, Wrap } from '../../components/ui/layout';
 import { Hint } from '../../components/ui/Text';
+import { openCrashes } from '../../domain/records/crashOverlaps';
 import { dateAt, type DateKey } from '../../domain/time/days';
 import { crashOn } from '../../hooks/useDayGlance';
 import { open } from '../../routes/routes';
@@ -16,7 +17,7 @@ import { editBudget } from './editBudget';
 const BUDGET_OFFER = "Today's budget can be lower, if that would help.";
 
 export function CrashCard({ today }: { today: DateKey }): ReactElement {
-  const crash = useDiary((state) => state.diary.crashes.find(({ end }) => !end));
+  const crash = useDiary((state) => openCrashes(state.diary.crashes)[0]);
   const date = useDiary((state) => dateAt(state.now));
   return (
     <>
@@ -36,7 +37,7 @@ export function CrashCard({ today }: { today: DateKey }): ReactElement {
           <Hint>{`Since ${whenText(crash.start, date)}. ${BUDGET_OFFER}`}</Hint>
           <ButtonRow across={3}>
             <Button label="Lower today's budget" onPress={() => editBudget(today)} />
-            <Button label="Mark ended" onPress={() => markCrashEnded(crash)} />
+            <Button label="Mark ended" onPress={markCrashEnded} />
           </ButtonRow>
         </Card>
       )}
@@ -48,12 +49,19 @@ export function PastCrash({ date }: { date: DateKey }): ReactElement {
   const id = useDiary((state) => crashOn(state, date)?.id);
   return (
     <Wrap style={styles.links}>
-      {id && (
+      {id ? (
         <Button
           look="link"
           icon="cloud"
           label="See the crash"
           onPress={() => open('CrashDetail', { id })}
+        />
+      ) : (
+        <Button
+          look="link"
+          icon="cloud"
+          label="Log a crash"
+          onPress={() => open('CrashForm', { date })}
         />
       )}
       <TooUnwellButton date={date} />

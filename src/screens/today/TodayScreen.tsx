@@ -7,7 +7,7 @@ import { DueBanner, dueDoses } from '../../components/doses/DueBanner';
 import { Button } from '../../components/ui/Button';
 import { tenseOf } from '../../domain/time/tense';
 import { REMAINDER_SOURCES } from '../../hooks/useBalance';
-import { openDay } from '../../routes/routes';
+import { open, openDay } from '../../routes/routes';
 import { useShownDay } from '../../store/shownDay';
 import { useDiary } from '../../store/useDiary';
 import { space } from '../../theme/tokens';
@@ -36,7 +36,13 @@ export function TodayScreen(): ReactElement {
       {...dayTitle(date, today)}
       subject={date}
       footer={isAway && isDoseDue && <DueBanner isInset />}
-      action={isAway && <Button look="link" label="Back to today" onPress={() => openDay(today)} />}
+      action={
+        isAway ? (
+          <Button look="link" label="Back to today" onPress={() => openDay(today)} />
+        ) : (
+          <Button look="link" label="How I am" onPress={() => open('HowIAm', {})} />
+        )
+      }
     >
       <BackToInsights />
       <DayStrip date={date} today={today} />
