@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { howIAm } from '../../src/domain/insights/howIAm';
 import { extentOf } from '../../src/domain/records/extent';
