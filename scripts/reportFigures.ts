@@ -2,6 +2,7 @@
 import { afterOverBudget } from '../src/domain/insights/afterOverBudget';
 import { crashFigures } from '../src/domain/insights/crashPattern';
 import { kindOf } from '../src/domain/insights/dayKinds';
+import { heartRateRise } from '../src/domain/insights/heartRate';
 import { averageOf, periodOf } from '../src/domain/insights/period';
 import { sleepAndNextDay } from '../src/domain/insights/sleepAndNextDay';
 import { symptomFigures } from '../src/domain/insights/symptoms';
@@ -27,7 +28,7 @@ export function reportFigures(diary: Diary, range: DateRange, now: number): obje
     }),
     symptoms: symptomFigures(diary, period.days).map(({ type, average, max, daysRated }) => ({
       name: type.name,
-      average: twoDecimals(average),
+      average: average === null ? null : twoDecimals(average),
       max,
       daysRated,
     })),
@@ -46,6 +47,7 @@ export function reportFigures(diary: Diary, range: DateRange, now: number): obje
       time: shownTime(dose),
       status: dose.status,
     })),
+    heartRateRise: heartRateRise(diary, period.days),
     adherence: adherenceOf(doses),
     afterOverBudget: afterOverBudget(diary, rangeSoFar(range, today).to).state,
     sleepAndNextDay: sleepAndNextDay(period).conclusion,

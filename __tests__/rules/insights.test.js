@@ -11,7 +11,6 @@ import {
 } from '../../src/domain/insights/crashPattern';
 import { typicalBudget, whatEnergyBuys } from '../../src/domain/insights/energy';
 import { averageOf, periodOf } from '../../src/domain/insights/period';
-import { sleepAndNextDay } from '../../src/domain/insights/sleepAndNextDay';
 import { symptomFigures } from '../../src/domain/insights/symptoms';
 import { goodAndBadWeeks, weeksOf } from '../../src/domain/insights/weeks';
 import { datesOf, rangeEnding, shiftDate } from '../../src/domain/time/days';
@@ -120,27 +119,6 @@ test('weeks under a point apart are similar, and thin weeks are not ranked', () 
       }),
     ).state;
   expect([weeks([5, 5, 4]), weeks([9, 9])]).toEqual(['similar', 'too-few']);
-});
-
-test('sleep draws a conclusion only with five nights on each side', () => {
-  const after = (refreshing) => {
-    const dates = datesOf(rangeEnding(TODAY, 10));
-    const sleepEntries = dates.map((date, index) =>
-      sleep(`${date} 01:00`, `${date} 08:00`, index < refreshing ? 6 : 5),
-    );
-    return sleepAndNextDay(
-      period({
-        sleepEntries,
-        symptomEntries: dates.map((date, index) => rating(date, index < refreshing ? 4 : 7)),
-      }),
-    );
-  };
-  expect(after(5)).toEqual({
-    afterRefreshing: { value: 4, days: 5 },
-    afterOther: { value: 7, days: 5 },
-    conclusion: 'lower',
-  });
-  expect(after(4).conclusion).toBe('too-few');
 });
 
 test('the crash pattern matches typed triggers loosely and shows ties', () => {

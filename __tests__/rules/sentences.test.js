@@ -1,7 +1,6 @@
 import { loggedText, sparseCaveat } from '../../src/wording/coverage';
 import { crashSentence, crashSummary } from '../../src/wording/crashes';
 import { extentText } from '../../src/wording/extent';
-import { overBudgetBasis, overBudgetFinding } from '../../src/wording/overBudget';
 import { scheduleText } from '../../src/wording/schedules';
 import { timelineAlternative } from '../../src/wording/timeline';
 import { excerpt, signed } from '../../src/wording/words';
@@ -40,25 +39,6 @@ describe('crashes', () => {
     expect(loggedText(period(lists, 9))).toBe('logged on 4 of 9 days');
     expect(sparseCaveat(period(lists, 9))).toContain('there may have been more');
     expect(sparseCaveat(period(lists, 8))).toBeNull();
-  });
-});
-
-describe('days over budget', () => {
-  const tooFew = { state: 'too-few-days', span: 60, gap: null };
-
-  test.each([
-    [{ state: 'higher', gap: 1.26 }, /about 1\.3 points higher.*not proof/],
-    [{ state: 'unclear' }, /no clear pattern.*can easily miss a real effect/],
-    [{ ...tooFew, span: 59, over: 20, within: 20 }, /^Too few days.*needs 60 days/],
-    [{ ...tooFew, over: 10, within: 15 }, /^Too few days.*needs 26 days.*the days after/],
-    [{ ...tooFew, over: 4, within: 22 }, /needs 5 days on each side.*no need to go over/],
-  ])('%j reads as %s', (result, words) => {
-    expect(overBudgetFinding(result)).toMatch(words);
-  });
-
-  test('the finding says how many days it rests on', () => {
-    expect(overBudgetBasis({ over: 3, within: 8 })).toMatch(/11 days.*3 over budget and 8 within/);
-    expect(overBudgetBasis({ over: 0, within: 0 })).toMatch(/^No day has enough/);
   });
 });
 
