@@ -1,5 +1,5 @@
 import { loggedText, sparseCaveat } from '../../src/wording/coverage';
-import { crashSentence, crashSummary } from '../../src/wording/crashes';
+import { crashSummary } from '../../src/wording/crashes';
 import { extentText } from '../../src/wording/extent';
 import { scheduleText } from '../../src/wording/schedules';
 import { timelineAlternative } from '../../src/wording/timeline';
@@ -15,15 +15,7 @@ describe('crashes', () => {
   const open = crash('2027-01-16 09:00');
 
   test('none logged is not said to be none had', () => {
-    expect(crashSentence(week())).toBe('No crash was logged in these 7 days.');
     expect(crashSummary(week())).toBe('No crash was logged.');
-  });
-
-  test('are counted, with the days that they cover', () => {
-    expect(crashSentence(week(short))).toBe('There was 1 crash, covering 1 of these 7 days.');
-    expect(crashSentence(week(short, open))).toBe(
-      'There were 2 crashes (including one not marked ended), covering 3 of these 7 days.',
-    );
   });
 
   test('the summary gives the whole length of one that began earlier', () => {

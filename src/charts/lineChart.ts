@@ -1,18 +1,7 @@
-import type { DateKey } from '../domain/time/days';
 import { box, type Canvas, type Drawing, round, type Shape } from './drawing';
-import {
-  type Columns,
-  columnsFor,
-  dateAxis,
-  dateAxisHeight,
-  dottedLine,
-  type Panel,
-  panelFor,
-  valueAxis,
-} from './frame';
+import { type Columns, columnsFor, dottedLine, type Panel, panelFor, valueAxis } from './frame';
 
 export interface Series {
-  dates: DateKey[];
   values: (number | null)[];
   /** The scale's top, raised if a value passes it. */
   max: number;
@@ -36,10 +25,11 @@ export function spans(columns: Columns, panel: Panel, { values, lows = [] }: Ser
   return d ? [{ kind: 'stroke', ink: 'line', width: 2, d }] : [];
 }
 
+/** Its dates are drawn beneath it, by the timeline's axis. */
 export function lineChart(series: Series, canvas: Canvas): Drawing {
-  const { dates, values, bars = [] } = series;
+  const { values, bars = [] } = series;
   const top = scaleTop(series);
-  const columns = columnsFor(dates.length, canvas);
+  const columns = columnsFor(values.length, canvas);
   const panel = panelFor(canvas.fontSize * 0.8, 140, top);
   const barWidth = Math.min(columns.step * 0.7, 40);
   const behind = bars
@@ -58,9 +48,8 @@ export function lineChart(series: Series, canvas: Canvas): Drawing {
     { kind: 'fill', ink: 'shade', d: behind },
     { kind: 'stroke', ink: 'guide', width: 1, d: behind },
     ...valueAxis(columns, panel, top % 2 ? [0, top] : [0, top / 2, top]),
-    ...dateAxis(columns, dates, panel.bottom),
     ...spans(columns, panel, series),
     ...dottedLine(columns, panel, values),
   ];
-  return { ...canvas, height: panel.bottom + dateAxisHeight(canvas), shapes };
+  return { ...canvas, height: panel.bottom + Math.ceil(canvas.fontSize * 0.4), shapes };
 }

@@ -12,7 +12,6 @@ const DAYS_IN_WEEK = 7;
 export function trendSeries({ subject, points }: Trend): Series {
   const unit = subject.kind === 'sleepMinutes' ? 60 : 1;
   return {
-    dates: points.map((point) => point.from),
     values: points.map(({ value }) => (value === null ? null : value / unit)),
     lows: points.map((point) => point.low),
     max: isPulse(subject) ? PULSE_SCALE : 10,
@@ -20,7 +19,6 @@ export function trendSeries({ subject, points }: Trend): Series {
 }
 
 export const crashSeries = (weeks: readonly CrashWeek[]): Series => ({
-  dates: weeks.map((week) => week.from),
   values: weeks.map((week) => week.started),
   bars: weeks.map((week) => week.daysInCrash),
   max: DAYS_IN_WEEK,

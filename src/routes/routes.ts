@@ -18,7 +18,7 @@ import type {
   SymptomType,
 } from '../domain/records/records';
 import type { DayPlan } from '../domain/spoons/plans';
-import type { DateKey, DateRange } from '../domain/time/days';
+import type { DateKey } from '../domain/time/days';
 import { insightsLeft, type InsightsView, showDay, showToday } from '../store/shownDay';
 import { hideToast } from '../store/toast';
 
@@ -64,7 +64,7 @@ export type PushedRoutes = {
   GoalForm: { goal?: Goal };
   Breathing: { session: BreathSession };
   ForFamily: object;
-  Trend: { range: DateRange; of: { symptomId: string } | 'sleep' | 'crashes' };
+  Trend: { days: number; of: { symptomId: string } | 'sleep' | 'crashes' };
   Permissions: object;
 };
 

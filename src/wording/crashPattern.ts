@@ -29,7 +29,7 @@ export function talliesText(tallies: readonly Tally[], crashes: number): string 
 
 /** Nothing is "most often" until it has happened twice. */
 export const triggersTitle = ({ triggers }: CrashPattern): string =>
-  triggers.some((tally) => tally.count > 1) ? 'Most often suspected' : 'Suspected';
+  triggers.some((tally) => tally.count > 1) ? 'Most suspected' : 'Suspected';
 
 export const symptomsTitle = ({ symptoms }: CrashPattern): string =>
   symptoms.some((tally) => tally.count > 1) ? 'Commonest symptoms' : 'Symptoms';

@@ -1,5 +1,4 @@
 // A trend's name, figure and description.
-import { coversHalf } from '../domain/insights/comparison';
 import type { CrashFigures } from '../domain/insights/crashPattern';
 import { PAIR_MINUTES, type Rise } from '../domain/insights/heartRate';
 import {
@@ -11,8 +10,8 @@ import {
 } from '../domain/insights/trends';
 import { sum } from '../domain/lists';
 import { higherIsBetter } from '../domain/records/libraries';
-import { durationText, shortDate, shortRange } from '../domain/time/dateText';
-import type { DateRange } from '../domain/time/days';
+import { durationText, shortDate } from '../domain/time/dateText';
+import { type DateRange, monthIn } from '../domain/time/days';
 import { scaleHint } from './ratings';
 import { daysText } from './units';
 import { counted, oneDecimal, paragraph, signed } from './words';
@@ -22,7 +21,7 @@ const NAMES = { sleepMinutes: 'Sleep duration', refreshment: 'Refreshment', used
 const SCALES = {
   sleepMinutes: 'In hours. More is not always better.',
   refreshment: 'After sleep: 0 is the worst, 10 is the best',
-  used: 'Fatigue can hold level because less is being done.',
+  used: 'Fatigue can stay level while less and less is done.',
 };
 
 const ONLY_NAPS = 'A day with only naps has no night, and is left out.';
@@ -58,16 +57,10 @@ export const trendFigure = ({ subject, average, min, max }: Trend): string =>
   average ? valueText(subject, average.value) : spanText(`${min}`, `${max}`, '–');
 
 /** What would change how the figure is read: a reversed scale, or few days behind it. */
-export function trendCaution({ subject, average, daysLogged, daysInRange }: Trend): string {
+export function trendCaution({ subject, isThin, daysLogged }: Trend): string {
   const isReversed =
     subject.kind === 'symptom' && !isPulse(subject) && higherIsBetter(subject.type);
-  return [
-    isReversed && '10 is best',
-    !average && 'no posture',
-    !coversHalf(daysLogged, daysInRange) && daysText(daysLogged),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  return [isReversed && '10 is best', isThin && daysText(daysLogged)].filter(Boolean).join(' · ');
 }
 
 export function trendBasis(trend: Trend): string {
@@ -82,8 +75,12 @@ export function trendBasis(trend: Trend): string {
   );
 }
 
-export const datesText = (range: DateRange): string =>
-  range.from === range.to ? shortDate(range.from) : shortRange(range);
+/** `14–20 Dec`, or `28 Dec–3 Jan`. */
+export function datesText({ from, to }: DateRange): string {
+  if (from === to) return shortDate(from);
+  const start = monthIn(from) === monthIn(to) ? Number(from.slice(-2)) : shortDate(from);
+  return `${start}–${shortDate(to)}`;
+}
 
 export function pointText(subject: Subject, { value, low }: Point): string {
   if (value === null) return 'not logged';
@@ -123,6 +120,8 @@ export const riseFigure = ({ typical }: Rise): string =>
 
 export const riseBasis = ({ pairs }: Rise): string =>
   pairs === 1 ? 'From 1 pair of readings.' : `The typical change, from ${pairs} pairs of readings.`;
+
+export const DOSE_MARKS = 'A triangle shows when a dose changed, and not what came of it.';
 
 export const CRASHES_PER_WEEK = 'Crashes per week';
 

@@ -8,7 +8,7 @@ import { counted, oneDecimal, paragraph } from './words';
 
 /** Stands beside every comparison of fatigue. */
 export const spoonsBeside = (used: Average | null): string =>
-  used ? `${oneDecimal(used.value)} spoons a day` : 'Spoons not logged';
+  used ? `${oneDecimal(used.value)} spoons/day` : 'Spoons not logged';
 
 export const weekTitles = ({ state }: ComparedWeeks): [string, string] =>
   state === 'ranked' ? ['Best week', 'Worst week'] : ['Least fatigue', 'Most fatigue'];
@@ -27,7 +27,7 @@ export function weeksNote({ state, moreCrashDays }: ComparedWeeks): string {
     state === 'no-best' &&
       'None is called best: the lowest had days in a crash or too unwell to log.',
     moreCrashDays &&
-      `${datesText(moreCrashDays)} had more days in a crash: ${moreCrashDays.daysInCrash}.`,
+      `${datesText(moreCrashDays)} had ${counted(moreCrashDays.daysInCrash, 'crash day')}.`,
   );
 }
 
@@ -37,6 +37,7 @@ export const weeksMethod = ({ weeks }: ComparedWeeks): string =>
   paragraph(
     `This compares average fatigue, out of 10, in the ${weeks} weeks rated on ${WEEK_NEEDS_DAYS} days or more.`,
     'A week with a day in a crash, or too unwell to log, is never called best.',
+    'A week with few ratings is called best only when no fuller one can be.',
     'Spoons are the average used on days when they were logged.',
     'The activities are those logged most often. People do more when they feel better,',
     'so they show what there was room for, and not what made a week better or worse.',

@@ -15,7 +15,6 @@ export interface CrashFigures {
   /** Its whole length, including days outside the range. */
   longest: number;
   hasOpen: boolean;
-  open: number;
 }
 
 export function crashFigures({ crashes, days, range, today }: Period): CrashFigures {
@@ -25,7 +24,6 @@ export function crashFigures({ crashes, days, range, today }: Period): CrashFigu
     daysInCrash: days.filter((day) => day.inCrash).length,
     longest: Math.max(0, ...crashes.map((crash) => crashDays(crash, today))),
     hasOpen: crashes.some((crash) => !crash.end),
-    open: crashes.filter((crash) => !crash.end).length,
   };
 }
 

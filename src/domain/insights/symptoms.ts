@@ -1,9 +1,9 @@
 import { groupBy, mean } from '../lists';
 import { higherIsBetter } from '../records/libraries';
 import type { Diary, SymptomType } from '../records/records';
-import { coversHalf, type Direction, directionOf } from './comparison';
+import { coversHalf } from './comparison';
 import { byPosture } from './heartRate';
-import { type Average, averageOf, type Day } from './period';
+import type { Day } from './period';
 
 export interface SymptomFigures {
   type: SymptomType;
@@ -51,25 +51,4 @@ export function comparableHalves(diary: Diary, days: readonly Day[]): ScaleFigur
       .filter(isScale)
       .filter(({ daysRated }) => coversHalf(daysRated, half.length)),
   );
-}
-
-export interface FatigueChange {
-  before: Average;
-  after: Average;
-  direction: Direction;
-}
-
-function comparableFatigue(days: readonly Day[]): Average | null {
-  const fatigue = averageOf(days, 'fatigue');
-  return fatigue && coversHalf(fatigue.days, days.length) ? fatigue : null;
-}
-
-export function fatigueChange(
-  daysBefore: readonly Day[],
-  daysAfter: readonly Day[],
-): FatigueChange | null {
-  const before = comparableFatigue(daysBefore);
-  const after = comparableFatigue(daysAfter);
-  if (!before || !after) return null;
-  return { before, after, direction: directionOf(after.value, before.value) };
 }

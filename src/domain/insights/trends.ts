@@ -6,6 +6,8 @@ import { byPosture, pulsesOn } from './heartRate';
 import type { Average, Day, DayMeasure, Period } from './period';
 import { isDrawnByWeeks, weeksOf } from './weeks';
 
+const ENOUGH_DAYS = 5;
+
 export type Subject =
   | { kind: 'symptom'; type: SymptomType; posture: Posture | null }
   | { kind: Extract<DayMeasure, 'sleepMinutes' | 'refreshment' | 'used'> };
@@ -23,6 +25,8 @@ export interface Trend {
   daysInRange: number;
   points: Point[];
   daysLogged: number;
+  /** Too few days stand behind its figure for it to be shown without their number. */
+  isThin: boolean;
   /** Null for heart rate with no posture, which has only a range. */
   average: Average | null;
   /** Of single readings. */
@@ -72,6 +76,7 @@ function trendOf(period: Period, stretches: Stretch[], subject: Subject): Trend 
     daysInRange: period.days.length,
     points,
     daysLogged: everyDay.length,
+    isThin: everyDay.length < ENOUGH_DAYS,
     average: isRangeOnly ? null : { value, days: everyDay.length },
     min: lowest(readings),
     max: highest(readings),

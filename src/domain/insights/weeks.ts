@@ -1,6 +1,7 @@
 import { groupBy, sum } from '../lists';
 import type { Diary } from '../records/records';
 import { dateIn, type DateRange, dayNumber, weekdayOf, weekKeyOf } from '../time/days';
+import { inTenths } from './comparison';
 import { type ActivityTally, topActivities } from './energy';
 import { type Average, averageOf, type Day, type Period } from './period';
 
@@ -8,7 +9,7 @@ export const WEEK_NEEDS_DAYS = 3;
 /** In points of fatigue, between the best week and the worst. */
 const LEAST_GAP = 1;
 const FULL_WEEK_DAYS = 5;
-const ACTIVITIES_NAMED = 3;
+const ACTIVITIES_NAMED = 2;
 
 /** An ISO week, with its first and last dates within the range. */
 export interface Week extends DateRange {
@@ -65,11 +66,9 @@ export type WeekComparison = { state: 'too-few'; weeks: number } | ComparedWeeks
 
 type RatedWeek = Week & { fatigue: Average };
 
-/** As shown, to one decimal, so that the words never disagree with the figures. */
-const tenthsOf = ({ fatigue }: RatedWeek): number => Math.round(fatigue.value * 10);
-
+/** Judged as they are shown, so that the words never disagree with the figures. */
 const areApart = (lower: RatedWeek, higher: RatedWeek): boolean =>
-  tenthsOf(higher) - tenthsOf(lower) >= LEAST_GAP * 10;
+  inTenths(higher.fatigue.value) - inTenths(lower.fatigue.value) >= inTenths(LEAST_GAP);
 
 const daysTooUnwellIn = ({ days }: Week): number =>
   days.filter((day) => day.tooUnwell && !day.inCrash).length;
@@ -77,11 +76,13 @@ const daysTooUnwellIn = ({ days }: Week): number =>
 /** Fatigue can be low in a crash because nothing could be done. */
 const canBeBest = (week: Week): boolean => !week.daysInCrash && !daysTooUnwellIn(week);
 
+const isThin = ({ fatigue }: RatedWeek): boolean => fatigue.days < FULL_WEEK_DAYS;
+
 const described = (diary: Diary, week: RatedWeek): RankedWeek => ({
   ...week,
   used: averageOf(week.days, 'used'),
   daysTooUnwell: daysTooUnwellIn(week),
-  isThin: week.fatigue.days < FULL_WEEK_DAYS,
+  isThin: isThin(week),
   activities: topActivities(
     diary,
     week.days.flatMap((day) => day.activities),
@@ -101,7 +102,8 @@ export function goodAndBadWeeks(period: Period): WeekComparison {
   const weeks = rated.length;
   if (!least || !most || weeks < 2) return { state: 'too-few', weeks };
 
-  const best = rated.find((week) => canBeBest(week) && areApart(week, most));
+  const better = rated.filter((week) => canBeBest(week) && areApart(week, most));
+  const best = better.find((week) => !isThin(week)) ?? better[0];
   const unranked = areApart(least, most) ? 'no-best' : 'similar';
   const first = best ?? least;
   const mostInCrash = all.reduce((a, b) => (b.daysInCrash >= a.daysInCrash ? b : a));

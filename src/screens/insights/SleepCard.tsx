@@ -24,7 +24,7 @@ function After({ kind, fatigue, used }: AfterProps): ReactElement {
   return (
     <View style={styles.after}>
       <Spread>
-        <Text>{`After ${counted(fatigue.days, `${kind} night`)}`}</Text>
+        <Text>{counted(fatigue.days, `${kind} night`)}</Text>
         <Text size="strong">{oneDecimal(fatigue.value)}</Text>
       </Spread>
       <View style={styles.track}>

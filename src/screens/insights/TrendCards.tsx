@@ -11,7 +11,6 @@ import { Heading, Hint, Text } from '../../components/ui/Text';
 import { crashFigures } from '../../domain/insights/crashPattern';
 import type { Period } from '../../domain/insights/period';
 import { crashWeeks, ratedSubjects, type Trend, trendsOf } from '../../domain/insights/trends';
-import type { DateRange } from '../../domain/time/days';
 import { open } from '../../routes/routes';
 import { growingWithText, space } from '../../theme/tokens';
 import {
@@ -61,7 +60,7 @@ function Line({ name, caution, figure, series, description, onPress }: LineProps
   );
 }
 
-function TrendLine({ trend, range }: { trend: Trend; range: DateRange }): ReactElement {
+function TrendLine({ trend }: { trend: Trend }): ReactElement {
   const { subject } = trend;
   const of = subject.kind === 'symptom' ? { symptomId: subject.type.id } : 'sleep';
   return (
@@ -71,14 +70,13 @@ function TrendLine({ trend, range }: { trend: Trend; range: DateRange }): ReactE
       figure={trendFigure(trend)}
       series={trendSeries(trend)}
       description={trendAlternative(trend)}
-      onPress={() => open('Trend', { range, of })}
+      onPress={() => open('Trend', { days: trend.daysInRange, of })}
     />
   );
 }
 
 /** A line for every symptom that was rated, for sleep and for crashes. Each opens its chart. */
 export function TrendCards({ period }: { period: Period }): ReactElement {
-  const { range } = period;
   const trends = trendsOf(period, [
     ...ratedSubjects(period),
     { kind: 'sleepMinutes' },
@@ -88,12 +86,12 @@ export function TrendCards({ period }: { period: Period }): ReactElement {
   return (
     <Card>
       <Spread>
-        <Heading>Symptoms and sleep</Heading>
+        <Heading>Trends</Heading>
         {trends.length > 0 && <Hint>Average</Hint>}
       </Spread>
       <View>
         {trends.map((trend) => (
-          <TrendLine key={JSON.stringify(trend.subject)} trend={trend} range={range} />
+          <TrendLine key={JSON.stringify(trend.subject)} trend={trend} />
         ))}
         <Line
           name={CRASHES_PER_WEEK}
@@ -101,7 +99,7 @@ export function TrendCards({ period }: { period: Period }): ReactElement {
           figure={crashesStartedText(weeks)}
           series={crashSeries(weeks)}
           description={crashWeeksAlternative(weeks)}
-          onPress={() => open('Trend', { range, of: 'crashes' })}
+          onPress={() => open('Trend', { days: period.days.length, of: 'crashes' })}
         />
       </View>
     </Card>

@@ -1,14 +1,18 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { lineChart } from '../../charts/lineChart';
+import { lineChart, type Series } from '../../charts/lineChart';
+import { timelineChart } from '../../charts/timeline';
 import { crashSeries, trendSeries } from '../../charts/trendChart';
 import { CardHeading } from '../../components/diary/CardHeading';
 import { Chart, useCardCanvas } from '../../components/ui/Chart';
 import { Card, Spread } from '../../components/ui/layout';
 import { Hint, Text } from '../../components/ui/Text';
 import { crashFigures } from '../../domain/insights/crashPattern';
+import type { DoseChange } from '../../domain/insights/medicationChanges';
 import type { Period } from '../../domain/insights/period';
 import { crashWeeks, type Trend } from '../../domain/insights/trends';
+import { weeksOf } from '../../domain/insights/weeks';
 import { sparseCaveat } from '../../wording/coverage';
 import { OPEN_CRASH } from '../../wording/crashes';
 import {
@@ -27,6 +31,42 @@ import {
 import { paragraph } from '../../wording/words';
 import { Fold } from './Fold';
 
+export interface Shown {
+  period: Period;
+  changes: DoseChange[];
+}
+
+interface DatedChartProps extends Shown {
+  series: Series;
+  byWeeks: boolean;
+  description: string;
+}
+
+/** A line over the timeline's own date axis, which marks dose changes. */
+function DatedChart({
+  period,
+  changes,
+  series,
+  byWeeks,
+  description,
+}: DatedChartProps): ReactElement {
+  const canvas = useCardCanvas();
+  const axis = timelineChart(period.days, canvas, {
+    spoons: false,
+    fatigue: false,
+    crashes: false,
+    panelHeight: 0,
+    weeks: byWeeks ? weeksOf(period) : undefined,
+    doseChanges: changes.map(({ change }) => change.date),
+  });
+  return (
+    <View>
+      <Chart drawing={lineChart(series, canvas)} description={description} />
+      <Chart drawing={axis} />
+    </View>
+  );
+}
+
 function Listed({ name, figure }: { name: string; figure: string }): ReactElement {
   return (
     <Spread>
@@ -36,8 +76,7 @@ function Listed({ name, figure }: { name: string; figure: string }): ReactElemen
   );
 }
 
-export function TrendChart({ trend }: { trend: Trend }): ReactElement {
-  const canvas = useCardCanvas();
+export function TrendChart({ trend, ...shown }: Shown & { trend: Trend }): ReactElement {
   const { subject, points, byWeeks } = trend;
   const name = subjectName(subject);
   const newestFirst = points.filter((point) => point.value !== null).reverse();
@@ -47,8 +86,10 @@ export function TrendChart({ trend }: { trend: Trend }): ReactElement {
         <Text size="title">{trendFigure(trend)}</Text>
       </CardHeading>
       <Hint>{scaleText(subject)}</Hint>
-      <Chart
-        drawing={lineChart(trendSeries(trend), canvas)}
+      <DatedChart
+        {...shown}
+        series={trendSeries(trend)}
+        byWeeks={byWeeks}
         description={trendAlternative(trend)}
       />
       <Text size="small">{trendBasis(trend)}</Text>
@@ -64,8 +105,7 @@ export function TrendChart({ trend }: { trend: Trend }): ReactElement {
   );
 }
 
-export function CrashWeeksChart({ period }: { period: Period }): ReactElement {
-  const canvas = useCardCanvas();
+export function CrashWeeksChart({ period, changes }: Shown): ReactElement {
   const weeks = crashWeeks(period);
   const caveats = paragraph(crashFigures(period).hasOpen && OPEN_CRASH, sparseCaveat(period));
   const newestFirst = weeks.filter((week) => week.daysInCrash).reverse();
@@ -75,8 +115,11 @@ export function CrashWeeksChart({ period }: { period: Period }): ReactElement {
         <Text size="title">{crashesStartedText(weeks)}</Text>
       </CardHeading>
       <Hint>Dots are crashes that began. Bars are days in a crash.</Hint>
-      <Chart
-        drawing={lineChart(crashSeries(weeks), canvas)}
+      <DatedChart
+        period={period}
+        changes={changes}
+        series={crashSeries(weeks)}
+        byWeeks
         description={crashWeeksAlternative(weeks)}
       />
       {caveats ? <Text size="small">{caveats}</Text> : null}

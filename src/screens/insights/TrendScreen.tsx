@@ -1,46 +1,40 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 
 import { GapNotice } from '../../components/diary/GapNotice';
 import { Screen } from '../../components/diary/Screen';
 import { Card } from '../../components/ui/layout';
 import { Hint, Text } from '../../components/ui/Text';
+import { timeText } from '../../device/clockFormat';
+import { sinceDiaryStart } from '../../domain/insights/diaryStart';
 import { riseOf } from '../../domain/insights/heartRate';
-import { type Period, periodOf } from '../../domain/insights/period';
+import { doseChanges } from '../../domain/insights/medicationChanges';
 import { ratedSubjects, type Subject, trendsOf } from '../../domain/insights/trends';
 import { nameFinder } from '../../domain/records/libraries';
-import { blankDiary } from '../../domain/records/records';
 import { isNap, sleepMinutes } from '../../domain/records/sleep';
 import { durationText, rangeText, shortDate } from '../../domain/time/dateText';
 import { dateIn } from '../../domain/time/days';
-import { useMonths } from '../../hooks/useMonths';
 import type { ScreenProps } from '../../routes/routes';
 import { useDiary } from '../../store/useDiary';
-import { CRASHES_PER_WEEK, riseBasis, riseFigure } from '../../wording/trends';
+import { doseChangeText } from '../../wording/timeline';
+import { CRASHES_PER_WEEK, DOSE_MARKS, riseBasis, riseFigure } from '../../wording/trends';
 import { counted } from '../../wording/words';
 import { Fold } from './Fold';
-import { CrashWeeksChart, TrendChart } from './TrendChart';
+import { CrashWeeksChart, type Shown, TrendChart } from './TrendChart';
+import { type Overview, useOverview } from './useOverview';
 
-const SOURCES = [
-  'activityEntries',
-  'dayBudgets',
-  'dayNotes',
-  'sleepEntries',
-  'symptomEntries',
-] as const;
-
-function Charts({ period, subjects }: { period: Period; subjects: Subject[] }): ReactElement {
-  const trends = trendsOf(period, subjects);
+function Charts({ subjects, ...shown }: Shown & { subjects: Subject[] }): ReactElement {
+  const trends = trendsOf(shown.period, subjects);
   if (!trends.length) return <Hint>Nothing was logged for this in these days.</Hint>;
   return (
     <>
       {trends.map((trend) => (
-        <TrendChart key={JSON.stringify(trend.subject)} trend={trend} />
+        <TrendChart key={JSON.stringify(trend.subject)} trend={trend} {...shown} />
       ))}
     </>
   );
 }
 
-function SymptomCharts({ period, id }: { period: Period; id: string }): ReactElement {
+function SymptomCharts({ period, changes, id }: Shown & { id: string }): ReactElement {
   const subjects = ratedSubjects(period).filter(({ type }) => type.id === id);
   const isFatigue = subjects.some(({ type }) => type.key === 'fatigue');
   const rise = riseOf(period.days, id);
@@ -52,16 +46,24 @@ function SymptomCharts({ period, id }: { period: Period; id: string }): ReactEle
           <Hint>{riseBasis(rise)}</Hint>
         </Card>
       )}
-      <Charts period={period} subjects={isFatigue ? [...subjects, { kind: 'used' }] : subjects} />
+      <Charts
+        period={period}
+        changes={changes}
+        subjects={isFatigue ? [...subjects, { kind: 'used' }] : subjects}
+      />
     </>
   );
 }
 
-function SleepCharts({ period }: { period: Period }): ReactElement {
+function SleepCharts({ period, changes }: Shown): ReactElement {
   const naps = period.days.flatMap((day) => day.sleeps.filter(isNap)).reverse();
   return (
     <>
-      <Charts period={period} subjects={[{ kind: 'sleepMinutes' }, { kind: 'refreshment' }]} />
+      <Charts
+        period={period}
+        changes={changes}
+        subjects={[{ kind: 'sleepMinutes' }, { kind: 'refreshment' }]}
+      />
       {naps.length > 0 && (
         <Card title={counted(naps.length, 'nap')}>
           <Hint>A nap is not counted as a night.</Hint>
@@ -78,31 +80,44 @@ function SleepCharts({ period }: { period: Period }): ReactElement {
   );
 }
 
-type Shown = ScreenProps<'Trend'>['route']['params']['of'];
+type Topic = ScreenProps<'Trend'>['route']['params']['of'];
 
-function ChartsOf({ period, of }: { period: Period; of: Shown }): ReactElement {
-  if (of === 'crashes') return <CrashWeeksChart period={period} />;
-  if (of === 'sleep') return <SleepCharts period={period} />;
-  return <SymptomCharts period={period} id={of.symptomId} />;
+function ChartsOf({ overview, of }: { overview: Overview; of: Topic }): ReactElement {
+  const { diaryStart } = overview;
+  const period = sinceDiaryStart(overview.period, diaryStart);
+  const changes = doseChanges(period.diary, period.range, diaryStart);
+  const shown = { period, changes };
+  return (
+    <>
+      <Hint>{rangeText(period.range)}</Hint>
+      <GapNotice range={overview.period.range} />
+      {of === 'crashes' && <CrashWeeksChart {...shown} />}
+      {of === 'sleep' && <SleepCharts {...shown} />}
+      {typeof of === 'object' && <SymptomCharts {...shown} id={of.symptomId} />}
+      {changes.length > 0 && (
+        <Card title="Dose changes">
+          {changes.map((change, index) => (
+            <Text key={index} size="small">
+              {doseChangeText(change, timeText)}
+            </Text>
+          ))}
+          <Hint>{DOSE_MARKS}</Hint>
+        </Card>
+      )}
+    </>
+  );
 }
 
 const TITLES = { sleep: 'Sleep', crashes: CRASHES_PER_WEEK };
 
 /** The full charts behind one of the lines on Insights. */
 export function TrendScreen({ route }: ScreenProps<'Trend'>): ReactElement {
-  const { range, of } = route.params;
-  const today = useDiary((state) => state.latestDate);
+  const { days, of } = route.params;
   const symptomTypes = useDiary((state) => state.diary.symptomTypes);
-  const diary = useMonths(SOURCES, range, (loaded) => loaded);
-  const period = useMemo(
-    () => diary && periodOf({ ...blankDiary(diary.settings), ...diary }, range, today),
-    [diary, range, today],
-  );
+  const overview = useOverview(days);
   return (
     <Screen title={typeof of === 'string' ? TITLES[of] : nameFinder(symptomTypes)(of.symptomId)}>
-      <Hint>{rangeText(range)}</Hint>
-      <GapNotice range={range} />
-      {period ? <ChartsOf period={period} of={of} /> : <Hint>Reading the diary…</Hint>}
+      {overview ? <ChartsOf overview={overview} of={of} /> : <Hint>Reading the diary…</Hint>}
     </Screen>
   );
 }
