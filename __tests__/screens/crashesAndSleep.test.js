@@ -62,3 +62,23 @@ test('the form shows that a short daytime sleep is a nap, and takes the word of 
   await tap('Save');
   expect(control('Last night 2 h 0 m')).toBeOnTheScreen();
 });
+
+test('keeping both ends the ongoing crash as the new one starts', async () => {
+  const crashes = [crash('2027-01-04 09:00')];
+  await startFrom(JSON.stringify({ ...JSON.parse(SAMPLE_TEXT), crashes }));
+  await go('Crashes');
+  await tap('Log a crash');
+  await tap('4', 'radio');
+  await tap('Save');
+  await tap('Keep both');
+  const ends = stored().crashes.map(({ end }) => end);
+  expect(ends.sort()).toEqual(['2027-01-06T14:00:00+00:00', undefined]);
+});
+
+test('the check-in logs a sleepless night in one tap', async () => {
+  await start();
+  await tap('Check in');
+  for (let symptom = 0; symptom < 7; symptom += 1) await tap('Skip');
+  await tap('No sleep');
+  expect(control('Last night No sleep')).toBeOnTheScreen();
+});

@@ -24,11 +24,10 @@ function Question({ crash, others, answer }: Props): ReactElement {
       <Hint>{JOINING_KEEPS}</Hint>
       <Button look="outline" label="Join into one crash" onPress={() => answer('join')} />
       {canFollow(crash, others) && (
-        <Button
-          look="outline"
-          label="End that as this one starts"
-          onPress={() => answer('follow')}
-        />
+        <>
+          <Hint>Keeping both ends the earlier one as this one starts.</Hint>
+          <Button look="outline" label="Keep both" onPress={() => answer('follow')} />
+        </>
       )}
       <Button look="link" label="Back to the form" onPress={() => answer(null)} />
     </>

@@ -33,7 +33,8 @@ export function CardChoices({ inCrash }: { inCrash: boolean }): ReactElement {
             onPress={() => attempt(toggleFact(fact))}
           />
         ))}
-        {distinct([...READY_PHRASES, ...ownPhrases, ...phrases]).map((words) => (
+        <Chip icon="edit-2" label="My own words" onPress={openOwnWords} />
+        {distinct([...ownPhrases, ...READY_PHRASES, ...phrases]).map((words) => (
           <Chip
             key={words}
             label={labelOf(words)}
@@ -41,7 +42,6 @@ export function CardChoices({ inCrash }: { inCrash: boolean }): ReactElement {
             onPress={() => attempt(togglePhrase(words))}
           />
         ))}
-        <Chip icon="edit-2" label="My own words" onPress={openOwnWords} />
       </Wrap>
     </Section>
   );

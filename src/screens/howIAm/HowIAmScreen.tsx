@@ -60,7 +60,6 @@ export function HowIAmScreen(): ReactElement {
           {isEmpty && <Hint>Choose below what the card should say.</Hint>}
         </View>
       </Card>
-      <CardChoices inCrash={state.crashDay !== null} />
       {typeToRate && (
         <Button
           look="link"
@@ -68,6 +67,7 @@ export function HowIAmScreen(): ReactElement {
           onPress={() => openRatingSheet(typeToRate, today)}
         />
       )}
+      <CardChoices inCrash={state.crashDay !== null} />
     </Screen>
   );
 }
