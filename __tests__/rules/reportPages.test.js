@@ -151,7 +151,7 @@ test('sleep is listed by wake date, with a nap added to the night', () => {
     ],
     rows: [
       'Wake date|Bed to wake (longest)|Duration|Refreshed|Wake-ups',
-      'Mon 11 Jan 2027|23:00 to 07:00|9 h 0 m in 2 sleeps|2|4',
+      'Mon 11 Jan 2027|23:00 to 07:00|9 h 0 m, with 1 nap|2|4',
       'Tue 12 Jan 2027|01:00 to 07:00|6 h 0 m|5|0',
       '13 Jan to 17 Jan 2027|not logged|||',
     ],
