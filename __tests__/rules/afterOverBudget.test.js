@@ -3,12 +3,7 @@ import * as fc from 'fast-check';
 import { simulatedDays } from '../../bench/simulatedDays';
 import { afterOverBudget, compareOverBudget } from '../../src/domain/insights/afterOverBudget';
 import { shiftDate } from '../../src/domain/time/days';
-import {
-  overBudgetBasis,
-  overBudgetCaveat,
-  overBudgetFinding,
-  overBudgetWaiting,
-} from '../../src/wording/overBudget';
+import { overBudgetBasis, overBudgetCaveat, overBudgetFinding } from '../../src/wording/overBudget';
 import { activity, diaryWith, rating, seeded } from '../support/diaries';
 import { printed, textOf, TODAY } from '../support/periods';
 import { coefficients } from '../support/regression';
@@ -109,9 +104,9 @@ test('it needs 60 days, 26 usable ones, and 5 on each side', () => {
   expect(using((index) => (index < 5 ? 11 : 10)).state).not.toBe('too-few-days');
 });
 
-test('someone who never goes over budget is set no target of days over it', () => {
+test('someone who never goes over budget is told that there is no need to', () => {
   const result = findingOf(recordsOf(daysOf(90).map((day) => ({ ...day, used: 5 }))));
-  expect(overBudgetWaiting(result)).toBe('too few days to compare');
+  expect(overBudgetFinding(result)).toMatch('There is no need to go over to find out.');
 });
 
 test('it is unclear when fatigue never varies, or the weekday explains going over', () => {

@@ -8,7 +8,7 @@ import { overBudgetBasis, overBudgetCaveat, overBudgetFinding } from '../wording
 import { roughBarsKey, timelineAlternative } from '../wording/timeline';
 import { DISCLAIMER, paragraph } from '../wording/words';
 import { type Content, html, type Markup } from './markup';
-import { passagesFor, type Report } from './request';
+import { passagesFor, type Report, showsOverBudget } from './request';
 import { svg } from './svg';
 
 const CHART = { width: 686, fontSize: 13.4 };
@@ -83,8 +83,8 @@ export function timeline(
     <p class="muted">${key}</p>`;
 }
 
-export function overBudget({ period, shows }: Report): Markup | null {
-  if (!shows('budget') || !shows('symptoms')) return null;
+export function overBudget({ period, request }: Report): Markup | null {
+  if (!showsOverBudget(request.sections)) return null;
   const result = afterOverBudget(period.diary, period.range.to);
   if (result.state === 'too-few-days') return null;
   const text = paragraph(

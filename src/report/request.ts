@@ -40,6 +40,10 @@ export interface Report extends ReportSetting {
   shows(section: ReportChoices['sections'][number]): boolean;
 }
 
+/** The finding draws on spoons and on fatigue, so unticking either leaves it out. */
+export const showsOverBudget = (sections: ReportChoices['sections']): boolean =>
+  sections.includes('budget') && sections.includes('symptoms');
+
 export const chosenRange = (choices: ReportChoices, today: DateKey): DateRange =>
   choices.range ?? rangeEnding(today, choices.lastDays);
 

@@ -12,6 +12,7 @@ import {
   reportFileName,
   type ReportRequest,
   requireReportable,
+  showsOverBudget,
 } from '../report/request';
 import { type DocumentName, documentsFor } from '../storage/documents';
 import { diaryStore, load } from './diaryStore';
@@ -27,7 +28,8 @@ export const REPORT_SOURCES = [
 ] as const;
 
 /** The finding looks further back than the report's own range. */
-function documentsForFinding({ range }: ReportRequest): DocumentName[] {
+function documentsForFinding({ range, sections }: ReportRequest): DocumentName[] {
+  if (!showsOverBudget(sections)) return [];
   const { to } = rangeSoFar(range, latestDate(diaryStore.getState().diary, Date.now()));
   return documentsFor(OVER_BUDGET_SOURCES, overBudgetRange(to));
 }

@@ -23,11 +23,6 @@ const WAITING_FOR = {
   eachSide: `${NEEDS.eachSide} comparable days on each side of the budget`,
 };
 
-/** A few words, for the line that is shared by cards that cannot speak yet. It sets no target. */
-export function overBudgetWaiting(result: AfterOverBudget): string {
-  return unmetNeed(result) === 'eachSide' ? 'too few days to compare' : 'needs more logged days';
-}
-
 export function overBudgetFinding(result: AfterOverBudget): string {
   switch (result.state) {
     case 'higher':

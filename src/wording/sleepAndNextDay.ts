@@ -17,9 +17,6 @@ const FINDINGS: Record<SleepAndNextDay['conclusion'], string> = {
 
 export const sleepFinding = ({ conclusion }: SleepAndNextDay): string => FINDINGS[conclusion];
 
-/** A few words, for the line that is shared by cards that cannot speak yet. */
-export const SLEEP_WAITING = `needs ${NIGHTS_NEEDED} nights of each kind`;
-
 export const SLEEP_METHOD = paragraph(
   `These are averages of fatigue on the day of waking. A refreshing night was rated ${REFRESHING}`,
   'or more, and naps are left out.',
