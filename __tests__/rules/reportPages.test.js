@@ -55,6 +55,7 @@ describe('the first page', () => {
     ['1 of 7 days was spent in a crash. There was one, lasting 1 day.', [[12, 12]]],
     ['2 of 7 days were spent in a crash. There was one, lasting 3 days in all.', [[10, 12]]],
     ['There were 2; the longer lasted 3 days. One is not marked ended.', [[12, 12], [15]]],
+    ['2 are not marked ended.', [[12], [15]]],
     [
       'There were 3; the longest lasted 2 days.',
       [

@@ -2,6 +2,7 @@ import { spoonRow } from '../charts/spoons';
 import { type CrashFigures, crashFigures } from '../domain/insights/crashPattern';
 import { typicalBudget, whatEnergyBuys } from '../domain/insights/energy';
 import { averageOf, type Period } from '../domain/insights/period';
+import { openCrashes } from '../domain/records/crashOverlaps';
 import { sparseCaveat } from '../wording/coverage';
 import { NOT_ENDED } from '../wording/crashes';
 import { budgetSpread, costText } from '../wording/energy';
@@ -27,14 +28,15 @@ function crashLengths({ count, daysInCrash, longest }: CrashFigures): string {
 
 function crashHeadline(period: Period): Markup {
   const figures = crashFigures(period);
-  const { count, daysInCrash, hasOpen } = figures;
+  const { count, daysInCrash } = figures;
+  const open = openCrashes(period.crashes).length;
   if (!count) return headline('No crash logged', 'Symptoms can be heavy without one.');
   return headline(
     `${daysInCrash} of ${daysText(period.days.length)}`,
     paragraph(
       `${daysInCrash === 1 ? 'was' : 'were'} spent in a crash.`,
       crashLengths(figures),
-      hasOpen && `One is ${NOT_ENDED}.`,
+      open > 0 && `${open === 1 ? 'One is' : `${open} are`} ${NOT_ENDED}.`,
       sparseCaveat(period),
     ),
   );
