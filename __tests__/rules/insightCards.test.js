@@ -181,7 +181,10 @@ describe('the line of a symptom', () => {
     const calm = { id: 'calm', name: 'Calm', kind: 'scale', higherIsBetter: true, hidden: true };
     const symptomEntries = [{ ...rating(TODAY, 2), typeId: 'calm' }];
     const [trend] = symptomTrends(period({ symptomTypes: [calm], symptomEntries }, 1));
-    expect([subjectName(trend.subject), trendCaution(trend)]).toEqual(['Calm', '10 is best']);
+    expect([subjectName(trend.subject), trendCaution(trend)]).toEqual([
+      'Calm',
+      '10 is best · 1 day',
+    ]);
   });
 
   test('a nap on a day with no night is not a point of sleep', () => {

@@ -1,11 +1,10 @@
 import { compareText, distinct, groupBy, median, withoutBlanks } from '../lists';
 import { crashDays, triggerOf } from '../records/crashes';
 import { nameFinder } from '../records/libraries';
-import type { Crash } from '../records/records';
-import { dateIn, isWithin, rangeEnding, shiftDate } from '../time/days';
+import { dateIn, isWithin } from '../time/days';
 import { foldName } from '../time/typed';
 import { coversHalf } from './comparison';
-import { type Day, loggedDays, type Period, periodOf } from './period';
+import { loggedDays, type Period } from './period';
 
 export interface CrashFigures {
   /** All that touch the range. */
@@ -73,6 +72,3 @@ export function crashPattern({ diary, crashes, today }: Period): CrashPattern {
 }
 
 export const LEAD_UP_DAYS = 3;
-
-export const daysBeforeCrash = ({ diary, today }: Period, crash: Crash): Day[] =>
-  periodOf(diary, rangeEnding(shiftDate(dateIn(crash.start), -1), LEAD_UP_DAYS), today).days;
