@@ -1,7 +1,7 @@
 // How much of a period was logged.
 import { mayHideCrashes } from '../domain/insights/crashPattern';
 import { sinceDiaryStart } from '../domain/insights/diaryStart';
-import { coverageOf, isMostlyUnknown, type Period } from '../domain/insights/period';
+import { coverageOf, type Period } from '../domain/insights/period';
 import { shortDate } from '../domain/time/dateText';
 import type { DateKey } from '../domain/time/days';
 import { daysText } from './units';
@@ -39,6 +39,6 @@ export function coverageSentences(period: Period, diaryStart: DateKey | null): s
   return paragraph(
     kept.range.from > period.range.from && `The diary began on ${shortDate(kept.range.from)}.`,
     `${logged.charAt(0).toUpperCase()}${logged.slice(1)}.`,
-    isMostlyUnknown(kept) && 'Crashes may have gone unlogged.',
+    mayHideCrashes(kept) && 'Crashes may have gone unlogged.',
   );
 }

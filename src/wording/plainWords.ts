@@ -37,12 +37,14 @@ export function budgetStepsSentence({ earlier, changes }: HeadlineBudget): strin
 }
 
 export function crashHeadline(period: Period): Headline {
-  const { daysInCrash, hasOpen } = crashFigures(period);
+  const { daysInCrash } = crashFigures(period);
   if (!daysInCrash) return { figure: 'No crash', meaning: 'was logged' };
+  const open = period.crashes.filter((crash) => !crash.end).length;
+  const openNote = open ? ` (${open === 1 ? 'one' : open} ${NOT_ENDED})` : '';
   const verb = daysInCrash === 1 ? 'was' : 'were';
   return {
     figure: daysText(daysInCrash),
-    meaning: `of ${period.days.length} ${verb} in a crash${hasOpen ? ` (one ${NOT_ENDED})` : ''}`,
+    meaning: `of ${period.days.length} ${verb} in a crash${openNote}`,
   };
 }
 

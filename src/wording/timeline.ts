@@ -15,7 +15,7 @@ import { oneDecimal, paragraph } from './words';
 export const roughBarsKey = (days: readonly Day[], isByWeeks = false): string | false =>
   days.some((day) => day.isRough) && `A hollow bar ${isByWeeks ? 'includes' : 'is'} a rough total.`;
 
-export const spoonsUsedText = ({ used, isRough, budget }: Day): string =>
+const spoonsUsedText = ({ used, isRough, budget }: Day): string =>
   used === null
     ? `Spoons ${NOT_LOGGED}`
     : `${usedFigure({ used, isRough })} of ${budget} spoons used`;

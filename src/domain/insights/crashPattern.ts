@@ -4,7 +4,7 @@ import { nameFinder } from '../records/libraries';
 import { dateIn, isWithin } from '../time/days';
 import { foldName } from '../time/typed';
 import { coversHalf } from './comparison';
-import { loggedDays, type Period } from './period';
+import { type Period } from './period';
 
 export interface CrashFigures {
   /** All that touch the range. */
@@ -27,8 +27,8 @@ export function crashFigures({ crashes, days, range, today }: Period): CrashFigu
 }
 
 /** Too few days were logged to trust that the others were free of crashes. */
-export const mayHideCrashes = (period: Period): boolean =>
-  !coversHalf(loggedDays(period), period.days.length) && period.days.some((day) => !day.inCrash);
+export const mayHideCrashes = ({ days }: Period): boolean =>
+  !coversHalf(days.filter((day) => day.logged || day.inCrash).length, days.length);
 
 export interface Tally {
   name: string;

@@ -12,7 +12,6 @@ import type {
 import { isNap, sleepMinutes } from '../records/sleep';
 import { budgetOn, spoonsUsed } from '../spoons/spoons';
 import { dateIn, type DateKey, type DateRange, datesOf, isWithin } from '../time/days';
-import { coversHalf } from './comparison';
 
 /** Null always means "not logged", which is not zero. */
 export interface Day {
@@ -116,8 +115,6 @@ export function averageOf(days: readonly Day[], measure: DayMeasure): Average | 
 
 export const isOverBudget = (day: Day): boolean => day.used !== null && day.used > day.budget;
 
-export const loggedDays = ({ days }: Period): number => days.filter((day) => day.logged).length;
-
 /** Each day counts once, under the first of these that fits it. */
 export interface Coverage {
   logged: number;
@@ -134,10 +131,6 @@ export function coverageOf(days: readonly Day[]): Coverage {
     onlySleepOrCrash: unmarked.filter((day) => day.inCrash || day.sleeps.length > 0).length,
   };
 }
-
-/** Most days were neither logged nor known to be in a crash. */
-export const isMostlyUnknown = ({ days }: Period): boolean =>
-  !coversHalf(days.filter((day) => day.logged || day.inCrash).length, days.length);
 
 export const hasEntries = ({ days, crashes }: Period): boolean =>
   crashes.length > 0 || days.some((day) => day.logged || day.tooUnwell || day.sleeps.length > 0);

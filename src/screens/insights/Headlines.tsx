@@ -38,7 +38,7 @@ export function Headlines({ period, diaryStart, change }: Props): ReactElement {
   return (
     <>
       {leadsWithFall && comparison}
-      <Wrap>
+      <Wrap testID={`headlines-${period.days.length}`}>
         {headlines.map(({ figure, meaning }, index) => (
           <View key={index} accessible style={styles.tile}>
             <Text size="headline">{figure}</Text>

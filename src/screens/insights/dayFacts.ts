@@ -6,5 +6,3 @@ export const activitiesText = (diary: Diary, { activities }: Day): string =>
   topActivities(diary, activities)
     .map(({ name, times }) => (times > 1 ? `${name} ×${times}` : name))
     .join(', ');
-
-export { spoonsUsedText } from '../../wording/timeline';
