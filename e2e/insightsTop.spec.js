@@ -1,6 +1,6 @@
 import { expect, madeUpFile, test } from './app';
 
-/** Runs in the page. Bare figures and the labels inside a chart are not counted. */
+/** Runs in the page. Figures count as words; the labels inside a chart do not. */
 function wordsShown() {
   const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
   const words = [];
@@ -8,7 +8,7 @@ function wordsShown() {
     const { parentElement, data } = walker.currentNode;
     if (!parentElement.checkVisibility() || parentElement.closest('svg, [aria-hidden=true]'))
       continue;
-    words.push(...data.split(/\s+/).filter((word) => /[a-z]/i.test(word)));
+    words.push(...data.split(/\s+/).filter((word) => /[a-z\d]/i.test(word)));
   }
   return words;
 }
