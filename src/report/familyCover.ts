@@ -9,8 +9,11 @@ import { budgetSpread, costText } from '../wording/energy';
 import { LATE_COST } from '../wording/overBudget';
 import { daysText, outOfTen, spoonsText } from '../wording/units';
 import { excerpt, paragraph } from '../wording/words';
-import { isCrowded, overBudget, passage, roomTakenBy, timeline } from './coverParts';
+import { overBudget } from './coverFinding';
+import { isCrowded, roomTakenBy } from './coverParts';
+import { timeline } from './coverTimeline';
 import { html, type Markup } from './markup';
+import { passage } from './passage';
 import type { Report } from './request';
 import { svg } from './svg';
 
