@@ -148,7 +148,7 @@ export async function tour(app, page, look) {
   await app.tap('Back');
   await visit('crashes per week', 'Crashes per week');
   await app.tap('Back');
-  await visit('Insights, a year', ['Year', 'radio'], 'Week before');
+  await visit('Insights, a year', ['Year', 'radio'], 'Day before');
   await visit('for family', 'For family');
   await app.tap('Back');
   await go('Reports');

@@ -70,5 +70,3 @@ export function crashPattern({ diary, crashes, today }: Period): CrashPattern {
     ended: ended.length,
   };
 }
-
-export const LEAD_UP_DAYS = 3;

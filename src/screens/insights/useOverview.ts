@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 
-import { LEAD_UP_DAYS } from '../../domain/insights/crashPattern';
 import { diaryStartIn } from '../../domain/insights/diaryStart';
 import { type Period, periodOf } from '../../domain/insights/period';
 import { daysCompared, type RecentChange, recentChange } from '../../domain/insights/recentChange';
@@ -26,7 +25,7 @@ export function useOverview(days: number): Overview | null {
   const today = useDiary((state) => state.today);
   const lastDate = useDiary((state) => state.latestDate);
   const storedMonths = useStoredMonths(ENTRY_SOURCES);
-  const daysRead = Math.max(days + LEAD_UP_DAYS, 2 * daysCompared(days));
+  const daysRead = Math.max(days, 2 * daysCompared(days));
   const loaded = useMonths(SOURCES, rangeEnding(lastDate, daysRead), (diary) => diary);
   return useMemo(() => {
     if (!loaded) return null;
