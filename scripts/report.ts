@@ -14,7 +14,7 @@ import { reportFigures } from './reportFigures';
 
 const USAGE =
   'Usage: npm run -s report -- FILE... --from DATE --to DATE [--now ISO] ' +
-  '[--format html|json] [--reader family|clinician]';
+  '[--format html|json] [--reader family|clinician] [--paper a4|letter]';
 
 function fail(error: unknown, prefix = ''): void {
   console.error(prefix + (error instanceof Error ? error.message : String(error)));
@@ -30,14 +30,17 @@ async function main(): Promise<void> {
       now: { type: 'string' },
       format: { type: 'string', default: 'html' },
       reader: { type: 'string', default: 'family' },
+      paper: { type: 'string', default: 'a4' },
     },
   });
   const reader = READERS.find((known) => known === values.reader);
+  const paper = (['a4', 'letter'] as const).find((known) => known === values.paper);
   if (
     !positionals.length ||
     !values.from ||
     !values.to ||
     !reader ||
+    !paper ||
     !['html', 'json'].includes(values.format)
   ) {
     throw new Error(USAGE);
@@ -60,11 +63,12 @@ async function main(): Promise<void> {
         range,
         reader,
         sections: [...FIGURE_SECTIONS],
+        firstPageOnly: false,
         journal: false,
         leftOut: [],
         notes: false,
       },
-      { now, timeText: (clock) => clock, paper: 'a4', margin: PAGE_MARGIN },
+      { now, timeText: (clock) => clock, paper, margin: PAGE_MARGIN },
     );
   for (const path of positionals) {
     try {

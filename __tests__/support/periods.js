@@ -23,6 +23,7 @@ export function printed(lists, choices) {
 
 export const textOf = (html) =>
   html
+    .replace(/<\/?bdi>/g, '')
     .replace(/<[^>]*>|&nbsp;/g, ' ')
     .replace(/&#(\d+);/g, (_, code) => String.fromCharCode(code))
     .replace(/\s+/g, ' ')
@@ -37,7 +38,7 @@ export const textsIn = (html, tag) => contents(html, tag).map(textOf);
 
 /** What follows a heading, up to the next. Each table row is its cells, joined by bars. */
 export function under(heading, html) {
-  const part = html.split(/<h2>|<p class="footer">/).find((text) => text.startsWith(`${heading}<`));
+  const part = html.split(/<h2>|<footer>/).find((text) => text.startsWith(`${heading}<`));
   return {
     paragraphs: textsIn(part, 'p'),
     items: textsIn(part, 'li|h3'),

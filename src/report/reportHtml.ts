@@ -1,3 +1,4 @@
+import { diaryStartIn } from '../domain/insights/diaryStart';
 import { hasEntries, periodOf } from '../domain/insights/period';
 import { withoutBlanks } from '../domain/lists';
 import { dosesIn } from '../domain/medications/doses';
@@ -6,11 +7,13 @@ import { latestDate } from '../domain/time/currentDay';
 import { gapNotice } from '../wording/losses';
 import { budgetSection } from './budgetSection';
 import { clinicianPage } from './clinicianCover';
-import { cover } from './coverParts';
+import { CLINICIAN_RULES } from './clinicianRules';
 import { crashSection } from './crashSection';
 import { familyPage, familyTitle } from './familyCover';
+import { FAMILY_RULES } from './familyRules';
 import { html, type Markup } from './markup';
 import { medicationSection } from './medicationSection';
+import { firstPage, numberedPages } from './pageFrame';
 import {
   rangeSoFar,
   type Report,
@@ -24,19 +27,21 @@ import { stylesheet } from './stylesheet';
 import { symptomSection } from './symptomSection';
 import { journalIn, journalSection, notesSection } from './writingSections';
 
+const FIRST_PAGE_RULES = { family: FAMILY_RULES, clinician: CLINICIAN_RULES };
+
 /** Doses that only fell due, with no answer, do not count. */
 const hasAnythingRecorded = ({ period, doses }: Report): boolean =>
   hasEntries(period) ||
   doses.some(({ event }) => event && event.status !== 'pending' && event.status !== 'missed') ||
   journalIn(period.diary.journalEntries, period.range).length > 0;
 
-function body(report: Report): Markup {
+function pages(report: Report): Markup[] {
   const { period, request, shows } = report;
   const forFamily = request.reader === 'family';
   const title = forFamily ? familyTitle(period) : 'Energy and symptom summary';
   if (!hasAnythingRecorded(report)) {
     const kind = gapNotice(period.diary.gaps, period.range) ? 'readable entries' : 'entries';
-    return cover(report, title, html`<p class="empty">No ${kind} in this period</p>`, '');
+    return [firstPage(report, title, html`<p class="empty">No ${kind} in this period</p>`)];
   }
 
   const sections = withoutBlanks([
@@ -49,10 +54,8 @@ function body(report: Report): Markup {
     request.notes && notesSection(report),
   ]);
   const summary = forFamily ? familyPage(report) : clinicianPage(report);
-  if (!sections.length) return cover(report, title, summary, '');
-  return html`
-    ${cover(report, title, summary, 'The details follow.')}
-    <div class="details">${sections}</div>`;
+  const first = firstPage(report, title, summary);
+  return request.firstPageOnly || !sections.length ? [first] : [first, html`${sections}`];
 }
 
 /** The whole document. It has no script and loads nothing. */
@@ -60,10 +63,12 @@ export function reportHtml(diary: Diary, request: ReportRequest, setting: Report
   requireReportable(request);
   const today = latestDate(diary, setting.now);
   const range = rangeSoFar(request.range, today);
+  const period = periodOf(diary, range, today);
   const report: Report = {
     ...setting,
     request,
-    period: periodOf(diary, range, today),
+    period,
+    diaryStart: diaryStartIn(period, setting.storedMonths),
     doses: dosesIn(diary, range, setting.now),
     shows: (section) => request.sections.includes(section),
   };
@@ -75,8 +80,8 @@ export function reportHtml(diary: Diary, request: ReportRequest, setting: Report
           content="default-src 'none'; style-src 'unsafe-inline'">
         <meta name="viewport" content="width=device-width, initial-scale=1">
         <title>${reportTitle(request)}</title>
-        <style>${stylesheet(setting)}</style>
+        <style>${stylesheet(setting, FIRST_PAGE_RULES[request.reader])}</style>
       </head>
-      <body>${body(report)}</body>
+      <body>${numberedPages(pages(report))}</body>
     </html>`.text;
 }

@@ -30,12 +30,16 @@ export interface ReportSetting {
   paper: Paper;
   /** In points. */
   margin: number;
+  /** Months that hold entries, loaded or not. They tell whether the diary began earlier. */
+  storedMonths?: readonly string[];
 }
 
 /** What each part of the document is made from. */
 export interface Report extends ReportSetting {
   request: ReportRequest;
   period: Period;
+  /** The date of the diary's first entry, if it is within the period. */
+  diaryStart: DateKey | null;
   doses: Dose[];
   shows(section: ReportChoices['sections'][number]): boolean;
 }

@@ -1,19 +1,28 @@
 import { COLOURS } from './colours';
 import { Markup } from './markup';
+import { LINE_HEIGHT, TEXT_SIZE } from './measure';
+import { TITLE } from './pageFrame';
+import { bodyWidth, FOOTER_HEIGHT, pageHeight } from './paper';
 import type { ReportSetting } from './request';
 
-export const stylesheet = ({ paper, margin }: ReportSetting): Markup =>
+/** WebKit prints a point a fifteenth larger unless it shrinks the page to fit, so footers sit higher. */
+const WEBKIT_SHARE = 0.93;
+
+/** The first page's own rules come last, and each starts with `.first`. */
+export const stylesheet = ({ paper, margin }: ReportSetting, firstPageRules: string): Markup =>
   new Markup(`
 @page { size: ${paper}; ${margin ? `margin: ${margin}pt;` : ''} }
 * { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 body {
+  width: ${bodyWidth(paper)}pt;
   margin: 0 1pt;
   color: ${COLOURS.text};
-  font: 10pt/1.33 -apple-system, Roboto, 'Segoe UI', Arial, sans-serif;
+  font: ${TEXT_SIZE}pt/${LINE_HEIGHT} -apple-system, Roboto, 'Segoe UI', Arial, sans-serif;
   overflow-wrap: anywhere;
   word-wrap: break-word;
+  -webkit-text-size-adjust: none;
 }
-h1 { margin: 0; font-size: 20pt; line-height: 1.2; font-weight: 500; }
+h1 { margin: 0; font-size: 20pt; line-height: ${TITLE.height}pt; font-weight: 500; }
 h2 { margin: 12pt 0 2pt; font-size: 12pt; font-weight: 600; color: ${COLOURS.heading}; }
 h3 { margin: 7pt 0 0; font-size: 10pt; font-weight: 600; }
 section h2 { margin-top: 14pt; }
@@ -31,25 +40,30 @@ th, td {
 th { border-bottom: 0.75pt solid ${COLOURS.muted}; font-weight: 600; }
 td { border-bottom: 0.5pt solid ${COLOURS.rowLine}; }
 table, tr, .whole { break-inside: avoid; page-break-inside: avoid; }
-.cover {
+header { margin-bottom: ${TITLE.gapBelow}pt; }
+header p { margin: 0; }
+.page {
   display: flex;
   flex-direction: column;
   justify-content: space-between;
-  min-height: ${paper === 'a4' ? 700 : 650}pt;
+  min-height: ${pageHeight(paper) * (margin ? 1 : WEBKIT_SHARE)}pt;
 }
-.crowded { line-height: 1.16; }
-.crowded h1 { font-size: 17pt; }
-.crowded h2 { margin-top: 5pt; font-size: 11pt; }
-.crowded .figure { font-size: 14pt; }
-.details { break-before: page; page-break-before: always; }
+.page + .page { break-before: page; page-break-before: always; }
+footer {
+  display: flex;
+  justify-content: space-between;
+  margin-top: ${FOOTER_HEIGHT - 19}pt;
+  padding-top: 5pt;
+  border-top: 0.75pt solid ${COLOURS.border};
+}
 .row { display: flex; gap: 12pt; }
 .row > div { flex: 1 1 0; min-width: 0; }
 .buys > div { max-width: 25%; margin-top: 3pt; }
 .headlines { margin: 8pt 0 4pt; }
 .headline { padding: 5pt 9pt; border: 0.75pt solid ${COLOURS.border}; border-radius: 7pt; }
 .figure { margin: 0; font-size: 17pt; font-weight: 500; }
-.muted, .footer { color: ${COLOURS.muted}; }
-.footer { margin-top: 8pt; padding-top: 5pt; border-top: 0.75pt solid ${COLOURS.border}; }
+.muted, footer { color: ${COLOURS.muted}; }
 .typed { white-space: pre-wrap; unicode-bidi: plaintext; }
 .empty { margin-top: 24pt; font-size: 14pt; }
+${firstPageRules}
 `);

@@ -20,6 +20,7 @@ const reportChoicesSchema = z.object({
   /** Used when no fixed range is kept, so that a repeat report ends today. */
   lastDays: z._default(oneOf(REPORT_SHORTCUTS), 30),
   range: z.optional(z.object({ from: date, to: date })),
+  firstPageOnly: z.optional(flag),
   name: passage,
   whatHelps: passage,
   duringCrash: passage,

@@ -1,0 +1,62 @@
+// What surrounds a page's body: the title on the first, and a numbered footer on each.
+import { sinceDiaryStart } from '../domain/insights/diaryStart';
+import { rangeText, shortDate } from '../domain/time/dateText';
+import { loggedText } from '../wording/coverage';
+import { gapNotice } from '../wording/losses';
+import { DISCLAIMER } from '../wording/words';
+import { type Content, html, isolated, type Markup } from './markup';
+import { heightOf, TEXT_SIZE } from './measure';
+import { bodyHeight, bodyWidth } from './paper';
+import type { Report } from './request';
+
+/** One line of title, and the space under the subtitle. */
+export const TITLE = { height: 26, gapBelow: 4 };
+
+function subtitle({ period, request, diaryStart }: Report): string {
+  const kept = sinceDiaryStart(period, diaryStart);
+  return [
+    isolated(request.name.replace(/\s+/g, ' ').trim()),
+    rangeText(period.range),
+    kept.range.from > period.range.from && `the diary began on ${shortDate(kept.range.from)}`,
+    loggedText(kept),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+const noticeOf = ({ period }: Report): string => gapNotice(period.diary.gaps, period.range) ?? '';
+
+/** The points left for the first page's body, between the subtitle and the footer. */
+export function firstPageRoom(report: Report): { width: number; height: number } {
+  const width = bodyWidth(report.paper);
+  const heading =
+    TITLE.height +
+    heightOf(subtitle(report), width) +
+    heightOf(noticeOf(report), width, TEXT_SIZE * 1.05) +
+    TITLE.gapBelow;
+  return { width, height: bodyHeight(report.paper) - heading };
+}
+
+export function firstPage(report: Report, title: string, body: Content): Markup {
+  const notice = noticeOf(report);
+  return html`
+    <header>
+      <h1>${title}</h1>
+      <p class="muted">${subtitle(report)}</p>
+      ${notice && html`<p><strong>${notice}</strong></p>`}
+    </header>
+    <div class="first">${body}</div>`;
+}
+
+/** The numbers are plain text, since only Chromium can count pages in CSS. */
+export const numberedPages = (bodies: readonly Content[]): Markup[] =>
+  bodies.map(
+    (body, index) => html`
+      <div class="page">
+        <div>${body}</div>
+        <footer>
+          <span>Self-reported. ${DISCLAIMER}</span>
+          <span>Page ${index + 1} of ${bodies.length}</span>
+        </footer>
+      </div>`,
+  );
