@@ -1,6 +1,4 @@
 // What both readers' first pages share.
-import { DISCLAIMER } from '../wording/words';
-import { html, type Markup } from './markup';
 import { passagesFor, type Report } from './request';
 
 /** In Latin letters: the most that a roomy page holds, and what each new line costs. */
