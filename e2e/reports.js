@@ -83,9 +83,7 @@ export async function htmlFor(name, reader, paper) {
   const request = {
     ...diary.settings.report,
     reader,
-    journal: false,
-    notes: false,
-    leftOut: [],
+    ticked: [],
     ...choices,
   };
   const timeText = (clock) => clockText(clock, paper === 'letter');

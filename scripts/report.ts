@@ -64,9 +64,7 @@ async function main(): Promise<void> {
         reader,
         sections: [...FIGURE_SECTIONS],
         firstPageOnly: false,
-        journal: false,
-        leftOut: [],
-        notes: false,
+        ticked: [],
       },
       { now, timeText: (clock) => clock, paper, margin: PAGE_MARGIN },
     );

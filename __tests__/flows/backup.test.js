@@ -194,7 +194,7 @@ test('Delete all also clears reminders, cached files, the replaced diary and wha
   await restoreFrom(SAMPLE_TEXT);
   await restoreFrom(SAMPLE_TEXT);
   await createReport(
-    { ...state().diary.settings.report, range: { from: date, to: date }, leftOut: [] },
+    { ...state().diary.settings.report, range: { from: date, to: date }, ticked: [] },
     'share',
   );
   expect([disk.values.has(key), phone.pending.size > 0, device.cached().length]).toEqual([
@@ -329,7 +329,7 @@ test('a PDF ignores the system font size, whether shared or printed', async () =
   const request = {
     ...state().diary.settings.report,
     range: { from: date, to: date },
-    leftOut: [],
+    ticked: [],
   };
   await createReport(request, 'share');
   await createReport(request, 'print');

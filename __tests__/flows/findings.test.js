@@ -20,7 +20,7 @@ test.each([
   await install(`${TODAY} 23:00`);
   await restoreDiary(diary);
   await launch();
-  await createReport({ ...state().diary.settings.report, range, leftOut: [] }, 'print');
+  await createReport({ ...state().diary.settings.report, range, ticked: [] }, 'print');
   const expected = afterOverBudget(diary, lastDay);
   expect(expected.state).toBe('higher');
   expect(textOf(device.printed[0].html)).toContain(

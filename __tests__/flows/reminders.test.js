@@ -185,7 +185,7 @@ test('a swipe changes nothing, and corrections reach the PDF', async () => {
   expect(adherenceOf(await dosesOn('2027-01-04')).percent).toBe(50);
   await answer('2027-01-04', '09:00');
   const range = { from: '2027-01-04', to: '2027-01-05' };
-  await createReport({ ...state().diary.settings.report, range, leftOut: [] }, 'share');
+  await createReport({ ...state().diary.settings.report, range, ticked: [] }, 'share');
   expect(device.shared[0].content).toContain('100% (2 taken, 0 skipped, 0 missed)');
 });
 

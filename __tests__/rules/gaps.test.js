@@ -102,7 +102,7 @@ describe('a month of lost doses', () => {
 
   test('is left out of the printed figure, which says so', () => {
     const diary = damaged();
-    const request = { ...diary.settings.report, reader: 'clinician', range: RANGE, leftOut: [] };
+    const request = { ...diary.settings.report, reader: 'clinician', range: RANGE, ticked: [] };
     const html = reportHtml(diary, request, {
       now: NOW,
       timeText: (clock) => clock,

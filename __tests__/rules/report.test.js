@@ -5,6 +5,7 @@ import { FIGURE_SECTIONS } from '../../src/domain/records/settings';
 import { reportHtml } from '../../src/report/reportHtml';
 import { paperFor } from '../../src/report/request';
 import { SEEDED } from '../support/diaries';
+import { everyKeyIn } from '../support/writing';
 
 let SAMPLE;
 beforeAll(async () => {
@@ -25,7 +26,7 @@ const htmlOf = (choices, diary = SAMPLE) =>
       range: { from: '2026-12-21', to: '2027-01-03' },
       journal: false,
       notes: false,
-      leftOut: [],
+      ticked: [],
       ...choices,
     },
     SETTING,
@@ -60,8 +61,7 @@ describe.each(['family', 'clinician'])('for %s', (reader) => {
       return htmlOf(
         {
           reader,
-          journal: true,
-          notes: true,
+          ticked: everyKeyIn(diary),
           name: text,
           whatHelps: text,
           duringCrash: text,
@@ -115,15 +115,15 @@ describe.each(['family', 'clinician'])('for %s', (reader) => {
   });
 });
 
-test('journal and notes appear only when ticked, and an entry can be left out', () => {
+test('journal and notes appear only when ticked', () => {
   const shown = (choices) =>
     ['Sat at the table', 'Could not bear light'].map((text) => htmlOf(choices).includes(text));
   expect(shown({})).toEqual([false, false]);
-  expect(shown({ journal: true })).toEqual([true, false]);
-  expect(shown({ journal: true, notes: true, leftOut: [SAMPLE.journalEntries[0].id] })).toEqual([
-    false,
+  expect(shown({ ticked: everyKeyIn({ journalEntries: SAMPLE.journalEntries }) })).toEqual([
     true,
+    false,
   ]);
+  expect(shown({ ticked: everyKeyIn({ ...SAMPLE, journalEntries: [] }) })).toEqual([false, true]);
 });
 
 test('a range may hold 366 days, counting both ends, and may not run backwards', () => {

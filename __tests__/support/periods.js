@@ -16,7 +16,7 @@ export const rated = (from, values, key) =>
 /** A report's HTML: by default for family, of 11 to 17 January. */
 export function printed(lists, choices) {
   const diary = diaryWith(lists);
-  const request = { ...diary.settings.report, range: rangeEnding(TODAY, 7), leftOut: [] };
+  const request = { ...diary.settings.report, range: rangeEnding(TODAY, 7), ticked: [] };
   const setting = { now: at(`${TODAY} 23:00`), timeText: (clock) => clock, paper: 'a4', margin: 0 };
   return reportHtml(diary, { ...request, ...choices }, setting);
 }

@@ -25,15 +25,17 @@ import {
 import { sleepSection } from './sleepSection';
 import { stylesheet } from './stylesheet';
 import { symptomSection } from './symptomSection';
-import { journalIn, journalSection, notesSection } from './writingSections';
+import { printedWriting, writingSections } from './writingSections';
 
 const FIRST_PAGE_RULES = { family: FAMILY_RULES, clinician: CLINICIAN_RULES };
 
 /** Doses that only fell due, with no answer, do not count. */
-const hasAnythingRecorded = ({ period, doses }: Report): boolean =>
-  hasEntries(period) ||
-  doses.some(({ event }) => event && event.status !== 'pending' && event.status !== 'missed') ||
-  journalIn(period.diary.journalEntries, period.range).length > 0;
+const hasAnythingRecorded = (report: Report): boolean =>
+  hasEntries(report.period) ||
+  report.doses.some(
+    ({ event }) => event && event.status !== 'pending' && event.status !== 'missed',
+  ) ||
+  printedWriting(report).journal.length > 0;
 
 function pages(report: Report): Markup[] {
   const { period, request, shows } = report;
@@ -50,8 +52,7 @@ function pages(report: Report): Markup[] {
     shows('crashes') && crashSection(report),
     shows('sleep') && sleepSection(report),
     shows('adherence') && medicationSection(report),
-    request.journal && journalSection(report),
-    request.notes && notesSection(report),
+    ...writingSections(report),
   ]);
   const summary = forFamily ? familyPage(report) : clinicianPage(report);
   const first = firstPage(report, title, summary);

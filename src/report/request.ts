@@ -18,10 +18,8 @@ const LETTER_COUNTRIES = 'US CA MX PH CL CO CR GT NI PA PR SV VE BZ DO'.split(' 
 
 export interface ReportRequest extends ReportChoices {
   range: DateRange;
-  journal: boolean;
-  /** Ids of journal entries to leave out. */
-  leftOut: readonly string[];
-  notes: boolean;
+  /** The keys of the journal entries and notes to print. See privateWriting.ts. */
+  ticked: readonly string[];
 }
 
 export interface ReportSetting {

@@ -6,21 +6,23 @@ import { Hint } from '../../components/ui/Text';
 import { Tick } from '../../components/ui/Toggle';
 import { stampText } from '../../device/clockFormat';
 import { toggled } from '../../domain/lists';
-import type { DateRange } from '../../domain/time/days';
+import { dateIn, type DateRange, isWithin } from '../../domain/time/days';
 import { useMonths } from '../../hooks/useMonths';
-import { journalIn } from '../../report/writingSections';
+import { writingKey } from '../../report/privateWriting';
 import { excerpt } from '../../wording/words';
 
 const SOURCES = ['journalEntries'] as const;
 
 interface Props {
   range: DateRange;
-  leftOut: string[];
-  onChange: (leftOut: string[]) => void;
+  ticked: string[];
+  onChange: (ticked: string[]) => void;
 }
 
-export function JournalChoices({ range, leftOut, onChange }: Props): ReactElement | null {
-  const entries = useMonths(SOURCES, range, (diary) => journalIn(diary.journalEntries, range));
+export function JournalChoices({ range, ticked, onChange }: Props): ReactElement | null {
+  const entries = useMonths(SOURCES, range, (diary) =>
+    diary.journalEntries.filter(({ at }) => isWithin(dateIn(at), range)),
+  );
   if (!entries) return null;
   return (
     <Section title="Journal entries to include">
@@ -30,8 +32,8 @@ export function JournalChoices({ range, leftOut, onChange }: Props): ReactElemen
             key={id}
             title={stampText(at)}
             detail={excerpt(text, 120)}
-            value={!leftOut.includes(id)}
-            onChange={() => onChange(toggled(leftOut, id))}
+            value={ticked.includes(writingKey('journalEntries', id))}
+            onChange={() => onChange(toggled(ticked, writingKey('journalEntries', id)))}
           />
         ))}
       </Rows>

@@ -98,8 +98,8 @@ export function ReportsScreen(): ReactElement {
       {draft.journal && range && (
         <JournalChoices
           range={range}
-          leftOut={draft.leftOut}
-          onChange={(leftOut) => form.set({ leftOut })}
+          ticked={draft.ticked}
+          onChange={(ticked) => form.set({ ticked })}
         />
       )}
       <Section title="In your words (optional)">

@@ -18,7 +18,7 @@ interface TypedRange {
 /** The private sections start unticked on every visit, and again after every report. */
 const PRIVATE_OFF = { journal: false, notes: false };
 
-type Draft = ReportChoices & typeof PRIVATE_OFF & { leftOut: string[]; typed: TypedRange | null };
+type Draft = ReportChoices & typeof PRIVATE_OFF & { ticked: string[]; typed: TypedRange | null };
 
 interface ReportForm extends Form<Draft> {
   dates: TypedRange;
@@ -35,7 +35,7 @@ export function useReportForm(): ReportForm {
   const form = useForm<Draft>(() => ({
     ...useDiary.getState().diary.settings.report,
     ...PRIVATE_OFF,
-    leftOut: [],
+    ticked: [],
     typed: null,
   }));
   const { draft } = form;
