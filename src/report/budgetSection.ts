@@ -1,36 +1,49 @@
-import { averageOf, type Day, isOverBudget } from '../domain/insights/period';
+import { averageOf, type Day } from '../domain/insights/period';
 import { NOT_LOGGED } from '../wording/coverage';
 import { usedFigure } from '../wording/dayTotals';
 import { daysText } from '../wording/units';
 import { oneDecimal, paragraph } from '../wording/words';
-import { dayRows } from './dayRows';
-import type { Markup } from './markup';
+import { dailyTable } from './dailyTable';
+import { dayRows, daysKept } from './dayRows';
+import type { Section } from './pagination';
 import type { Report } from './request';
-import { section, tables } from './table';
 
-export function budgetSection({ period: { days }, shows }: Report): Markup {
-  const title = 'Daily budget and spoons used';
+const STRIPS = 3;
+
+function usedCell(day: Day): string {
+  if (day.used === null) return day.tooUnwell ? 'too unwell' : NOT_LOGGED;
+  return `${usedFigure({ ...day, used: day.used })}${day.tooUnwell ? '*' : ''}`;
+}
+
+export function budgetSection(report: Report): Section | null {
+  const days = daysKept(report);
   const used = averageOf(days, 'used');
-  if (!used) return section(title, 'Activities were not logged.');
+  if (!used && !days.some((day) => day.tooUnwell)) return null;
+  const marksCrashes = report.shows('crashes') && days.some((day) => day.inCrash);
   const columns = [
-    { title: 'Date', width: 28 },
-    { title: 'Budget', width: 14 },
-    { title: 'Used', width: 18 },
-    { title: 'Over budget by', width: 22 },
-    { title: shows('crashes') ? 'Crash' : '', width: 18 },
+    { title: 'Day', width: 25 },
+    { title: 'Budget', width: 23 },
+    { title: 'Used', width: 33 },
+    ...(marksCrashes ? [{ title: 'Crash', width: 19 }] : []),
   ];
   const cellsOf = (day: Day): string[] => [
     `${day.budget}`,
-    day.used === null ? NOT_LOGGED : usedFigure({ ...day, used: day.used }),
-    isOverBudget(day) ? usedFigure({ ...day, used: (day.used ?? 0) - day.budget }) : '',
-    shows('crashes') && day.inCrash ? 'in a crash' : '',
+    usedCell(day),
+    ...(marksCrashes ? [day.inCrash ? 'crash' : ''] : []),
   ];
   const rows = dayRows(days, cellsOf, (day) => day.used === null);
-  const intro = paragraph(
-    `Spoons used averaged ${oneDecimal(used.value)}`,
-    `on the ${daysText(used.days)} with activities logged.`,
-    days.some((day) => day.isRough) && '“About” marks a rough total, given for a whole day.',
-    'The budget is a limit, not a target.',
-  );
-  return section(title, intro, tables(columns, rows));
+  return {
+    title: 'Daily budget and spoons used',
+    intro: paragraph(
+      used &&
+        `Spoons used averaged ${oneDecimal(used.value)} on the ${daysText(used.days)} with activities logged.`,
+      'The budget is a limit, not a target.',
+    ),
+    key: paragraph(
+      days.some((day) => day.isRough) && '“About” marks a rough total, given for a whole day.',
+      days.some((day) => day.tooUnwell && day.used !== null) &&
+        '* Too unwell to log, so some effort may be missing.',
+    ),
+    blocks: [dailyTable(columns, rows, STRIPS)],
+  };
 }

@@ -2,23 +2,32 @@ import { crashDays, SEVERITY_ENDS, triggerOf } from '../domain/records/crashes';
 import { nameFinder } from '../domain/records/libraries';
 import { momentText } from '../domain/time/dateText';
 import { crashSummary, NOT_ENDED } from '../wording/crashes';
-import { excerpt, paragraph } from '../wording/words';
-import type { Markup } from './markup';
+import { paragraph } from '../wording/words';
+import { isolated } from './markup';
+import type { Section } from './pagination';
 import type { Report } from './request';
-import { section, tables } from './table';
+import { longTable } from './table';
 
 const COLUMNS = [
-  { title: 'Start', width: 21 },
-  { title: 'End', width: 21 },
-  { title: 'Days', width: 7 },
-  { title: 'Severity', width: 10 },
-  { title: 'Suspected trigger', width: 20 },
-  { title: 'Symptoms', width: 21 },
+  { title: 'Start', width: 22 },
+  { title: 'End', width: 22 },
+  { title: 'Days', width: 6 },
+  { title: 'Severity', width: 9 },
+  { title: 'Suspected trigger', width: 18 },
+  { title: 'Symptoms', width: 23 },
 ];
-const SYMPTOMS_LENGTH = 400;
+const SYMPTOMS_LENGTH = 200;
 
-export function crashSection({ period, timeText }: Report): Markup {
+/** Whole names, and a count of any that would make the row too tall. */
+function namesText(names: readonly string[]): string {
+  const shown = names.filter((_, index) => names.slice(0, index + 1).join().length <= SYMPTOMS_LENGTH);
+  const more = names.length - shown.length;
+  return `${shown.map(isolated).join(', ')}${more ? ` and ${more} more` : ''}`;
+}
+
+export function crashSection({ period, timeText }: Report): Section | null {
   const { diary, crashes, today } = period;
+  if (!crashes.length) return null;
   const activityName = nameFinder(diary.activityTypes);
   const symptomName = nameFinder(diary.symptomTypes);
   const rows = crashes.map((crash) => [
@@ -26,12 +35,13 @@ export function crashSection({ period, timeText }: Report): Markup {
     crash.end ? momentText(crash.end, timeText) : NOT_ENDED,
     `${crashDays(crash, today)}`,
     `${crash.severity} of 5`,
-    triggerOf(crash, activityName) ?? 'none noted',
-    excerpt(crash.symptomIds.map(symptomName).join(', '), SYMPTOMS_LENGTH),
+    isolated(triggerOf(crash, activityName) ?? 'none noted'),
+    namesText(crash.symptomIds.map(symptomName)),
   ]);
-  const intro = paragraph(
-    crashSummary(period),
-    crashes.length > 0 && `Days count every date touched. For severity, ${SEVERITY_ENDS}.`,
-  );
-  return section('Crashes', intro, tables(COLUMNS, rows));
+  return {
+    title: 'Crashes',
+    intro: crashSummary(period),
+    key: `Days count every date touched. For severity, ${SEVERITY_ENDS}.`,
+    blocks: [longTable(COLUMNS, rows)],
+  };
 }

@@ -1,27 +1,45 @@
+import { sinceDiaryStart } from '../domain/insights/diaryStart';
 import type { Day } from '../domain/insights/period';
-import { fullDate, shortDate, weekdayDate } from '../domain/time/dateText';
+import { weekdayName } from '../domain/time/dateText';
+import { monthIn, weekdayOf } from '../domain/time/days';
+import type { Report } from './request';
 
-const SHORTEST_RUN = 4;
+const SHORTEST_RUN = 3;
 
-/** One row for each day. A long run of identical days with nothing logged shares a row. */
+export interface DayRow {
+  month: string;
+  /** The first is the day, or the run of days, within the month. */
+  cells: string[];
+}
+
+/** Days before the diary began were not missed, and had no budget. */
+export const daysKept = ({ period, diaryStart }: Report): Day[] =>
+  sinceDiaryStart(period, diaryStart).days;
+
+const dayOfMonth = ({ date }: Day): number => Number(date.slice(8));
+
+/** One row for each day. A run of identical days with nothing logged shares a row. */
 export function dayRows(
   days: readonly Day[],
   cellsOf: (day: Day) => string[],
   isBlank: (day: Day) => boolean,
-): string[][] {
-  const runs: { days: Day[]; cells: string[]; blank: boolean }[] = [];
+): DayRow[] {
+  const runs: (DayRow & { days: Day[]; blank: boolean })[] = [];
   for (const day of days) {
+    const month = monthIn(day.date);
     const cells = cellsOf(day);
     const blank = isBlank(day);
     const last = runs.at(-1);
-    if (blank && last?.blank && last.cells.join() === cells.join()) last.days.push(day);
-    else runs.push({ days: [day], cells, blank });
+    const continues = blank && last?.blank && last.month === month;
+    if (continues && last.cells.join() === cells.join()) last.days.push(day);
+    else runs.push({ days: [day], month, cells, blank });
   }
-  return runs.flatMap((run) => {
-    const first = run.days[0];
-    const last = run.days.at(-1);
-    return first && last && run.days.length >= SHORTEST_RUN
-      ? [[`${shortDate(first.date)} to ${fullDate(last.date)}`, ...run.cells]]
-      : run.days.map((day) => [weekdayDate(day.date), ...run.cells]);
+  return runs.flatMap(({ days: run, month, cells }) => {
+    const numbers = run.map(dayOfMonth);
+    const labels =
+      run.length >= SHORTEST_RUN
+        ? [`${numbers[0]}–${numbers.at(-1)}`]
+        : run.map((day) => `${weekdayName(weekdayOf(day.date))} ${dayOfMonth(day)}`);
+    return labels.map((label) => ({ month, cells: [label, ...cells] }));
   });
 }

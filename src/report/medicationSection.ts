@@ -1,26 +1,27 @@
-import { type MedicationCourse, medicationCourses } from '../domain/insights/medicationChanges';
+import { type MedicationChange, type MedicationCourse, medicationCourses } from '../domain/insights/medicationChanges';
 import type { Period } from '../domain/insights/period';
 import { compareText, groupBy } from '../domain/lists';
-import { adherenceOf } from '../domain/medications/adherence';
+import { adherenceOf, asNeededUse, meansLittle } from '../domain/medications/adherence';
 import { type Dose, doseTitle } from '../domain/medications/doses';
 import { gapsIn } from '../domain/records/gaps';
 import { fullDate } from '../domain/time/dateText';
-import { adherenceText, MISSED_MEANS, percentText, uncountedText } from '../wording/adherence';
+import { adherenceSentences, asNeededText, percentText } from '../wording/adherence';
 import { changeText } from '../wording/medicationChanges';
 import { scheduleText } from '../wording/schedules';
-import { counted, paragraph } from '../wording/words';
-import type { Markup } from './markup';
+import { paragraph } from '../wording/words';
+import { isolated } from './markup';
+import type { Section } from './pagination';
 import type { Report } from './request';
-import { section, tables } from './table';
+import { longTable } from './table';
 
 const TITLE = 'Medications and adherence';
 const COLUMNS = [
-  { title: 'Medication', width: 26 },
-  { title: 'Schedule', width: 32 },
-  { title: 'Taken', width: 9 },
-  { title: 'Skipped', width: 10 },
-  { title: 'Missed', width: 10 },
-  { title: 'Adherence', width: 13 },
+  { title: 'Medication', width: 27 },
+  { title: 'Schedule', width: 35 },
+  { title: 'Taken', width: 7 },
+  { title: 'Skipped', width: 9 },
+  { title: 'No answer', width: 11 },
+  { title: 'Adherence', width: 11 },
 ];
 const CHANGE_COLUMNS = [
   { title: 'Date', width: 15 },
@@ -28,15 +29,28 @@ const CHANGE_COLUMNS = [
   { title: 'Change', width: 59 },
 ];
 
+const LITTLE_MARK = '*';
+
+const withIsolatedText = <T extends { name: string; dose: string }>(named: T): T => ({
+  ...named,
+  name: isolated(named.name),
+  dose: isolated(named.dose),
+});
+
+const withIsolatedSchedules = (change: MedicationChange): MedicationChange =>
+  'before' in change
+    ? { ...change, before: withIsolatedText(change.before), after: withIsolatedText(change.after) }
+    : change;
+
 function adherenceRow(title: string, schedule: string, doses: readonly Dose[]): string[] {
   const adherence = adherenceOf(doses);
-  const unscheduled = doses.filter((dose) => !dose.slot && dose.status === 'taken').length;
+  const extra = asNeededUse(doses);
   const counts = [adherence.taken, adherence.skipped, adherence.missed];
   return [
     title,
-    unscheduled ? `${schedule}; ${counted(unscheduled, 'unscheduled dose')} taken` : schedule,
+    extra ? `${schedule}; ${adherence.percent === null ? '' : 'also '}${asNeededText(extra)}` : schedule,
     ...counts.map((count) => (adherence.percent === null ? '–' : `${count}`)),
-    percentText(adherence),
+    `${percentText(adherence)}${meansLittle(adherence) ? LITTLE_MARK : ''}`,
   ];
 }
 
@@ -50,7 +64,7 @@ function adherenceRows(courses: MedicationCourse[], { doses, timeText }: Report)
   const listedIds = new Set(courses.map(({ medication }) => medication.id));
   const listed = courses.map(({ medication, schedule, current }) =>
     adherenceRow(
-      doseTitle(schedule),
+      doseTitle(withIsolatedText(schedule)),
       paragraph(!current && 'Ended.', scheduleText(schedule, timeText)),
       dosesByMedication.get(medication.id) ?? [],
     ),
@@ -58,7 +72,7 @@ function adherenceRows(courses: MedicationCourse[], { doses, timeText }: Report)
   const unlisted = [...dosesByMedication].flatMap(([id, recorded]) => {
     const [first] = recorded;
     if (listedIds.has(id) || !first) return [];
-    return [adherenceRow(doseTitle(first), 'Recorded doses only', recorded)];
+    return [adherenceRow(doseTitle(withIsolatedText(first)), 'Recorded doses only', recorded)];
   });
   return [...listed, ...unlisted];
 }
@@ -67,22 +81,23 @@ const changeRows = (courses: MedicationCourse[], { timeText }: Report): string[]
   courses
     .flatMap(({ schedule, changes }) => changes.map((change) => ({ change, name: schedule.name })))
     .sort((a, b) => compareText(a.change.date, b.change.date))
-    .map(({ change, name }) => [fullDate(change.date), name, changeText(change, timeText)]);
+    .map(({ change, name }) => [fullDate(change.date), isolated(name), changeText(withIsolatedSchedules(change), timeText)]);
 
-export function medicationSection(report: Report): Markup {
+export function medicationSection(report: Report): Section | null {
   const { period, doses } = report;
   const courses = medicationCourses(period.diary, period.range);
   const rows = adherenceRows(courses, report);
-  if (!rows.length) return section(TITLE, noMedicationText(period));
-  const intro = paragraph(
-    `Overall adherence: ${adherenceText(adherenceOf(doses))}.`,
-    'It is taken ÷ (taken + skipped + missed).',
-    MISSED_MEANS,
-    'Doses taken as needed are not counted.',
-    uncountedText(doses),
-  );
-  return section(TITLE, intro, [
-    ...tables(COLUMNS, rows),
-    ...tables(CHANGE_COLUMNS, changeRows(courses, report)),
-  ]);
+  if (!rows.length) return null;
+  const changes = changeRows(courses, report);
+  const hasFigure = adherenceOf(doses).percent !== null;
+  return {
+    title: TITLE,
+    intro: adherenceSentences(doses),
+    key: paragraph(
+      hasFigure && 'Adherence is taken ÷ (taken + skipped + no answer), for scheduled doses only.',
+      rows.some((row) => row.at(-1)?.endsWith(LITTLE_MARK)) &&
+        `${LITTLE_MARK} Means little: most have no answer.`,
+    ),
+    blocks: [longTable(COLUMNS, rows), ...(changes.length ? [longTable(CHANGE_COLUMNS, changes)] : [])],
+  };
 }

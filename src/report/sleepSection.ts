@@ -1,10 +1,8 @@
 import { averageOf, type Day, type Period } from '../domain/insights/period';
 import { sum } from '../domain/lists';
-import type { SleepEntry } from '../domain/records/records';
 import {
   isNap,
   isSleepless,
-  sleepKind,
   sleepMinutes,
   sleepSpanText,
 } from '../domain/records/sleep';
@@ -13,17 +11,18 @@ import { NOT_LOGGED } from '../wording/coverage';
 import { SLEEP_KIND_NAMES } from '../wording/sleepKinds';
 import { daysText, outOfTen } from '../wording/units';
 import { counted, paragraph } from '../wording/words';
-import { dayRows } from './dayRows';
-import type { Markup } from './markup';
+import { dailyTable } from './dailyTable';
+import { dayRows, daysKept } from './dayRows';
+import type { Section } from './pagination';
 import type { Report } from './request';
-import { section, tables } from './table';
 
+const STRIPS = 2;
 const COLUMNS = [
-  { title: 'Wake date', width: 25 },
-  { title: 'Bed to wake (longest)', width: 26 },
-  { title: 'Duration', width: 24 },
-  { title: 'Refreshed', width: 13 },
-  { title: 'Wake-ups', width: 12 },
+  { title: 'Woke\non', width: 16 },
+  { title: 'Bed to wake', width: 36 },
+  { title: 'In all', width: 23 },
+  { title: 'Felt\nrested', width: 13 },
+  { title: 'Wake-\nups', width: 12 },
 ];
 
 export function sleepSummary({ days }: Period): string {
@@ -43,31 +42,43 @@ export function sleepSummary({ days }: Period): string {
   );
 }
 
-/** `9 h 40 m, with 1 nap` */
-function lengthText(sleeps: readonly SleepEntry[]): string {
-  const duration = durationText(sum(sleeps.map(sleepMinutes)));
-  const naps = sleeps.filter(isNap).length;
-  const parts = sleeps.filter((sleep) => sleepKind(sleep) === 'night').length;
-  if (parts > 1) {
-    const total = `${duration} in ${parts + naps} sleeps`;
-    return naps ? `${total}, with ${counted(naps, 'nap')}` : total;
-  }
-  if (!naps) return duration;
-  return `${duration}${parts ? ', with' : ' in'} ${counted(naps, 'nap')}`;
+const includesNap = ({ sleeps, mainSleep }: Day): boolean => Boolean(mainSleep) && sleeps.some(isNap);
+const isInParts = ({ sleeps }: Day): boolean => sleeps.filter((sleep) => !isNap(sleep)).length > 1;
+const isBlank = ({ sleeps }: Day): boolean => !sleeps.length;
+
+/** `11:00pm–7:00am`, which leaves room for two strips. */
+const tightened = (span: string): string => span.replace(' to ', '–').replace(/\s/g, '');
+
+function cellsOf(day: Day, { timeText }: Report): string[] {
+  const { sleeps, mainSleep } = day;
+  if (isBlank(day)) return [NOT_LOGGED, '', '', ''];
+  const length = durationText(sum(sleeps.map(sleepMinutes)));
+  if (!mainSleep) return [`${counted(sleeps.length, 'nap')} only`, length, '', ''];
+  const span = isSleepless(mainSleep)
+    ? SLEEP_KIND_NAMES.sleepless
+    : tightened(sleepSpanText(mainSleep, timeText));
+  return [
+    `${span}${isInParts(day) ? '†' : ''}`,
+    `${length}${includesNap(day) ? '*' : ''}`,
+    `${mainSleep.refreshment}`,
+    `${sum(sleeps.map((sleep) => sleep.wakeUps))}`,
+  ];
 }
 
-export function sleepSection({ period, timeText }: Report): Markup {
-  const cellsOf = ({ sleeps, mainSleep }: Day): string[] => {
-    if (!sleeps.length) return [NOT_LOGGED, '', '', ''];
-    if (!mainSleep) return [`Night ${NOT_LOGGED}`, lengthText(sleeps), '', ''];
-    return [
-      isSleepless(mainSleep) ? SLEEP_KIND_NAMES.sleepless : sleepSpanText(mainSleep, timeText),
-      lengthText(sleeps),
-      `${mainSleep.refreshment}`,
-      `${sum(sleeps.map((sleep) => sleep.wakeUps))}`,
-    ];
+export function sleepSection(report: Report): Section | null {
+  const days = daysKept(report);
+  if (days.every(isBlank)) return null;
+  const rows = dayRows(days, (day) => cellsOf(day, report), isBlank);
+  return {
+    title: 'Sleep',
+    intro: sleepSummary(report.period),
+    key: paragraph(
+      '“Felt rested” is refreshment, from 0 to 10.',
+      days.some(includesNap) && '* Includes a nap.',
+      days.some(isInParts) && '† The longest of several sleeps.',
+      days.some((day) => !isBlank(day) && !day.mainSleep) &&
+        'A day with only naps is outside the averages.',
+    ),
+    blocks: [dailyTable(COLUMNS, rows, STRIPS)],
   };
-  const isBlank = (day: Day): boolean => !day.sleeps.length;
-  const rows = period.days.every(isBlank) ? [] : dayRows(period.days, cellsOf, isBlank);
-  return section('Sleep', sleepSummary(period), tables(COLUMNS, rows));
 }

@@ -2,8 +2,10 @@ import { COLOURS } from './colours';
 import { Markup } from './markup';
 import { LINE_HEIGHT, TEXT_SIZE } from './measure';
 import { TITLE } from './pageFrame';
+import { SPACING } from './pagination';
 import { bodyWidth, FOOTER_HEIGHT, pageHeight } from './paper';
 import type { ReportSetting } from './request';
+import { TABLE } from './table';
 
 /** WebKit prints a point a fifteenth larger unless it shrinks the page to fit, so footers sit higher. */
 const WEBKIT_SHARE = 0.93;
@@ -25,7 +27,6 @@ body {
 h1 { margin: 0; font-size: 20pt; line-height: ${TITLE.height}pt; font-weight: 500; }
 h2 { margin: 12pt 0 2pt; font-size: 12pt; font-weight: 600; color: ${COLOURS.heading}; }
 h3 { margin: 7pt 0 0; font-size: 10pt; font-weight: 600; }
-section h2 { margin-top: 14pt; }
 p, ul { margin: 2pt 0; }
 ul { padding-left: 13pt; }
 svg { display: block; max-width: 100%; }
@@ -63,7 +64,22 @@ footer {
 .headline { padding: 5pt 9pt; border: 0.75pt solid ${COLOURS.border}; border-radius: 7pt; }
 .figure { margin: 0; font-size: 17pt; font-weight: 500; }
 .muted, footer { color: ${COLOURS.muted}; }
-.typed { white-space: pre-wrap; unicode-bidi: plaintext; }
+.typed { white-space: pre-wrap; }
+.typed > bdi { display: block; unicode-bidi: plaintext; }
 .empty { margin-top: 24pt; font-size: 14pt; }
+section + section { margin-top: ${SPACING.aboveSection}pt; }
+.details h2 { margin: 0; line-height: ${SPACING.heading}pt; }
+.details p { margin: ${SPACING.aroundParagraph}pt 0; }
+.details table { margin: ${TABLE.above}pt 0 0; break-inside: auto; page-break-inside: auto; }
+.details th, .details td {
+  padding: ${TABLE.padding}pt ${TABLE.gutter}pt ${TABLE.padding}pt 0;
+  border-bottom-width: ${TABLE.rule}pt;
+  line-height: ${TABLE.line}pt;
+}
+.details th { padding-right: 0; vertical-align: bottom; white-space: pre; }
+.daily { gap: 15pt; }
+.daily table { table-layout: auto; overflow-wrap: normal; word-wrap: normal; }
+.daily td { padding: 0 2pt 0 0; }
+.daily .month { background: ${COLOURS.paleTeal}; color: ${COLOURS.heading}; font-weight: 600; }
 ${firstPageRules}
 `);

@@ -2,18 +2,18 @@ import { byPosture } from '../domain/insights/heartRate';
 import type { Day } from '../domain/insights/period';
 import { type SymptomFigures, symptomFigures } from '../domain/insights/symptoms';
 import { higherIsBetter } from '../domain/records/libraries';
-import { subjectName } from '../wording/trends';
 import { oneDecimal, paragraph } from '../wording/words';
-import type { Markup } from './markup';
+import { isolated } from './markup';
+import type { Section } from './pagination';
 import type { Report } from './request';
-import { section, tables } from './table';
+import { longTable } from './table';
 
 const COLUMNS = [
-  { title: 'Symptom', width: 30 },
-  { title: 'Scale', width: 25 },
-  { title: 'Average', width: 12 },
+  { title: 'Symptom', width: 34 },
+  { title: 'Scale', width: 23 },
+  { title: 'Average', width: 11 },
   { title: 'Maximum', width: 20 },
-  { title: 'Days rated', width: 13 },
+  { title: 'Days rated', width: 12 },
 ];
 
 const TITLE = 'Symptom averages and maximums';
@@ -29,25 +29,28 @@ function ratingCells({ type, min, max }: SymptomFigures, average: number): strin
 
 function rowsOf(symptom: SymptomFigures, days: readonly Day[]): string[][] {
   const { type, average, daysRated } = symptom;
+  const name = isolated(type.name);
   if (type.kind === 'scale' && average !== null) {
-    return [[type.name, ...ratingCells(symptom, average), `${daysRated}`]];
+    return [[name, ...ratingCells(symptom, average), `${daysRated}`]];
   }
   return byPosture(days, type.id).map((figures) => [
-    subjectName({ kind: 'symptom', type, posture: figures.posture }),
+    `${name}, ${figures.posture ?? 'no posture given'}`,
     'beats a minute (bpm)',
-    figures.average ? `${Math.round(figures.average.value)}` : 'no posture',
+    figures.average ? `${Math.round(figures.average.value)}` : '–',
     `range ${figures.min} to ${figures.max}`,
     `${figures.daysRated}`,
   ]);
 }
 
-export function symptomSection({ period: { diary, days } }: Report): Markup {
+export function symptomSection({ period: { diary, days } }: Report): Section | null {
   const symptoms = symptomFigures(diary, days);
-  if (!symptoms.length) return section(TITLE, 'Symptoms were not logged.');
+  if (!symptoms.length) return null;
   const intro = paragraph(
     'Each day counts once in an average, however often it was rated.',
     symptoms.some(({ type }) => type.key === 'pem') && PEM_MEANS,
   );
   const rows = symptoms.flatMap((symptom) => rowsOf(symptom, days));
-  return section(TITLE, intro, tables(COLUMNS, rows));
+  const hasPulse = symptoms.some(({ type }) => type.kind !== 'scale');
+  const key = hasPulse ? 'Heart rate depends on posture, so it is averaged only within one.' : '';
+  return { title: TITLE, intro, key, blocks: [longTable(COLUMNS, rows)] };
 }

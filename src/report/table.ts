@@ -1,63 +1,64 @@
-import { type Content, html, type Markup } from './markup';
+import { sum } from '../domain/lists';
+import { html, type Markup } from './markup';
+import { linesOf } from './measure';
+import type { Block } from './pagination';
 
-/** About a third of a page, so that a wrong guess at a row's height still fits one. */
-const LINES_PER_TABLE = 14;
-const CHARACTERS_ACROSS = 100;
+/** In points, for the pages after the first. Each is a whole number of CSS pixels. */
+export const TABLE = { line: 12, rule: 0.75, padding: 1.5, gutter: 4.5, above: 4.5 };
+/** The fewest rows that are worth a header of their own. */
+export const FEWEST_ROWS = 3;
 
 export interface Column {
+  /** A line break in it is kept. */
   title: string;
-  /** Per cent of the page. */
+  /** Per cent of the table. */
   width: number;
 }
-
-const linesIn = (row: readonly string[], columns: readonly Column[]): number =>
-  Math.max(
-    ...row.map((cell, index) =>
-      Math.ceil(cell.length / (((columns[index]?.width ?? 100) / 100) * CHARACTERS_ACROSS)),
-    ),
-  );
 
 const headerCell = ({ title, width }: Column): Markup =>
   html`<th scope="col" style="width:${width}%">${title}</th>`;
 
-const bodyRow = (cells: readonly string[]): Markup =>
+export const bodyRow = (cells: readonly string[]): Markup =>
   html`<tr>${cells.map((cell) => html`<td>${cell}</td>`)}</tr>`;
 
-const table = (columns: readonly Column[], rows: readonly string[][]): Markup => html`
+export const table = (columns: readonly Column[], rows: readonly Markup[]): Markup => html`
   <table>
     <thead><tr>${columns.map(headerCell)}</tr></thead>
-    <tbody>${rows.map(bodyRow)}</tbody>
+    <tbody>${rows}</tbody>
   </table>`;
 
-/**
- * iOS does not repeat a table's header, so a long table is a run of short ones, each with its own
- * header and none split across pages.
- */
-export function tables(columns: readonly Column[], rows: readonly string[][]): Markup[] {
-  const runs: string[][][] = [];
-  let room = 0;
-  for (const row of rows) {
-    const lines = linesIn(row, columns);
-    if (lines > room) {
-      runs.push([]);
-      room = LINES_PER_TABLE;
-    }
-    runs.at(-1)?.push(row);
-    room -= lines;
-  }
-  return runs.map((run) => table(columns, run));
+export const headerHeight = (columns: readonly Column[]): number =>
+  TABLE.above +
+  TABLE.line * Math.max(...columns.map(({ title }) => title.split('\n').length)) +
+  2 * TABLE.padding +
+  TABLE.rule;
+
+function rowHeight(cells: readonly string[], columns: readonly Column[], width: number): number {
+  const lines = columns.map((column, index) =>
+    linesOf(cells[index] ?? '', (width * column.width) / 100 - TABLE.gutter),
+  );
+  return TABLE.line * Math.max(1, ...lines) + 2 * TABLE.padding + TABLE.rule;
 }
 
-/** The heading stays on the page of the first block. */
-export function section(title: string, intro: Content, blocks: readonly Content[] = []): Markup {
-  const [first, ...rest] = blocks;
-  return html`
-    <section>
-      <div class="whole">
-        <h2>${title}</h2>
-        ${intro && html`<p>${intro}</p>`}
-        ${first}
-      </div>
-      ${rest}
-    </section>`;
-}
+/** iOS does not repeat a table's header, so each page gets a table of its own. */
+export const longTable =
+  (columns: readonly Column[], rows: readonly string[][]): Block =>
+  (room) => {
+    const heights = [headerHeight(columns)];
+    for (const row of rows) {
+      const height = rowHeight(row, columns, room.width);
+      const isForced = room.isAll && heights.length === 1;
+      if (sum(heights) + height > room.height && !isForced) break;
+      heights.push(height);
+    }
+    const count = heights.length - 1;
+    if (count < Math.min(FEWEST_ROWS, rows.length) && !room.isAll) return null;
+    return {
+      markup: table(columns, rows.slice(0, count).map(bodyRow)),
+      height: sum(heights),
+      rest: count < rows.length ? longTable(columns, rows.slice(count)) : null,
+    };
+  };
+
+export const tables = (columns: readonly Column[], rows: readonly string[][]): Markup =>
+  table(columns, rows.map(bodyRow));
