@@ -4,9 +4,9 @@ import { usedFigure } from '../wording/dayTotals';
 import { daysText } from '../wording/units';
 import { oneDecimal, paragraph } from '../wording/words';
 import { dailyTable } from './dailyTable';
-import { dayRows, daysKept } from './dayRows';
+import { dayRows } from './dayRows';
 import type { Section } from './pagination';
-import type { Report } from './request';
+import { periodKept, type Report } from './request';
 
 const STRIPS = 3;
 
@@ -16,7 +16,7 @@ function usedCell(day: Day): string {
 }
 
 export function budgetSection(report: Report): Section | null {
-  const days = daysKept(report);
+  const { days } = periodKept(report);
   const used = averageOf(days, 'used');
   if (!used && !days.some((day) => day.tooUnwell)) return null;
   const marksCrashes = report.shows('crashes') && days.some((day) => day.inCrash);

@@ -2,10 +2,9 @@ import { crashDays, SEVERITY_ENDS, triggerOf } from '../domain/records/crashes';
 import { nameFinder } from '../domain/records/libraries';
 import { momentText } from '../domain/time/dateText';
 import { crashSummary, NOT_ENDED } from '../wording/crashes';
-import { paragraph } from '../wording/words';
 import { isolated } from './markup';
 import type { Section } from './pagination';
-import type { Report } from './request';
+import { periodKept, type Report } from './request';
 import { longTable } from './table';
 
 const COLUMNS = [
@@ -20,12 +19,16 @@ const SYMPTOMS_LENGTH = 200;
 
 /** Whole names, and a count of any that would make the row too tall. */
 function namesText(names: readonly string[]): string {
-  const shown = names.filter((_, index) => names.slice(0, index + 1).join().length <= SYMPTOMS_LENGTH);
+  const shown = names.filter(
+    (_, index) => names.slice(0, index + 1).join().length <= SYMPTOMS_LENGTH,
+  );
   const more = names.length - shown.length;
   return `${shown.map(isolated).join(', ')}${more ? ` and ${more} more` : ''}`;
 }
 
-export function crashSection({ period, timeText }: Report): Section | null {
+export function crashSection(report: Report): Section | null {
+  const { timeText } = report;
+  const period = periodKept(report);
   const { diary, crashes, today } = period;
   if (!crashes.length) return null;
   const activityName = nameFinder(diary.activityTypes);

@@ -31,7 +31,8 @@ function strip(columns: readonly Column[], rows: readonly DayRow[]): Markup {
   const monthRow = (month: string): Markup =>
     html`<tr><td class="month" colspan="${columns.length}">${monthText(month)}</td></tr>`;
   const lines = rows.map(
-    ({ month, cells }, index) => html`${startsMonth(rows, index) && monthRow(month)}${bodyRow(cells)}`,
+    ({ month, cells }, index) =>
+      html`${startsMonth(rows, index) && monthRow(month)}${bodyRow(cells)}`,
   );
   return table(columns, lines);
 }

@@ -1,8 +1,6 @@
-import { sinceDiaryStart } from '../domain/insights/diaryStart';
 import type { Day } from '../domain/insights/period';
 import { weekdayName } from '../domain/time/dateText';
 import { monthIn, weekdayOf } from '../domain/time/days';
-import type { Report } from './request';
 
 const SHORTEST_RUN = 3;
 
@@ -11,10 +9,6 @@ export interface DayRow {
   /** The first is the day, or the run of days, within the month. */
   cells: string[];
 }
-
-/** Days before the diary began were not missed, and had no budget. */
-export const daysKept = ({ period, diaryStart }: Report): Day[] =>
-  sinceDiaryStart(period, diaryStart).days;
 
 const dayOfMonth = ({ date }: Day): number => Number(date.slice(8));
 

@@ -1,4 +1,8 @@
-import { type MedicationChange, type MedicationCourse, medicationCourses } from '../domain/insights/medicationChanges';
+import {
+  type MedicationChange,
+  type MedicationCourse,
+  medicationCourses,
+} from '../domain/insights/medicationChanges';
 import type { Period } from '../domain/insights/period';
 import { compareText, groupBy } from '../domain/lists';
 import { adherenceOf, asNeededUse, meansLittle } from '../domain/medications/adherence';
@@ -48,7 +52,9 @@ function adherenceRow(title: string, schedule: string, doses: readonly Dose[]): 
   const counts = [adherence.taken, adherence.skipped, adherence.missed];
   return [
     title,
-    extra ? `${schedule}; ${adherence.percent === null ? '' : 'also '}${asNeededText(extra)}` : schedule,
+    extra
+      ? `${schedule}; ${adherence.percent === null ? '' : 'also '}${asNeededText(extra)}`
+      : schedule,
     ...counts.map((count) => (adherence.percent === null ? '–' : `${count}`)),
     `${percentText(adherence)}${meansLittle(adherence) ? LITTLE_MARK : ''}`,
   ];
@@ -81,7 +87,11 @@ const changeRows = (courses: MedicationCourse[], { timeText }: Report): string[]
   courses
     .flatMap(({ schedule, changes }) => changes.map((change) => ({ change, name: schedule.name })))
     .sort((a, b) => compareText(a.change.date, b.change.date))
-    .map(({ change, name }) => [fullDate(change.date), isolated(name), changeText(withIsolatedSchedules(change), timeText)]);
+    .map(({ change, name }) => [
+      fullDate(change.date),
+      isolated(name),
+      changeText(withIsolatedSchedules(change), timeText),
+    ]);
 
 export function medicationSection(report: Report): Section | null {
   const { period, doses } = report;
@@ -98,6 +108,9 @@ export function medicationSection(report: Report): Section | null {
       rows.some((row) => row.at(-1)?.endsWith(LITTLE_MARK)) &&
         `${LITTLE_MARK} Means little: most have no answer.`,
     ),
-    blocks: [longTable(COLUMNS, rows), ...(changes.length ? [longTable(CHANGE_COLUMNS, changes)] : [])],
+    blocks: [
+      longTable(COLUMNS, rows),
+      ...(changes.length ? [longTable(CHANGE_COLUMNS, changes)] : []),
+    ],
   };
 }

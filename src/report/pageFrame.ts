@@ -1,5 +1,4 @@
 // What surrounds a page's body: the title on the first, and a numbered footer on each.
-import { sinceDiaryStart } from '../domain/insights/diaryStart';
 import { rangeText, shortDate } from '../domain/time/dateText';
 import { loggedText } from '../wording/coverage';
 import { gapNotice } from '../wording/losses';
@@ -7,21 +6,21 @@ import { DISCLAIMER } from '../wording/words';
 import { type Content, html, isolated, type Markup } from './markup';
 import { heightOf, TEXT_SIZE } from './measure';
 import { bodyHeight, bodyWidth } from './paper';
-import type { Report } from './request';
+import { periodKept, type Report } from './request';
 
 /** One line of title, and the space under the subtitle. */
 export const TITLE = { height: 26, gapBelow: 4 };
 
-function subtitle({ period, request, diaryStart }: Report): string {
-  const kept = sinceDiaryStart(period, diaryStart);
-  return [
-    isolated(request.name.replace(/\s+/g, ' ').trim()),
-    rangeText(period.range),
-    kept.range.from > period.range.from && `the diary began on ${shortDate(kept.range.from)}`,
-    loggedText(kept),
-  ]
+const nameAndDates = ({ period, request }: Report): string =>
+  [isolated(request.name.replace(/\s+/g, ' ').trim()), rangeText(period.range)]
     .filter(Boolean)
     .join(' · ');
+
+function subtitle(report: Report): string {
+  const kept = periodKept(report);
+  const beganLate = kept.range.from > report.period.range.from;
+  const start = beganLate ? `the diary began on ${shortDate(kept.range.from)} · ` : '';
+  return `${nameAndDates(report)} · ${start}${loggedText(kept)}`;
 }
 
 const noticeOf = ({ period }: Report): string => gapNotice(period.diary.gaps, period.range) ?? '';
@@ -37,15 +36,22 @@ export function firstPageRoom(report: Report): { width: number; height: number }
   return { width, height: bodyHeight(report.paper) - heading };
 }
 
-export function firstPage(report: Report, title: string, body: Content): Markup {
+const header = (title: string, about: string, notice: string): Markup => html`
+  <header>
+    <h1>${title}</h1>
+    <p class="muted">${about}</p>
+    ${notice && html`<p><strong>${notice}</strong></p>`}
+  </header>`;
+
+export const firstPage = (report: Report, title: string, body: Content): Markup =>
+  html`${header(title, subtitle(report), noticeOf(report))}<div class="first">${body}</div>`;
+
+/** It counts no logged days, since those may be what was left out. */
+export function emptyPage(report: Report, title: string): Markup {
   const notice = noticeOf(report);
   return html`
-    <header>
-      <h1>${title}</h1>
-      <p class="muted">${subtitle(report)}</p>
-      ${notice && html`<p><strong>${notice}</strong></p>`}
-    </header>
-    <div class="first">${body}</div>`;
+    ${header(title, nameAndDates(report), notice)}
+    <p class="empty">No ${notice ? 'readable entries' : 'entries'} in this period</p>`;
 }
 
 /** The numbers are plain text, since only Chromium can count pages in CSS. */

@@ -96,5 +96,7 @@ export function paginate(sections: readonly Section[], paper: Paper): Markup[] {
       }
     }
   }
-  return pages.filter(({ length }) => length).map((page) => html`<div class="details">${page}</div>`);
+  return pages
+    .filter(({ length }) => length)
+    .map((page) => html`<div class="details">${page}</div>`);
 }

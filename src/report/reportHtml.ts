@@ -1,19 +1,15 @@
 import { diaryStartIn } from '../domain/insights/diaryStart';
-import { hasEntries, periodOf } from '../domain/insights/period';
-import { withoutBlanks } from '../domain/lists';
-import { dosesIn } from '../domain/medications/doses';
+import { periodOf } from '../domain/insights/period';
+import { type Dose, dosesIn } from '../domain/medications/doses';
 import type { Diary } from '../domain/records/records';
 import { latestDate } from '../domain/time/currentDay';
-import { gapNotice } from '../wording/losses';
-import { budgetSection } from './budgetSection';
 import { clinicianPage } from './clinicianCover';
 import { CLINICIAN_RULES } from './clinicianRules';
-import { crashSection } from './crashSection';
+import { detailPages } from './detailPages';
 import { familyPage, familyTitle } from './familyCover';
 import { FAMILY_RULES } from './familyRules';
 import { html, type Markup } from './markup';
-import { medicationSection } from './medicationSection';
-import { firstPage, numberedPages } from './pageFrame';
+import { emptyPage, firstPage, numberedPages } from './pageFrame';
 import {
   rangeSoFar,
   type Report,
@@ -22,41 +18,37 @@ import {
   reportTitle,
   requireReportable,
 } from './request';
-import { sleepSection } from './sleepSection';
 import { stylesheet } from './stylesheet';
-import { symptomSection } from './symptomSection';
-import { printedWriting, writingSections } from './writingSections';
+import { printedWriting } from './writingSections';
 
 const FIRST_PAGE_RULES = { family: FAMILY_RULES, clinician: CLINICIAN_RULES };
 
-/** Doses that only fell due, with no answer, do not count. */
-const hasAnythingRecorded = (report: Report): boolean =>
-  hasEntries(report.period) ||
-  report.doses.some(
-    ({ event }) => event && event.status !== 'pending' && event.status !== 'missed',
-  ) ||
-  printedWriting(report).journal.length > 0;
+/** A dose that only fell due is no entry. */
+const isAnswered = ({ event }: Dose): boolean =>
+  Boolean(event && event.status !== 'pending' && event.status !== 'missed');
+
+/** What is left out does not count. */
+function hasEntriesToPrint(report: Report): boolean {
+  const { period, doses, request } = report;
+  const { days, crashes } = period;
+  const hasEntries = {
+    budget: days.some((day) => day.used !== null || day.tooUnwell),
+    symptoms: days.some((day) => day.symptoms.length > 0 || day.tooUnwell),
+    crashes: crashes.length > 0,
+    sleep: days.some((day) => day.sleeps.length > 0),
+    adherence: doses.some(isAnswered),
+  };
+  if (request.sections.some((section) => hasEntries[section])) return true;
+  return !request.firstPageOnly && printedWriting(report).journal.length > 0;
+}
 
 function pages(report: Report): Markup[] {
-  const { period, request, shows } = report;
+  const { period, request } = report;
   const forFamily = request.reader === 'family';
   const title = forFamily ? familyTitle(period) : 'Energy and symptom summary';
-  if (!hasAnythingRecorded(report)) {
-    const kind = gapNotice(period.diary.gaps, period.range) ? 'readable entries' : 'entries';
-    return [firstPage(report, title, html`<p class="empty">No ${kind} in this period</p>`)];
-  }
-
-  const sections = withoutBlanks([
-    shows('budget') && budgetSection(report),
-    shows('symptoms') && symptomSection(report),
-    shows('crashes') && crashSection(report),
-    shows('sleep') && sleepSection(report),
-    shows('adherence') && medicationSection(report),
-    ...writingSections(report),
-  ]);
-  const summary = forFamily ? familyPage(report) : clinicianPage(report);
-  const first = firstPage(report, title, summary);
-  return request.firstPageOnly || !sections.length ? [first] : [first, html`${sections}`];
+  if (!hasEntriesToPrint(report)) return [emptyPage(report, title)];
+  const first = firstPage(report, title, forFamily ? familyPage(report) : clinicianPage(report));
+  return request.firstPageOnly ? [first] : [first, ...detailPages(report)];
 }
 
 /** The whole document. It has no script and loads nothing. */

@@ -1,4 +1,5 @@
 import { type FieldErrors, InputError } from '../domain/inputError';
+import { sinceDiaryStart } from '../domain/insights/diaryStart';
 import type { Period } from '../domain/insights/period';
 import type { Dose } from '../domain/medications/doses';
 import { fits, tooLong } from '../domain/records/fields';
@@ -41,6 +42,10 @@ export interface Report extends ReportSetting {
   doses: Dose[];
   shows(section: ReportChoices['sections'][number]): boolean;
 }
+
+/** Days before the diary began were not missed, and had no budget. */
+export const periodKept = ({ period, diaryStart }: Report): Period =>
+  sinceDiaryStart(period, diaryStart);
 
 /** The finding draws on spoons and on fatigue, so unticking either leaves it out. */
 export const showsOverBudget = (sections: ReportChoices['sections']): boolean =>

@@ -1,20 +1,15 @@
 import { averageOf, type Day, type Period } from '../domain/insights/period';
 import { sum } from '../domain/lists';
-import {
-  isNap,
-  isSleepless,
-  sleepMinutes,
-  sleepSpanText,
-} from '../domain/records/sleep';
+import { isNap, isSleepless, sleepMinutes, sleepSpanText } from '../domain/records/sleep';
 import { durationText } from '../domain/time/dateText';
 import { NOT_LOGGED } from '../wording/coverage';
 import { SLEEP_KIND_NAMES } from '../wording/sleepKinds';
 import { daysText, outOfTen } from '../wording/units';
 import { counted, paragraph } from '../wording/words';
 import { dailyTable } from './dailyTable';
-import { dayRows, daysKept } from './dayRows';
+import { dayRows } from './dayRows';
 import type { Section } from './pagination';
-import type { Report } from './request';
+import { periodKept, type Report } from './request';
 
 const STRIPS = 2;
 const COLUMNS = [
@@ -42,7 +37,8 @@ export function sleepSummary({ days }: Period): string {
   );
 }
 
-const includesNap = ({ sleeps, mainSleep }: Day): boolean => Boolean(mainSleep) && sleeps.some(isNap);
+const includesNap = ({ sleeps, mainSleep }: Day): boolean =>
+  Boolean(mainSleep) && sleeps.some(isNap);
 const isInParts = ({ sleeps }: Day): boolean => sleeps.filter((sleep) => !isNap(sleep)).length > 1;
 const isBlank = ({ sleeps }: Day): boolean => !sleeps.length;
 
@@ -66,7 +62,7 @@ function cellsOf(day: Day, { timeText }: Report): string[] {
 }
 
 export function sleepSection(report: Report): Section | null {
-  const days = daysKept(report);
+  const { days } = periodKept(report);
   if (days.every(isBlank)) return null;
   const rows = dayRows(days, (day) => cellsOf(day, report), isBlank);
   return {

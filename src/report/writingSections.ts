@@ -1,16 +1,14 @@
 // The user's own words, which appear only when ticked.
 import { weekdayDate } from '../domain/time/dateText';
 import { dateIn } from '../domain/time/days';
-import { html, type Markup } from './markup';
+import { isolated } from './markup';
+import type { Block, Section } from './pagination';
 import { tickedWriting, type Writing, type WritingKind } from './privateWriting';
 import type { Report } from './request';
-import { section } from './table';
+import { writingBlock } from './writingBlock';
 
-const block = ({ at, about, text }: Writing): Markup => html`
-  <div class="whole">
-    <h3>${weekdayDate(dateIn(at))} · ${about}</h3>
-    <p class="typed">${text}</p>
-  </div>`;
+const block = ({ at, about, text }: Writing): Block =>
+  writingBlock(`${weekdayDate(dateIn(at))} · ${isolated(about)}`, text);
 
 /** The journal excerpts and notes that this report prints. */
 export function printedWriting({ period, request }: Report): Record<WritingKind, Writing[]> {
@@ -18,10 +16,10 @@ export function printedWriting({ period, request }: Report): Record<WritingKind,
   return tickedWriting(period.diary, scope, new Set(request.ticked), period.today);
 }
 
-export function writingSections(report: Report): Markup[] {
+export function writingSections(report: Report): Section[] {
   const { journal, notes } = printedWriting(report);
   return [
-    ...(journal.length ? [section('Journal excerpts', false, journal.map(block))] : []),
-    ...(notes.length ? [section('Notes', false, notes.map(block))] : []),
-  ];
+    { title: 'Journal excerpts', blocks: journal.map(block) },
+    { title: 'Notes', blocks: notes.map(block) },
+  ].filter(({ blocks }) => blocks.length);
 }
