@@ -38,11 +38,9 @@ test("the printed sample holds the sample's figures", async ({ page }, info) => 
   for (const { date, minutes } of figures.sleep)
     expect(text).toMatch(new RegExp(`${dayLabel(date)} \\S+ ${durationText(minutes)}`));
   for (const { name, average, max, daysRated } of figures.symptoms) {
-    expect(text).toMatch(
-      new RegExp(
-        `${name} .* ${name === 'Heart rate' ? average : oneDecimal(average)} .*${max} .*${daysRated}\\n`,
-      ),
-    );
+    // Its heart rates have no posture, so they get no average.
+    const shown = name === 'Heart rate' ? '–' : oneDecimal(average);
+    expect(text).toMatch(new RegExp(`${name}.* ${shown} .*${max} .*${daysRated}\\n`));
   }
   const { taken, skipped, missed, percent } = figures.adherence;
   expect(text).toContain(`${taken} taken, ${skipped} skipped, ${missed} with no answer`);

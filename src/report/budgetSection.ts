@@ -21,9 +21,9 @@ export function budgetSection(report: Report): Section | null {
   if (!used && !days.some((day) => day.tooUnwell)) return null;
   const marksCrashes = report.shows('crashes') && days.some((day) => day.inCrash);
   const columns = [
-    { title: 'Day', width: 25 },
-    { title: 'Budget', width: 23 },
-    { title: 'Used', width: 33 },
+    { title: 'Day', width: 24 },
+    { title: 'Budget', width: 25 },
+    { title: 'Used', width: 32 },
     ...(marksCrashes ? [{ title: 'Crash', width: 19 }] : []),
   ];
   const cellsOf = (day: Day): string[] => [

@@ -8,12 +8,12 @@ import { periodKept, type Report } from './request';
 import { longTable } from './table';
 
 const COLUMNS = [
-  { title: 'Start', width: 22 },
-  { title: 'End', width: 22 },
-  { title: 'Days', width: 6 },
-  { title: 'Severity', width: 9 },
-  { title: 'Suspected trigger', width: 18 },
-  { title: 'Symptoms', width: 23 },
+  { title: 'Start', width: 22.5 },
+  { title: 'End', width: 22.5 },
+  { title: 'Days', width: 5.5 },
+  { title: 'Severity', width: 8.5 },
+  { title: 'Suspected\ntrigger', width: 16.5 },
+  { title: 'Symptoms', width: 24.5 },
 ];
 const SYMPTOMS_LENGTH = 200;
 

@@ -14,7 +14,7 @@ const WIDTHS: [letters: RegExp, ems: number][] = [
   [/[mwMW%]/, 0.94],
   [/[@…—→]/, 1],
   [/[a-z-]/, 0.57],
-  [/[0-9–“”’]/, 0.61],
+  [/[0-9–“”’]/, 0.58],
   [/[\u0021-\u007e\u00df-\u00e5\u00e7-\u00ff]/, 0.72],
   [/[ÆæŒœЖШЩЫЮФМжшщыюфм]/, 1.05],
   // Latin with accents, Greek, Cyrillic, Hebrew, Arabic, Devanagari and Thai.

@@ -28,7 +28,7 @@ const COLUMNS = [
   { title: 'Adherence', width: 11 },
 ];
 const CHANGE_COLUMNS = [
-  { title: 'Date', width: 15 },
+  { title: 'Changed on', width: 15 },
   { title: 'Medication', width: 26 },
   { title: 'Change', width: 59 },
 ];

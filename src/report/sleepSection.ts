@@ -13,10 +13,10 @@ import { periodKept, type Report } from './request';
 
 const STRIPS = 2;
 const COLUMNS = [
-  { title: 'Woke\non', width: 16 },
-  { title: 'Bed to wake', width: 36 },
-  { title: 'In all', width: 23 },
-  { title: 'Felt\nrested', width: 13 },
+  { title: 'Woke\non', width: 15 },
+  { title: 'Bed to wake', width: 37 },
+  { title: 'In all', width: 22 },
+  { title: 'Felt\nrested', width: 14 },
   { title: 'Wake-\nups', width: 12 },
 ];
 

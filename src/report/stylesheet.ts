@@ -80,6 +80,9 @@ section + section { margin-top: ${SPACING.aboveSection}pt; }
 .daily { gap: 15pt; }
 .daily table { table-layout: auto; overflow-wrap: normal; word-wrap: normal; }
 .daily td { padding: 0 2pt 0 0; }
+.daily th { padding-right: 3pt; }
+.daily td:nth-child(2), .daily th:nth-child(2) { padding-left: 4pt; }
+.daily td:nth-child(2) { border-left: ${TABLE.rule}pt solid ${COLOURS.rowLine}; }
 .daily .month { background: ${COLOURS.paleTeal}; color: ${COLOURS.heading}; font-weight: 600; }
 ${firstPageRules}
 `);

@@ -37,7 +37,7 @@ function rowsOf(symptom: SymptomFigures, days: readonly Day[]): string[][] {
     `${name}, ${figures.posture ?? 'no posture given'}`,
     'beats a minute (bpm)',
     figures.average ? `${Math.round(figures.average.value)}` : '–',
-    `range ${figures.min} to ${figures.max}`,
+    figures.min < figures.max ? `range ${figures.min} to ${figures.max}` : `${figures.max}`,
     `${figures.daysRated}`,
   ]);
 }

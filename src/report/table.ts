@@ -35,7 +35,7 @@ export const headerHeight = (columns: readonly Column[]): number =>
 
 function rowHeight(cells: readonly string[], columns: readonly Column[], width: number): number {
   const lines = columns.map((column, index) =>
-    linesOf(cells[index] ?? '', (width * column.width) / 100 - TABLE.gutter),
+    linesOf(cells[index]?.replace(/\s+/g, ' ') ?? '', (width * column.width) / 100 - TABLE.gutter),
   );
   return TABLE.line * Math.max(1, ...lines) + 2 * TABLE.padding + TABLE.rule;
 }
