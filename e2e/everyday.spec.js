@@ -13,7 +13,9 @@ test('a favourite and a dose take one tap each, and a repeat PDF three', async (
   await app.go('Reports');
   await app.tap('For a clinician', 'radio');
   await app.tap('My crashes');
-  await app.tap('Journal excerpts', 'checkbox');
+  await app.tap('Journal excerpts');
+  await app.tap(/Sat at the table/, 'checkbox');
+  await app.tap('Done');
   await app.tap('Print');
   await expect(page.locator('iframe')).toHaveAttribute('srcdoc', /Sat at the table/);
   await page.reload();
@@ -121,7 +123,9 @@ test('text shows as typed, on screen and in the report', async ({ app, page }) =
   expect(await page.getByText('Line one').innerText()).toBe(note);
   await app.tap('Back');
   await app.go('Reports');
-  await app.tap('Notes on entries', 'checkbox');
+  await app.tap('Notes on entries');
+  await app.tap(/Line one/, 'checkbox');
+  await app.tap('Done');
   await app.tap('Create PDF');
   const report = page.frameLocator('iframe').locator('body');
   for (const text of ['散歩', 'Мелатонин', trigger, 'Line two 😴'])

@@ -152,11 +152,11 @@ export async function tour(app, page, look) {
   await visit('for family', 'For family');
   await app.tap('Back');
   await go('Reports');
-  await visit(
-    'Reports, for a clinician',
-    ['For a clinician', 'radio'],
-    ['Journal excerpts', 'checkbox'],
-  );
+  await visit('Reports, for a clinician', ['For a clinician', 'radio']);
+  await visit('journal excerpts to tick', 'Journal excerpts');
+  await app.tap('Done');
+  await visit('spreadsheet', 'Export a spreadsheet');
+  await app.tap('Back');
   await go('Libraries');
   await visit('activity form', 'New activity');
   await visit('symptom library', 'Back', ['Symptoms', 'radio']);

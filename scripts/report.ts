@@ -1,20 +1,23 @@
-// Prints a backup file's report, or its figures, with the code that the app runs.
+// Prints a backup file's report, its figures or its spreadsheet, with the code that the app runs.
 import { parseArgs } from 'node:util';
 
 import { stamp } from '../src/domain/records/fields';
 import type { Diary } from '../src/domain/records/records';
 import { FIGURE_SECTIONS, READERS } from '../src/domain/records/settings';
+import { latestDate } from '../src/domain/time/currentDay';
 import { dateAt } from '../src/domain/time/days';
 import { requireDate } from '../src/domain/time/typed';
 import { PAGE_MARGIN } from '../src/files/types';
 import { reportHtml } from '../src/report/reportHtml';
-import { requireReportRange } from '../src/report/request';
+import { requireRangeInOrder, requireReportRange } from '../src/report/request';
+import { lossRows, spreadsheetGaps, spreadsheetRows } from '../src/report/spreadsheetRows';
+import { SPREADSHEET_HEAD, spreadsheetLines } from '../src/report/spreadsheetText';
 import { readBackup, sourceAt } from './backupFiles';
 import { reportFigures } from './reportFigures';
 
 const USAGE =
   'Usage: npm run -s report -- FILE... --from DATE --to DATE [--now ISO] ' +
-  '[--format html|json] [--reader family|clinician] [--paper a4|letter]';
+  '[--format html|json|csv] [--reader family|clinician] [--paper a4|letter]';
 
 function fail(error: unknown, prefix = ''): void {
   console.error(prefix + (error instanceof Error ? error.message : String(error)));
@@ -41,7 +44,7 @@ async function main(): Promise<void> {
     !values.to ||
     !reader ||
     !paper ||
-    !['html', 'json'].includes(values.format)
+    !['html', 'json', 'csv'].includes(values.format)
   ) {
     throw new Error(USAGE);
   }
@@ -53,7 +56,8 @@ async function main(): Promise<void> {
     from: requireDate('from', values.from, dateAt(now)),
     to: requireDate('to', values.to, dateAt(now)),
   };
-  requireReportRange(range);
+  if (values.format === 'csv') requireRangeInOrder(range);
+  else requireReportRange(range);
 
   const htmlOf = (diary: Diary): string =>
     reportHtml(
@@ -68,9 +72,18 @@ async function main(): Promise<void> {
       },
       { now, timeText: (clock) => clock, paper, margin: PAGE_MARGIN },
     );
-  for (const path of positionals) {
+  const csvOf = (diary: Diary): string =>
+    spreadsheetLines([
+      ...spreadsheetRows(diary, { range, ticked: new Set() }, latestDate(diary, now)),
+      ...lossRows(spreadsheetGaps(diary.gaps, range)),
+    ]);
+  for (const [index, path] of positionals.entries()) {
     try {
       const diary = await readBackup(sourceAt(path));
+      if (values.format === 'csv') {
+        process.stdout.write((index ? '' : SPREADSHEET_HEAD) + csvOf(diary));
+        continue;
+      }
       console.log(
         values.format === 'json' ? JSON.stringify(reportFigures(diary, range, now)) : htmlOf(diary),
       );

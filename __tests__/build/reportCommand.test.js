@@ -80,3 +80,10 @@ test("a bad file or range fails with the app's own message", () => {
     stderr: expect.stringContaining('before the start'),
   });
 });
+
+test('it prints a spreadsheet of any length, without journal or notes', () => {
+  const { stdout } = run(SAMPLE, '--from', '2020-01-01', '--to', '2027-01-03', '--format', 'csv');
+  expect(stdout).toMatch(/^\ufeffdate,time,kind,name,value,unit,note,detail\r\n/);
+  expect(stdout.match(/,Activity,/g)).toHaveLength(JSON.parse(SAMPLE_TEXT).activityEntries.length);
+  expect(stdout).not.toMatch(/Sat at the table|Could not bear light/);
+});

@@ -238,7 +238,9 @@ test('whatever is logged before a late day starts is in Insights and the PDF', a
   sees(/1 crash/);
   await go('Reports');
   expect(valueOf('End date')).toBe('6 Jan 2027');
-  await tap('Journal excerpts', 'checkbox');
+  await tap('Journal excerpts');
+  await tap(/ · (Journal|Gratitude)/, 'checkbox');
+  await tap('Done');
   await tap('Create PDF');
   for (const fact of ['1 crash', '9 h 0 m', '1 taken', 'Up early'])
     expect(device.printed.at(-1).html).toContain(fact);

@@ -160,16 +160,18 @@ test('a breathing session pauses in the background, fades with reduce-motion, an
 test('a failed PDF shows the toast and keeps the choices, and a cancelled print is no error', async () => {
   await startFrom(SAMPLE_TEXT);
   await go('Reports');
-  await tap('Journal excerpts', 'checkbox');
+  await tap('Journal excerpts');
+  await tap(/ · (Journal|Gratitude)/, 'checkbox');
+  await tap('Done');
   device.printError = Object.assign(new Error('Printing did not complete'), {
     code: 'ERR_PRINT_INCOMPLETE',
   });
   await tap('Create PDF');
   sees(SAVE_ERROR);
-  expect(control('Journal excerpts', 'checkbox')).toBeChecked();
+  sees('1 ticked');
   await tap('Print');
   seesNo(SAVE_ERROR);
-  expect(control('Journal excerpts', 'checkbox')).not.toBeChecked();
+  sees('1 ticked');
 });
 
 test('garbage in storage shows the recovery message and its three ways out', async () => {

@@ -3,9 +3,9 @@ import { type FilePrintOptions, printAsync, printToFileAsync } from 'expo-print'
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 
-import { pickBackup, startBackup } from './backupFile';
 import { cacheFile, OUTBOX, sweepCache } from './cache';
 import { hasCode } from './errorCode';
+import { pickBackup, startFile } from './transfers';
 import { type Files, PAGE_MARGIN, type Paper } from './types';
 
 const PAGE_SIZES = { a4: { width: 595, height: 842 }, letter: { width: 612, height: 792 } };
@@ -43,7 +43,7 @@ export const files: Files = {
     return 'offered';
   },
 
-  startBackup,
+  startFile,
   pickBackup,
   sweep: sweepCache,
 };

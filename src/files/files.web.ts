@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import type { Files } from './types';
+import { FILE_TYPES, type Files } from './types';
 
 const CHUNK_BYTES = 64 * 1024;
 /** Making a Blob waits on another process of the browser, so each one holds many chunks. */
@@ -56,7 +56,7 @@ export const files: Files = {
 
   offersFolder: false,
 
-  startBackup(fileName) {
+  startFile(kind, fileName) {
     // The browser keeps a Blob's bytes outside the page's memory.
     const blobs: Blob[] = [];
     const waiting: Uint8Array<ArrayBuffer>[] = [];
@@ -71,7 +71,7 @@ export const files: Files = {
       },
       async send() {
         files.sweep();
-        const file = new Blob([...blobs, ...waiting], { type: 'application/json' });
+        const file = new Blob([...blobs, ...waiting], { type: FILE_TYPES[kind].mimeType });
         download = URL.createObjectURL(file);
         Object.assign(document.createElement('a'), { href: download, download: fileName }).click();
         return true;

@@ -8,14 +8,21 @@ export interface PickedFile {
   discard(): void;
 }
 
-/** `share`: the share sheet, or a download in the browser. `folder`: one that the user picks. */
-export type BackupDestination = 'share' | 'folder';
+export const FILE_TYPES = {
+  backup: { mimeType: 'application/json', UTI: 'public.json' },
+  spreadsheet: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
+};
 
-/** A backup that stays private to the app until it is sent. */
-export interface OutgoingBackup {
+export type FileKind = keyof typeof FILE_TYPES;
+
+/** `share`: the share sheet, or a download in the browser. `folder`: one that the user picks. */
+export type FileDestination = 'share' | 'folder';
+
+/** A file that stays private to the app until it is sent. */
+export interface OutgoingFile {
   append(bytes: Uint8Array<ArrayBuffer>): void;
   /** False if the user is known to have cancelled. */
-  send(destination: BackupDestination): Promise<boolean>;
+  send(destination: FileDestination): Promise<boolean>;
   /** Never throws. */
   discard(): void;
 }
@@ -32,10 +39,10 @@ export interface Files {
   shareText(text: string): Promise<'offered' | 'copied'>;
   /** Set where the share sheet may offer nowhere on the phone itself. */
   offersFolder: boolean;
-  startBackup(fileName: string): OutgoingBackup;
+  startFile(kind: FileKind, fileName: string): OutgoingFile;
   /** Null if the user cancels. */
   pickBackup(): Promise<PickedFile | null>;
-  /** Deletes the PDFs and backups left in the cache. */
+  /** Deletes the PDFs, backups and spreadsheets left in the cache. */
   sweep(): void;
 }
 

@@ -18,6 +18,8 @@ import { ActivityEntryForm } from '../screens/log/ActivityEntryForm';
 import { SymptomEntryForm } from '../screens/log/SymptomEntryForm';
 import { DoseHistoryScreen } from '../screens/medications/DoseHistoryScreen';
 import { MedicationForm } from '../screens/medications/MedicationForm';
+import { SpreadsheetScreen } from '../screens/reports/SpreadsheetScreen';
+import { WritingChoicesScreen } from '../screens/reports/WritingChoicesScreen';
 import { PermissionsScreen } from '../screens/settings/PermissionsScreen';
 import { SleepForm } from '../screens/sleep/SleepForm';
 import { ActivityPickerScreen } from '../screens/today/ActivityPickerScreen';
@@ -70,6 +72,8 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="ForFamily" getComponent={() => ForFamilyScreen} />
         <Stack.Screen name="Trend" getComponent={() => TrendScreen} />
         <Stack.Screen name="Permissions" getComponent={() => PermissionsScreen} />
+        <Stack.Screen name="WritingChoices" getComponent={() => WritingChoicesScreen} />
+        <Stack.Screen name="Spreadsheet" getComponent={() => SpreadsheetScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -4,7 +4,14 @@ import { JOURNAL_KINDS } from '../domain/records/journal';
 import { nameFinder } from '../domain/records/libraries';
 import type { Diary } from '../domain/records/records';
 import type { ReportChoices } from '../domain/records/settings';
-import { dateIn, type DateKey, type DateRange, newestFirst, type Stamp } from '../domain/time/days';
+import {
+  dateIn,
+  type DateKey,
+  type DateRange,
+  newestFirst,
+  overlaps,
+  type Stamp,
+} from '../domain/time/days';
 import { excerpt } from '../wording/words';
 
 const EXCERPT_LENGTH = 600;
@@ -37,7 +44,7 @@ export type WritingScope =
 export const writingKey = (source: WritingSource, id: string): string => `${source}/${id}`;
 
 export function isInScope({ dates, section }: Writing, scope: WritingScope): boolean {
-  if (dates.from > scope.range.to || dates.to < scope.range.from) return false;
+  if (!overlaps(dates, scope.range)) return false;
   return scope.output === 'spreadsheet' || !section || scope.sections.includes(section);
 }
 

@@ -4,13 +4,7 @@ import type { Period } from '../domain/insights/period';
 import type { Dose } from '../domain/medications/doses';
 import { fits, tooLong } from '../domain/records/fields';
 import { PASSAGE_LIMIT, type ReportChoices } from '../domain/records/settings';
-import {
-  type Clock,
-  type DateKey,
-  type DateRange,
-  lengthOf,
-  rangeEnding,
-} from '../domain/time/days';
+import { type Clock, type DateKey, type DateRange, lengthOf } from '../domain/time/days';
 import type { Paper } from '../files/types';
 
 const LONGEST_RANGE = 366;
@@ -51,18 +45,19 @@ export const periodKept = ({ period, diaryStart }: Report): Period =>
 export const showsOverBudget = (sections: ReportChoices['sections']): boolean =>
   sections.includes('budget') && sections.includes('symptoms');
 
-export const chosenRange = (choices: ReportChoices, today: DateKey): DateRange =>
-  choices.range ?? rangeEnding(today, choices.lastDays);
-
 /** Days still to come would read as days not logged. */
 export const rangeSoFar = ({ from, to }: DateRange, today: DateKey): DateRange => ({
   from,
   to: from <= today && to > today ? today : to,
 });
 
+export function requireRangeInOrder({ from, to }: DateRange): void {
+  if (to < from) throw new InputError({ to: 'The end date is before the start date.' });
+}
+
 export function requireReportRange(range: DateRange): void {
+  requireRangeInOrder(range);
   const days = lengthOf(range);
-  if (days < 1) throw new InputError({ to: 'The end date is before the start date.' });
   if (days > LONGEST_RANGE) {
     throw new InputError({
       to: `A report covers up to ${LONGEST_RANGE} days. This range has ${days}.`,

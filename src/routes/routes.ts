@@ -18,7 +18,8 @@ import type {
   SymptomType,
 } from '../domain/records/records';
 import type { DayPlan } from '../domain/spoons/plans';
-import type { DateKey } from '../domain/time/days';
+import type { DateKey, DateRange } from '../domain/time/days';
+import type { WritingKind, WritingScope } from '../report/privateWriting';
 import { insightsLeft, type InsightsView, showDay, showToday } from '../store/shownDay';
 import { hideToast } from '../store/toast';
 
@@ -66,6 +67,8 @@ export type PushedRoutes = {
   ForFamily: object;
   Trend: { days: number; of: { symptomId: string } | 'sleep' | 'crashes' };
   Permissions: object;
+  WritingChoices: { kind: WritingKind; scope: WritingScope };
+  Spreadsheet: { range: DateRange };
 };
 
 export type StackRoutes = PushedRoutes & { Drawer: NavigatorScreenParams<DrawerRoutes> };

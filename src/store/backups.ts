@@ -3,39 +3,18 @@ import { Failure } from '../domain/failures';
 import type { Extent } from '../domain/records/extent';
 import type { Gap } from '../domain/records/records';
 import { dateAt, stampAt } from '../domain/time/days';
-import { failingAs } from '../files/failingAs';
 import { files } from '../files/files';
-import type { BackupDestination, OutgoingBackup, PickedFile } from '../files/types';
+import type { OutgoingFile, PickedFile } from '../files/types';
 import { batchesOf } from '../storage/backup/batches';
 import { checkBackup, type CheckedBackup } from '../storage/backup/checkBackup';
 import { type BackupSource, type OnProgress, refuse } from '../storage/backup/format';
 import { writeBackup } from '../storage/backup/writeBackup';
 import { inTurn, storage } from './diaryStore';
+import { sendFile, type SendOptions } from './sendFile';
 import { changeSettings } from './settings';
 import { restore } from './wholeDiary';
 
-const NOT_WRITTEN = "Couldn't write the backup. Check that the phone has free space.";
-const NOT_SENT = "Couldn't hand over the backup — try again";
 const NOT_READ = 'This file could not be read.';
-
-interface SaveOptions {
-  destination: BackupDestination;
-  /** Asked before anything leaves the app, if part of the diary could not be read. */
-  goAheadWithout: (unread: Gap[]) => Promise<boolean>;
-  onProgress?: OnProgress;
-}
-
-/** Takes one turn for the whole diary, so that no save falls between two of its months. */
-function fill(file: OutgoingBackup, now: number, onProgress?: OnProgress): Promise<Gap[]> {
-  const append: OutgoingBackup['append'] = (bytes) => {
-    try {
-      file.append(bytes);
-    } catch {
-      throw new Failure(NOT_WRITTEN);
-    }
-  };
-  return inTurn(() => writeBackup(storage(), { exportedAt: stampAt(now), append, onProgress }));
-}
 
 async function notePrepared(now: number): Promise<void> {
   try {
@@ -47,18 +26,14 @@ async function notePrepared(now: number): Promise<void> {
 }
 
 /** False if the user called it off. */
-export async function saveBackup(options: SaveOptions): Promise<boolean> {
+export async function saveBackup(options: SendOptions): Promise<boolean> {
   const now = Date.now();
   const fileName = `Fatigue diary backup ${dateAt(now)}.json`;
-  const file = await failingAs(NOT_WRITTEN, () => files.startBackup(fileName));
-  let sent = false;
-  try {
-    const unread = await fill(file, now, options.onProgress);
-    if (unread.length && !(await options.goAheadWithout(unread))) return false;
-    sent = await failingAs(NOT_SENT, () => file.send(options.destination));
-  } finally {
-    if (!sent) file.discard();
-  }
+  const { onProgress } = options;
+  // One turn for the whole diary, so that no save falls between two of its months.
+  const fill = (append: OutgoingFile['append']): Promise<Gap[]> =>
+    inTurn(() => writeBackup(storage(), { exportedAt: stampAt(now), append, onProgress }));
+  const sent = await sendFile('backup', fileName, fill, options);
   if (sent) await notePrepared(now);
   return sent;
 }

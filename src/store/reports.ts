@@ -17,7 +17,7 @@ import {
 import { type DocumentName, documentsFor } from '../storage/documents';
 import { diaryStore, load } from './diaryStore';
 
-export const REPORT_SOURCES = [
+const REPORT_SOURCES = [
   'activityEntries',
   'dayBudgets',
   'dayNotes',

@@ -75,6 +75,8 @@ export const lengthOf = ({ from, to }: DateRange): number => dayNumber(to) - day
 export const isWithin = (date: DateKey, { from, to }: DateRange): boolean =>
   date >= from && date <= to;
 
+export const overlaps = (a: DateRange, b: DateRange): boolean => a.from <= b.to && a.to >= b.from;
+
 export const rangeEnding = (to: DateKey, days: number): DateRange => ({
   from: shiftDate(to, 1 - days),
   to,

@@ -7,15 +7,16 @@ import { Button } from '../../components/ui/Button';
 import { ChoiceChips, Segmented } from '../../components/ui/choices';
 import { ButtonRow, Rows, Section } from '../../components/ui/layout';
 import { Hint } from '../../components/ui/Text';
-import { Tick } from '../../components/ui/Toggle';
+import { Tick, Toggle } from '../../components/ui/Toggle';
 import { toggled } from '../../domain/lists';
 import { FIGURE_SECTIONS, REPORT_SHORTCUTS } from '../../domain/records/settings';
+import { fullDate } from '../../domain/time/dateText';
 import { DATE_IN_FUTURE } from '../../domain/time/typed';
 import { overlongText, passagesFor } from '../../report/request';
 import { useDiary } from '../../store/useDiary';
-import { JournalChoices } from './JournalChoices';
 import { PassageField } from './PassageField';
-import { useReportForm } from './useReportForm';
+import { PrivateWriting } from './PrivateWriting';
+import { asTyped, useReportForm } from './useReportForm';
 
 const READERS = [
   ['family', 'For family'],
@@ -35,6 +36,7 @@ export function ReportsScreen(): ReactElement {
   const form = useReportForm();
   const { draft, dates, range, choose } = form;
   const errors = { ...overlongText(draft), ...form.errors };
+  const earlier = draft.typed ? undefined : draft.range;
   const footer = (
     <ButtonRow>
       <Button look="outline" label="Print" onPress={() => form.create('print')} />
@@ -58,12 +60,19 @@ export function ReportsScreen(): ReactElement {
         <ChoiceChips
           name="Dates"
           options={SHORTCUTS}
-          value={draft.typed || draft.range ? null : draft.lastDays}
+          value={draft.typed ? null : draft.lastDays}
           onChange={(lastDays) => {
             form.set({ typed: null });
             choose({ lastDays, range: undefined });
           }}
         />
+        {earlier && (
+          <Button
+            look="link"
+            label={`Use ${fullDate(earlier.from)} to ${fullDate(earlier.to)} again`}
+            onPress={() => form.typeDates(asTyped(earlier))}
+          />
+        )}
         <DateField
           label="Start date"
           today={today}
@@ -80,6 +89,14 @@ export function ReportsScreen(): ReactElement {
         />
         {range && range.to > today && <Hint>{`${DATE_IN_FUTURE} The report stops at today.`}</Hint>}
       </Section>
+      <Rows>
+        <Toggle
+          title="First page only"
+          detail="The summary, with no tables, journal or notes"
+          value={draft.firstPageOnly ?? false}
+          onChange={(firstPageOnly) => choose({ firstPageOnly })}
+        />
+      </Rows>
       <Section title="Sections">
         <Rows>
           {FIGURE_SECTIONS.map((section) => (
@@ -90,17 +107,10 @@ export function ReportsScreen(): ReactElement {
               onChange={() => choose({ sections: toggled(draft.sections, section) })}
             />
           ))}
-          <Tick title="Journal excerpts" {...form.field('journal')} />
-          <Tick title="Notes on entries" {...form.field('notes')} />
         </Rows>
-        <Hint>Journal and notes are private, so they start unticked each time.</Hint>
       </Section>
-      {draft.journal && range && (
-        <JournalChoices
-          range={range}
-          ticked={draft.ticked}
-          onChange={(ticked) => form.set({ ticked })}
-        />
+      {range && !draft.firstPageOnly && (
+        <PrivateWriting scope={{ output: 'pdf', range, sections: draft.sections }} />
       )}
       <Section title="In your words (optional)">
         <TextField
@@ -119,6 +129,7 @@ export function ReportsScreen(): ReactElement {
           />
         ))}
       </Section>
+      <Button label="Export a spreadsheet" onPress={form.openSpreadsheet} />
     </Screen>
   );
 }

@@ -1,24 +1,25 @@
+import { useEffect } from 'react';
+
 import type { ReportChoices } from '../../domain/records/settings';
 import { fullDate } from '../../domain/time/dateText';
-import type { DateRange } from '../../domain/time/days';
+import { type DateRange, rangeEnding } from '../../domain/time/days';
 import { requireDate, requireDateByToday } from '../../domain/time/typed';
 import { type Form, useForm } from '../../hooks/useForm';
-import { useMonths } from '../../hooks/useMonths';
-import { chosenRange, requireReportRange } from '../../report/request';
-import { createReport, REPORT_SOURCES } from '../../store/reports';
+import { requireRangeInOrder, requireReportRange } from '../../report/request';
+import { open } from '../../routes/routes';
+import { createReport } from '../../store/reports';
 import { keepReportChoices } from '../../store/settings';
 import { attempt } from '../../store/toast';
 import { useDiary } from '../../store/useDiary';
+import { clearTicks, tickedKeys } from '../../store/writingTicks';
 
 interface TypedRange {
   from: string;
   to: string;
 }
 
-/** The private sections start unticked on every visit, and again after every report. */
-const PRIVATE_OFF = { journal: false, notes: false };
-
-type Draft = ReportChoices & typeof PRIVATE_OFF & { ticked: string[]; typed: TypedRange | null };
+/** Only `typed` sets the dates. The kept `range` is from an earlier visit, and is merely offered. */
+type Draft = ReportChoices & { typed: TypedRange | null };
 
 interface ReportForm extends Form<Draft> {
   dates: TypedRange;
@@ -28,31 +29,37 @@ interface ReportForm extends Form<Draft> {
   choose(changes: Partial<ReportChoices>): void;
   typeDates(changes: Partial<TypedRange>): void;
   create(output: 'share' | 'print'): Promise<boolean>;
+  openSpreadsheet(): Promise<boolean>;
 }
+
+export const asTyped = ({ from, to }: DateRange): TypedRange => ({
+  from: fullDate(from),
+  to: fullDate(to),
+});
 
 export function useReportForm(): ReportForm {
   const today = useDiary((state) => state.latestDate);
   const form = useForm<Draft>(() => ({
     ...useDiary.getState().diary.settings.report,
-    ...PRIVATE_OFF,
-    ticked: [],
     typed: null,
   }));
+  useEffect(() => clearTicks, []);
   const { draft } = form;
-  const keptRange = chosenRange(draft, today);
-  const dates = draft.typed ?? { from: fullDate(keptRange.from), to: fullDate(keptRange.to) };
+  const dates = draft.typed ?? asTyped(rangeEnding(today, draft.lastDays));
 
-  const requireRange = ({ from, to }: TypedRange): DateRange => {
+  const requireDates = ({ from, to }: TypedRange): DateRange => {
     const range = {
       from: requireDateByToday('from', from, today),
       to: requireDate('to', to, today),
     };
-    requireReportRange(range);
+    requireRangeInOrder(range);
     return range;
   };
   const rangeIn = (typed: TypedRange): DateRange | null => {
     try {
-      return requireRange(typed);
+      const range = requireDates(typed);
+      requireReportRange(range);
+      return range;
     } catch {
       return null;
     }
@@ -62,14 +69,10 @@ export function useReportForm(): ReportForm {
     void attempt(keepReportChoices({ ...draft, ...changes }));
   };
 
-  const range = rangeIn(dates);
-  // Read while the choices are being made, so that Create PDF has less to wait for.
-  useMonths(REPORT_SOURCES, range ?? { from: today, to: today }, () => null);
-
   return {
     ...form,
     dates,
-    range,
+    range: rangeIn(dates),
     choose,
     typeDates(changes) {
       const typed = { ...dates, ...changes };
@@ -79,8 +82,10 @@ export function useReportForm(): ReportForm {
     },
     create: (output) =>
       form.submit(async () => {
-        await createReport({ ...draft, range: requireRange(dates) }, output);
-        form.set(PRIVATE_OFF);
+        const ticked = draft.firstPageOnly ? [] : tickedKeys('pdf');
+        await createReport({ ...draft, range: requireDates(dates), ticked }, output);
       }),
+    openSpreadsheet: () =>
+      form.submit(async () => open('Spreadsheet', { range: requireDates(dates) })),
   };
 }

@@ -1,4 +1,4 @@
-// Backup files on their way out of and into the app.
+// Backups and spreadsheets on their way out of the app, and backups on their way in.
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
@@ -6,9 +6,8 @@ import { Platform } from 'react-native';
 
 import { cacheFile, deleteQuietly, INBOX, OUTBOX, PICKER_FOLDER } from './cache';
 import { hasCode } from './errorCode';
-import type { OutgoingBackup, PickedFile } from './types';
+import { FILE_TYPES, type FileKind, type OutgoingFile, type PickedFile } from './types';
 
-const MIME_TYPE = 'application/json';
 /** The screen waits while a chunk is parsed, and the phone's engine has no JIT. */
 const CHUNK_BYTES = 16 * 1024;
 /** Each write to a picked folder opens its file anew, so these are larger. */
@@ -33,19 +32,19 @@ async function pickFolder(): Promise<Directory | null> {
   }
 }
 
-/** `File.copy` would refuse or overwrite a backup of the same name. A created file gets a number. */
-function copyInto(folder: Directory, file: File, fileName: string): void {
-  const copy = folder.createFile(fileName, MIME_TYPE);
+/** `File.copy` would refuse or overwrite a file of the same name. A created file gets a number. */
+function copyInto(folder: Directory, file: File, fileName: string, mimeType: string): void {
+  const copy = folder.createFile(fileName, mimeType);
   try {
     for (const bytes of chunksOf(file, COPY_BYTES)) copy.write(bytes, { append: true });
   } catch (error) {
-    // Half a backup must not be left looking like a whole one.
+    // Half a file must not be left looking like a whole one.
     deleteQuietly(copy);
     throw error;
   }
 }
 
-export function startBackup(fileName: string): OutgoingBackup {
+export function startFile(kind: FileKind, fileName: string): OutgoingFile {
   const file = cacheFile(OUTBOX, fileName);
   file.create();
   return {
@@ -53,12 +52,12 @@ export function startBackup(fileName: string): OutgoingBackup {
     async send(destination) {
       if (destination === 'share') {
         // This resolves before the other app has read the file, which must therefore stay.
-        await shareAsync(file.uri, { mimeType: MIME_TYPE, UTI: 'public.json' });
+        await shareAsync(file.uri, FILE_TYPES[kind]);
         return true;
       }
       const folder = await pickFolder();
       if (!folder) return false;
-      copyInto(folder, file, fileName);
+      copyInto(folder, file, fileName, FILE_TYPES[kind].mimeType);
       deleteQuietly(file);
       return true;
     },
