@@ -66,7 +66,7 @@ test.each([
 ])('it prints the HTML for %s', (reader, heading) => {
   const { stdout } = run(SAMPLE, ...RANGE, '--reader', reader);
   expect(stdout).toContain(heading);
-  expect(stdout).toContain('83% (25 taken, 1 skipped, 4 missed)');
+  expect(stdout).toContain('25 taken, 1 skipped, 4 with no answer. Adherence is 83%');
 });
 
 test("a bad file or range fails with the app's own message", () => {

@@ -225,7 +225,7 @@ describe('heart rate', () => {
     ).toEqual(['Heart rate, lying 60', 'Heart rate, standing 120', 'Heart rate 70–110']);
     expect(symptomFigures(shown.diary, shown.days)).toMatchObject([{ average: null, max: 120 }]);
     const { rows } = under('Symptom averages and maximums', printed({ symptomEntries }));
-    expect(rows.slice(1).map((row) => row.split('|')[2])).toEqual(['60', '120', 'no posture']);
+    expect(rows.slice(1).map((row) => row.split('|')[2])).toEqual(['60', '120', '–']);
   });
 
   test('pairs at 15 minutes, and not at 16', () => {

@@ -127,7 +127,9 @@ test('journal and notes appear only when ticked', () => {
 });
 
 test('a range may hold 366 days, counting both ends, and may not run backwards', () => {
-  expect(htmlOf({ range: { from: '2026-01-03', to: '2027-01-03' } })).toContain('of 366 days');
+  expect(htmlOf({ range: { from: '2026-01-03', to: '2027-01-03' } })).toContain(
+    '3 January 2026 to 3 January 2027',
+  );
   expect(() => htmlOf({ range: { from: '2026-01-02', to: '2027-01-03' } })).toThrow(
     'This range has 367',
   );

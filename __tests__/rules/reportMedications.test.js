@@ -38,15 +38,15 @@ test('each medication has its own counts, and doses taken as needed are outside 
     ],
   });
   expect(rows).toEqual([
-    'Medication|Schedule|Taken|Skipped|Missed|Adherence',
-    'A 5 mg|08:00, every day|2|1|4|29%',
-    'B 5 mg|As needed; 1 unscheduled dose taken|–|–|–|–',
+    'Medication|Schedule|Taken|Skipped|No answer|Adherence',
+    'A 5 mg|08:00, every day|2|1|4|29%*',
+    'B 5 mg|As needed; 1 dose on 1 day|–|–|–|–',
     'C|Recorded doses only|1|0|0|100%',
   ]);
   expect(paragraphs).toEqual([
-    'Overall adherence: 38% (3 taken, 1 skipped, 4 missed). ' +
-      'It is taken ÷ (taken + skipped + missed). “Missed” means no answer recorded. ' +
-      'Doses taken as needed are not counted.',
+    'Scheduled doses: 3 taken, 1 skipped, 4 with no answer. Adherence is 38%, counting no answer as missed.',
+    'Adherence is taken ÷ (taken + skipped + no answer), for scheduled doses only. ' +
+      '* Means little: most have no answer.',
   ]);
 });
 

@@ -24,11 +24,12 @@ describe('the first page', () => {
     );
   });
 
-  test('says that it is self-reported, and promises details only when there are some', () => {
-    expect(textOf(printed(LOGGED))).toMatch(
-      /Self-reported\. .*medical advice\. The details follow/,
-    );
-    expect(textOf(printed(LOGGED, { sections: [] }))).toMatch(/medical advice\.$/);
+  test('says that it is self-reported, and is the only page when asked', () => {
+    const footers = (choices) => textsIn(printed(LOGGED, choices), 'footer');
+    const notice =
+      'Self-reported. This app is not a medical device and does not replace medical advice.';
+    expect(footers({})).toEqual([`${notice} Page 1 of 2`, `${notice} Page 2 of 2`]);
+    expect(footers({ firstPageOnly: true })).toEqual([`${notice} Page 1 of 1`]);
   });
 
   test('gives average fatigue, or says that there is none', () => {
@@ -79,19 +80,24 @@ describe('the first page', () => {
   });
 });
 
-test('each day has its budget and spoons, and four blank days alike share a row', () => {
-  const lists = {
+/** A daily table's rows, without the header and the month that each strip starts with. */
+const daysUnder = (heading, html) =>
+  under(heading, html).rows.filter((row) => /^(\w{3} \d+|\d+–\d+)\|/.test(row));
+const BUDGET = 'Daily budget and spoons used';
+
+test('each day has its budget and spoons, never how far over, and blank days share a row', () => {
+  const html = printed({
     activityEntries: [activity('2027-01-11', 15), activity('2027-01-12', 0)],
     crashes: [crash('2027-01-13 09:00', '2027-01-13 20:00')],
-  };
-  const { paragraphs, rows } = under('Daily budget and spoons used', printed(lists));
+  });
+  const { paragraphs, rows } = under(BUDGET, html);
   expect(paragraphs[0]).toContain('averaged 7.5 on the 2 days with activities logged');
-  expect(rows).toEqual([
-    'Date|Budget|Used|Over budget by|Crash',
-    'Mon 11 Jan 2027|12|15|3|',
-    'Tue 12 Jan 2027|12|0||',
-    'Wed 13 Jan 2027|12|not logged||in a crash',
-    '14 Jan to 17 Jan 2027|12|not logged||',
+  expect(rows.slice(0, 2)).toEqual(['Day|Budget|Used|Crash', 'January 2027']);
+  expect(daysUnder(BUDGET, html)).toEqual([
+    'Mon 11|12|15|',
+    'Tue 12|12|0|',
+    'Wed 13|12|not logged|crash',
+    '14–17|12|not logged|',
   ]);
 });
 
@@ -103,23 +109,23 @@ test('a rough total is counted and marked, unless the entries add up to more', (
       { date: '2027-01-12', roughTotal: 2 },
     ],
   });
-  const { paragraphs, rows } = under('Daily budget and spoons used', html);
-  expect(paragraphs[0]).toContain('averaged 10.0 on the 2 days');
-  expect(rows.slice(1, 3)).toEqual([
-    'Mon 11 Jan 2027|12|about 14|about 2|',
-    'Tue 12 Jan 2027|12|6||',
-  ]);
+  expect(under(BUDGET, html).paragraphs[0]).toContain('averaged 10.0 on the 2 days');
+  expect(daysUnder(BUDGET, html).slice(0, 2)).toEqual(['Mon 11|12|about 14', 'Tue 12|12|6']);
   expect(textOf(html)).toContain('A hollow bar is a rough total.');
 });
 
-test('a long table repeats its header and keeps every logged day', () => {
-  const activityEntries = Array.from({ length: 17 }, (_, index) =>
-    activity(`2027-01-${`${index + 1}`.padStart(2, '0')}`, 2),
-  );
-  const html = printed({ activityEntries }, { range: { from: '2027-01-01', to: TODAY } });
-  const { rows } = under('Daily budget and spoons used', html);
-  expect(rows.filter((row) => row.startsWith('Date|'))).toHaveLength(2);
-  expect(rows.filter((row) => row.endsWith('2027|12|2||'))).toHaveLength(17);
+test('a day too unwell to log is marked, and days before the diary began have no row', () => {
+  const html = printed({
+    activityEntries: [activity('2027-01-16', 2)],
+    dayNotes: ['2027-01-15', '2027-01-16'].map((date) => ({ date, tooUnwell: true })),
+  });
+  expect(daysUnder(BUDGET, html)).toEqual([
+    'Fri 15|12|too unwell',
+    'Sat 16|12|2*',
+    'Sun 17|12|not logged',
+  ]);
+  expect(under(BUDGET, html).paragraphs[1]).toContain('* Too unwell to log');
+  expect(textsIn(html, 'p')[0]).toContain('the diary began on 15 Jan · logged on 1 of 3 days');
 });
 
 test('crashes are listed oldest first, with their length, trigger and symptoms', () => {
@@ -132,7 +138,7 @@ test('crashes are listed oldest first, with their length, trigger and symptoms',
     }),
   ];
   const { paragraphs, rows } = under('Crashes', printed({ crashes }));
-  expect(paragraphs[0]).toContain('For severity, 1 is the mildest');
+  expect(paragraphs[1]).toContain('For severity, 1 is the mildest');
   expect(rows).toEqual([
     'Start|End|Days|Severity|Suspected trigger|Symptoms',
     '11 Jan 2027, 22:00|13 Jan 2027, 08:00|3|5 of 5|Stairs|Pain, PEM',
@@ -146,18 +152,31 @@ test('sleep is listed by wake date, with a nap added to the night', () => {
     { ...sleep('2027-01-11 14:00', '2027-01-11 15:00', 9), wakeUps: 1 },
     sleep('2027-01-12 01:00', '2027-01-12 07:00', 5),
   ];
-  expect(under('Sleep', printed({ sleepEntries }))).toMatchObject({
-    paragraphs: [
-      'Averaged 7 h 30 m from bed to waking, on the 2 days logged. ' +
-        'Refreshment averaged 3.5 out of 10, where 10 is the best.',
-    ],
-    rows: [
-      'Wake date|Bed to wake (longest)|Duration|Refreshed|Wake-ups',
-      'Mon 11 Jan 2027|23:00 to 07:00|9 h 0 m, with 1 nap|2|4',
-      'Tue 12 Jan 2027|01:00 to 07:00|6 h 0 m|5|0',
-      '13 Jan to 17 Jan 2027|not logged|||',
-    ],
-  });
+  const html = printed({ sleepEntries });
+  expect(under('Sleep', html).paragraphs).toEqual([
+    'Averaged 7 h 30 m from bed to waking, on the 2 days logged. ' +
+      'Refreshment averaged 3.5 out of 10, where 10 is the best.',
+    '“Felt rested” is refreshment, from 0 to 10. * Includes a nap.',
+  ]);
+  expect(daysUnder('Sleep', html)).toEqual([
+    'Mon 11|23:00–07:00|9 h 0 m*|2|4',
+    'Tue 12|01:00–07:00|6 h 0 m|5|0',
+    '13–17|not logged|||',
+  ]);
+});
+
+test('a sleepless night, a day with only a nap and a night in two parts are told apart', () => {
+  const sleepEntries = [
+    sleep('2027-01-15 06:00', '2027-01-15 06:00', 0),
+    sleep('2027-01-16 14:00', '2027-01-16 15:00'),
+    sleep('2027-01-16 22:00', '2027-01-17 02:00'),
+    sleep('2027-01-17 04:00', '2027-01-17 07:00'),
+  ];
+  expect(daysUnder('Sleep', printed({ sleepEntries }))).toEqual([
+    'Fri 15|No sleep|0 h 0 m|0|0',
+    'Sat 16|1 nap only|1 h 0 m||',
+    'Sun 17|22:00–02:00†|7 h 0 m|5|0',
+  ]);
 });
 
 test.each([
@@ -166,11 +185,16 @@ test.each([
   ['Crashes', 'No crash was logged.'],
   ['Sleep', 'Sleep was not logged.'],
   ['Medications and adherence', 'No medication is in the diary for these dates.'],
-])('with nothing to show, "%s" says so and has no table', (heading, words) => {
-  const journalEntries = [{ id: 'a', kind: 'journal', at: rating(TODAY, 0).at, text: 'Tired' }];
-  const html = printed({ journalEntries }, { ticked: everyKeyIn({ journalEntries }) });
-  expect(under(heading, html)).toEqual({ paragraphs: [words], items: [], rows: [] });
-});
+])(
+  'with nothing to show, "%s" has no heading, and a closing sentence says why',
+  (heading, words) => {
+    const html = printed(
+      heading.startsWith('Symptom') ? { crashes: [crash('2027-01-12 09:00')] } : LOGGED,
+    );
+    expect(textsIn(html, 'h2')).not.toContain(heading);
+    expect(textsIn(html, 'p').at(-1)).toContain(words);
+  },
+);
 
 test('notes are listed oldest first, under what they were about, for ticked sections only', () => {
   const lists = {

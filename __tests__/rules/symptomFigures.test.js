@@ -82,7 +82,7 @@ describe('the table of symptoms', () => {
       'Symptom|Scale|Average|Maximum|Days rated',
       'Fatigue|0–10, higher is worse|5.5|8|2',
       'Mood|0–10, higher is better|4.3|7 (lowest 2)|3',
-      'Heart rate|beats a minute (bpm)|no posture|range 70 to 95|2',
+      'Heart rate, no posture given|beats a minute (bpm)|–|range 70 to 95|2',
     ]);
   });
 

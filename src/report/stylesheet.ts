@@ -64,7 +64,7 @@ footer {
 .headline { padding: 5pt 9pt; border: 0.75pt solid ${COLOURS.border}; border-radius: 7pt; }
 .figure { margin: 0; font-size: 17pt; font-weight: 500; }
 .muted, footer { color: ${COLOURS.muted}; }
-.typed { white-space: pre-wrap; }
+.typed { white-space: pre-wrap; tab-size: 4; }
 .typed > bdi { display: block; unicode-bidi: plaintext; }
 .empty { margin-top: 24pt; font-size: 14pt; }
 section + section { margin-top: ${SPACING.aboveSection}pt; }
