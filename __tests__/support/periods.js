@@ -38,7 +38,9 @@ export const textsIn = (html, tag) => contents(html, tag).map(textOf);
 
 /** What follows a heading, up to the next. Each table row is its cells, joined by bars. */
 export function under(heading, html) {
-  const part = html.split(/<h2>|<footer>/).find((text) => text.startsWith(`${heading}<`));
+  const part = html
+    .split(/<h2>|<footer>|<\/section>/)
+    .find((text) => text.startsWith(`${heading}<`));
   return {
     paragraphs: textsIn(part, 'p'),
     items: textsIn(part, 'li|h3'),

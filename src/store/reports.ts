@@ -2,6 +2,7 @@ import { timeText } from '../device/clockFormat';
 import { region } from '../device/region';
 import { SaveFailure } from '../domain/failures';
 import { OVER_BUDGET_SOURCES, overBudgetRange } from '../domain/insights/afterOverBudget';
+import { ENTRY_SOURCES } from '../domain/insights/diaryStart';
 import { latestDate } from '../domain/time/currentDay';
 import { files } from '../files/files';
 import { PAGE_MARGIN } from '../files/types';
@@ -15,7 +16,7 @@ import {
   showsOverBudget,
 } from '../report/request';
 import { type DocumentName, documentsFor } from '../storage/documents';
-import { diaryStore, load } from './diaryStore';
+import { diaryStore, load, monthsWith } from './diaryStore';
 
 const REPORT_SOURCES = [
   'activityEntries',
@@ -45,7 +46,9 @@ export async function createReport(
   ]);
   const paper = paperFor(region.country());
   const margin = files.printerSetsMargins ? 0 : PAGE_MARGIN;
-  const html = reportHtml(diary, request, { now: Date.now(), timeText, paper, margin });
+  const storedMonths = monthsWith(ENTRY_SOURCES);
+  const setting = { now: Date.now(), timeText, paper, margin, storedMonths };
+  const html = reportHtml(diary, request, setting);
   try {
     if (output === 'print') await files.print(html, paper);
     else await files.sharePdf(html, paper, reportFileName(request));

@@ -1,6 +1,14 @@
 import { dateIn, type DateKey, monthIn } from '../time/days';
 import type { Period } from './period';
 
+/** The monthly collections whose first record begins a diary. */
+export const ENTRY_SOURCES = [
+  'activityEntries',
+  'dayNotes',
+  'sleepEntries',
+  'symptomEntries',
+] as const;
+
 /**
  * The date of the diary's first entry, or null if it came before the period or there is none.
  * `storedMonths` tells of entries in months that are not loaded.

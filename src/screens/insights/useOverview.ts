@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { diaryStartIn } from '../../domain/insights/diaryStart';
+import { diaryStartIn, ENTRY_SOURCES } from '../../domain/insights/diaryStart';
 import { type Period, periodOf } from '../../domain/insights/period';
 import { daysCompared, type RecentChange, recentChange } from '../../domain/insights/recentChange';
 import { blankDiary } from '../../domain/records/records';
@@ -9,7 +9,6 @@ import { useMonths } from '../../hooks/useMonths';
 import { useStoredMonths } from '../../hooks/useNewestMonths';
 import { useDiary } from '../../store/useDiary';
 
-const ENTRY_SOURCES = ['activityEntries', 'dayNotes', 'sleepEntries', 'symptomEntries'] as const;
 const SOURCES = [...ENTRY_SOURCES, 'dayBudgets'] as const;
 
 export interface Overview {
