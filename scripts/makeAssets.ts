@@ -3,7 +3,7 @@ import { writeFileSync } from 'node:fs';
 
 import { chromium } from '@playwright/test';
 
-import { spoonRow } from '../src/charts/spoons';
+import { spoonOutline } from '../src/charts/spoons';
 import { PALETTES } from '../src/theme/palettes';
 import { chromiumOptions } from './chromium';
 
@@ -16,12 +16,11 @@ const ICONS = [
 ];
 
 async function drawIcons(): Promise<void> {
-  const [spoon] = spoonRow(1, 200, 10).shapes;
   const browser = await chromium.launch(chromiumOptions());
   for (const { file, size, view, fill, ground } of ICONS) {
     const page = await browser.newPage({ viewport: { width: size, height: size } });
     const box = [-view * 5, -view * 5, view * 10, view * 10].join(' ');
-    const path = `<path d="${spoon?.kind === 'fill' ? spoon.d : ''}" fill="${fill}" transform="rotate(35) translate(-90 -215)"/>`;
+    const path = `<path d="${spoonOutline(10)}" fill="${fill}" transform="rotate(35) translate(-90 -215)"/>`;
     await page.setContent(
       `<body style="margin:0;background:${ground}"><svg style="display:block" viewBox="${box}">${path}</svg>`,
     );

@@ -59,8 +59,11 @@ function tile({ x, y, width, height }: Cell): string {
 function mark({ dots = 0, sign }: Look, cell: Cell, level: number): string {
   const x = cell.x + cell.width / 2;
   const y = cell.y + cell.height * level;
-  const size = round(Math.min(2.2, cell.width * 0.09));
-  if (sign === 'bar') return box(x - size * 4, y - size, size * 8, size * 2);
+  const size = round(Math.min(2.2, cell.width * 0.09, cell.height * 0.14));
+  if (sign === 'bar') {
+    const length = Math.min(size * 8, cell.width * 0.5);
+    return box(x - length / 2, y - size * 0.8, length, size * 1.6);
+  }
   if (sign === 'cross') {
     const arm = round(size * 4);
     return `M${round(x - arm / 2)} ${round(y - arm / 2)}l${arm} ${arm}m0 ${-arm}l${-arm} ${arm}`;

@@ -21,17 +21,38 @@ function spoon(x: number, y: number, scale: number): string {
   return `M${round(x + scaled(9))} ${round(y + scaled(1))}${steps.join('')}z`;
 }
 
-/** A row of whole spoons, packed closer when there are many. */
-export function spoonRow(count: number, width: number, scale: number): Drawing {
-  const size = Math.min(scale, width / count / (SPOON.width + 2));
-  const d = Array.from({ length: count }, (_, index) =>
-    spoon(index * (SPOON.width + 2) * size, 0, size),
-  ).join('');
+/** One spoon's outline, at the top left. */
+export const spoonOutline = (scale: number): string => spoon(0, 0, scale);
+
+const HEAP_PITCH = SPOON.width + 3;
+export const heapWidth = (count: number, height: number): number =>
+  (count * HEAP_PITCH * height) / SPOON.height;
+
+/** Every one of `count` spoons, as large as the box allows. Those past `within` are dark. */
+export function spoonHeap(count: number, within: number, width: number, height: number): Drawing {
+  const scaleIn = (rows: number): number =>
+    Math.min(height / rows / SPOON.height, width / Math.ceil(count / rows) / HEAP_PITCH);
+  let rows = 1;
+  for (let more = 2; more <= count; more += 1) if (scaleIn(more) > scaleIn(rows)) rows = more;
+  const scale = scaleIn(rows);
+  const perRow = Math.ceil(count / rows);
+  const top = height - rows * SPOON.height * scale;
+  const spoons = Array.from({ length: count }, (_, index) =>
+    spoon(
+      (index % perRow) * HEAP_PITCH * scale,
+      top + Math.floor(index / perRow) * SPOON.height * scale,
+      scale,
+    ),
+  );
+  const firstDark = Math.max(0, within);
   return {
     width,
-    height: SPOON.height * scale,
+    height,
     fontSize: 0,
-    shapes: [{ kind: 'fill', ink: 'bar', d }],
+    shapes: [
+      { kind: 'fill', ink: 'bar', d: spoons.slice(0, firstDark).join('') },
+      { kind: 'fill', ink: 'over', d: spoons.slice(firstDark).join('') },
+    ],
   };
 }
 

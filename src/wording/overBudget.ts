@@ -9,12 +9,6 @@ import { rangeText } from '../domain/time/dateText';
 import { daysText } from './units';
 import { oneDecimal, paragraph } from './words';
 
-export const LATE_COST = paragraph(
-  'Effort often shows one to three days later, so someone can seem fine at the time.',
-  'Crashes also happen despite careful pacing.',
-  'A blank day may mean too unwell to log.',
-);
-
 const LOST = 'Some records could not be read.';
 
 const WAITING_FOR = {

@@ -60,3 +60,17 @@ export function recentChange(period: Period, unfinishedDay: DateKey): RecentChan
   );
   return spoons && { days, spoons, fatigue: changeIn('fatigue', before, after) };
 }
+
+/** A shorter stretch against another is mostly chance. */
+const LEAST_DAYS_FOR_FALL = 7;
+
+/** The period's second half against its first, if its days held less. No other dates are read. */
+export function fallWithin(period: Period, unfinishedDay: DateKey): RecentChange | null {
+  const days = Math.floor(period.days.length / 2);
+  if (days < LEAST_DAYS_FOR_FALL) return null;
+  const spoons = spoonChange(
+    period.days.slice(-2 * days, -days),
+    period.days.slice(-days).filter(({ date }) => date < unfinishedDay),
+  );
+  return spoons?.direction === 'lower' ? { days, spoons, fatigue: null } : null;
+}

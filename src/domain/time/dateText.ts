@@ -35,7 +35,11 @@ export const shortDate = (date: DateKey): string => inPattern(date, 'd MMM');
 /** `6 Jan 2027` */
 export const fullDate = (date: DateKey): string => inPattern(date, 'd MMM yyyy');
 /** `6 January 2027` */
-const longDate = (date: DateKey): string => inPattern(date, 'd MMMM yyyy');
+export const longDate = (date: DateKey): string => inPattern(date, 'd MMMM yyyy');
+/** `6 January` */
+export const dayAndMonth = (date: DateKey): string => inPattern(date, 'd MMMM');
+/** `Wednesday` */
+export const longWeekday = (date: DateKey): string => inPattern(date, 'EEEE');
 
 /** `Wed 6 Jan 2027`. It heads each row of a report, where `format` is too slow: see bench/rules.ts. */
 export function weekdayDate(date: DateKey): string {

@@ -1,0 +1,117 @@
+// Day by day: a few weeks in full beside the legend, or small months above it.
+import { calendarChart, kindSwatch } from '../charts/calendar';
+import { type DayKind, daysByKind } from '../domain/insights/dayKinds';
+import type { Day, Period } from '../domain/insights/period';
+import { groupBy, sum } from '../domain/lists';
+import { monthText } from '../domain/time/dateText';
+import { monthIn } from '../domain/time/days';
+import { LEGEND, legendNote, NO_CRASH_LOGGED } from '../wording/forFamily';
+import { daysText } from '../wording/units';
+import {
+  type Block,
+  canvasOf,
+  eased,
+  type Fit,
+  heading,
+  heightOfDrawing,
+  LINE,
+  type Part,
+  PIXELS_PER_POINT,
+  prose,
+  stacked,
+} from './familyBlocks';
+import { html, type Markup } from './markup';
+import { svg } from './svg';
+
+const MOST_DAYS_IN_FULL = 36;
+const MOST_MONTHS_ACROSS = 7;
+const KEYS_ACROSS = 3;
+/** In points. */
+export const CALENDAR = { gap: 18, monthGap: 8, belowMonths: 4, keyHeight: 17 };
+const SWATCH = { width: 28, height: 20 };
+
+interface Key {
+  kind: DayKind;
+  count: string;
+  meaning: string;
+}
+
+interface Contents {
+  days: readonly Day[];
+  keys: Key[];
+  note: string;
+}
+
+const keyMarkup = ({ kind, count, meaning }: Key): Markup => html`
+  <div class="key">
+    ${svg(kindSwatch(kind, SWATCH.width, SWATCH.height), meaning)}
+    <span><strong>${count}</strong> ${meaning}</span>
+  </div>`;
+
+function inFull({ days, keys, note }: Contents, fit: Fit): Block {
+  const width = (fit.width - CALENDAR.gap) / 2;
+  const layout = { rowHeight: eased(fit, 28, 42), isLabelled: true };
+  const drawing = calendarChart(days, canvasOf(width), layout);
+  const legend = stacked([
+    { markup: html`${keys.map(keyMarkup)}`, height: keys.length * CALENDAR.keyHeight },
+    prose(note, width, 'muted'),
+  ]);
+  const description = keys.map(({ count, meaning }) => `${count} ${meaning}`).join('; ');
+  return {
+    markup: html`
+      <div class="calendar">
+        <div>${svg(drawing, description)}</div>
+        <div class="legend">${legend.markup}</div>
+      </div>`,
+    height: Math.max(heightOfDrawing(drawing), legend.height),
+  };
+}
+
+function byMonths({ days, keys, note }: Contents, fit: Fit): Block {
+  const months = [...groupBy(days, ({ date }) => monthIn(date))];
+  const rowCount = Math.ceil(months.length / MOST_MONTHS_ACROSS);
+  const across = Math.ceil(months.length / rowCount);
+  const canvas = canvasOf((fit.width - (across - 1) * CALENDAR.monthGap) / across);
+  const roomiest = Math.min(canvas.width / 7, 26);
+  const layout = { rowHeight: eased(fit, roomiest * 0.65, roomiest), isLabelled: false };
+  const drawn = months.map(([month, inMonth]) => ({
+    name: across > 4 ? `${monthText(month).slice(0, 3)} ${month.slice(0, 4)}` : monthText(month),
+    drawing: calendarChart(inMonth, canvas, layout),
+  }));
+  const rows = Array.from({ length: rowCount }, (_, row) =>
+    drawn.slice(row * across, (row + 1) * across),
+  );
+  const rowHeights = rows.map((row) => Math.max(...row.map(({ drawing }) => drawing.height)));
+  const rowMarkup = (row: typeof drawn): Markup => html`
+    <div class="months">
+      ${row.map(({ name, drawing }) => html`<div>${name}${svg(drawing, name)}</div>`)}
+    </div>`;
+  return stacked([
+    {
+      markup: html`${rows.map(rowMarkup)}`,
+      height: sum(rowHeights) / PIXELS_PER_POINT + rowCount * (LINE + CALENDAR.belowMonths),
+    },
+    {
+      markup: html`<div class="keys">${keys.map(keyMarkup)}</div>`,
+      height: Math.ceil(keys.length / KEYS_ACROSS) * CALENDAR.keyHeight,
+    },
+    fit.ease > 0 && prose(note, fit.width, 'muted'),
+  ]);
+}
+
+export function dayByDay({ days }: Period, showsFatigue: boolean): Part | null {
+  const byKind = daysByKind(days);
+  const kinds = byKind.map(([kind]) => kind);
+  if (days.length === 1 || kinds.every((kind) => kind === 'not-logged')) return null;
+  const contents = {
+    days,
+    keys: byKind.map(([kind, ofKind]) => ({
+      kind,
+      count: daysText(ofKind.length),
+      meaning: kind === 'not-logged' && !showsFatigue ? NO_CRASH_LOGGED : LEGEND[kind],
+    })),
+    note: showsFatigue ? legendNote(kinds) : '',
+  };
+  const layOut = days.length <= MOST_DAYS_IN_FULL ? inFull : byMonths;
+  return (fit) => stacked([heading('Day by day', fit), layOut(contents, fit)]);
+}
