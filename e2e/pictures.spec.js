@@ -31,7 +31,7 @@ test('screens', async ({ app, page }) => {
 
 test('family page', async ({ page }, info) => {
   const pdf = info.outputPath('family.pdf');
-  await printedPages(page, htmlFor('30 days', 'family', 'a4'), pdf);
+  await printedPages(page, await htmlFor('a decline', 'family', 'a4'), pdf);
   execFileSync('pdftoppm', [
     '-png',
     '-r',

@@ -128,6 +128,13 @@ export const REPORTS = {
   '1 day': () => [diaryOf({ days: 30, missing: 0 }), last(1)],
   '14 days': () => [diaryOf({ days: 100 }), { ...last(14), ...WORDS }],
   '30 days': () => [diaryOf({ days: 100 }), { ...last(30), ...WORDS }],
+  'a decline': () => [
+    {
+      ...diaryOf({ days: 60, seed: 4 }),
+      pastDefaultBudgets: [{ until: '2026-12-20', budget: 14 }],
+    },
+    { ...last(30), ...WORDS, name: 'Sam' },
+  ],
   '90 days': () => [diaryOf({ days: 100 }), { ...last(90), ...WORDS }],
   '366 days': () => [diaryOf({ days: 400, busy: true }), last(366)],
   '366 untidy days': () => [untidy(diaryOf({ days: 400, changingBudget: true })), last(366)],

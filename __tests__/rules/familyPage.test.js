@@ -2,10 +2,11 @@ import * as fc from 'fast-check';
 
 import { madeUpDiary } from '../../scripts/madeUpDiary';
 import { spoonHeap } from '../../src/charts/spoons';
+import { realDay } from '../../src/domain/insights/realDay';
 import { FIGURE_SECTIONS } from '../../src/domain/records/settings';
 import { rangeEnding, shiftDate } from '../../src/domain/time/days';
 import { activity, crash, rating, seeded, stamp } from '../support/diaries';
-import { printed, rated, textOf, textsIn, TODAY } from '../support/periods';
+import { period, printed, rated, textOf, textsIn, TODAY } from '../support/periods';
 
 const holds = (arbitrary, check) => fc.assert(fc.property(arbitrary, check), seeded(60));
 const page = (lists, choices) =>
@@ -87,7 +88,10 @@ describe('the opening', () => {
   });
 
   test.each([
-    ['My energy stretches to 1 spoon a day. Fatigue', budgets(1)],
+    [
+      'My energy stretches to 1 spoon a day. Of the 4 days that I rated, all were hard or very hard.',
+      budgets(1),
+    ],
     [
       'My energy now stretches to 4 spoons a day. Until 13 January it was 12.',
       budgets(4, [13, 12]),
@@ -117,9 +121,7 @@ describe('the opening', () => {
         expect(text).toContain(inCrash < 14 ? `I spent ${inCrash} of these 14 days` : 'all 14');
       else
         expect(text).toMatch(
-          new RegExp(
-            `made (all ${between(4, 10)}|${between(4, 10)} of the ${between(0, 10)}) days`,
-          ),
+          new RegExp(`Of the ${between(0, 10)} days that I rated, (all|${between(4, 10)}) w`),
         );
       const legend = {
         'lighter:': between(0, 3),
@@ -145,6 +147,10 @@ describe('the opening', () => {
   ])('says "%s"', (sentence, dates) => {
     const crashes = dates.map(([from, to]) => between(from, to));
     expect(words({ ...LOGGED, crashes })).toContain(sentence);
+  });
+
+  test('does not let a thinly logged diary read as one without crashes', () => {
+    expect(words(LOGGED, last(30))).toContain('I logged no crash, but most days were not logged.');
   });
 
   test('a first week does not count the days before the diary', () => {
@@ -217,6 +223,17 @@ describe('one real day', () => {
     expect(textOf(html)).toContain('That day, all 12 spoons were gone.');
   });
 
+  test('darkens the spoons that came last, even when entries are grouped by activity', () => {
+    const names = ['Reading', ...Array(7).fill('Stairs'), 'Reading'];
+    const activityEntries = names.map((name, index) =>
+      timed(DAY, clockOf(index), index ? 1 : 5, name),
+    );
+    expect(realDay(period({ activityEntries }), TODAY, 7).steps).toMatchObject([
+      { name: 'Reading', cost: 6, beyond: 1 },
+      { name: 'Stairs', cost: 7, beyond: 0 },
+    ]);
+  });
+
   test('marks what a rough total adds as rough', () => {
     const html = page({
       activityEntries: [activity(DAY, 4)],
@@ -245,7 +262,7 @@ describe('one real day', () => {
 
   test('draws every spoon of a heap inside its box', () => {
     holds(
-      fc.tuple(fc.integer({ min: 1, max: 300 }), fc.integer({ min: -5, max: 50 })),
+      fc.tuple(fc.integer({ min: 1, max: 300 }), fc.integer({ min: 0, max: 50 })),
       ([count, within]) => {
         const [light, dark] = spoonHeap(count, within, 90, 30).shapes.map(({ d }) => d);
         expect(spoonsIn(light)).toBe(Math.max(0, Math.min(count, within)));
@@ -275,9 +292,18 @@ test.each([
     const choices = { ...FORTNIGHT, ...without(section) };
     // This warning follows how many days were logged at all, which the subtitle gives.
     const body = (facts) =>
-      words(anchored(facts), choices).replace(/Most days were not logged[^.]*\. /, '');
+      words(anchored(facts), choices).replace(
+        /(Most days were not logged|I logged no crash)[^.]*\. /,
+        '',
+      );
     expect(body(days)).toBe(body(days.map((day) => ({ ...day, ...blank }))));
   });
+});
+
+test('the timeline needs three days, and marks rough totals', () => {
+  const dayNotes = [11, 12, 13].map((day) => ({ date: `2027-01-${day}`, roughTotal: 5 }));
+  expect(words({ dayNotes })).toContain('A hollow bar is a rough total.');
+  expect(words({ dayNotes: dayNotes.slice(1) })).not.toContain('Spoons used');
 });
 
 test('no heading or chart is empty', () => {

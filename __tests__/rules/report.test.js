@@ -92,8 +92,8 @@ describe.each(['family', 'clinician'])('for %s', (reader) => {
   });
 
   test.each([
-    ['budget', /spoons used|10 spoons|energy buys/i],
-    ['symptoms', /5\.8|Fatigue \(lower/],
+    ['budget', /spoons used|spoons a day|energy went/i],
+    ['symptoms', />5\.8<|Fatigue \(lower/],
     ['crashes', /5 of 14|in a crash|>crash<|Shading|bear light/i],
     ['sleep', /7 h 30 m|Refreshment/],
     ['adherence', /Ivabradine|adherence/i],

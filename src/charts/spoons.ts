@@ -44,14 +44,13 @@ export function spoonHeap(count: number, within: number, width: number, height: 
       scale,
     ),
   );
-  const firstDark = Math.max(0, within);
   return {
     width,
     height,
     fontSize: 0,
     shapes: [
-      { kind: 'fill', ink: 'bar', d: spoons.slice(0, firstDark).join('') },
-      { kind: 'fill', ink: 'over', d: spoons.slice(firstDark).join('') },
+      { kind: 'fill', ink: 'bar', d: spoons.slice(0, within).join('') },
+      { kind: 'fill', ink: 'over', d: spoons.slice(within).join('') },
     ],
   };
 }

@@ -3,7 +3,6 @@ import { heapWidth, spoonHeap } from '../charts/spoons';
 import type { Period } from '../domain/insights/period';
 import { type RealDay, realDay } from '../domain/insights/realDay';
 import { sum } from '../domain/lists';
-import { totalCost } from '../domain/spoons/spoons';
 import { currentDay } from '../domain/time/currentDay';
 import {
   OTHER_THINGS,
@@ -43,6 +42,7 @@ interface Column {
   name: string;
   detail: string;
   cost: number;
+  beyond: number;
 }
 
 function columnsOf(day: RealDay, { timeText }: Report): Column[] {
@@ -50,8 +50,10 @@ function columnsOf(day: RealDay, { timeText }: Report): Column[] {
     name: step.name?.replace(/\s+/g, ' ') ?? OTHER_THINGS,
     detail: stepDetail(step, timeText),
     cost: step.cost,
+    beyond: step.beyond,
   }));
-  return day.unlisted ? [...listed, { ...UNLISTED, cost: day.unlisted }] : listed;
+  const beyond = Math.max(0, Math.min(day.unlisted, day.used - day.budget));
+  return day.unlisted ? [...listed, { ...UNLISTED, cost: day.unlisted, beyond }] : listed;
 }
 
 /** Narrow columns get what they ask for, and the wide ones share the rest. */
@@ -86,9 +88,9 @@ function row(day: RealDay, report: Report, fit: Fit): Block & { nameHeight: numb
   const widths = sharedOut(wanted, room).map(Math.floor);
   const spoonHeight = evenHeight(columns, widths, tallest);
   const nameHeight = Math.max(...columns.map(({ name }, at) => heightOf(name, widths[at] ?? 0)));
-  const steps = columns.map(({ name, detail, cost }, index) => {
+  const steps = columns.map(({ name, detail, cost, beyond }, index) => {
     const width = widths[index] ?? 0;
-    const within = day.budget - totalCost(columns.slice(0, index));
+    const within = cost - beyond;
     const heap = spoonHeap(cost, within, width * PIXELS_PER_POINT, spoonHeight * PIXELS_PER_POINT);
     return html`
       <div class="step" style="width: ${width}pt">

@@ -1,6 +1,6 @@
 // The family page, in the patient's voice. No praise, blame, cause or forecast.
 import type { AfterOverBudget } from '../domain/insights/afterOverBudget';
-import { crashFigures } from '../domain/insights/crashPattern';
+import { crashFigures, mayHideCrashes } from '../domain/insights/crashPattern';
 import { type DayKind, KIND_STARTS_AT, kindOf } from '../domain/insights/dayKinds';
 import type { HeadlineBudget } from '../domain/insights/headlineBudget';
 import { averageOf, type Period } from '../domain/insights/period';
@@ -11,7 +11,7 @@ import { type Clock, type DateKey, type DateRange, shiftDate } from '../domain/t
 import { NOT_ENDED } from './crashes';
 import { overBudgetCaveat } from './overBudget';
 import { daysText, spoonsText } from './units';
-import { counted, oneDecimal, paragraph } from './words';
+import { oneDecimal, paragraph } from './words';
 
 /** A sentence with a figure that stands out. */
 export type Statement = [before: string, figure: string, after: string];
@@ -81,6 +81,7 @@ export function crashStatement(period: Period, beganLate: boolean): Statement | 
 
 export function crashLengthSentences(period: Period): string {
   const { count, longest, daysInCrash, hasOpen } = crashFigures(period);
+  if (!count && mayHideCrashes(period)) return 'I logged no crash, but most days were not logged.';
   if (!count) return 'I logged no crash, but symptoms can be heavy without one.';
   const length = daysText(longest);
   if (count === 1) {
@@ -104,8 +105,8 @@ export function fatigueStatement({ days }: Period): Statement | null {
     const figure = `${Number(oneDecimal(fatigue.value))} out of 10`;
     return [lead, figure, `${on}, where 10 is the worst.`];
   }
-  const share = hard === fatigue.days ? 'all' : `${hard} of the`;
-  return ['Fatigue made ', `${share} ${fatigue.days} days that I rated`, ' hard or very hard.'];
+  const share = `${hard === fatigue.days ? 'all' : hard} ${hard === 1 ? 'was' : 'were'}`;
+  return [`Of the ${fatigue.days} days that I rated, `, `${share} hard or very hard`, '.'];
 }
 
 const HARD_FROM = Math.ceil(KIND_STARTS_AT.hard);
@@ -122,9 +123,11 @@ export const LEGEND: Record<DayKind, string> = {
 };
 export const NO_CRASH_LOGGED = 'no crash logged';
 
+const RATED_KINDS: DayKind[] = ['lighter', 'hard', 'very-hard'];
+
 export const legendNote = (kinds: readonly DayKind[]): string =>
   paragraph(
-    'I rate fatigue out of 10.',
+    kinds.some((kind) => RATED_KINDS.includes(kind)) && 'I rate fatigue out of 10.',
     kinds.includes('lighter') && 'A lighter day is not a well day.',
     kinds.includes('not-logged') && 'A blank day can be one of the worst.',
   );
@@ -139,7 +142,8 @@ export const UNLISTED = { name: 'Not listed', detail: 'rough total' };
 
 export function stepDetail({ clock, entries }: Step, timeText: (clock: Clock) => string): string {
   if (clock) return timeText(clock);
-  return entries > 1 ? counted(entries, 'time') : '';
+  if (entries === 1) return '';
+  return entries === 2 ? 'twice' : `${entries} times`;
 }
 
 /** It never tells of spoons left over. */

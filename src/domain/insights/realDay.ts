@@ -13,6 +13,8 @@ export interface Step {
   /** Null for several activities together. */
   name: string | null;
   cost: number;
+  /** How much of the cost came after the budget was gone. */
+  beyond: number;
   entries: number;
   /** Only a single entry with a time has one. */
   clock: Clock | null;
@@ -57,15 +59,23 @@ function chosenDay(days: readonly Day[], unfinishedDay: DateKey): Day | undefine
   ).at(-1);
 }
 
-/** Those that cost anything, by time. Untimed ones come last. */
-const costlyEntries = ({ activities }: Day): ActivityEntry[] =>
-  activities
+type Spending = ActivityEntry & Pick<Step, 'beyond'>;
+
+/** The entries that cost anything, by time. Untimed ones come last. */
+function spendingOn({ activities, budget }: Day): Spending[] {
+  let spent = 0;
+  return activities
     .filter(({ cost }) => cost > 0)
     .sort(
       (a, b) =>
         Number(Boolean(a.untimed)) - Number(Boolean(b.untimed)) ||
         Date.parse(a.time) - Date.parse(b.time),
-    );
+    )
+    .map((entry) => {
+      spent += entry.cost;
+      return { ...entry, beyond: Math.max(0, Math.min(entry.cost, spent - budget)) };
+    });
+}
 
 function ranOutOn(day: Day, entries: readonly ActivityEntry[]): RealDay['ranOut'] {
   // Spoons with no time may have gone at any hour, but those with one were gone by then.
@@ -81,7 +91,7 @@ function ranOutOn(day: Day, entries: readonly ActivityEntry[]): RealDay['ranOut'
 }
 
 /** An entry each. With too many, an activity each; with still too many, the cheapest share one. */
-function stepsOf(entries: ActivityEntry[], nameOf: (id: string) => string, most: number): Step[] {
+function stepsOf(entries: Spending[], nameOf: (id: string) => string, most: number): Step[] {
   const groups =
     entries.length > most
       ? [...groupBy(entries, ({ typeId }) => typeId).values()]
@@ -92,6 +102,7 @@ function stepsOf(entries: ActivityEntry[], nameOf: (id: string) => string, most:
     return {
       name: nameOf(first?.typeId ?? ''),
       cost: totalCost(group),
+      beyond: sum(group.map(({ beyond }) => beyond)),
       entries: group.length,
       clock: isTimed ? clockIn(first.time) : null,
     };
@@ -101,6 +112,7 @@ function stepsOf(entries: ActivityEntry[], nameOf: (id: string) => string, most:
   const together = {
     name: null,
     cost: totalCost(cheapest),
+    beyond: sum(cheapest.map(({ beyond }) => beyond)),
     entries: sum(cheapest.map((step) => step.entries)),
     clock: null,
   };
@@ -114,7 +126,7 @@ function stepsOf(entries: ActivityEntry[], nameOf: (id: string) => string, most:
 export function realDay(period: Period, unfinishedDay: DateKey, mostSteps: number): RealDay | null {
   const day = chosenDay(period.days, unfinishedDay);
   if (!day) return null;
-  const entries = costlyEntries(day);
+  const entries = spendingOn(day);
   const used = usedOn(day);
   const unlisted = used - totalCost(entries);
   const others = period.days.filter((other) => other !== day && other.used !== null);
