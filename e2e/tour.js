@@ -152,7 +152,7 @@ export async function tour(app, page, look) {
   await visit('for family', 'For family');
   await app.tap('Back');
   await go('Reports');
-  await visit('Reports, for a clinician', ['For a clinician', 'radio']);
+  await visit('Reports, for a clinician', ['For a clinician', 'radio'], 'Sections:');
   await visit('journal excerpts to tick', 'Journal excerpts');
   await app.tap('Done');
   await visit('spreadsheet', 'Export a spreadsheet');

@@ -138,3 +138,13 @@ test('a full phone gives a clear message, and nothing is shared', async () => {
   sees(/Couldn't write the spreadsheet/);
   expect([device.shared, device.cached()]).toEqual([[], []]);
 });
+
+test('an unticked section takes its ticked notes with it', async () => {
+  await openReports();
+  await tickOne('Notes on entries', /Wobbly/);
+  await tap('Sections: 5 of 5');
+  await tap('Daily budget and spoons used', 'checkbox');
+  seesNo('1 ticked');
+  await tap('Create PDF');
+  expect(lastPdf()).not.toContain('Wobbly');
+});

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Fold } from '../../components/ui/Fold';
 import { Card } from '../../components/ui/layout';
 import { Hint, Text } from '../../components/ui/Text';
 import { crashPattern } from '../../domain/insights/crashPattern';
@@ -13,7 +14,6 @@ import {
   talliesText,
   triggersTitle,
 } from '../../wording/crashPattern';
-import { Fold } from './Fold';
 
 export function CrashPatternCard({ period }: { period: Period }): ReactElement {
   const count = period.crashes.length;

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 
 import { AfterFirstFrame } from '../../components/ui/AfterFirstFrame';
+import { Fold } from '../../components/ui/Fold';
 import { Card } from '../../components/ui/layout';
 import { Hint } from '../../components/ui/Text';
 import type { Period } from '../../domain/insights/period';
@@ -12,7 +13,6 @@ import { overBudgetCaveat, overBudgetFinding } from '../../wording/overBudget';
 import { WEEKS_NEED } from '../../wording/weeks';
 import { paragraph } from '../../wording/words';
 import { CrashPatternCard } from './CrashPatternCard';
-import { Fold } from './Fold';
 import { OverBudgetCard } from './OverBudgetCard';
 import { SleepCard } from './SleepCard';
 import { TrendCards } from './TrendCards';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { Fold } from '../../components/ui/Fold';
 import { Card } from '../../components/ui/layout';
 import { Hint, Text } from '../../components/ui/Text';
 import type { AfterOverBudget } from '../../domain/insights/afterOverBudget';
 import { overBudgetCaveat, overBudgetFinding, overBudgetMethod } from '../../wording/overBudget';
 import { overBudgetFigure, overBudgetGloss } from '../../wording/overBudgetCard';
 import { paragraph } from '../../wording/words';
-import { Fold } from './Fold';
 
 export function OverBudgetCard({ result }: { result: AfterOverBudget }): ReactElement {
   return (

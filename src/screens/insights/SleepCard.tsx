@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Fold } from '../../components/ui/Fold';
 import { Card, Spread } from '../../components/ui/layout';
 import { Hint, Text } from '../../components/ui/Text';
 import type { Average } from '../../domain/insights/period';
@@ -10,7 +11,6 @@ import { space } from '../../theme/tokens';
 import { SLEEP_METHOD, sleepFinding } from '../../wording/sleepAndNextDay';
 import { spoonsBeside } from '../../wording/weeks';
 import { counted, oneDecimal } from '../../wording/words';
-import { Fold } from './Fold';
 
 interface AfterProps {
   kind: string;

@@ -5,6 +5,7 @@ import { columnAt, columnsFor } from '../../charts/frame';
 import { timelineChart } from '../../charts/timeline';
 import { IconButton } from '../../components/ui/Button';
 import { Chart, useCardCanvas } from '../../components/ui/Chart';
+import { Fold } from '../../components/ui/Fold';
 import { Card } from '../../components/ui/layout';
 import { Hint, Text } from '../../components/ui/Text';
 import { timeText } from '../../device/clockFormat';
@@ -23,7 +24,6 @@ import {
   weekFigures,
 } from '../../wording/timeline';
 import { activitiesText } from './dayFacts';
-import { Fold } from './Fold';
 import type { Overview } from './useOverview';
 
 function DoseChangeLines({

@@ -6,6 +6,7 @@ import { timelineChart } from '../../charts/timeline';
 import { crashSeries, trendSeries } from '../../charts/trendChart';
 import { CardHeading } from '../../components/diary/CardHeading';
 import { Chart, useCardCanvas } from '../../components/ui/Chart';
+import { Fold } from '../../components/ui/Fold';
 import { Card, Spread } from '../../components/ui/layout';
 import { Hint, Text } from '../../components/ui/Text';
 import { crashFigures } from '../../domain/insights/crashPattern';
@@ -29,7 +30,6 @@ import {
   trendMethod,
 } from '../../wording/trends';
 import { paragraph } from '../../wording/words';
-import { Fold } from './Fold';
 
 export interface Shown {
   period: Period;

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { GapNotice } from '../../components/diary/GapNotice';
 import { Screen } from '../../components/diary/Screen';
+import { Fold } from '../../components/ui/Fold';
 import { Card } from '../../components/ui/layout';
 import { Hint, Text } from '../../components/ui/Text';
 import { timeText } from '../../device/clockFormat';
@@ -18,7 +19,6 @@ import { useDiary } from '../../store/useDiary';
 import { doseChangeText } from '../../wording/timeline';
 import { CRASHES_PER_WEEK, DOSE_MARKS, riseBasis, riseFigure } from '../../wording/trends';
 import { counted } from '../../wording/words';
-import { Fold } from './Fold';
 import { CrashWeeksChart, type Shown, TrendChart } from './TrendChart';
 import { type Overview, useOverview } from './useOverview';
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Fold } from '../../components/ui/Fold';
 import { Card, Wrap } from '../../components/ui/layout';
 import { Hint, Text } from '../../components/ui/Text';
 import type { ComparedWeeks, RankedWeek } from '../../domain/insights/weeks';
@@ -14,7 +15,6 @@ import {
   weekTitles,
 } from '../../wording/weeks';
 import { oneDecimal } from '../../wording/words';
-import { Fold } from './Fold';
 
 function WeekFacts({ title, week }: { title: string; week: RankedWeek }): ReactElement {
   return (

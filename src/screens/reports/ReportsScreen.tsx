@@ -5,15 +5,14 @@ import { DateField } from '../../components/forms/DateField';
 import { TextField } from '../../components/forms/TextField';
 import { Button } from '../../components/ui/Button';
 import { ChoiceChips, Segmented } from '../../components/ui/choices';
-import { ButtonRow, Rows, Section } from '../../components/ui/layout';
+import { ButtonRow, Section } from '../../components/ui/layout';
 import { Hint } from '../../components/ui/Text';
-import { Tick, Toggle } from '../../components/ui/Toggle';
-import { toggled } from '../../domain/lists';
-import { FIGURE_SECTIONS, REPORT_SHORTCUTS } from '../../domain/records/settings';
+import { REPORT_SHORTCUTS } from '../../domain/records/settings';
 import { fullDate } from '../../domain/time/dateText';
 import { DATE_IN_FUTURE } from '../../domain/time/typed';
 import { overlongText, passagesFor } from '../../report/request';
 import { useDiary } from '../../store/useDiary';
+import { ContentChoices } from './ContentChoices';
 import { PassageField } from './PassageField';
 import { PrivateWriting } from './PrivateWriting';
 import { asTyped, useReportForm } from './useReportForm';
@@ -23,13 +22,6 @@ const READERS = [
   ['clinician', 'For a clinician'],
 ] as const;
 const SHORTCUTS = REPORT_SHORTCUTS.map((days) => [days, `Last ${days} days`] as const);
-const SECTION_NAMES = {
-  budget: 'Daily budget and spoons used',
-  symptoms: 'Symptom averages and maximums',
-  crashes: 'Crashes',
-  sleep: 'Sleep',
-  adherence: 'Medications and adherence',
-};
 
 export function ReportsScreen(): ReactElement {
   const today = useDiary((state) => state.latestDate);
@@ -89,26 +81,8 @@ export function ReportsScreen(): ReactElement {
         />
         {range && range.to > today && <Hint>{`${DATE_IN_FUTURE} The report stops at today.`}</Hint>}
       </Section>
-      <Rows>
-        <Toggle
-          title="First page only"
-          detail="The summary, with no tables, journal or notes"
-          value={draft.firstPageOnly ?? false}
-          onChange={(firstPageOnly) => choose({ firstPageOnly })}
-        />
-      </Rows>
-      <Section title="Sections">
-        <Rows>
-          {FIGURE_SECTIONS.map((section) => (
-            <Tick
-              key={section}
-              title={SECTION_NAMES[section]}
-              value={draft.sections.includes(section)}
-              onChange={() => choose({ sections: toggled(draft.sections, section) })}
-            />
-          ))}
-        </Rows>
-      </Section>
+      <Button look="link" label="Export a spreadsheet" onPress={form.openSpreadsheet} />
+      <ContentChoices choices={draft} choose={choose} />
       {range && !draft.firstPageOnly && (
         <PrivateWriting scope={{ output: 'pdf', range, sections: draft.sections }} />
       )}
@@ -129,7 +103,6 @@ export function ReportsScreen(): ReactElement {
           />
         ))}
       </Section>
-      <Button label="Export a spreadsheet" onPress={form.openSpreadsheet} />
     </Screen>
   );
 }

@@ -1,10 +1,10 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../../components/ui/Icon';
-import { Tappable } from '../../components/ui/Tappable';
-import { Text } from '../../components/ui/Text';
 import { space } from '../../theme/tokens';
+import { Icon } from './Icon';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
 
 interface Props {
   label?: string;
