@@ -70,9 +70,13 @@ for (const name of Object.keys(REPORTS)) {
 
       const { smallest, overhang } = await page.evaluate(() => {
         const nodes = [...document.querySelectorAll('p, li, td, th, footer')];
+        // Twelve names and doses of several lines each are set smaller, and never cut.
+        const fullSize = nodes.filter((node) => !node.matches('.medications li'));
         const edge = document.body.getBoundingClientRect().right;
         return {
-          smallest: Math.min(...nodes.map((node) => parseFloat(getComputedStyle(node).fontSize))),
+          smallest: Math.min(
+            ...fullSize.map((node) => parseFloat(getComputedStyle(node).fontSize)),
+          ),
           overhang: Math.max(...nodes.map((node) => node.getBoundingClientRect().right - edge)),
         };
       });

@@ -33,6 +33,8 @@ export interface TimelineOptions {
   weeks?: readonly Week[];
   /** Dates to mark on the time axis. */
   doseChanges?: readonly DateKey[];
+  /** The changes are named beneath the chart, so each gets a line through the panels and no key. */
+  namesDoseChanges?: boolean;
   /** The index of a column to mark. */
   chosen?: number;
 }
@@ -159,10 +161,12 @@ export function timelineChart(
   const shaded = options.crashes && days.some((day) => day.inCrash);
   const top = shaded ? fontSize + 4 : 0;
   const shapes: Shape[] = [];
+  const panels: Panel[] = [];
   let bottom = top;
   const addPanel = (title: string, max: number): Panel => {
     shapes.push(label(0, bottom + fontSize + 6, title));
     const panel = panelFor(bottom + fontSize * 2 + 6, options.panelHeight, max);
+    panels.push(panel);
     bottom = panel.bottom;
     return panel;
   };
@@ -196,13 +200,19 @@ export function timelineChart(
       d: box(columns.centre(options.chosen) - width / 2, top + 1, width, bottom - top - 1),
     });
   }
-  const doseMarks = days.flatMap(({ date }, index) =>
-    options.doseChanges?.includes(date) ? triangle(dayColumns.centre(index), bottom + 3) : [],
+  const dosePlaces = days.flatMap(({ date }, index) =>
+    options.doseChanges?.includes(date) ? dayColumns.centre(index) : [],
   );
+  const doseMarks = dosePlaces.map((x) => triangle(x, bottom + 3));
   const axisTop = bottom + (doseMarks.length ? DOSE_ROW : 0);
   let height = axisTop + dateAxisHeight(canvas);
-  if (doseMarks.length) {
-    shapes.push({ kind: 'fill', ink: 'line', d: doseMarks.join('') });
+  if (doseMarks.length) shapes.push({ kind: 'fill', ink: 'line', d: doseMarks.join('') });
+  if (options.namesDoseChanges) {
+    const lines = panels.flatMap((panel) =>
+      dosePlaces.map((x) => `M${round(x)} ${round(panel.top)}V${round(panel.bottom)}`),
+    );
+    shapes.push({ kind: 'stroke', ink: 'line', width: 1, dash: '1 2', d: lines.join('') });
+  } else if (doseMarks.length) {
     shapes.push(...doseKey(canvas, height + fontSize));
     height += fontSize + 4;
   }

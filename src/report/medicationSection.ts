@@ -1,8 +1,4 @@
-import {
-  type MedicationChange,
-  type MedicationCourse,
-  medicationCourses,
-} from '../domain/insights/medicationChanges';
+import { type MedicationCourse, medicationCourses } from '../domain/insights/medicationChanges';
 import type { Period } from '../domain/insights/period';
 import { compareText, groupBy } from '../domain/lists';
 import { adherenceOf, asNeededUse, meansLittle } from '../domain/medications/adherence';
@@ -40,11 +36,6 @@ const withIsolatedText = <T extends { name: string; dose: string }>(named: T): T
   name: isolated(named.name),
   dose: isolated(named.dose),
 });
-
-const withIsolatedSchedules = (change: MedicationChange): MedicationChange =>
-  'before' in change
-    ? { ...change, before: withIsolatedText(change.before), after: withIsolatedText(change.after) }
-    : change;
 
 function adherenceRow(title: string, schedule: string, doses: readonly Dose[]): string[] {
   const adherence = adherenceOf(doses);
@@ -90,7 +81,7 @@ const changeRows = (courses: MedicationCourse[], { timeText }: Report): string[]
     .map(({ change, name }) => [
       fullDate(change.date),
       isolated(name),
-      changeText(withIsolatedSchedules(change), timeText),
+      changeText(change, timeText, { typed: isolated }),
     ]);
 
 export function medicationSection(report: Report): Section | null {

@@ -18,9 +18,11 @@ function loweredText({ days, lowest, highest }: LoweredDays): string {
   return `; lowered to ${budgets} on ${daysText(days)}`;
 }
 
-export function budgetHeadline({ usual, earlier, changes, lowered }: HeadlineBudget): Headline {
+export function budgetHeadline(
+  { usual, earlier, changes, lowered }: HeadlineBudget,
+  unit = usual === 1 ? 'spoon a day' : 'spoons a day',
+): Headline {
   const latest = changes.at(-1);
-  const unit = usual === 1 ? 'spoon a day' : 'spoons a day';
   const since = latest ? `, since ${shortDate(latest.date)}` : '';
   return {
     figure: earlier === usual ? `${usual}` : `${earlier} → ${usual}`,

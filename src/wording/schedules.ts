@@ -1,7 +1,9 @@
 import type { Schedule } from '../domain/medications/doses';
 import { weekdayName } from '../domain/time/dateText';
 import type { Clock } from '../domain/time/days';
-import { counted, listText } from './words';
+import { listText } from './words';
+
+const howOften = (times: number): string => ['once', 'twice'][times - 1] ?? `${times} times`;
 
 /** More times than `mostTimes` are counted, not listed. */
 export function scheduleText(
@@ -14,6 +16,6 @@ export function scheduleText(
     new Set(weekdays).size === 7
       ? 'every day'
       : `on ${listText([...weekdays].sort().map(weekdayName))}`;
-  if (times.length > mostTimes) return `${counted(times.length, 'time')} ${days}`;
+  if (times.length > mostTimes) return `${howOften(times.length)} ${days}`;
   return `${listText([...times].sort().map(timeText))}, ${days}`;
 }

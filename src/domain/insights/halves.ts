@@ -24,29 +24,39 @@ export interface Halves {
   types: SymptomType[];
 }
 
-/** `unfinishedDay` has not yet used all its spoons, so they are left out. */
-export function halvesOf(period: Period, unfinishedDay: DateKey, mayCompare: boolean): Halves {
-  const { diary, days, range } = period;
-  const finished = (part: readonly Day[]): Day[] => part.filter(({ date }) => date < unfinishedDay);
-  const stretchOf = (part: readonly Day[]): Stretch => ({
-    range: { from: part[0]?.date ?? range.from, to: part.at(-1)?.date ?? range.to },
-    spoons: averageOf(finished(part), 'used'),
-    isRough: finished(part).some((day) => day.isRough),
+function stretchOf({ diary, range }: Period, days: readonly Day[], spoonDays = days): Stretch {
+  return {
+    range: { from: days[0]?.date ?? range.from, to: days.at(-1)?.date ?? range.to },
+    spoons: averageOf(spoonDays, 'used'),
+    isRough: spoonDays.some((day) => day.isRough),
     symptoms: new Map(
-      worstFirst(symptomFigures(diary, part))
-        .filter(({ daysRated }) => part === days || coversHalf(daysRated, part.length))
-        .map(({ type, average, daysRated }) => [type.id, { value: average, days: daysRated }]),
+      worstFirst(symptomFigures(diary, days)).map(({ type, average, daysRated }) => [
+        type.id,
+        { value: average, days: daysRated },
+      ]),
     ),
-  });
-  const isComparable = (half: readonly Day[]): boolean =>
-    half.length >= SHORTEST_HALF &&
-    coversHalf(averageOf(finished(half), 'used')?.days ?? 0, finished(half).length);
+  };
+}
 
+/** Null if its spoons were logged on too few days to compare. */
+function halfOf(period: Period, days: readonly Day[], unfinishedDay: DateKey): Stretch | null {
+  const finished = days.filter(({ date }) => date < unfinishedDay);
+  const half = stretchOf(period, days, finished);
+  if (days.length < SHORTEST_HALF || !coversHalf(half.spoons?.days ?? 0, finished.length)) {
+    return null;
+  }
+  const ratedEnough = [...half.symptoms].filter(([, rated]) => coversHalf(rated.days, days.length));
+  return { ...half, symptoms: new Map(ratedEnough) };
+}
+
+/** `unfinishedDay` has not yet used all its spoons, so a half leaves them out. */
+export function halvesOf(period: Period, unfinishedDay: DateKey, showsSpoons: boolean): Halves {
+  const { diary, days } = period;
   const middle = Math.floor(days.length / 2);
-  const halves = [days.slice(0, middle), days.slice(middle)];
-  const parts = mayCompare && halves.every(isComparable) ? halves : [days];
+  const first = showsSpoons && halfOf(period, days.slice(0, middle), unfinishedDay);
+  const second = first && halfOf(period, days.slice(middle), unfinishedDay);
   const types = worstFirst(symptomFigures(diary, days))
     .map(({ type }) => type)
     .sort((a, b) => Number(b.key === 'fatigue') - Number(a.key === 'fatigue'));
-  return { stretches: parts.map(stretchOf), types };
+  return { stretches: first && second ? [first, second] : [stretchOf(period, days)], types };
 }

@@ -53,6 +53,7 @@ export function medicationCourses(diary: Diary, range: DateRange): MedicationCou
 }
 
 export interface DoseChange {
+  medicationId: string;
   name: string;
   change: MedicationChange;
 }
@@ -83,7 +84,7 @@ export function doseChanges(
       changesOf(medication, schedulesOf(diary, medication))
         .filter((change) => isWithin(change.date, range))
         .filter((change) => changesAmount(change) && !isFirstListing(change))
-        .map((change) => ({ name: medication.name, change })),
+        .map((change) => ({ medicationId: medication.id, name: medication.name, change })),
     )
     .sort((a, b) => compareText(a.change.date, b.change.date));
 }

@@ -1,7 +1,6 @@
 import { groupBy, mean } from '../lists';
 import { higherIsBetter } from '../records/libraries';
 import type { Diary, SymptomType } from '../records/records';
-import { coversHalf } from './comparison';
 import { byPosture } from './heartRate';
 import type { Day } from './period';
 
@@ -43,12 +42,8 @@ export function worstFirst(figures: readonly SymptomFigures[]): ScaleFigures[] {
   return figures.filter(isScale).sort((a, b) => burden(b) - burden(a));
 }
 
-/** For each half of these days, the symptoms that were rated often enough to compare. */
-export function comparableHalves(diary: Diary, days: readonly Day[]): ScaleFigures[][] {
-  const middle = Math.floor(days.length / 2);
-  return [days.slice(0, middle), days.slice(middle)].map((half) =>
-    symptomFigures(diary, half)
-      .filter(isScale)
-      .filter(({ daysRated }) => coversHalf(daysRated, half.length)),
-  );
-}
+export const HIGH_FATIGUE = 7;
+
+/** By each day's mean, in a crash or not. */
+export const highFatigueDays = (days: readonly Day[]): number =>
+  days.filter(({ fatigue }) => fatigue !== null && fatigue >= HIGH_FATIGUE).length;
