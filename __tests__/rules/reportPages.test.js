@@ -1,6 +1,6 @@
 import { reportFileName } from '../../src/report/request';
 import { activity, activityType, crash, rating, sleep, symptomType } from '../support/diaries';
-import { printed, rated, textOf, textsIn, TODAY, under } from '../support/periods';
+import { printed, rated, textsIn, TODAY, under } from '../support/periods';
 import { everyKeyIn } from '../support/writing';
 
 const LOGGED = { symptomEntries: rated('2027-01-11', [4, 5, 6, 7]) };

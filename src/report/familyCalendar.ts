@@ -27,7 +27,7 @@ const MOST_DAYS_IN_FULL = 36;
 const MOST_MONTHS_ACROSS = 7;
 const KEYS_ACROSS = 3;
 /** In points. */
-export const CALENDAR = { gap: 18, monthGap: 8, belowMonths: 4, keyHeight: 17 };
+export const CALENDAR = { gap: 18, monthGap: 12, belowMonths: 4, keyHeight: 17 };
 const SWATCH = { width: 28, height: 20 };
 
 interface Key {
