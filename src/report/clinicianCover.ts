@@ -5,10 +5,11 @@ import { doseChanges } from '../domain/insights/medicationChanges';
 import { withoutBlanks } from '../domain/lists';
 import { overBudgetBasis, overBudgetCaveat, overBudgetFinding } from '../wording/overBudget';
 import { paragraph } from '../wording/words';
-import { type Block, stack, words } from './clinician/blocks';
+import { type Block, stacked } from './blocks';
 import { headlines, heartRate } from './clinician/headlines';
 import { type Layout, ROOMY, STEPS } from './clinician/layouts';
 import { medications, medicationsOf } from './clinician/medications';
+import { words } from './clinician/parts';
 import { activitiesTable, averagesTable, smallTables } from './clinician/smallTables';
 import { changesKey, timeline, timelineParts } from './clinician/timeline';
 import { toDiscuss } from './clinician/toDiscuss';
@@ -45,7 +46,7 @@ function pageSetter(report: Report, width: number): (layout: Layout) => Block {
       tables.length > 0 && rows === 0 && 'the averages and activities',
       taken && !layout.counts && 'each medication’s counts',
     ]);
-    return stack([
+    return stacked([
       toDiscuss(request.toDiscuss, layout.mostBullets, width),
       headlines(report, kept, layout, width),
       chart && timeline(chart, layout, width),

@@ -1,5 +1,5 @@
-import { CELL, GAP, HEADING, LIST_INDENT } from './clinician/blocks';
 import { TILE } from './clinician/headlines';
+import { CELL, GAP, HEADING, LIST_INDENT } from './clinician/parts';
 import { COLOURS } from './colours';
 import { LINE_HEIGHT } from './measure';
 
@@ -12,7 +12,7 @@ export const CLINICIAN_RULES = `
   line-height: ${HEADING.line}pt;
 }
 .first p { margin: 0; padding-top: ${GAP.above}pt; }
-.first .own, .first .tiles p { padding: 0; }
+.first .own p, .first .tiles p { padding: 0; }
 .first ul { margin: 0; padding-left: ${LIST_INDENT}pt; }
 .first svg { margin-top: ${GAP.above}pt; }
 .first table { margin: 0; }

@@ -7,19 +7,8 @@ import { monthText } from '../domain/time/dateText';
 import { monthIn } from '../domain/time/days';
 import { LEGEND, legendNote, NO_CRASH_LOGGED } from '../wording/forFamily';
 import { daysText } from '../wording/units';
-import {
-  type Block,
-  canvasOf,
-  eased,
-  type Fit,
-  heading,
-  heightOfDrawing,
-  LINE,
-  type Part,
-  PIXELS_PER_POINT,
-  prose,
-  stacked,
-} from './familyBlocks';
+import { type Block, canvasOf, heightOfDrawing, PIXELS_PER_POINT, stacked } from './blocks';
+import { eased, type Fit, heading, LINE, type Part, prose } from './familyBlocks';
 import { html, type Markup } from './markup';
 import { svg } from './svg';
 

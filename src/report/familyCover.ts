@@ -2,7 +2,8 @@
 import { sinceDiaryStart } from '../domain/insights/diaryStart';
 import type { Day, Period } from '../domain/insights/period';
 import { withoutBlanks } from '../domain/lists';
-import { type Block, type Part, stacked } from './familyBlocks';
+import { type Block, stacked } from './blocks';
+import { type Part } from './familyBlocks';
 import { dayByDay } from './familyCalendar';
 import { help } from './familyHelp';
 import { familyTimeline, lateCost } from './familyLateCost';

@@ -1,26 +1,20 @@
 // What helps: the patient's words, or else general suggestions marked as general.
-import { sum } from '../domain/lists';
 import { HELP } from '../wording/forFamily';
-import { type Block, eased, type Fit, heading, LINE, type Part, stacked } from './familyBlocks';
-import { html, typed } from './markup';
-import { heightOf } from './measure';
-import { passageLines } from './passage';
+import { type Block, stacked } from './blocks';
+import { eased, type Fit, heading, LINE, type Part } from './familyBlocks';
+import { html } from './markup';
+import { bulleted, passageLines, runOn } from './passage';
 import type { Report } from './request';
 
 /** In points. */
 export const HELP_COLUMNS = { gap: 18, indent: 12 };
-const SEPARATOR = ' · ';
 
 /** Lines become bullets. Too many for the page run on, and no word is dropped. */
 function body(lines: readonly string[], width: number, fit: Fit): Block {
-  const listHeight = sum(lines.map((line) => heightOf(line, width - HELP_COLUMNS.indent)));
-  const runOnHeight = heightOf(lines.join(SEPARATOR), width);
-  if (lines.length > 1 && listHeight <= Math.max(runOnHeight + LINE, eased(fit, 5, 14) * LINE)) {
-    const items = lines.map((line) => html`<li>${typed(line)}</li>`);
-    return { markup: html`<ul>${items}</ul>`, height: listHeight };
-  }
-  const pieces = lines.map((line, index) => html`${index > 0 && SEPARATOR}${typed(line)}`);
-  return { markup: html`<p>${pieces}</p>`, height: runOnHeight };
+  const list = bulleted(lines, width - HELP_COLUMNS.indent);
+  const run = runOn(lines, width);
+  const tallestList = Math.max(run.height + LINE, eased(fit, 5, 14) * LINE);
+  return lines.length > 1 && list.height <= tallestList ? list : run;
 }
 
 export const help =

@@ -7,15 +7,8 @@ import { delayFinding, LATE_COST } from '../wording/forFamily';
 import { roughBarsKey } from '../wording/timeline';
 import { daysText } from '../wording/units';
 import { paragraph } from '../wording/words';
-import {
-  canvasOf,
-  eased,
-  heading,
-  heightOfDrawing,
-  type Part,
-  prose,
-  stacked,
-} from './familyBlocks';
+import { canvasOf, heightOfDrawing, stacked } from './blocks';
+import { eased, heading, type Part, prose } from './familyBlocks';
 import { type Report, showsOverBudget } from './request';
 import { svg } from './svg';
 

@@ -17,7 +17,8 @@ import {
   SPOON_MEANS,
 } from '../wording/forFamily';
 import { paragraph } from '../wording/words';
-import { eased, type Part, prose, stacked } from './familyBlocks';
+import { stacked } from './blocks';
+import { eased, type Part, prose } from './familyBlocks';
 import { html } from './markup';
 import { heightOf } from './measure';
 import { TITLE } from './pageFrame';

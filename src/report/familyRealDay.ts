@@ -13,17 +13,8 @@ import {
   UNLISTED,
 } from '../wording/forFamily';
 import { spoonsText } from '../wording/units';
-import {
-  type Block,
-  eased,
-  type Fit,
-  heading,
-  LINE,
-  type Part,
-  PIXELS_PER_POINT,
-  prose,
-  stacked,
-} from './familyBlocks';
+import { type Block, PIXELS_PER_POINT, stacked } from './blocks';
+import { eased, type Fit, heading, LINE, type Part, prose } from './familyBlocks';
 import { html, typed } from './markup';
 import { heightOf, widthOf } from './measure';
 import type { Report } from './request';

@@ -1,6 +1,10 @@
-import { html, type Markup } from './markup';
+// What the user wrote for the first page: as bullets, or run on. No word is dropped either way.
+import { sum } from '../domain/lists';
+import type { Block } from './blocks';
+import { html, typed } from './markup';
+import { heightOf } from './measure';
 
-const MOST_BULLETS = 6;
+const SEPARATOR = ' · ';
 
 /** The typed lines, without blank ones or bullets of their own. */
 export const passageLines = (text: string): string[] =>
@@ -9,13 +13,13 @@ export const passageLines = (text: string): string[] =>
     .map((line) => line.replace(/^\s*[-*•]\s+/, '').trim())
     .filter(Boolean);
 
-/** Lines become bullets. Too many for the page run on, and no word is dropped. */
-export function passage(title: string, text: string): Markup | null {
-  const lines = passageLines(text);
-  if (!lines.length) return null;
-  const asList = lines.length > 1 && lines.length + text.length / 100 <= MOST_BULLETS + 1;
-  const body = asList
-    ? html`<ul>${lines.map((line) => html`<li>${line}</li>`)}</ul>`
-    : html`<p>${lines.join(' · ')}</p>`;
-  return html`<div><h2>${title}</h2>${body}</div>`;
-}
+/** `width` is what the bullets' indent leaves. */
+export const bulleted = (lines: readonly string[], width: number): Block => ({
+  markup: html`<ul>${lines.map((line) => html`<li>${typed(line)}</li>`)}</ul>`,
+  height: sum(lines.map((line) => heightOf(line, width))),
+});
+
+export const runOn = (lines: readonly string[], width: number): Block => ({
+  markup: html`<p>${lines.map((line, index) => [index > 0 && SEPARATOR, typed(line)])}</p>`,
+  height: heightOf(lines.join(SEPARATOR), width),
+});

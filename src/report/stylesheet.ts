@@ -59,10 +59,6 @@ footer {
 }
 .row { display: flex; gap: 12pt; }
 .row > div { flex: 1 1 0; min-width: 0; }
-.buys > div { max-width: 25%; margin-top: 3pt; }
-.headlines { margin: 8pt 0 4pt; }
-.headline { padding: 5pt 9pt; border: 0.75pt solid ${COLOURS.border}; border-radius: 7pt; }
-.figure { margin: 0; font-size: 17pt; font-weight: 500; }
 .muted, footer { color: ${COLOURS.muted}; }
 .typed { white-space: pre-wrap; tab-size: 4; }
 .typed > bdi { display: block; unicode-bidi: plaintext; }

@@ -14,11 +14,12 @@ import {
 import { unratedCaveat } from '../../wording/fatigue';
 import { budgetStepsSentence } from '../../wording/plainWords';
 import { paragraph } from '../../wording/words';
+import { type Block, stacked } from '../blocks';
 import { html } from '../markup';
 import { heightOf } from '../measure';
 import type { Report } from '../request';
-import { type Block, heading, stack, widthOfEach, words } from './blocks';
 import type { Layout } from './layouts';
+import { heading, widthOfEach, words } from './parts';
 
 export const TILE = { above: 7, gap: 6, down: 3, across: 6, border: 0.75, figure: 19 };
 
@@ -50,7 +51,7 @@ export function headlines(
     shows('crashes') && crashCaveats(kept),
     shows('symptoms') && shows('crashes') && unratedCaveat(kept),
   );
-  return stack([
+  return stacked([
     {
       markup: html`<div class="tiles">${tiles}</div>`,
       height: TILE.above + 2 * (TILE.down + TILE.border) + TILE.figure + tallest,
@@ -63,5 +64,5 @@ export function heartRate({ period, shows }: Report, width: number): Block | nul
   const type = period.diary.symptomTypes.find(({ key }) => key === 'heartRate');
   if (!type || !shows('symptoms')) return null;
   const sentences = words(heartRateSentences(period.days, type.id), width);
-  return sentences && stack([heading('Heart rate'), sentences]);
+  return sentences && stacked([heading('Heart rate'), sentences]);
 }

@@ -17,11 +17,12 @@ import { adherenceSentences, asNeededText } from '../../wording/adherence';
 import { datedChangeText, earlierText } from '../../wording/medicationChanges';
 import { scheduleText } from '../../wording/schedules';
 import { counted, listText, paragraph } from '../../wording/words';
+import { type Block, stacked } from '../blocks';
 import { html, isolated } from '../markup';
 import { noMedicationText } from '../medicationSection';
 import type { Report } from '../request';
-import { type Block, heading, heightOfRun, LIST_INDENT, stack, table, words } from './blocks';
 import type { Layout } from './layouts';
+import { heading, heightOfRun, LIST_INDENT, table, words } from './parts';
 
 const MOST_LISTED = 12;
 const COUNT_COLUMNS = [
@@ -147,7 +148,7 @@ export function medications(
   const listed = listings.filter(({ current }) => current || layout.history).slice(0, MOST_LISTED);
   const isPast = period.range.to < period.today;
   const draw = layout.asTable ? asTable : asList;
-  return stack([
+  return stacked([
     heading(isPast ? `Medications, as on ${fullDate(period.range.to)}` : 'Medications'),
     listed.length > 0 && draw(listed, report, layout, width),
     words(paragraph(restText(listings.slice(listed.length), report), adherence), width),

@@ -10,20 +10,11 @@ import { shortDate } from '../../domain/time/dateText';
 import { monthIn } from '../../domain/time/days';
 import { NOT_LOGGED_MEANS } from '../../wording/clinician';
 import { oneDecimal, paragraph } from '../../wording/words';
+import { type Block, stacked } from '../blocks';
 import { isolated } from '../markup';
 import { widthOf } from '../measure';
 import type { Report } from '../request';
-import {
-  type Block,
-  BOLD_SIZE,
-  CELL,
-  heading,
-  sideBySide,
-  stack,
-  table,
-  widthOfEach,
-  words,
-} from './blocks';
+import { BOLD_SIZE, CELL, heading, sideBySide, table, widthOfEach, words } from './parts';
 
 /** Of a table's width, at least. */
 const FIGURES_SHARE = 0.5;
@@ -107,7 +98,7 @@ function drawn({ title, headers, rows, note }: SmallTable, mostRows: number, wid
     { title: '', width: width - sum(figures.map((column) => column.width)) },
     ...figures,
   ];
-  return stack([
+  return stacked([
     heading(title),
     table(columns, rows.slice(0, mostRows)),
     words(note, width, 'muted'),

@@ -5,15 +5,14 @@ import { shortDate } from '../../domain/time/dateText';
 import { changeText } from '../../wording/medicationChanges';
 import { roughBarsKey, timelineAlternative } from '../../wording/timeline';
 import { counted, paragraph } from '../../wording/words';
+import { type Block, canvasOf, heightOfDrawing, stacked } from '../blocks';
 import { isolated } from '../markup';
 import { linesOf } from '../measure';
 import type { Report } from '../request';
 import { svg } from '../svg';
-import { type Block, GAP, stack, words } from './blocks';
 import type { Layout } from './layouts';
+import { GAP, words } from './parts';
 
-const PIXELS_PER_POINT = 4 / 3;
-const FONT_SIZE = 13.4;
 const MOST_LINES_OF_CHANGES = 3;
 
 interface Parts {
@@ -55,26 +54,22 @@ export function timeline(chart: Timeline, layout: Layout, width: number): Block 
   const { panelHeight, definitions } = layout;
   if (panelHeight === null) return null;
   const { period, parts, changes } = chart;
-  const drawing = timelineChart(
-    period.days,
-    { width: Math.floor(width * PIXELS_PER_POINT), fontSize: FONT_SIZE },
-    {
-      ...parts,
-      panelHeight,
-      doseChanges: changes.map(({ change }) => change.date),
-      namesDoseChanges: true,
-    },
-  );
+  const drawing = timelineChart(period.days, canvasOf(width), {
+    ...parts,
+    panelHeight,
+    doseChanges: changes.map(({ change }) => change.date),
+    namesDoseChanges: true,
+  });
   const key = paragraph(
     definitions &&
       parts.spoons &&
       'Dark tips are over budget; a dot is a day with no activity logged.',
     parts.spoons && roughBarsKey(period.days),
   );
-  return stack([
+  return stacked([
     {
       markup: svg(drawing, timelineAlternative(period.days, parts)),
-      height: GAP.above + drawing.height / PIXELS_PER_POINT,
+      height: GAP.above + heightOfDrawing(drawing),
     },
     words(chart.changesKey, width),
     words(key, width, 'muted'),

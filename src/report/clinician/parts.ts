@@ -1,12 +1,8 @@
-// Pieces of the clinician's page, each with the height that it takes, in points.
-import { sum, withoutBlanks } from '../../domain/lists';
-import { html, type Markup } from '../markup';
+// What the parts of the clinician's page share. Measures are in points.
+import { sum } from '../../domain/lists';
+import type { Block } from '../blocks';
+import { html } from '../markup';
 import { heightOf, LINE_HEIGHT, TEXT_SIZE } from '../measure';
-
-export interface Block {
-  markup: Markup;
-  height: number;
-}
 
 export const HEADING = { size: 11, above: 6, line: 15 };
 export const LIST_INDENT = 11;
@@ -17,14 +13,6 @@ export const BOLD_SIZE = TEXT_SIZE * 1.05;
 /** A line break in a typed name prints as a space. */
 export const heightOfRun = (text: string, width: number, size = TEXT_SIZE): number =>
   heightOf(text.replace(/[ \t\r\n]+/g, ' '), width, size);
-
-export function stack(blocks: readonly (Block | null | false)[]): Block {
-  const shown = withoutBlanks(blocks);
-  return {
-    markup: html`${shown.map((block) => block.markup)}`,
-    height: sum(shown.map((block) => block.height)),
-  };
-}
 
 export const widthOfEach = (count: number, width: number, gap = GAP.between): number =>
   (width - gap * (count - 1)) / count;

@@ -1,0 +1,28 @@
+// Parts of a first page that know their height, so that the page can be fitted before printing.
+import type { Canvas, Drawing } from '../charts/drawing';
+import { sum, withoutBlanks } from '../domain/lists';
+import { html, type Markup } from './markup';
+
+export interface Block {
+  markup: Markup;
+  /** In points. */
+  height: number;
+}
+
+/** Drawings are measured in CSS pixels. */
+export const PIXELS_PER_POINT = 4 / 3;
+
+export const canvasOf = (width: number): Canvas => ({
+  width: Math.floor(width * PIXELS_PER_POINT),
+  fontSize: 13.4,
+});
+
+export const heightOfDrawing = ({ height }: Drawing): number => height / PIXELS_PER_POINT;
+
+export function stacked(blocks: readonly (Block | null | false)[]): Block {
+  const shown = withoutBlanks(blocks);
+  return {
+    markup: html`${shown.map(({ markup }) => markup)}`,
+    height: sum(shown.map(({ height }) => height)),
+  };
+}
