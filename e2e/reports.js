@@ -130,7 +130,7 @@ export const REPORTS = {
   '30 days': () => [diaryOf({ days: 100 }), { ...last(30), ...WORDS }],
   'a decline': () => [
     {
-      ...diaryOf({ days: 60, seed: 4 }),
+      ...diaryOf({ days: 60, seed: 25 }),
       pastDefaultBudgets: [{ until: '2026-12-20', budget: 14 }],
     },
     { ...last(30), ...WORDS, name: 'Sam' },
