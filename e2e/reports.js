@@ -172,6 +172,7 @@ export async function printedPages(page, html, path) {
   await page.setContent(html);
   await page.pdf({ path, preferCSSPageSize: true });
   return execFileSync('pdftotext', ['-layout', path, '-'], { encoding: 'utf8' })
+    .replace(/[\u202a-\u202e]/g, '')
     .split('\f')
     .slice(0, -1);
 }

@@ -40,7 +40,7 @@ th, td {
 }
 th { border-bottom: 0.75pt solid ${COLOURS.muted}; font-weight: 600; }
 td { border-bottom: 0.5pt solid ${COLOURS.rowLine}; }
-table, tr, .whole { break-inside: avoid; page-break-inside: avoid; }
+table, tr { break-inside: avoid; page-break-inside: avoid; }
 header { margin-bottom: ${TITLE.gapBelow}pt; }
 header p { margin: 0; }
 .page {

@@ -59,6 +59,3 @@ export const longTable =
       rest: count < rows.length ? longTable(columns, rows.slice(count)) : null,
     };
   };
-
-export const tables = (columns: readonly Column[], rows: readonly string[][]): Markup =>
-  table(columns, rows.map(bodyRow));
