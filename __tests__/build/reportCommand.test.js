@@ -62,7 +62,7 @@ test('a sleepless night counts: two of 8 h and one of none average 5 h 20 m, fro
 
 test.each([
   ['family', 'How these 14 days have been'],
-  ['clinician', 'Worst symptoms'],
+  ['clinician', 'First half, second half'],
 ])('it prints the HTML for %s', (reader, heading) => {
   const { stdout } = run(SAMPLE, ...RANGE, '--reader', reader);
   expect(stdout).toContain(heading);
