@@ -3,17 +3,18 @@ import { sinceDiaryStart } from '../domain/insights/diaryStart';
 import type { Day, Period } from '../domain/insights/period';
 import { withoutBlanks } from '../domain/lists';
 import { type Block, stacked } from './blocks';
-import { type Part } from './familyBlocks';
-import { dayByDay } from './familyCalendar';
-import { help } from './familyHelp';
-import { familyTimeline, lateCost } from './familyLateCost';
-import { opening } from './familyOpening';
-import { oneRealDay } from './familyRealDay';
+import { type Part } from './family/blocks';
+import { dayByDay } from './family/calendar';
+import { help } from './family/help';
+import { familyTimeline, lateCost } from './family/lateCost';
+import { opening } from './family/opening';
+import { oneRealDay } from './family/realDay';
 import type { Markup } from './markup';
 import { firstPageRoom } from './pageFrame';
 import type { Report } from './request';
 
-const EASES = [1, 0.85, 0.7, 0.6, 0.5, 0.42, 0.35, 0.28, 0.21, 0.14, 0.07, 0.01, 0];
+/** Each is kept if the page still fits. */
+const EASE_STEPS = [1 / 2, 1 / 4, 1 / 8, 1 / 16, 1 / 32];
 
 /** The days since the diary began, without what was unticked, so that no part can show it. */
 function shownPeriod({ period, diaryStart, shows }: Report): Period {
@@ -46,12 +47,17 @@ function versionsOf(report: Report): Part[][] {
 
 export function familyPage(report: Report): Markup {
   const { width, height } = firstPageRoom(report);
-  let page: Block = stacked([]);
-  for (const parts of versionsOf(report)) {
-    for (const ease of EASES) {
-      page = stacked(parts.map((part) => part({ width, ease })));
-      if (page.height <= height) return page.markup;
-    }
+  const setAt = (parts: Part[], ease: number): Block =>
+    stacked(parts.map((part) => part({ width, ease })));
+  const versions = versionsOf(report);
+  const parts = versions.find((each) => setAt(each, 0).height <= height) ?? versions.at(-1) ?? [];
+  let page: Block | undefined;
+  let ease = 0;
+  for (const step of EASE_STEPS) {
+    const roomier = setAt(parts, ease + step);
+    if (roomier.height > height) continue;
+    page = roomier;
+    ease += step;
   }
-  return page.markup;
+  return (page ?? setAt(parts, 0)).markup;
 }

@@ -1,9 +1,9 @@
 import { COLOURS } from './colours';
-import { HEADING_HEIGHT, PARAGRAPH_GAP } from './familyBlocks';
-import { CALENDAR } from './familyCalendar';
-import { HELP_COLUMNS } from './familyHelp';
-import { OPENING } from './familyOpening';
-import { REAL_DAY } from './familyRealDay';
+import { HEADING_HEIGHT, PARAGRAPH_GAP } from './family/blocks';
+import { CALENDAR } from './family/calendar';
+import { HELP_COLUMNS } from './family/help';
+import { OPENING } from './family/opening';
+import { REAL_DAY } from './family/realDay';
 
 /** The family page's own CSS. Each selector starts with `.first`. */
 export const FAMILY_RULES = `

@@ -1,10 +1,10 @@
 // What helps: the patient's words, or else general suggestions marked as general.
-import { HELP } from '../wording/forFamily';
-import { type Block, stacked } from './blocks';
-import { eased, type Fit, heading, LINE, type Part } from './familyBlocks';
-import { html } from './markup';
-import { bulleted, passageLines, runOn } from './passage';
-import type { Report } from './request';
+import { HELP } from '../../wording/forFamily';
+import { type Block, stacked } from '../blocks';
+import { html } from '../markup';
+import { bulleted, passageLines, runOn } from '../passage';
+import type { Report } from '../request';
+import { eased, type Fit, heading, LINE, type Part } from './blocks';
 
 /** In points. */
 export const HELP_COLUMNS = { gap: 18, indent: 12 };

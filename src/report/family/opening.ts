@@ -1,12 +1,12 @@
 // What a day holds now, how that changed, and the days in a crash.
-import { headlineBudget } from '../domain/insights/headlineBudget';
-import type { Period } from '../domain/insights/period';
-import { fallWithin } from '../domain/insights/recentChange';
-import { withoutBlanks } from '../domain/lists';
-import { defaultBudgetOn } from '../domain/spoons/spoons';
-import { currentDay } from '../domain/time/currentDay';
-import { shiftDate } from '../domain/time/days';
-import { sparseCaveat } from '../wording/coverage';
+import { headlineBudget } from '../../domain/insights/headlineBudget';
+import type { Period } from '../../domain/insights/period';
+import { fallWithin } from '../../domain/insights/recentChange';
+import { withoutBlanks } from '../../domain/lists';
+import { defaultBudgetOn } from '../../domain/spoons/spoons';
+import { currentDay } from '../../domain/time/currentDay';
+import { shiftDate } from '../../domain/time/days';
+import { sparseCaveat } from '../../wording/coverage';
 import {
   budgetStatement,
   crashLengthSentences,
@@ -15,14 +15,14 @@ import {
   heldLessSentence,
   loweredSentence,
   SPOON_MEANS,
-} from '../wording/forFamily';
-import { paragraph } from '../wording/words';
-import { stacked } from './blocks';
-import { eased, type Part, prose } from './familyBlocks';
-import { html } from './markup';
-import { heightOf } from './measure';
-import { TITLE } from './pageFrame';
-import type { Report } from './request';
+} from '../../wording/forFamily';
+import { paragraph } from '../../wording/words';
+import { stacked } from '../blocks';
+import { html } from '../markup';
+import { heightOf } from '../measure';
+import { TITLE } from '../pageFrame';
+import type { Report } from '../request';
+import { eased, type Part, prose } from './blocks';
 
 export const OPENING = { indent: 13, above: 8, below: 5 };
 

@@ -1,16 +1,16 @@
 // Day by day: a few weeks in full beside the legend, or small months above it.
-import { calendarChart, kindSwatch } from '../charts/calendar';
-import { type DayKind, daysByKind } from '../domain/insights/dayKinds';
-import type { Day, Period } from '../domain/insights/period';
-import { groupBy, sum } from '../domain/lists';
-import { monthText } from '../domain/time/dateText';
-import { monthIn } from '../domain/time/days';
-import { LEGEND, legendNote, NO_CRASH_LOGGED } from '../wording/forFamily';
-import { daysText } from '../wording/units';
-import { type Block, canvasOf, heightOfDrawing, PIXELS_PER_POINT, stacked } from './blocks';
-import { eased, type Fit, heading, LINE, type Part, prose } from './familyBlocks';
-import { html, type Markup } from './markup';
-import { svg } from './svg';
+import { calendarChart, kindSwatch } from '../../charts/calendar';
+import { type DayKind, daysByKind } from '../../domain/insights/dayKinds';
+import type { Day, Period } from '../../domain/insights/period';
+import { groupBy, sum } from '../../domain/lists';
+import { monthText } from '../../domain/time/dateText';
+import { monthIn } from '../../domain/time/days';
+import { LEGEND, legendNote, NO_CRASH_LOGGED } from '../../wording/forFamily';
+import { daysText } from '../../wording/units';
+import { type Block, canvasOf, heightOfDrawing, PIXELS_PER_POINT, stacked } from '../blocks';
+import { html, type Markup } from '../markup';
+import { svg } from '../svg';
+import { eased, type Fit, heading, LINE, type Part, prose } from './blocks';
 
 const MOST_DAYS_IN_FULL = 36;
 const MOST_MONTHS_ACROSS = 7;

@@ -1,7 +1,7 @@
 // What the parts of the family page share.
-import type { Block } from './blocks';
-import { html } from './markup';
-import { heightOf, LINE_HEIGHT, TEXT_SIZE } from './measure';
+import type { Block } from '../blocks';
+import { html } from '../markup';
+import { heightOf, LINE_HEIGHT, TEXT_SIZE } from '../measure';
 
 /** `ease` runs from 0, the tightest that reads well, to 1, the roomiest. */
 export interface Fit {

@@ -1,9 +1,9 @@
 // Where one day's energy went: its activities in a row, each under the spoons that it took.
-import { heapWidth, spoonHeap } from '../charts/spoons';
-import type { Period } from '../domain/insights/period';
-import { type RealDay, realDay } from '../domain/insights/realDay';
-import { sum } from '../domain/lists';
-import { currentDay } from '../domain/time/currentDay';
+import { heapWidth, spoonHeap } from '../../charts/spoons';
+import type { Period } from '../../domain/insights/period';
+import { type RealDay, realDay } from '../../domain/insights/realDay';
+import { sum } from '../../domain/lists';
+import { currentDay } from '../../domain/time/currentDay';
 import {
   OTHER_THINGS,
   realDayEnding,
@@ -11,14 +11,14 @@ import {
   SPOON_MEANS,
   stepDetail,
   UNLISTED,
-} from '../wording/forFamily';
-import { spoonsText } from '../wording/units';
-import { type Block, PIXELS_PER_POINT, stacked } from './blocks';
-import { eased, type Fit, heading, LINE, type Part, prose } from './familyBlocks';
-import { html, typed } from './markup';
-import { heightOf, widthOf } from './measure';
-import type { Report } from './request';
-import { svg } from './svg';
+} from '../../wording/forFamily';
+import { spoonsText } from '../../wording/units';
+import { type Block, PIXELS_PER_POINT, stacked } from '../blocks';
+import { html, typed } from '../markup';
+import { heightOf, widthOf } from '../measure';
+import type { Report } from '../request';
+import { svg } from '../svg';
+import { eased, type Fit, heading, LINE, type Part, prose } from './blocks';
 
 const MOST_STEPS = 7;
 /** Names that would stand taller than this give way to fewer, wider columns. */

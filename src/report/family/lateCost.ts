@@ -1,16 +1,16 @@
 // Why the cost comes later, with the timeline and what the diary itself shows.
-import { timelineChart } from '../charts/timeline';
-import { afterOverBudget } from '../domain/insights/afterOverBudget';
-import { averageOf, isOverBudget, type Period } from '../domain/insights/period';
-import { isDrawnByWeeks, weeksOf } from '../domain/insights/weeks';
-import { delayFinding, LATE_COST } from '../wording/forFamily';
-import { roughBarsKey } from '../wording/timeline';
-import { daysText } from '../wording/units';
-import { paragraph } from '../wording/words';
-import { canvasOf, heightOfDrawing, stacked } from './blocks';
-import { eased, heading, type Part, prose } from './familyBlocks';
-import { type Report, showsOverBudget } from './request';
-import { svg } from './svg';
+import { timelineChart } from '../../charts/timeline';
+import { afterOverBudget } from '../../domain/insights/afterOverBudget';
+import { averageOf, isOverBudget, type Period } from '../../domain/insights/period';
+import { isDrawnByWeeks, weeksOf } from '../../domain/insights/weeks';
+import { delayFinding, LATE_COST } from '../../wording/forFamily';
+import { roughBarsKey } from '../../wording/timeline';
+import { daysText } from '../../wording/units';
+import { paragraph } from '../../wording/words';
+import { canvasOf, heightOfDrawing, stacked } from '../blocks';
+import { type Report, showsOverBudget } from '../request';
+import { svg } from '../svg';
+import { eased, heading, type Part, prose } from './blocks';
 
 /** Fewer days than this draw nothing that could be followed. */
 const LEAST_DAYS_DRAWN = 3;
