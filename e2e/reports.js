@@ -163,7 +163,8 @@ export async function htmlFor(name, reader, paper) {
     ticked: [],
     ...choices,
   };
-  const timeText = (clock) => clockText(clock, paper === 'letter');
+  // A 12-hour clock on A4 is the tightest fit.
+  const timeText = (clock) => clockText(clock, paper === 'letter' || reader === 'family');
   return reportHtml(diary, request, { now: Date.parse(NOW), timeText, paper, margin: PAGE_MARGIN });
 }
 

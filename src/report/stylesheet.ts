@@ -74,8 +74,8 @@ section + section { margin-top: ${SPACING.aboveSection}pt; }
 }
 .details th { padding-right: 0; vertical-align: bottom; white-space: pre; }
 .daily { gap: 15pt; }
-.daily table { table-layout: auto; overflow-wrap: normal; word-wrap: normal; }
-.daily td { padding: 0 2pt 0 0; }
+.daily table { table-layout: auto; }
+.daily td { padding: 0 2pt 0 0; white-space: nowrap; }
 .daily th { padding-right: 3pt; }
 .daily td:nth-child(2), .daily th:nth-child(2) { padding-left: 4pt; }
 .daily td:nth-child(2) { border-left: ${TABLE.rule}pt solid ${COLOURS.rowLine}; }
