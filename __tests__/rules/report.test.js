@@ -24,7 +24,6 @@ const htmlOf = (choices, diary = SAMPLE) =>
     {
       ...diary.settings.report,
       range: { from: '2026-12-21', to: '2027-01-03' },
-      journal: false,
       notes: false,
       ticked: [],
       ...choices,
@@ -98,11 +97,13 @@ describe.each(['family', 'clinician'])('for %s', (reader) => {
     ['sleep', /7 h 30 m|Refreshment/],
     ['adherence', /Ivabradine|adherence/i],
   ])('unticking %s takes its figures off every page', (section, trace) => {
-    expect(htmlOf({ reader, notes: true })).toMatch(trace);
+    expect(htmlOf({ reader, ticked: everyKeyIn({ ...SAMPLE, journalEntries: [] }) })).toMatch(
+      trace,
+    );
     expect(
       htmlOf({
         reader,
-        notes: true,
+        ticked: everyKeyIn({ ...SAMPLE, journalEntries: [] }),
         sections: FIGURE_SECTIONS.filter((other) => other !== section),
       }),
     ).not.toMatch(trace);
