@@ -1,7 +1,8 @@
 import { type Edit, freshId, put, remove } from '../records/edits';
 import type { DoseEvent, Medication } from '../records/records';
-import { MINUTE, stampAt } from '../time/days';
-import { type Dose, isOpen } from './doses';
+import { stampAt } from '../time/days';
+import type { Dose } from './doses';
+import { snoozeEnd } from './snooze';
 
 export type Answer =
   | { status: 'taken' | 'skipped' }
@@ -22,8 +23,8 @@ export function answerEdits(dose: Dose, answer: Answer, now: number): Edit[] {
     dose: dose.dose,
   };
   if (answer.status === 'snoozed') {
-    const snoozeUntil = stampAt(Math.max(now, dose.dueAt) + answer.minutes * MINUTE);
-    return isOpen(dose) ? [put('doseEvents', { ...event, snoozeUntil })] : [];
+    const end = snoozeEnd(dose, answer.minutes, now);
+    return end ? [put('doseEvents', { ...event, snoozeUntil: stampAt(end) })] : [];
   }
   if (dose.status === answer.status) return [];
   return [put('doseEvents', { ...event, actedAt: stampAt(now) })];
