@@ -18,26 +18,21 @@ import {
   shiftDate,
   type Stamp,
   stampAt,
-  weekdayOf,
 } from '../time/days';
+import { doseOn, fallsOn, type Schedule, slotsOf, type SlotTime } from './schedule';
 
 export const LAPSES_AFTER = 12 * HOUR;
 
 export const DOSE_SOURCES = ['medications', 'pastSchedules', 'doseEvents'] as const;
 
 export type DoseDiary = Pick<Diary, (typeof DOSE_SOURCES)[number]> & Partial<Pick<Diary, 'gaps'>>;
-export type Schedule = Pick<
-  Medication,
-  'name' | 'dose' | 'times' | 'slots' | 'weekdays' | 'since' | 'until'
->;
-
-export interface SlotTime {
-  slot: string;
-  time: Clock;
-}
+export { type Schedule, slotsOf, type SlotTime };
 
 export interface Dose {
-  /** Medication, slot and date: there is one dose for each. */
+  /**
+   * Medication, slot and the calendar date of `dueAt`: there is one dose for each. A time that is
+   * moved across midnight takes a new slot, and near an edit a dose may have an earlier slot.
+   */
   key: string;
   medicationId: string;
   /** Absent on a dose taken as needed. */
@@ -57,9 +52,6 @@ export interface Dose {
 export const slotKey = (medicationId: string, slot: string): string => `${medicationId}/${slot}`;
 export const doseKey = (slot: string, date: DateKey): string => `${slot}/${date}`;
 export const dateInDoseKey = (key: string): DateKey => key.slice(-10);
-
-export const slotsOf = (schedule: Schedule): SlotTime[] =>
-  schedule.times.map((time, index) => ({ slot: schedule.slots?.[index] ?? time, time }));
 
 export const isAnswered = ({ status }: Pick<Dose, 'status'>): boolean =>
   status === 'taken' || status === 'skipped';
@@ -126,10 +118,10 @@ interface Placed {
 }
 
 /** Replays the changes of schedule over one date. None touches a dose that was already due. */
-function placeSlots(spans: Span[], date: DateKey, weekday: number): Map<string, Placed> {
+function placeSlots(spans: Span[], date: DateKey): Map<string, Placed> {
   const placed = new Map<string, Placed>();
   for (const { schedule, slots, start, stop } of spans) {
-    const wanted = schedule.weekdays.includes(weekday) ? slots : [];
+    const wanted = fallsOn(schedule, date) ? slots : [];
     placed.forEach(({ dueAt }, slot) => {
       if (dueAt > start && !wanted.some((other) => other.slot === slot)) placed.delete(slot);
     });
@@ -168,7 +160,7 @@ function recordedDose(event: DoseEvent, medication: Schedule | undefined, now: n
     time: clockIn(scheduledAt),
     dueAt,
     name: event.name ?? medication?.name ?? UNNAMED,
-    dose: event.dose ?? medication?.dose ?? '',
+    dose: event.dose ?? (medication ? doseOn(medication, date) : ''),
     status: statusAt(now, dueAt, event),
     event,
   };
@@ -186,14 +178,15 @@ function withAnswersLost(dose: Dose, today: DateKey): Dose {
 /** Every dose dated in the range, scheduled or recorded, in the order that they fall due. */
 export function dosesIn(diary: DoseDiary, range: DateRange, now: number): Dose[] {
   const doses = new Map<string, Dose>();
-  const dates = datesOf(range).map((date) => ({ date, weekday: weekdayOf(date) }));
+  const dates = datesOf(range);
   for (const medication of diary.medications) {
     const spans = spansNear(schedulesOf(diary, medication), range);
     if (!spans.length) continue;
-    for (const { date, weekday } of dates) {
-      placeSlots(spans, date, weekday).forEach(({ schedule, time, dueAt }, slot) => {
+    for (const date of dates) {
+      placeSlots(spans, date).forEach(({ schedule, time, dueAt }, slot) => {
         const key = doseKey(slotKey(medication.id, slot), date);
-        const { name, dose } = schedule;
+        const { name } = schedule;
+        const dose = doseOn(schedule, date);
         const status = statusAt(now, dueAt);
         const medicationId = medication.id;
         doses.set(key, { key, medicationId, slot, date, time, dueAt, name, dose, status });

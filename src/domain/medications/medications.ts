@@ -3,14 +3,19 @@ import { type FieldErrors, InputError } from '../inputError';
 import { type Edit, freshId, put, remove } from '../records/edits';
 import { checked } from '../records/fields';
 import { type Medication, type PastSchedule, recordSchemas } from '../records/records';
-import { dateAt, rangeAround, stampAt } from '../time/days';
+import { dateAt, EVERY_WEEKDAY, momentOf, rangeAround, stampAt } from '../time/days';
 import { CLOCK_HELP, readClock } from '../time/typed';
 import { type DoseDiary, dosesIn, isOpen, type Schedule, slotsOf } from './doses';
 import { keepSlots } from './keepSlots';
+import { datedDosesOf, dateErrors } from './schedule';
 
 type MedicationState = 'active' | 'paused' | 'stopped';
 
-export interface MedicationDraft {
+/** The fields from the record are already read: only the times are typed text. */
+export interface MedicationDraft extends Pick<
+  Medication,
+  'firstDate' | 'lastDate' | 'cycle' | 'doseChanges' | 'gapMinutes'
+> {
   id: string;
   state: MedicationState;
   name: string;
@@ -18,50 +23,46 @@ export interface MedicationDraft {
   times: { slot: string; text: string }[];
   weekdays: number[];
   remindersOff: boolean;
+  /** For a new medication: today's earlier times have doses too. */
+  includesEarlierToday?: boolean;
 }
 
-function scheduleErrors({ times, weekdays }: MedicationDraft): FieldErrors {
-  const errors: FieldErrors = {};
+function scheduleErrors({ times }: MedicationDraft, medication: Medication): FieldErrors {
+  const errors = dateErrors(medication);
   const clocks = times.map(({ text }) => readClock(text));
   clocks.forEach((clock, index) => {
     if (!clock) errors[`times.${index}`] = CLOCK_HELP;
     else if (clocks.indexOf(clock) < index)
       errors[`times.${index}`] = 'This time is already listed.';
   });
-  if (times.length && !weekdays.length) errors.weekdays = 'Choose at least one day.';
+  if (times.length && !medication.weekdays.length) errors.weekdays = 'Choose at least one day.';
   return errors;
 }
 
 const scheduleFacts = (schedule: Schedule): string =>
-  JSON.stringify([schedule.name, schedule.dose, slotsOf(schedule), [...schedule.weekdays].sort()]);
+  JSON.stringify([
+    schedule.name,
+    schedule.dose,
+    slotsOf(schedule),
+    [...schedule.weekdays].sort(),
+    schedule.firstDate,
+    schedule.lastDate,
+    schedule.cycle?.on,
+    schedule.cycle?.off,
+    datedDosesOf(schedule),
+  ]);
 
 function asPastSchedule(diary: DoseDiary, medication: Medication, until: string): PastSchedule {
-  const {
-    id: medicationId,
-    name,
-    dose,
-    times,
-    slots,
-    weekdays,
-    since,
-    sinceWas,
-    untilWas,
-  } = medication;
+  const medicationId = medication.id;
   const order = diary.pastSchedules.filter((past) => past.medicationId === medicationId).length;
-  return {
+  // The schema leaves out the fields that only a medication has.
+  return checked(recordSchemas.pastSchedules, {
+    ...medication,
     id: freshId(),
     medicationId,
-    name,
-    dose,
-    times,
-    slots,
-    weekdays,
-    since,
-    sinceWas,
     until,
-    untilWas,
     order,
-  };
+  });
 }
 
 /** Saves `next` and `past`. An early snooze is dropped when its dose has moved or gone. */
@@ -89,7 +90,7 @@ function editsToSave(
 }
 
 function requireValid(draft: MedicationDraft, medication: Medication): void {
-  const errors = scheduleErrors(draft);
+  const errors = scheduleErrors(draft, medication);
   try {
     checked(recordSchemas.medications, { ...medication, times: [] });
   } catch (error) {
@@ -110,8 +111,15 @@ export function medicationEdits(diary: DoseDiary, draft: MedicationDraft, now: n
     dose: draft.dose.trim(),
     times: slots.map(({ time }) => time),
     slots: slots.map(({ slot }) => slot),
-    weekdays: [...draft.weekdays].sort(),
-    since: stamp,
+    weekdays: draft.cycle ? EVERY_WEEKDAY : [...draft.weekdays].sort(),
+    firstDate: draft.firstDate,
+    lastDate: draft.lastDate,
+    cycle: draft.cycle,
+    doseChanges: draft.doseChanges?.length
+      ? draft.doseChanges.map(({ from, dose }) => ({ from, dose: dose.trim() }))
+      : undefined,
+    gapMinutes: draft.gapMinutes,
+    since: !before && draft.includesEarlierToday ? stampAt(momentOf(dateAt(now), '00:00')) : stamp,
     active: draft.state === 'active',
     paused: draft.state === 'paused' || undefined,
     remindersOff: draft.remindersOff || undefined,

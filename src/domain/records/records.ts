@@ -24,6 +24,9 @@ export const JOURNAL_LIMIT = 10_000;
 /** A draft may run past the entry's limit, so that pasted text can be shortened later. */
 const DRAFT_LIMIT = 80_000;
 export const TIMES_LIMIT = 24;
+export const CYCLE_DAYS = { min: 1, max: 365 };
+export const DOSE_CHANGES_LIMIT = 100;
+export const GAP_MINUTES = { min: 1, max: 7 * 24 * 60 };
 const GOAL_PERIODS = ['daily', 'weekly', 'monthly', 'once'] as const;
 const SYMPTOM_KEYS = [
   'fatigue',
@@ -46,6 +49,8 @@ export const scale = whole(0, 10);
 const untimed = z.optional(flag);
 const journalKind = oneOf(['journal', 'gratitude']);
 
+const cycleDays = whole(CYCLE_DAYS.min, CYCLE_DAYS.max);
+
 const schedule = {
   name,
   dose: text(60),
@@ -56,6 +61,13 @@ const schedule = {
   /** The lasting identity of each time, in the same order. Defaults to the time itself. */
   slots: z.optional(listOf(id, TIMES_LIMIT)),
   weekdays: listOf(whole(1, 7), 7),
+  /** The first and last dates with doses, both included. */
+  firstDate: z.optional(date),
+  lastDate: z.optional(date),
+  /** Days with and without doses, counted from `firstDate`. Every third day is 1 and 2. */
+  cycle: z.optional(record({ on: cycleDays, off: whole(0, CYCLE_DAYS.max) })),
+  /** The dose text from each date on, in any order. `dose` holds before the earliest. */
+  doseChanges: z.optional(listOf(record({ from: date, dose: text(60) }), DOSE_CHANGES_LIMIT)),
   since: stamp,
   /** The dates that `since` and `until` go back to if a doubted clock turns out to be behind. */
   sinceWas: z.optional(stamp),
@@ -156,6 +168,8 @@ export const recordSchemas = {
     /** Inactive for now, and not for good. */
     paused: z.optional(flag),
     remindersOff: z.optional(flag),
+    /** The least time between doses that the user says was prescribed. */
+    gapMinutes: z.optional(whole(GAP_MINUTES.min, GAP_MINUTES.max)),
   }),
   pastSchedules: record({ id, medicationId: id, ...schedule, until: stamp, order: whole(0, 1e9) }),
   doseEvents: record({

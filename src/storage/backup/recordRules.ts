@@ -1,28 +1,24 @@
 // The rules that a record must keep beyond its schema.
 import { InputError } from '../../domain/inputError';
-import { slotsOf } from '../../domain/medications/doses';
+import { dateErrors, type Schedule, slotsOf } from '../../domain/medications/schedule';
 import { requireCrashInOrder } from '../../domain/records/crashes';
 import { requireRating } from '../../domain/records/libraries';
-import type {
-  Collection,
-  Medication,
-  Records,
-  SymptomEntry,
-  SymptomType,
-} from '../../domain/records/records';
+import type { Collection, Records, SymptomEntry, SymptomType } from '../../domain/records/records';
 import { requireSleepInOrder } from '../../domain/records/sleep';
 import { checkAt } from './faults';
 
-function requireDistinctSlots(medication: Medication): void {
-  const slots = new Set(slotsOf(medication).map(({ slot }) => slot));
-  if (slots.size !== medication.times.length)
-    throw new InputError({ slots: 'Each time needs a slot of its own.' });
+function requireSoundSchedule(schedule: Schedule): void {
+  const errors = dateErrors(schedule);
+  const slots = new Set(slotsOf(schedule).map(({ slot }) => slot));
+  if (slots.size !== schedule.times.length) errors.slots = 'Each time needs a slot of its own.';
+  if (Object.keys(errors).length) throw new InputError(errors);
 }
 
 const RULES: { [C in Collection]?: (record: Records[C]) => void } = {
   crashes: requireCrashInOrder,
   sleepEntries: requireSleepInOrder,
-  medications: requireDistinctSlots,
+  medications: requireSoundSchedule,
+  pastSchedules: requireSoundSchedule,
 };
 
 export function requireSound<C extends Collection>(collection: C, record: Records[C]): void {
