@@ -135,6 +135,8 @@ const EVERYTHING = {
     scheduledAt: at,
     status: 'taken',
     actedAt: at,
+    takenAt: at,
+    extra: false,
     snoozeUntil: at,
     name: 'M',
     dose: '1',

@@ -8,8 +8,8 @@ import { save } from '../../src/store/diaryStore';
 import {
   answerDoses,
   deleteMedication,
+  logIntake,
   saveMedication,
-  takeAsNeeded,
 } from '../../src/store/medications';
 import { askForPermission, sendTestReminder, useReminders } from '../../src/store/reminders';
 import { createReport } from '../../src/store/reports';
@@ -271,7 +271,7 @@ test('reminders stop when switched off, altogether or for one medication', async
   await medication('A', ['08:00']);
   await medication('B', ['09:00'], { remindersOff: true });
   await medication('C', []);
-  await takeAsNeeded(state().diary.medications[2]);
+  await logIntake(state().diary.medications[2], async () => true);
   expect(times(await waitUntil('2027-01-04 10:00'))).toEqual(['01-04 08:00']);
   await changeSettings({ remindersOn: false });
   await settle();

@@ -3,11 +3,10 @@ import {
   currentRange,
   dosesOfTheDay,
   doseTurningPoints,
-  lastTaken,
   nextDoses,
-  takenAt,
 } from '../../src/domain/medications/doseDay';
 import { dosesIn, dueUnanswered, shownTime } from '../../src/domain/medications/doses';
+import { lastTaken, takenAt } from '../../src/domain/medications/intakes';
 import { at, diaryWith, stamp, withAnswer, withMedication } from '../support/diaries';
 
 const START = '2027-01-04 00:00';

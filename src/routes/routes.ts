@@ -60,7 +60,8 @@ export type PushedRoutes = {
     wakeDate?: DateKey;
   };
   MedicationForm: { medication?: Medication };
-  DoseHistory: object;
+  /** With `unanswered`, it lists only the doses that have no answer. */
+  DoseHistory: { unanswered?: boolean };
   JournalEditor: { entry?: JournalEntry };
   GoalForm: { goal?: Goal };
   Breathing: { session: BreathSession };

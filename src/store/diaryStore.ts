@@ -3,8 +3,9 @@
 import pLimit from 'p-limit';
 import { create } from 'zustand';
 
-import { currentRange, LAST_TAKEN_DAYS } from '../domain/medications/doseDay';
+import { currentRange } from '../domain/medications/doseDay';
 import { type Dose, dosesIn } from '../domain/medications/doses';
+import { LAST_TAKEN_DAYS } from '../domain/medications/intakes';
 import type { Edit } from '../domain/records/edits';
 import { blankDiary, type Collection, type Diary } from '../domain/records/records';
 import { FIRST_RUN_SETTINGS } from '../domain/records/settings';

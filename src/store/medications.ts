@@ -1,13 +1,19 @@
 import { InputError } from '../domain/inputError';
-import { type Answer, answerEdits, asNeededIntake } from '../domain/medications/doseAnswers';
+import {
+  type Answer,
+  answerEdits,
+  asNeededIntake,
+  timeTakenEdits,
+} from '../domain/medications/doseAnswers';
 import { dateInDoseKey, type Dose, dosesIn, dueUnanswered } from '../domain/medications/doses';
+import { type CloseIntake, closeIntake, datesCloseTo } from '../domain/medications/intakes';
 import { type MedicationDraft, medicationEdits } from '../domain/medications/medications';
-import { put, remove } from '../domain/records/edits';
+import { type Edit, put, remove } from '../domain/records/edits';
 import type { Diary, Medication } from '../domain/records/records';
-import type { DateRange } from '../domain/time/days';
+import { type DateRange, type Stamp, stampAt } from '../domain/time/days';
 import { type DocumentName, documentsFor } from '../storage/documents';
 import { changeHistory } from './clock';
-import { change, type Undo } from './diaryStore';
+import { change, type Undo, withDiary } from './diaryStore';
 import { isReferredTo } from './references';
 
 export const saveMedication = (draft: MedicationDraft): Promise<Undo> =>
@@ -28,8 +34,28 @@ export const deleteMedication = (medication: Medication): Promise<Undo> =>
     ];
   });
 
-export const takeAsNeeded = (medication: Medication): Promise<Undo> =>
-  change((_, { now }) => [put('doseEvents', asNeededIntake(medication, now))]);
+export type AskAboutIntake = (close: CloseIntake) => Promise<boolean>;
+
+/** Logs an as-needed or extra dose. One close to another asks first, and is null if declined. */
+export async function logIntake(
+  medication: Medication,
+  confirm: AskAboutIntake,
+  earlier?: Stamp,
+): Promise<Undo | null> {
+  const moment = earlier ? Date.parse(earlier) : Date.now();
+  const needs = documentsFor(['doseEvents'], datesCloseTo(moment));
+  const closeIn = (diary: Diary): CloseIntake | null =>
+    closeIntake(diary.doseEvents, medication, moment);
+  const edits = (now: number): Edit[] => [
+    put('doseEvents', asNeededIntake(medication, now, earlier)),
+  ];
+
+  const undo = await change((diary, { now }) => (closeIn(diary) ? [] : edits(now)), needs);
+  if (undo.length) return undo;
+  const close = await withDiary((diary) => Promise.resolve(closeIn(diary)), needs);
+  if (close && !(await confirm(close))) return null;
+  return change((_, { now }) => edits(now), needs);
+}
 
 function rangeOf(keys: readonly string[]): DateRange | null {
   const dates = keys.map(dateInDoseKey).sort();
@@ -53,6 +79,24 @@ export const answerDoses = (keys: readonly string[], answer: Answer): Promise<Un
   change(
     (diary, { now }) =>
       dosesWithKeys(diary, keys, now).flatMap((dose) => answerEdits(dose, answer, now)),
+    documentsForDoses(keys),
+  );
+
+export const setTimeTaken = (key: string, at: Stamp): Promise<Undo> =>
+  change(
+    (diary, { now }) =>
+      dosesWithKeys(diary, [key], now).flatMap((dose) => timeTakenEdits(dose, at, now)),
+    documentsForDoses([key]),
+  );
+
+export const markTakenOnTime = (keys: readonly string[]): Promise<Undo> =>
+  change(
+    (diary, { now }) =>
+      dosesWithKeys(diary, keys, now)
+        .filter((dose) => dose.dueAt <= now)
+        .flatMap((dose) =>
+          timeTakenEdits(dose, dose.event?.scheduledAt ?? stampAt(dose.dueAt), now),
+        ),
     documentsForDoses(keys),
   );
 

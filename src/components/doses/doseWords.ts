@@ -1,6 +1,7 @@
 import { timeText } from '../../device/clockFormat';
-import { isWaiting, takenAt } from '../../domain/medications/doseDay';
+import { isWaiting } from '../../domain/medications/doseDay';
 import { type Dose, snoozedUntil } from '../../domain/medications/doses';
+import { takenAt } from '../../domain/medications/intakes';
 import { dayText, shortDate } from '../../domain/time/dateText';
 import { clockAt, clockIn, dateIn, type DateKey, type Stamp } from '../../domain/time/days';
 
@@ -17,7 +18,7 @@ export function doseStatusText(dose: Dose, now: number): string {
     const at = takenAt(dose.event);
     if (!at) return 'Marked taken later';
     const day = dateIn(at) === dose.date ? '' : ` on ${shortDate(dateIn(at))}`;
-    return `Marked taken at ${timeText(clockIn(at))}${day}`;
+    return `${dose.event.takenAt ? 'Taken' : 'Marked taken'} at ${timeText(clockIn(at))}${day}`;
   }
   if (dose.status === 'skipped') return 'Skipped';
   if (until && until > now) return `Snoozed until ${timeText(clockAt(until))}`;

@@ -1,6 +1,8 @@
 import { type Edit, freshId, put, remove } from '../records/edits';
 import type { DoseEvent, Medication } from '../records/records';
-import { stampAt } from '../time/days';
+import { DAY, type Stamp, stampAt } from '../time/days';
+import { InputError } from '../inputError';
+import { TAKEN_WITHIN_DAYS } from './intakes';
 import type { Dose } from './doses';
 import { snoozeEnd } from './snooze';
 
@@ -10,18 +12,22 @@ export type Answer =
   /** Takes an answer back. */
   | { status: 'pending' };
 
-/** The edits that record an answer: none if it changes nothing. */
-export function answerEdits(dose: Dose, answer: Answer, now: number): Edit[] {
-  if (answer.status === 'pending') return dose.event ? [remove('doseEvents', dose.event)] : [];
-  const event: DoseEvent = {
+function eventFor(dose: Dose, status: DoseEvent['status']): DoseEvent {
+  return {
     id: dose.event?.id ?? freshId(),
     medicationId: dose.medicationId,
     ...(dose.slot ? { slot: dose.slot } : { asNeeded: true }),
     scheduledAt: dose.event?.scheduledAt ?? stampAt(dose.dueAt),
-    status: answer.status,
+    status,
     name: dose.name,
     dose: dose.dose,
   };
+}
+
+/** The edits that record an answer: none if it changes nothing. */
+export function answerEdits(dose: Dose, answer: Answer, now: number): Edit[] {
+  if (answer.status === 'pending') return dose.event ? [remove('doseEvents', dose.event)] : [];
+  const event = eventFor(dose, answer.status);
   if (answer.status === 'snoozed') {
     const end = snoozeEnd(dose, answer.minutes, now);
     return end ? [put('doseEvents', { ...event, snoozeUntil: stampAt(end) })] : [];
@@ -30,15 +36,36 @@ export function answerEdits(dose: Dose, answer: Answer, now: number): Edit[] {
   return [put('doseEvents', { ...event, actedAt: stampAt(now) })];
 }
 
-export function asNeededIntake({ id, name, dose }: Medication, now: number): DoseEvent {
-  const at = stampAt(now);
+/** Marks a dose taken at a time that the user gave. A dose outside any schedule moves there. */
+export function timeTakenEdits(dose: Dose, at: Stamp, now: number): Edit[] {
+  const { event } = dose;
+  const isTaken = event?.status === 'taken';
+  if (isTaken && event.takenAt === at) return [];
+  if (event && !dose.slot) {
+    const moved = { ...event, status: 'taken' as const, scheduledAt: at, takenAt: at };
+    return [put('doseEvents', moved)];
+  }
+  if (Math.abs(Date.parse(at) - dose.dueAt) > TAKEN_WITHIN_DAYS * DAY) {
+    throw new InputError({
+      'taken.day': `That is more than ${TAKEN_WITHIN_DAYS} days from this dose. Check the date.`,
+    });
+  }
+  const taken = isTaken ? event : { ...eventFor(dose, 'taken'), actedAt: stampAt(now) };
+  return [put('doseEvents', { ...taken, takenAt: at })];
+}
+
+/** A dose outside any schedule, taken now or at an earlier time. */
+export function asNeededIntake(medication: Medication, now: number, earlier?: Stamp): DoseEvent {
+  const { id, name, dose, times } = medication;
   return {
     id: freshId(),
     medicationId: id,
     asNeeded: true,
-    scheduledAt: at,
+    ...(times.length > 0 && { extra: true }),
+    scheduledAt: earlier ?? stampAt(now),
     status: 'taken',
-    actedAt: at,
+    actedAt: stampAt(now),
+    ...(earlier && { takenAt: earlier }),
     name,
     dose,
   };

@@ -1,11 +1,8 @@
 // Which doses the screens offer at a moment.
 import { withoutBlanks } from '../lists';
-import type { Diary, DoseEvent } from '../records/records';
-import { dateAt, dateIn, type DateRange, HOUR, rangeAround, type Stamp } from '../time/days';
+import { dateAt, type DateRange, HOUR, rangeAround } from '../time/days';
 import { type Dose, isAnswered, isOpen, isSnoozing, LAPSES_AFTER, snoozedUntil } from './doses';
 
-/** How far back "last taken" looks, and so how much is loaded at start-up. */
-export const LAST_TAKEN_DAYS = 30;
 const EARLY_PAST_MIDNIGHT = 3 * HOUR;
 const ANSWER_STAYS = HOUR;
 
@@ -63,30 +60,3 @@ export const doseTurningPoints = (doses: readonly Dose[]): number[] =>
           dose.dueAt + LAPSES_AFTER,
         ]),
   );
-
-/** An answer given after the dose lapsed is a correction, and says nothing of when it was taken. */
-export function takenAt({ scheduledAt, actedAt = scheduledAt }: DoseEvent): Stamp | null {
-  return Date.parse(actedAt) - Date.parse(scheduledAt) < LAPSES_AFTER ? actedAt : null;
-}
-
-export function lastTaken(
-  events: Diary['doseEvents'],
-  medicationId: string,
-  now: number,
-): Stamp | null {
-  const { from } = rangeAround(dateAt(now), LAST_TAKEN_DAYS, 0);
-  const taken = events.filter(
-    (event) =>
-      event.medicationId === medicationId && event.status === 'taken' && event.scheduledAt >= from,
-  );
-  // Only the newest few days can hold the latest, so only those are parsed.
-  const newest = taken.reduce(
-    (date, event) => (event.scheduledAt > date ? event.scheduledAt : date),
-    from,
-  );
-  const recentFrom = rangeAround(dateIn(newest), 2, 0).from;
-  return taken
-    .filter((event) => event.scheduledAt >= recentFrom)
-    .map((event) => takenAt(event) ?? event.scheduledAt)
-    .reduce<Stamp | null>((a, b) => (a && Date.parse(a) > Date.parse(b) ? a : b), null);
-}

@@ -236,7 +236,7 @@ const FACTS: { [C in Collection]: CollectionFacts<Records[C]> } = {
     isContent: always,
     feedsFigures: true,
     requiredInBackup: true,
-    stampFields: ['scheduledAt', 'actedAt', 'snoozeUntil'],
+    stampFields: ['scheduledAt', 'actedAt', 'takenAt', 'snoozeUntil'],
     refersTo: { medications: ({ medicationId }) => [medicationId] },
   },
   reminderPresses: {

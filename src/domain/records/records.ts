@@ -178,9 +178,13 @@ export const recordSchemas = {
     /** Each event has a slot or was taken as needed. */
     slot: z.optional(id),
     asNeeded: z.optional(flag),
+    /** Set beside `asNeeded` when the medication had a schedule. */
+    extra: z.optional(flag),
     scheduledAt: stamp,
     status: oneOf(['pending', 'taken', 'skipped', 'snoozed', 'missed']),
     actedAt: z.optional(stamp),
+    /** When it was taken, if the user said. `actedAt` is when it was marked. */
+    takenAt: z.optional(stamp),
     snoozeUntil: z.optional(stamp),
     name: z.optional(name),
     dose: z.optional(text(60)),

@@ -13,13 +13,13 @@ import { howIAm } from '../../domain/insights/howIAm';
 import { isLow } from '../../domain/spoons/spoons';
 import { rangeEnding } from '../../domain/time/days';
 import { BALANCE_SOURCES } from '../../hooks/useBalance';
+import { useMinute } from '../../hooks/useMinute';
 import { useMonths } from '../../hooks/useMonths';
 import { shareAsText, useHowIAmChoices } from '../../store/howIAm';
 import { useDiary } from '../../store/useDiary';
 import { space } from '../../theme/tokens';
 import { cardAsText, howIAmCard } from '../../wording/howIAm';
 import { CardChoices } from './CardChoices';
-import { useMinute } from './useMinute';
 
 const TITLE = 'How I am';
 const SOURCES = [...BALANCE_SOURCES, 'symptomEntries'] as const;

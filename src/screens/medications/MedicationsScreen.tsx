@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ListGap } from '../../components/diary/GapNotice';
 import { Screen } from '../../components/diary/Screen';
 import { DoseList, TakeAllButton } from '../../components/doses/DoseCard';
+import { logDoseNow } from '../../components/doses/logDose';
 import { useLastTaken } from '../../components/doses/useLastTaken';
 import { Button } from '../../components/ui/Button';
 import { ButtonRow, Rows, Section } from '../../components/ui/layout';
@@ -15,8 +16,6 @@ import { doseTitle, dueUnanswered } from '../../domain/medications/doses';
 import { stateOf } from '../../domain/medications/medications';
 import type { Medication } from '../../domain/records/records';
 import { open } from '../../routes/routes';
-import { takeAsNeeded } from '../../store/medications';
-import { attempt } from '../../store/toast';
 import { useDiary } from '../../store/useDiary';
 import { scheduleText } from '../../wording/schedules';
 import { ReminderNotices } from './ReminderNotices';
@@ -29,7 +28,7 @@ function MedicationRow({ medication }: { medication: Medication }): ReactElement
   const lastTaken = useLastTaken(medication.id);
   const title = doseTitle(medication);
   const asNeeded = isAsNeeded(medication);
-  const take = (): Promise<boolean> => attempt(takeAsNeeded(medication), `${title}: taken`);
+  const take = (): Promise<boolean> => logDoseNow(medication);
   return (
     <Row
       title={title}
