@@ -43,7 +43,7 @@ export async function logIntake(
   earlier?: Stamp,
 ): Promise<Undo | null> {
   const moment = earlier ? Date.parse(earlier) : Date.now();
-  const needs = documentsFor(['doseEvents'], datesCloseTo(moment));
+  const needs = documentsFor(['doseEvents'], datesCloseTo(moment, medication.gapMinutes));
   const closeIn = (diary: Diary): CloseIntake | null =>
     closeIntake(diary.doseEvents, medication, moment);
   const edits = (now: number): Edit[] => [

@@ -5,6 +5,7 @@ import { timeText } from '../../device/clockFormat';
 import { withoutBlanks } from '../../domain/lists';
 import { type Dose, doseTitle } from '../../domain/medications/doses';
 import { countInLastDay, intakeTime, isInLastDay } from '../../domain/medications/intakes';
+import { doseOn } from '../../domain/medications/schedule';
 import type { Medication } from '../../domain/records/records';
 import { dayText } from '../../domain/time/dateText';
 import { clockIn, dateAt, dateIn, MINUTE } from '../../domain/time/days';
@@ -82,7 +83,8 @@ function RecentDoses({ medication, sheet }: Props & { sheet: Sheet }): ReactElem
 }
 
 function AsNeededRow({ medication }: Props): ReactElement {
-  const title = doseTitle(medication);
+  const today = useDiary((state) => dateAt(state.now));
+  const title = doseTitle({ name: medication.name, dose: doseOn(medication, today) });
   return (
     <Row
       title={title}

@@ -1,5 +1,4 @@
 // Doses outside any schedule: taken as needed, or as an extra.
-import { doseTitle } from '../../domain/medications/doses';
 import type { CloseIntake } from '../../domain/medications/intakes';
 import type { Medication } from '../../domain/records/records';
 import { dateAt } from '../../domain/time/days';
@@ -26,7 +25,7 @@ export const logDoseNow = (medication: Medication): Promise<boolean> =>
 /** Asks for the time, which starts at now. */
 export function openLogDose(medication: Medication): void {
   const isExtra = medication.times.length > 0;
-  openSheet(`${doseTitle(medication)}: ${isExtra ? 'extra' : 'earlier'} dose`, (sheet) => (
+  openSheet(`${medication.name}: ${isExtra ? 'extra' : 'earlier'} dose`, (sheet) => (
     <TimeTakenSheet
       sheet={sheet}
       hint={isExtra ? 'Scheduled doses and adherence stay as they are.' : undefined}

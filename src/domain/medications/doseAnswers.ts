@@ -1,9 +1,10 @@
+import { InputError } from '../inputError';
 import { type Edit, freshId, put, remove } from '../records/edits';
 import type { DoseEvent, Medication } from '../records/records';
-import { DAY, type Stamp, stampAt } from '../time/days';
-import { InputError } from '../inputError';
-import { TAKEN_WITHIN_DAYS } from './intakes';
+import { dateIn, DAY, type Stamp, stampAt } from '../time/days';
 import type { Dose } from './doses';
+import { TAKEN_WITHIN_DAYS } from './intakes';
+import { doseOn } from './schedule';
 import { snoozeEnd } from './snooze';
 
 export type Answer =
@@ -56,17 +57,18 @@ export function timeTakenEdits(dose: Dose, at: Stamp, now: number): Edit[] {
 
 /** A dose outside any schedule, taken now or at an earlier time. */
 export function asNeededIntake(medication: Medication, now: number, earlier?: Stamp): DoseEvent {
-  const { id, name, dose, times } = medication;
+  const { id, name, times } = medication;
+  const at = earlier ?? stampAt(now);
   return {
     id: freshId(),
     medicationId: id,
     asNeeded: true,
     ...(times.length > 0 && { extra: true }),
-    scheduledAt: earlier ?? stampAt(now),
+    scheduledAt: at,
     status: 'taken',
     actedAt: stampAt(now),
     ...(earlier && { takenAt: earlier }),
     name,
-    dose,
+    dose: doseOn(medication, dateIn(at)),
   };
 }

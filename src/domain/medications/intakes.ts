@@ -1,15 +1,6 @@
 // When doses were really taken.
 import type { Diary, DoseEvent } from '../records/records';
-import {
-  dateAt,
-  dateIn,
-  type DateRange,
-  DAY,
-  HOUR,
-  MINUTE,
-  rangeAround,
-  type Stamp,
-} from '../time/days';
+import { dateAt, dateIn, type DateRange, DAY, MINUTE, rangeAround, type Stamp } from '../time/days';
 import { type Dose, LAPSES_AFTER } from './doses';
 
 /** How far back "last taken" looks, and so how much is loaded at start-up. */
@@ -78,27 +69,27 @@ export interface CloseIntake {
   /** From the recorded dose to the new one: negative if the new one comes first. */
   minutesApart: number;
   /** Set when it is the prescribed gap that makes it close. */
-  gapHours?: number;
+  gapMinutes?: number;
 }
 
 /** The dates that can hold a dose close to this moment. */
-export function datesCloseTo(moment: number, gapHours = 0): DateRange {
-  const days = Math.ceil((gapHours * HOUR) / DAY) + TAKEN_WITHIN_DAYS + 1;
+export function datesCloseTo(moment: number, gapMinutes = 0): DateRange {
+  const days = Math.ceil((gapMinutes * MINUTE) / DAY) + TAKEN_WITHIN_DAYS + 1;
   return rangeAround(dateAt(moment), days, days);
 }
 
 /** The nearest dose, on either side, that is minutes away or inside the prescribed gap. */
 export function closeIntake(
   events: Events,
-  { id, gapHours }: { id: string; gapHours?: number },
+  { id, gapMinutes }: { id: string; gapMinutes?: number },
   moment: number,
 ): CloseIntake | null {
   const distance = (stamp: Stamp): number => Math.abs(moment - Date.parse(stamp));
-  const [at] = intakesNear(events, id, datesCloseTo(moment, gapHours)).sort(
+  const [at] = intakesNear(events, id, datesCloseTo(moment, gapMinutes)).sort(
     (a, b) => distance(a) - distance(b),
   );
   if (!at) return null;
   const minutesApart = Math.trunc((moment - Date.parse(at)) / MINUTE);
-  if (gapHours && distance(at) < gapHours * HOUR) return { at, minutesApart, gapHours };
+  if (gapMinutes && distance(at) < gapMinutes * MINUTE) return { at, minutesApart, gapMinutes };
   return distance(at) <= REPEAT_WITHIN ? { at, minutesApart } : null;
 }
