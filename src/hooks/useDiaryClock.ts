@@ -2,6 +2,9 @@ import { useEffect } from 'react';
 
 import { rereadClockFormat } from '../device/clockFormat';
 import { doseTurningPoints } from '../domain/medications/doseDay';
+import { isOpen } from '../domain/medications/doses';
+import { offerTurningPoints } from '../domain/medications/offeredDoses';
+import { snoozeTurningPoints } from '../domain/medications/snooze';
 import { dateAt, momentOf, shiftDate } from '../domain/time/days';
 import { followClock } from '../store/clock';
 import { catchUp, isUsable } from '../store/diaryStore';
@@ -32,6 +35,8 @@ export function useDiaryClock(): void {
       momentOf(shiftDate(date, 1), '00:00'),
       momentOf(date, dayStartsAt),
       ...doseTurningPoints(doses),
+      ...offerTurningPoints(doses),
+      ...doses.filter(isOpen).flatMap(snoozeTurningPoints),
     ];
     const next = Math.min(...points.filter((point) => point > now));
     const timer = setTimeout(() => void catchUp(), Math.max(20, next - Date.now()));

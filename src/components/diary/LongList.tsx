@@ -9,7 +9,7 @@ import { Button } from '../ui/Button';
 import { RevealContext } from '../ui/Scroller';
 import { Heading, Text } from '../ui/Text';
 import { ListGap, useLostRecords } from './GapNotice';
-import { pageStyles } from './Page';
+import { useContentStyle } from './Page';
 
 const SCREENFUL = 12;
 
@@ -41,6 +41,7 @@ export function LongList<Item>({
   showEarlier,
 }: Props<Item>): ReactElement {
   const styles = useStyles();
+  const contentStyle = useContentStyle();
   const hasGap = useLostRecords(sources) !== '';
   const list = useRef<FlatList<Item | string>>(null);
   // Any field with a message is in the header.
@@ -83,7 +84,7 @@ export function LongList<Item>({
       maxToRenderPerBatch={8}
       windowSize={5}
       onEndReached={showEarlier}
-      contentContainerStyle={[pageStyles.content, styles.content]}
+      contentContainerStyle={[contentStyle, styles.content]}
       ListHeaderComponent={
         header || hasGap ? (
           <View style={styles.header}>

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { createContext, type ReactElement, type ReactNode, use, useState } from 'react';
+import { KeyboardAvoidingView, type LayoutChangeEvent, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { themedStyles } from '../../theme/themedStyles';
@@ -25,8 +25,18 @@ export interface PageProps {
 
 interface FrameProps {
   leading?: ReactNode;
-  banner?: ReactNode;
-  toast?: ReactNode;
+  /** Floats over the end of the content, so that it moves nothing as it comes and goes. */
+  floating?: ReactNode;
+}
+
+/** Enough for a one-line snackbar. */
+const LEAST_ROOM = 88;
+
+const RoomAtFoot = createContext(LEAST_ROOM);
+
+/** The page's padding, with room for its last control to scroll clear of what floats over it. */
+export function useContentStyle(): StyleProp<ViewStyle> {
+  return [pageStyles.content, { paddingBottom: use(RoomAtFoot) }];
 }
 
 export function PageToast(): ReactElement | null {
@@ -43,24 +53,26 @@ export function Page({
   footer,
   isList,
   leading,
-  banner,
-  toast = <PageToast />,
+  floating = <PageToast />,
 }: PageProps & FrameProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const [room, setRoom] = useState(LEAST_ROOM);
+  // It never shrinks: that would move a page that is scrolled to its end.
+  const makeRoom = ({ nativeEvent }: LayoutChangeEvent): void =>
+    setRoom(Math.max(room, Math.ceil(nativeEvent.layout.height) + space.lg));
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <TitleBar title={title} subtitle={subtitle} leading={leading} action={action} />
-      {banner}
       <View style={styles.body}>
         {isList ? (
-          children
+          <RoomAtFoot value={room}>{children}</RoomAtFoot>
         ) : (
-          <Scroller subject={subject} contentStyle={pageStyles.content}>
+          <Scroller subject={subject} contentStyle={[pageStyles.content, { paddingBottom: room }]}>
             {children}
           </Scroller>
         )}
-        <View style={styles.toast}>{toast}</View>
+        <View style={styles.floating} onLayout={makeRoom}>{floating}</View>
       </View>
       <View
         collapsable={false}
@@ -72,14 +84,12 @@ export function Page({
   );
 }
 
-export const pageStyles = StyleSheet.create({
-  // The room at the foot lets the last control scroll clear of a toast.
+const pageStyles = StyleSheet.create({
   content: {
     alignSelf: 'center',
     width: '100%',
     maxWidth: PAGE_WIDTH,
     padding: space.lg,
-    paddingBottom: 88,
     gap: space.md,
   },
 });
@@ -87,7 +97,7 @@ export const pageStyles = StyleSheet.create({
 const useStyles = themedStyles((palette) => ({
   page: { flex: 1, backgroundColor: palette.background },
   body: { flex: 1 },
-  toast: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  floating: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   footer: { backgroundColor: palette.surface },
   footerContent: { paddingTop: space.sm, paddingBottom: space.sm, gap: space.sm },
 }));

@@ -1,16 +1,14 @@
-import { DrawerActions, useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
+import { DrawerActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { hideToast } from '../../store/toast';
-import { DueBanner } from '../doses/DueBanner';
+import type { DueScope } from '../doses/useDueDoses';
 import { IconButton } from '../ui/Button';
-import { Page, type PageProps, PageToast } from './Page';
+import { Page, type PageProps } from './Page';
+import { ScreenFoot } from './ScreenFoot';
 
-/** These show due doses themselves. */
-const WITH_DOSES = ['Today', 'Medications'];
-
-function FocusedToast(): ReactElement | null {
-  return useIsFocused() ? <PageToast /> : null;
+function FocusedFoot({ dueScope }: { dueScope: DueScope }): ReactElement | null {
+  return useIsFocused() ? <ScreenFoot dueScope={dueScope} /> : null;
 }
 
 /** Leaves this screen, if it is still the one in front. */
@@ -22,9 +20,8 @@ export function useGoBack(): () => void {
 }
 
 /** A page inside the navigator, with the menu or a way back. */
-export function Screen(props: PageProps): ReactElement {
+export function Screen({ dueScope = 'reminded', ...props }: PageProps & { dueScope?: DueScope }): ReactElement {
   const navigation = useNavigation();
-  const route = useRoute();
   const goBack = useGoBack();
   const openMenu = (): void => {
     hideToast();
@@ -36,6 +33,5 @@ export function Screen(props: PageProps): ReactElement {
     ) : (
       <IconButton icon="arrow-left" name="Back" onPress={goBack} />
     );
-  const banner = !WITH_DOSES.includes(route.name) && <DueBanner />;
-  return <Page {...props} leading={leading} banner={banner} toast={<FocusedToast />} />;
+  return <Page {...props} leading={leading} floating={<FocusedFoot dueScope={dueScope} />} />;
 }

@@ -9,13 +9,15 @@ import { Text, type Tone } from './Text';
 
 const ANY_NUMBER_OF_LINES = 0;
 
-export interface RowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
+export interface RowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked' | 'aria-expanded'> {
   title: string;
   detail?: string;
   detailTone?: Tone;
   /** Cuts a long detail short. The screen that the row opens shows all of it. */
   detailLines?: number;
   value?: string;
+  /** Drawn at the left. */
+  lead?: ReactNode;
   /** Drawn at the right, as part of the row. */
   mark?: ReactNode;
   /** A control of its own, beside the row. */
@@ -29,6 +31,7 @@ export function Row({
   detailTone = 'muted',
   detailLines = ANY_NUMBER_OF_LINES,
   value,
+  lead,
   mark,
   action,
   role = 'button',
@@ -47,6 +50,7 @@ export function Row({
       description={detail}
       descriptionNumberOfLines={detailLines}
       descriptionStyle={[styles.detail, { color: palette[detailTone] }]}
+      left={() => lead}
       right={() => (value ? <Text style={styles.value}>{value}</Text> : mark)}
       style={[styles.item, action ? styles.grow : null]}
       containerStyle={styles.line}

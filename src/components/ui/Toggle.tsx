@@ -13,6 +13,8 @@ interface Props {
   title: string;
   detail?: string;
   value: boolean;
+  /** Draws the state at the left, as in a checklist. */
+  isBoxFirst?: boolean;
   onChange: (value: boolean) => unknown;
 }
 
@@ -21,13 +23,14 @@ interface StateRowProps extends Props {
   children: ReactNode;
 }
 
-function StateRow({ value, onChange, children, ...row }: StateRowProps): ReactElement {
+function StateRow({ value, isBoxFirst, onChange, children, ...row }: StateRowProps): ReactElement {
   const mark = (
-    <View {...INERT} collapsable={false} aria-hidden style={styles.mark}>
+    <View {...INERT} collapsable={false} aria-hidden style={[styles.mark, isBoxFirst && styles.asSmallAsAnIcon]}>
       {children}
     </View>
   );
-  return <Row {...row} aria-checked={value} mark={mark} onPress={() => onChange(!value)} />;
+  const side = isBoxFirst ? { lead: mark } : { mark };
+  return <Row {...row} {...side} aria-checked={value} onPress={() => onChange(!value)} />;
 }
 
 export function Toggle(props: Props): ReactElement {
@@ -53,4 +56,5 @@ export function Tick(props: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ mark: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+ mark: { pointerEvents: 'none' }, asSmallAsAnIcon: { margin: -7 } });

@@ -1,40 +1,43 @@
 import type { ReactElement } from 'react';
 
-import { DoseList } from '../../components/doses/DoseCard';
-import { doseStatusText } from '../../components/doses/doseWords';
-import { Section } from '../../components/ui/layout';
-import { Hint } from '../../components/ui/Text';
-import { timeText } from '../../device/clockFormat';
-import { dosesOfTheDay, nextDoses } from '../../domain/medications/doseDay';
-import { doseTitle, isOpen, shownTime } from '../../domain/medications/doses';
-import { dayText } from '../../domain/time/dateText';
+import { callText, namesText } from '../../components/doses/groupWords';
+import { openTodaysDoses } from '../../components/doses/openTodaysDoses';
+import { Icon } from '../../components/ui/Icon';
+import { Rows, Section } from '../../components/ui/layout';
+import { Row } from '../../components/ui/Row';
+import { dosesOfTheDay } from '../../domain/medications/doseDay';
+import { comingDoses, offeredDoses } from '../../domain/medications/offeredDoses';
 import { dateAt } from '../../domain/time/days';
+import { open } from '../../routes/routes';
 import { useDiary } from '../../store/useDiary';
-import { listText } from '../../wording/words';
+import { TakenRow } from './TakenRow';
 
+/** Two lines, however many doses there are. Due ones are answered in the bar at the foot. */
 export function NextDoses(): ReactElement | null {
   const doses = useDiary((state) => state.dosesAroundNow);
   const now = useDiary((state) => state.now);
-  const shown = nextDoses(doses, now);
-  const earlier = dosesOfTheDay(doses, now).filter(
-    (dose) => !isOpen(dose) && !shown.includes(dose),
-  );
-  const later = doses.filter((dose) => isOpen(dose) && dose.dueAt > now);
-  const upcoming = shown.some(isOpen) ? undefined : later[0];
-  if (!shown.length && !earlier.length && !upcoming) return null;
-
-  const lines = earlier.map(
-    (dose) => `${doseTitle(dose)}, ${timeText(shownTime(dose))} · ${doseStatusText(dose, now)}`,
-  );
-  if (upcoming) {
-    const names = listText(later.filter((dose) => dose.dueAt === upcoming.dueAt).map(doseTitle));
-    const when = `${dayText(upcoming.date, dateAt(now))}, ${timeText(shownTime(upcoming))}`;
-    lines.push(`Next: ${when} · ${names}`);
-  }
+  const ofTheDay = dosesOfTheDay(doses, now);
+  const datedToday = ofTheDay.filter((dose) => dose.date === dateAt(now));
+  const offered = offeredDoses(doses, now);
+  const next = offered.length
+    ? offered.filter((dose) => dose.dueAt === offered.at(-1)?.dueAt)
+    : comingDoses(doses, now);
+  const [first] = next;
+  if (!first && !datedToday.length) return null;
   return (
     <Section title="Doses">
-      <DoseList doses={shown} />
-      {lines.length > 0 && <Hint>{lines.join('\n')}</Hint>}
+      <Rows>
+        {first && (
+          <Row
+            title={callText(first, now)}
+            detail={namesText(next)}
+            detailLines={1}
+            mark={<Icon name="chevron-right" />}
+            onPress={ofTheDay.length ? openTodaysDoses : () => open('Medications')}
+          />
+        )}
+        {datedToday.length > 0 && <TakenRow doses={datedToday} onPress={openTodaysDoses} />}
+      </Rows>
     </Section>
   );
 }

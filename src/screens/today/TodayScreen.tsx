@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { GapNotice, ListGap } from '../../components/diary/GapNotice';
 import { Screen } from '../../components/diary/Screen';
-import { DueBanner, dueDoses } from '../../components/doses/DueBanner';
 import { Button } from '../../components/ui/Button';
 import { tenseOf } from '../../domain/time/tense';
 import { REMAINDER_SOURCES } from '../../hooks/useBalance';
@@ -28,14 +27,13 @@ export function TodayScreen(): ReactElement {
   // The strip and the meter are drawn first, and the rest a moment later.
   const sectionsDate = useDeferredValue(date);
   const isAway = date !== today;
-  const isDoseDue = useDiary((state) => dueDoses(state).length > 0);
   const range = { from: date, to: date };
   useWayHome(isAway);
   return (
     <Screen
       {...dayTitle(date, today)}
       subject={date}
-      footer={isAway && isDoseDue && <DueBanner isInset />}
+      dueScope="all"
       action={
         isAway ? (
           <Button look="link" label="Back to today" onPress={() => openDay(today)} />
