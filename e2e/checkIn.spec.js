@@ -75,8 +75,8 @@ test('seven symptoms, a posture, sleep and six doses take 12 taps', async ({ app
   await app.tap('3');
   await asks(page, 'Doses');
   await expect(page.getByRole('dialog')).not.toContainText('Melatonin');
-  await app.tap('All taken');
-  await app.sees('Saved: 6 doses taken');
+  await app.tap('Taken');
+  await app.sees('6 doses: taken');
   expect(app.taps).toBe(12);
 
   await page.reload();
@@ -155,12 +155,11 @@ test('after changing the sleep times, the check-in goes on to the doses', async 
   await app.tap('4', 'radio');
   await app.tap('Save');
   await asks(page, 'Doses');
-  await app.tap('Choose');
-  await app.control('Taken', 'radio').first().click();
-  await app.control('Skipped', 'radio').last().click();
+  await app.control(/./, 'checkbox').last().click();
   expect(await page.evaluate(audit)).toEqual([]);
-  await app.tap('Save');
-  await app.sees('Saved: 1 dose taken and 1 dose skipped');
+  await app.tap('Taken');
+  await app.sees('5 doses: taken');
+  await app.tap('Skipped');
   await expect(app.control('Last night 11 h 0 m')).toBeVisible();
 });
 
@@ -174,8 +173,8 @@ test("yesterday's check-in names its day, and ends with that day's doses", async
   await app.sees('Yesterday · 1 of 8');
   await skipSymptoms(app);
   await asks(page, 'Doses');
-  await app.tap('All taken');
-  await app.sees('Saved: 7 doses taken');
+  await app.tap('Taken');
+  await app.sees('7 doses: taken');
 });
 
 test('after a lying heart rate comes the standing one, and Log can change a posture', async ({

@@ -55,8 +55,10 @@ export async function tour(app, page, look) {
   await visit('check-in, sleep', 'Skip', 'Skip');
   await visit('check-in, doses', 'Skip');
   await app.tap('Stop here');
+  await visit("today's doses", /^\d+ of \d+ marked taken/);
   await visit('snooze', 'Snooze');
   await app.tap('Cancel');
+  await app.tap('Taken');
   await visit('budget', "Edit today's budget");
   await app.type('Spoons', '3');
   await app.tap('Save');
@@ -80,9 +82,6 @@ export async function tour(app, page, look) {
   await app.tap('Log');
   await app.isOn('Log');
   await look('Log');
-  await visit('due doses', 'A dose is due');
-  await app.tap('Taken');
-  await app.tap(/^Close$/);
   await visit('activity entry', 'Wash hair');
   await visit('delete question', 'Delete entry');
   await app.tap('Cancel');

@@ -1,8 +1,8 @@
 import { Platform } from 'react-native';
 
 import { adherenceOf } from '../../src/domain/medications/adherence';
-import { nextDoses } from '../../src/domain/medications/doseDay';
 import { dosesIn } from '../../src/domain/medications/doses';
+import { offeredDoses } from '../../src/domain/medications/offeredDoses';
 import { DAY, MINUTE, stampAt } from '../../src/domain/time/days';
 import { save } from '../../src/store/diaryStore';
 import {
@@ -97,7 +97,7 @@ test('a snooze across midnight belongs to yesterday', async () => {
   await answer('2027-01-04', '23:45', { status: 'snoozed', minutes: 30 });
   const rung = await waitUntil('2027-01-05 00:20');
   await foreground();
-  expect([times(rung), nextDoses(state().dosesAroundNow, Date.now())[0].date]).toEqual([
+  expect([times(rung), offeredDoses(state().dosesAroundNow, Date.now())[0].date]).toEqual([
     ['01-05 00:20'],
     '2027-01-04',
   ]);
@@ -140,7 +140,7 @@ test('a snooze lost while the phone was off is still offered, then lapses', asyn
   await answer('2027-01-04', '08:00', { status: 'snoozed', minutes: 60 });
   await waitUntil('2027-01-04 09:30', { off: true });
   await launch();
-  expect(nextDoses(state().dosesAroundNow, Date.now())).toMatchObject([
+  expect(offeredDoses(state().dosesAroundNow, Date.now())).toMatchObject([
     { time: '08:00', status: 'snoozed' },
   ]);
   await waitUntil('2027-01-04 20:00');

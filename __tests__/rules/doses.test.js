@@ -3,10 +3,10 @@ import * as fc from 'fast-check';
 import { medicationCourses } from '../../src/domain/insights/medicationChanges';
 import { adherenceOf } from '../../src/domain/medications/adherence';
 import { answerEdits } from '../../src/domain/medications/doseAnswers';
-import { nextDoses } from '../../src/domain/medications/doseDay';
 import { dosesIn } from '../../src/domain/medications/doses';
 import { lastTaken } from '../../src/domain/medications/intakes';
 import { medicationEdits } from '../../src/domain/medications/medications';
+import { offeredDoses } from '../../src/domain/medications/offeredDoses';
 import { dateAt, DAY, EVERY_WEEKDAY, HOUR, MINUTE, rangeAround } from '../../src/domain/time/days';
 import { changeText } from '../../src/wording/medicationChanges';
 import { at, diaryWith, edited, medicationDraft, SEEDED, stamp } from '../support/diaries';
@@ -122,8 +122,8 @@ test('an early snooze goes when its medication is stopped', () => {
 test('Today never offers two open doses of one medication while the first is due', () => {
   const diary = saved(diaryWith(), at(START), ['08:00', '13:00']);
   const offered = (time) =>
-    nextDoses(dosesIn(diary, WEEKS, at(time)), at(time)).map((dose) => dose.time);
-  expect([offered(START), offered('2027-01-04 09:00')]).toEqual([['08:00'], ['08:00']]);
+    offeredDoses(dosesIn(diary, WEEKS, at(time)), at(time)).map((dose) => dose.time);
+  expect([offered(START), offered('2027-01-04 09:00')]).toEqual([[], ['08:00']]);
 });
 
 test('a late correction does not claim that the dose was taken just now', () => {

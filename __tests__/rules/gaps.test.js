@@ -1,8 +1,8 @@
 import { adherenceOf } from '../../src/domain/medications/adherence';
 import { answerEdits } from '../../src/domain/medications/doseAnswers';
-import { nextDoses } from '../../src/domain/medications/doseDay';
 import { dosesIn } from '../../src/domain/medications/doses';
 import { medicationEdits } from '../../src/domain/medications/medications';
+import { offeredDoses } from '../../src/domain/medications/offeredDoses';
 import { gapsIn } from '../../src/domain/records/gaps';
 import { planReminders } from '../../src/domain/reminders/reminderPlan';
 import { reportHtml } from '../../src/report/reportHtml';
@@ -116,7 +116,9 @@ describe('a month of lost doses', () => {
   test("still offers, rings and counts today's doses when it is the current month", () => {
     const today = { from: '2027-01-06', to: '2027-01-06' };
     const diary = { ...started(), gaps: lostDoses('2027-01') };
-    expect(nextDoses(dosesIn(diary, today, NOW), NOW).map(({ time }) => time)).toEqual(['08:00']);
+    expect(offeredDoses(dosesIn(diary, today, NOW), NOW).map(({ time }) => time)).toEqual([
+      '08:00',
+    ]);
     expect(planReminders(diary, NOW)).toEqual(planReminders({ ...diary, gaps: [] }, NOW));
     const month = { ...today, from: '2027-01-01' };
     expect(adherenceOf(dosesIn(taking(diary, today), month, NOW))).toMatchObject({

@@ -137,9 +137,9 @@ test('Acceptance 9: notifications refused', async () => {
   await tap('Open system settings');
   expect([Linking.openSettings.mock.calls.length, phone.pending.size]).toEqual([1, 0]);
   await go('Journal');
-  seesNo('A dose is due');
+  seesNo(/^Due at/);
   await pass(5 * MINUTE);
-  await tap('A dose is due');
+  sees(/^Due at 14:05: Ivabradine/);
   await tap('Taken');
   expect(state().diary.doseEvents).toMatchObject([{ status: 'taken' }]);
 });

@@ -257,12 +257,13 @@ test('doses due together are marked in one tap, and one taken as needed in anoth
   await tap('Remove time 1');
   await tap('Save');
   await pass(3 * HOUR);
-  await tap('Mark 2 doses as taken (08:00)');
+  await tap('08:00 · 2 due');
+  await tap('Taken');
   await tap('Log dose');
   expect(
     state()
       .dosesAroundNow.slice(0, 4)
       .map(({ name, status }) => `${name} ${status}`),
   ).toEqual(['A taken', 'B taken', 'C pending', 'D taken']);
-  sees('As needed · Last marked taken today at 10:00');
+  sees(/1 in 24 hours$/);
 });

@@ -82,7 +82,7 @@ test("a lost answer reads as unknown, and today's dose can still be taken", asyn
   await tap('Taken');
   await pass(DAY);
   await carryOnWithout('doseEvents', ['Medications']);
-  sees('Due · Last taken: unknown');
+  sees('Last taken: unknown');
   await tap('Taken');
   await tap('History');
   sees(/^Marked taken at/);

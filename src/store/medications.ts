@@ -5,7 +5,7 @@ import {
   asNeededIntake,
   timeTakenEdits,
 } from '../domain/medications/doseAnswers';
-import { dateInDoseKey, type Dose, dosesIn, dueUnanswered } from '../domain/medications/doses';
+import { dateInDoseKey, type Dose, dosesIn } from '../domain/medications/doses';
 import { type CloseIntake, closeIntake, datesCloseTo } from '../domain/medications/intakes';
 import { type MedicationDraft, medicationEdits } from '../domain/medications/medications';
 import { type Edit, put, remove } from '../domain/records/edits';
@@ -99,19 +99,3 @@ export const markTakenOnTime = (keys: readonly string[]): Promise<Undo> =>
         ),
     documentsForDoses(keys),
   );
-
-/** By each dose's key. */
-export type DoseChoices = Partial<Record<string, 'taken' | 'skipped'>>;
-
-/** One save for them all. A dose that is not yet due, or was answered meanwhile, is left alone. */
-export function answerDueDoses(choices: DoseChoices): Promise<Undo> {
-  const keys = Object.keys(choices);
-  return change(
-    (diary, { now }) =>
-      dueUnanswered(dosesWithKeys(diary, keys, now), now).flatMap((dose) => {
-        const status = choices[dose.key];
-        return status ? answerEdits(dose, { status }, now) : [];
-      }),
-    documentsForDoses(keys),
-  );
-}

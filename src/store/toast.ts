@@ -4,8 +4,15 @@ import { Failure } from '../domain/failures';
 import { InputError } from '../domain/inputError';
 import { diaryStore, save, type Undo } from './diaryStore';
 
+/** A second button, beside Undo. */
+interface FollowUp {
+  label: string;
+  run: () => unknown;
+}
+
 interface ToastOptions {
   undo?: Undo;
+  followUp?: FollowUp;
   /** Stays until it is closed or replaced. */
   stays?: boolean;
   isFailure?: boolean;
@@ -39,11 +46,12 @@ export function showError(error: unknown): void {
 export async function attempt(
   action: Promise<Undo | null | void>,
   done?: string,
+  followUp?: FollowUp,
 ): Promise<boolean> {
   try {
     clearFailure();
     const undo = await action;
-    if (done && undo?.length) showToast(done, { undo });
+    if (done && undo?.length) showToast(done, { undo, followUp });
     return undo !== null;
   } catch (error) {
     showError(error);

@@ -1,5 +1,12 @@
 import { createContext, type ReactElement, type ReactNode, use, useState } from 'react';
-import { KeyboardAvoidingView, type LayoutChangeEvent, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  type LayoutChangeEvent,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { themedStyles } from '../../theme/themedStyles';
@@ -72,7 +79,9 @@ export function Page({
             {children}
           </Scroller>
         )}
-        <View style={styles.floating} onLayout={makeRoom}>{floating}</View>
+        <View style={styles.floating} onLayout={makeRoom}>
+          {floating}
+        </View>
       </View>
       <View
         collapsable={false}

@@ -20,7 +20,10 @@ export function useGoBack(): () => void {
 }
 
 /** A page inside the navigator, with the menu or a way back. */
-export function Screen({ dueScope = 'reminded', ...props }: PageProps & { dueScope?: DueScope }): ReactElement {
+export function Screen({
+  dueScope = 'reminded',
+  ...props
+}: PageProps & { dueScope?: DueScope }): ReactElement {
   const navigation = useNavigation();
   const goBack = useGoBack();
   const openMenu = (): void => {

@@ -20,6 +20,7 @@ import { doseStatusText } from './doseWords';
 import { giveAnswer } from './giveAnswer';
 import { dueTimeText, namesText } from './groupWords';
 import { offerSnooze } from './offerSnooze';
+import { OnTimeButton } from './OnTimeButton';
 import { openDose } from './openDose';
 import { useLastTaken } from './useLastTaken';
 
@@ -65,7 +66,13 @@ interface Props {
 }
 
 /** One set of buttons answers the doses that are ticked. Answered ones stay, and open to be corrected. */
-export function DoseChecklist({ doses, date, passedOver = [], isQuiet, onDone }: Props): ReactElement {
+export function DoseChecklist({
+  doses,
+  date,
+  passedOver = [],
+  isQuiet,
+  onDone,
+}: Props): ReactElement {
   const now = useDiary((state) => state.now);
   const [ticks, setTicks] = useState<Partial<Record<string, boolean>>>({});
   const unanswered = doses.filter((dose) => !isAnswered(dose));
@@ -99,6 +106,7 @@ export function DoseChecklist({ doses, date, passedOver = [], isQuiet, onDone }:
           ))}
         </Fragment>
       ))}
+      {!unanswered.length && <OnTimeButton doses={doses} />}
       {unanswered.length > 0 && (
         <View collapsable={false} style={styles.buttons}>
           <ButtonRow>
@@ -121,14 +129,12 @@ export function DoseChecklist({ doses, date, passedOver = [], isQuiet, onDone }:
               onPress={() => withChosen(() => answer('skipped'))}
             />
           </ButtonRow>
-          <SettleGuard subject={keysText(unanswered)} />
+          <SettleGuard subject={unanswered.map(({ key }) => key).join()} />
         </View>
       )}
     </View>
   );
 }
-
-export const keysText = (doses: readonly Dose[]): string => doses.map(({ key }) => key).join();
 
 const styles = StyleSheet.create({
   // The lines bring their own padding, which a sheet has too.

@@ -37,7 +37,11 @@ function stateText(dose: Dose, offered: readonly Dose[], now: number): string {
 }
 
 /** `all 4 taken`, `3 doses` or `2 taken, 1 skipped` */
-export function groupSummary(doses: readonly Dose[], offered: readonly Dose[], now: number): string {
+export function groupSummary(
+  doses: readonly Dose[],
+  offered: readonly Dose[],
+  now: number,
+): string {
   const states = doses.map((dose) => stateText(dose, offered, now));
   const kinds = distinct(states);
   if (kinds.length > 1) {
@@ -45,7 +49,8 @@ export function groupSummary(doses: readonly Dose[], offered: readonly Dose[], n
     return kinds.map((kind) => `${countOf(kind)} ${kind}`).join(', ');
   }
   const [state] = kinds;
-  if (doses.length === 1) return state === 'to come' ? namesText(doses) : `${doses[0]?.name} ${state}`;
+  if (doses.length === 1)
+    return state === 'to come' ? namesText(doses) : `${doses[0]?.name} ${state}`;
   if (state === 'to come') return counted(doses.length, 'dose');
   return state === 'taken' ? `all ${doses.length} taken` : `${doses.length} ${state}`;
 }

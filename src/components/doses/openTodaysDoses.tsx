@@ -2,6 +2,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 
 import { openSheet, type Sheet } from '../overlays/sheets';
 import { Button } from '../ui/Button';
+import { Hint } from '../ui/Text';
 import { DoseGroups } from './DoseGroups';
 import { useDoseGroups } from './useDoseGroups';
 
@@ -15,6 +16,7 @@ function TodaysDoses({ sheet }: { sheet: Sheet }): ReactElement {
   }, [hadOffer, hasOffer, sheet]);
   return (
     <>
+      {!grouped.groups.length && <Hint>None is on your schedule today.</Hint>}
       <DoseGroups {...grouped} />
       <Button look="link" label="Close" onPress={sheet.close} />
     </>

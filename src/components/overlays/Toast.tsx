@@ -15,6 +15,7 @@ export function Toast(): ReactElement {
   const deferred = useDeferredValue(latest);
   const toast = latest && deferred;
   const undo = toast?.undo;
+  const followUp = toast?.followUp;
   useAnnouncement(toast?.message);
   useEffect(() => {
     if (!toast || toast.stays) return undefined;
@@ -25,6 +26,7 @@ export function Toast(): ReactElement {
     <View collapsable={false} role="status" aria-live="polite">
       {toast && (
         <MessageBar message={toast.message}>
+          {followUp && <Button look="link" label={followUp.label} onPress={followUp.run} />}
           {undo?.length ? (
             <Button look="link" label="Undo" onPress={() => undoChange(undo)} />
           ) : null}

@@ -9,7 +9,10 @@ import { Text, type Tone } from './Text';
 
 const ANY_NUMBER_OF_LINES = 0;
 
-export interface RowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked' | 'aria-expanded'> {
+export interface RowProps extends Pick<
+  AccessibilityProps,
+  'role' | 'aria-checked' | 'aria-expanded'
+> {
   title: string;
   detail?: string;
   detailTone?: Tone;

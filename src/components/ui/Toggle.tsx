@@ -25,7 +25,12 @@ interface StateRowProps extends Props {
 
 function StateRow({ value, isBoxFirst, onChange, children, ...row }: StateRowProps): ReactElement {
   const mark = (
-    <View {...INERT} collapsable={false} aria-hidden style={[styles.mark, isBoxFirst && styles.asSmallAsAnIcon]}>
+    <View
+      {...INERT}
+      collapsable={false}
+      aria-hidden
+      style={[styles.mark, isBoxFirst && styles.asSmallAsAnIcon]}
+    >
       {children}
     </View>
   );
@@ -57,4 +62,6 @@ export function Tick(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
- mark: { pointerEvents: 'none' }, asSmallAsAnIcon: { margin: -7 } });
+  mark: { pointerEvents: 'none' },
+  asSmallAsAnIcon: { margin: -7 },
+});

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 
 import { DaySymptoms } from '../../components/diary/DaySymptoms';
+import { AsNeededList } from '../../components/doses/AsNeededList';
 import { AfterFirstFrame } from '../../components/ui/AfterFirstFrame';
 import { Button } from '../../components/ui/Button';
 import type { DateKey } from '../../domain/time/days';
@@ -26,6 +27,7 @@ export const DaySections = memo(function DaySections({ date }: { date: DateKey }
       {isPast && <PastCrash date={date} />}
       <AfterFirstFrame>
         {isToday && <NextDoses />}
+        {isToday && <AsNeededList />}
         <DayActivities date={date} />
         {isPast && <PastDoses date={date} />}
         {isFuture && <DaysEitherSide date={date} today={today} />}

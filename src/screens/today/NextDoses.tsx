@@ -8,7 +8,6 @@ import { Row } from '../../components/ui/Row';
 import { dosesOfTheDay } from '../../domain/medications/doseDay';
 import { comingDoses, offeredDoses } from '../../domain/medications/offeredDoses';
 import { dateAt } from '../../domain/time/days';
-import { open } from '../../routes/routes';
 import { useDiary } from '../../store/useDiary';
 import { TakenRow } from './TakenRow';
 
@@ -16,8 +15,7 @@ import { TakenRow } from './TakenRow';
 export function NextDoses(): ReactElement | null {
   const doses = useDiary((state) => state.dosesAroundNow);
   const now = useDiary((state) => state.now);
-  const ofTheDay = dosesOfTheDay(doses, now);
-  const datedToday = ofTheDay.filter((dose) => dose.date === dateAt(now));
+  const datedToday = dosesOfTheDay(doses, now).filter((dose) => dose.date === dateAt(now));
   const offered = offeredDoses(doses, now);
   const next = offered.length
     ? offered.filter((dose) => dose.dueAt === offered.at(-1)?.dueAt)
@@ -33,7 +31,7 @@ export function NextDoses(): ReactElement | null {
             detail={namesText(next)}
             detailLines={1}
             mark={<Icon name="chevron-right" />}
-            onPress={ofTheDay.length ? openTodaysDoses : () => open('Medications')}
+            onPress={openTodaysDoses}
           />
         )}
         {datedToday.length > 0 && <TakenRow doses={datedToday} onPress={openTodaysDoses} />}
