@@ -7,7 +7,7 @@ import { rateSymptom } from '../../src/store/entries';
 import { answerDoses, saveMedication } from '../../src/store/medications';
 import { changeSettings } from '../../src/store/settings';
 import { at, medicationDraft, seeded, sleep, stamp, symptomType } from '../support/diaries';
-import { install, launch, state, stored, waitUntil } from '../support/running';
+import { install, launch, stored, waitUntil } from '../support/running';
 
 const PAIN = symptomType('pain');
 const HEART_RATE = symptomType('heartRate');

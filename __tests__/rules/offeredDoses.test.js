@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { currentRange, dosesOfTheDay } from '../../src/domain/medications/doseDay';
 import { dosesIn } from '../../src/domain/medications/doses';

@@ -15,7 +15,7 @@ export function ScreenFoot({ dueScope }: { dueScope: DueScope }): ReactElement {
   const isToastFirst = hasToast && (wasToastFirst || !hasBar);
   if (isToastFirst !== wasToastFirst) setToastFirst(isToastFirst);
   return (
-    <View style={isToastFirst && styles.barOnTop}>
+    <View collapsable={false} style={isToastFirst && styles.barOnTop}>
       <PageToast />
       <View collapsable={false} aria-live="polite">
         {hasBar && <DueBar doses={doses} isLifted={isToastFirst} />}

@@ -93,7 +93,7 @@ export function DoseChecklist({
       : undefined;
 
   return (
-    <View style={date && styles.inSheet}>
+    <View collapsable={false} style={date && styles.inSheet}>
       {[...groupBy(doses, (dose) => dueTimeText(dose, now, date))].map(([time, together]) => (
         <Fragment key={time}>
           {date && (

@@ -21,7 +21,7 @@ export interface GroupedDoses {
  * Today's doses by time. What was on offer at `arrivedAt` starts unfolded. A dose that falls due
  * later stays a line, so that nothing moves under the user's finger.
  */
-export function useDoseGroups(arrivedAt: number): GroupedDoses {
+export function useDoseGroups(arrivedAt: number): GroupedDoses & { hadOffer: boolean } {
   const now = useDiary((state) => state.now);
   const around = useDiary((state) => state.dosesAroundNow);
   const [choices, setChoices] = useState<Partial<Record<string, boolean>>>({});
@@ -35,5 +35,5 @@ export function useDoseGroups(arrivedAt: number): GroupedDoses {
     const toggle = (): void => setChoices({ ...choices, [choice]: !isUnfolded });
     return { key, doses, isUnfolded, toggle };
   });
-  return { groups, offered };
+  return { groups, offered, hadOffer: onArrival.length > 0 };
 }

@@ -19,14 +19,14 @@ export function MedicationsScreen(): ReactElement {
   const hasMedications = useDiary((state) => state.diary.medications.length > 0);
   const now = useDiary((state) => state.now);
   const arrivedAt = useArrival();
-  const { groups, offered } = useDoseGroups(arrivedAt);
+  const { groups, offered, hadOffer } = useDoseGroups(arrivedAt);
   const unfolded = groups.flatMap(({ doses, isUnfolded }) => (isUnfolded ? doses : []));
   const showsDueDoses = offered.length > 0 && offered.every((dose) => unfolded.includes(dose));
   return (
     <Screen
       title="Medications"
       // Each visit with a dose due starts at the top, where its checklist is.
-      subject={showsDueDoses ? String(arrivedAt) : undefined}
+      subject={hadOffer ? String(arrivedAt) : undefined}
       dueScope={showsDueDoses ? 'none' : 'all'}
       action={<Button look="link" label="History" onPress={() => open('DoseHistory', {})} />}
       footer={
