@@ -123,6 +123,7 @@ test('toggling a weekday keeps the name, and Save sits above the keyboard', asyn
   await go('Medications');
   await tap('Add medication');
   await type('Name', 'Мелатонин');
+  await tap('Chosen weekdays', 'radio');
   await tap('Tue', 'checkbox');
   expect(field('Name').props.value).toBe('Мелатонин');
   const frame = screen.UNSAFE_getAllByType(KeyboardAvoidingView).at(-1);
@@ -254,7 +255,7 @@ test('doses due together are marked in one tap, and one taken as needed in anoth
     await addMedication(name, time);
   await tap('Add medication');
   await type('Name', 'D');
-  await tap('Remove time 1');
+  await tap('As needed', 'radio');
   await tap('Save');
   await pass(3 * HOUR);
   await tap('08:00 · 2 due');

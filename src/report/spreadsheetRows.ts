@@ -20,6 +20,7 @@ import {
   type Stamp,
 } from '../domain/time/days';
 import { ROUGH_TOTAL_NAME, TOO_UNWELL } from '../wording/dayTotals';
+import { unscheduledText } from '../wording/intakes';
 import { lostRecordsText } from '../wording/losses';
 import { SLEEP_KIND_NAMES } from '../wording/sleepKinds';
 import { counted } from '../wording/words';
@@ -169,7 +170,12 @@ function doseRows(diary: Diary): SpreadsheetRow[] {
     }),
     value: 1,
     unit: 'dose',
-    detail: event.asNeeded ? 'as needed' : event.actedAt && `answered ${momentIn(event.actedAt)}`,
+    detail: event.asNeeded
+      ? unscheduledText(event).toLowerCase()
+      : facts(
+          event.takenAt && `taken ${momentIn(event.takenAt)}`,
+          event.actedAt && `answered ${momentIn(event.actedAt)}`,
+        ),
   }));
 }
 

@@ -3,14 +3,17 @@ import {
   type Answer,
   answerEdits,
   asNeededIntake,
+  onTimeEdits,
   timeTakenEdits,
 } from '../domain/medications/doseAnswers';
 import { dateInDoseKey, type Dose, dosesIn } from '../domain/medications/doses';
+import { type SoonAfterTaken, soonAfterTaken } from '../domain/medications/draftPreview';
+import { earlierDosesToday, namesakeOf } from '../domain/medications/formOutlook';
 import { type CloseIntake, closeIntake, datesCloseTo } from '../domain/medications/intakes';
 import { type MedicationDraft, medicationEdits } from '../domain/medications/medications';
 import { type Edit, put, remove } from '../domain/records/edits';
 import type { Diary, Medication } from '../domain/records/records';
-import { type DateRange, type Stamp, stampAt } from '../domain/time/days';
+import { dateAt, type DateRange, type Stamp } from '../domain/time/days';
 import { type DocumentName, documentsFor } from '../storage/documents';
 import { changeHistory } from './clock';
 import { change, type Undo, withDiary } from './diaryStore';
@@ -18,6 +21,28 @@ import { isReferredTo } from './references';
 
 export const saveMedication = (draft: MedicationDraft): Promise<Undo> =>
   changeHistory((diary, { now }) => medicationEdits(diary, draft, now));
+
+/** Adds it with today's earlier doses already taken, so that none of them falls due. */
+export const addMedicationTakenEarlier = (draft: MedicationDraft): Promise<Undo> =>
+  changeHistory((diary, { now }) => [
+    ...medicationEdits(diary, { ...draft, includesEarlierToday: true }, now),
+    ...earlierDosesToday(diary, draft, now).flatMap((dose) => onTimeEdits(dose, now)),
+  ]);
+
+interface Doubts {
+  namesake: Medication | null;
+  soon: SoonAfterTaken | null;
+}
+
+/** Saves nothing. Throws if the draft would be refused, so that the user is not asked in vain. */
+export const checkMedication = (draft: MedicationDraft): Promise<Doubts> =>
+  withDiary((diary, { now }) => {
+    medicationEdits(diary, draft, now);
+    return Promise.resolve({
+      namesake: namesakeOf(diary.medications, draft, dateAt(now)),
+      soon: soonAfterTaken(diary, draft, now),
+    });
+  });
 
 /** For one added by mistake. Once a dose is recorded it is part of the history, and can only stop. */
 export const deleteMedication = (medication: Medication): Promise<Undo> =>
@@ -94,8 +119,6 @@ export const markTakenOnTime = (keys: readonly string[]): Promise<Undo> =>
     (diary, { now }) =>
       dosesWithKeys(diary, keys, now)
         .filter((dose) => dose.dueAt <= now)
-        .flatMap((dose) =>
-          timeTakenEdits(dose, dose.event?.scheduledAt ?? stampAt(dose.dueAt), now),
-        ),
+        .flatMap((dose) => onTimeEdits(dose, now)),
     documentsForDoses(keys),
   );

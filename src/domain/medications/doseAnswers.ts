@@ -55,6 +55,9 @@ export function timeTakenEdits(dose: Dose, at: Stamp, now: number): Edit[] {
   return [put('doseEvents', { ...taken, takenAt: at })];
 }
 
+export const onTimeEdits = (dose: Dose, now: number): Edit[] =>
+  timeTakenEdits(dose, dose.event?.scheduledAt ?? stampAt(dose.dueAt), now);
+
 /** A dose outside any schedule, taken now or at an earlier time. */
 export function asNeededIntake(medication: Medication, now: number, earlier?: Stamp): DoseEvent {
   const { id, name, times } = medication;

@@ -4,13 +4,14 @@ import { LongList } from '../../components/diary/LongList';
 import { newestDayFirst } from '../../components/diary/newestDayFirst';
 import { Screen } from '../../components/diary/Screen';
 import { doseStatusText } from '../../components/doses/doseWords';
-import { giveAnswer } from '../../components/doses/giveAnswer';
+import { openLogDose } from '../../components/doses/logDose';
+import { openDose } from '../../components/doses/openDose';
 import { TakeAllButton } from '../../components/doses/TakeAllButton';
-import { askToDelete } from '../../components/overlays/ask';
 import { openSheet } from '../../components/overlays/sheets';
 import { Button } from '../../components/ui/Button';
+import { Segmented } from '../../components/ui/choices';
+import { Rows } from '../../components/ui/layout';
 import { Row } from '../../components/ui/Row';
-import { Hint } from '../../components/ui/Text';
 import { timeText } from '../../device/clockFormat';
 import {
   type Dose,
@@ -21,47 +22,57 @@ import {
   isAnswered,
   shownTime,
 } from '../../domain/medications/doses';
-import { dayText, shortDate, weekdayDate } from '../../domain/time/dateText';
+import type { Medication } from '../../domain/records/records';
+import { dayText, shortDate } from '../../domain/time/dateText';
 import { dateAt, type DateKey, type DateRange, rangeEnding } from '../../domain/time/days';
 import { useLastLoaded } from '../../hooks/useLastLoaded';
 import { useMonths } from '../../hooks/useMonths';
 import { useStoredMonths } from '../../hooks/useNewestMonths';
+import type { ScreenProps } from '../../routes/routes';
 import { useDiary } from '../../store/useDiary';
+import { unscheduledText } from '../../wording/intakes';
+import { scheduleText } from '../../wording/schedules';
 
 const SOURCES = ['doseEvents'] as const;
 const PAGE_DAYS = 30;
+const VIEWS = [
+  [false, 'All doses'],
+  [true, 'No answer'],
+] as const;
 
 type Item = Dose | { key: string; date: DateKey; unanswered: Dose[] };
 
-function offerCorrection(dose: Dose): void {
-  openSheet(doseTitle(dose), (sheet) => {
-    const give = async (status: 'taken' | 'skipped' | 'pending'): Promise<void> => {
-      if (await giveAnswer([dose], { status })) sheet.close();
-    };
-    const onDelete = async (): Promise<void> => {
-      if (await askToDelete('dose')) await give('pending');
-    };
-    return (
-      <>
-        <Hint>{`${weekdayDate(dose.date)}, ${timeText(shownTime(dose))}`}</Hint>
-        {dose.slot ? (
-          <>
-            <Button label="Taken" onPress={() => give('taken')} />
-            <Button label="Skipped" onPress={() => give('skipped')} />
-            {dose.event && <Button label="No answer" onPress={() => give('pending')} />}
-          </>
-        ) : (
-          <Button label="Delete dose" onPress={onDelete} />
-        )}
-        <Button look="link" label="Cancel" onPress={sheet.close} />
-      </>
-    );
-  });
+function chooseMedication(medications: Medication[]): void {
+  openSheet('Log an extra or as-needed dose', (sheet) => (
+    <>
+      <Rows>
+        {medications.map((medication) => (
+          <Row
+            key={medication.id}
+            title={medication.name}
+            detail={scheduleText(medication, timeText)}
+            onPress={() => {
+              sheet.close();
+              openLogDose(medication);
+            }}
+          />
+        ))}
+      </Rows>
+      <Button look="link" label="Cancel" onPress={sheet.close} />
+    </>
+  ));
 }
 
 /** Newest day first, each under its heading. */
-function itemsFor(diary: DoseDiary, range: DateRange, now: number): (Item | string)[] {
-  const doses = dosesIn(diary, range, now).filter((dose) => dose.dueAt <= now || isAnswered(dose));
+function itemsFor(
+  diary: DoseDiary,
+  range: DateRange,
+  now: number,
+  onlyUnanswered: boolean,
+): (Item | string)[] {
+  const doses = dosesIn(diary, range, now).filter((dose) =>
+    isAnswered(dose) ? !onlyUnanswered : dose.dueAt <= now,
+  );
   return newestDayFirst(doses).flatMap(([date, dosesOfDay]) => {
     const unanswered = dosesOfDay.filter((dose) => !isAnswered(dose));
     const takeAll = unanswered.length > 1 ? [{ key: `all ${date}`, date, unanswered }] : [];
@@ -69,13 +80,18 @@ function itemsFor(diary: DoseDiary, range: DateRange, now: number): (Item | stri
   });
 }
 
-export function DoseHistoryScreen(): ReactElement {
+export function DoseHistoryScreen({ route }: ScreenProps<'DoseHistory'>): ReactElement {
+  const [onlyUnanswered, setOnlyUnanswered] = useState(route.params.unanswered ?? false);
+  const current = useDiary((state) => state.diary.medications).filter(({ active }) => active);
   const now = useDiary((state) => state.now);
   const [days, setDays] = useState(PAGE_DAYS);
   const range = useMemo(() => rangeEnding(dateAt(now), days), [now, days]);
   const diary = useMonths(SOURCES, range, (loaded) => loaded);
   const items = useLastLoaded(
-    useMemo(() => diary && itemsFor(diary, range, now), [diary, range, now]),
+    useMemo(
+      () => diary && itemsFor(diary, range, now, onlyUnanswered),
+      [diary, range, now, onlyUnanswered],
+    ),
   );
 
   const months = useStoredMonths(SOURCES);
@@ -83,16 +99,36 @@ export function DoseHistoryScreen(): ReactElement {
   const starts = [...schedules.map(({ since }) => since), ...months];
   const hasEarlier = starts.some((start) => start < range.from);
   const loading = diary === null;
+  const showEarlier = hasEarlier && !loading ? () => setDays(days + PAGE_DAYS) : undefined;
+  // The list asks for more until it is full, which with few unanswered would read the whole diary.
+  const paging = onlyUnanswered
+    ? { footer: showEarlier && <Button look="link" label="Look earlier" onPress={showEarlier} /> }
+    : { showEarlier };
+  const footer = current.length > 0 && (
+    <Button look="outline" label="Log another dose" onPress={() => chooseMedication(current)} />
+  );
 
   return (
-    <Screen title="Dose history" isList>
+    <Screen title="Dose history" isList footer={footer}>
       <LongList
         sources={DOSE_SOURCES}
         items={items ?? []}
         loading={loading}
-        showEarlier={hasEarlier && !loading ? () => setDays(days + PAGE_DAYS) : undefined}
+        {...paging}
+        header={
+          <Segmented<boolean>
+            name="Show"
+            options={VIEWS}
+            value={onlyUnanswered}
+            onChange={setOnlyUnanswered}
+          />
+        }
         keyOf={(item) => item.key}
-        empty="Doses will be listed here once they fall due."
+        empty={
+          onlyUnanswered
+            ? `No dose in the last ${days} days is waiting for an answer.`
+            : 'Doses will be listed here once they fall due.'
+        }
         renderRow={(item) =>
           'unanswered' in item ? (
             <TakeAllButton doses={item.unanswered} which={shortDate(item.date)} />
@@ -100,8 +136,8 @@ export function DoseHistoryScreen(): ReactElement {
             <Row
               title={doseTitle(item)}
               detail={doseStatusText(item, now)}
-              value={item.slot ? timeText(shownTime(item)) : 'As needed'}
-              onPress={() => offerCorrection(item)}
+              value={item.slot ? timeText(shownTime(item)) : unscheduledText(item.event)}
+              onPress={() => openDose(item)}
             />
           )
         }

@@ -4,59 +4,60 @@ import { offerNotifications } from '../../components/doses/reminderPermission';
 import { Field } from '../../components/forms/Field';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
-import { TimeField } from '../../components/forms/TimeField';
 import { Button } from '../../components/ui/Button';
-import { Chip, Segmented } from '../../components/ui/choices';
-import { Rows, Section, Wrap } from '../../components/ui/layout';
-import { Hint } from '../../components/ui/Text';
+import { Segmented } from '../../components/ui/choices';
+import { ButtonRow, Rows } from '../../components/ui/layout';
 import { Toggle } from '../../components/ui/Toggle';
 import { isTwelveHour, timeText } from '../../device/clockFormat';
-import { toggled } from '../../domain/lists';
-import { slotsOf } from '../../domain/medications/doses';
-import { type MedicationDraft, stateOf } from '../../domain/medications/medications';
-import { freshId } from '../../domain/records/edits';
-import { TIMES_LIMIT } from '../../domain/records/records';
+import {
+  blankMedication,
+  countsDays,
+  readMedication,
+  typedMedication,
+} from '../../domain/medications/typedMedication';
+import { DOSE_CHANGES_LIMIT } from '../../domain/records/records';
 import { isReminded } from '../../domain/reminders/isReminded';
-import { weekdayName } from '../../domain/time/dateText';
-import { EVERY_WEEKDAY } from '../../domain/time/days';
-import { readClock, requireAmOrPm } from '../../domain/time/typed';
+import { dateAt } from '../../domain/time/days';
 import { useForm } from '../../hooks/useForm';
+import { useMinute } from '../../hooks/useMinute';
 import type { ScreenProps } from '../../routes/routes';
-import { deleteMedication, saveMedication } from '../../store/medications';
+import {
+  addMedicationTakenEarlier,
+  deleteMedication,
+  saveMedication,
+} from '../../store/medications';
 import { useSetting } from '../../store/settings';
+import { confirmSave } from './form/confirmSave';
+import { CourseFields } from './form/CourseFields';
+import { DoseChangeFields, withAnotherChange } from './form/DoseChangeFields';
+import { NextDoses } from './form/NextDoses';
+import { PatternFields } from './form/PatternFields';
+import { TimeFields } from './form/TimeFields';
 
-const USUAL_TIMES = ['08:00', '20:00', '13:00', '22:00', '17:00'];
 const STATES = [
   ['active', 'Taking'],
   ['paused', 'Paused'],
   ['stopped', 'Stopped'],
 ] as const;
 
-function withAnotherTime(times: MedicationDraft['times']): MedicationDraft['times'] {
-  const free = USUAL_TIMES.find((time) => !times.some(({ text }) => readClock(text) === time));
-  return [...times, { slot: freshId(), text: free ? timeText(free) : '' }];
-}
-
 export function MedicationForm({ route }: ScreenProps<'MedicationForm'>): ReactElement {
   const { medication } = route.params;
   const remindersOn = useSetting('remindersOn');
-  const form = useForm<MedicationDraft>(() => ({
-    id: medication?.id ?? freshId(),
-    name: medication?.name ?? '',
-    dose: medication?.dose ?? '',
-    times: medication
-      ? slotsOf(medication).map(({ slot, time }) => ({ slot, text: timeText(time) }))
-      : withAnotherTime([]),
-    weekdays: medication?.weekdays ?? EVERY_WEEKDAY,
-    remindersOff: medication?.remindersOff ?? false,
-    state: medication ? stateOf(medication) : 'active',
-  }));
-  const { draft, errors } = form;
-  const { times, weekdays } = draft;
-  const onSave = async (): Promise<void> => {
-    times.forEach(({ text }, index) => requireAmOrPm(`times.${index}`, text, isTwelveHour()));
-    await saveMedication(draft);
-    const isScheduled = draft.state === 'active' && times.length > 0;
+  const now = useMinute();
+  const today = dateAt(now);
+  const form = useForm(() =>
+    medication ? typedMedication(medication, today, timeText) : blankMedication(today, timeText),
+  );
+  const { draft: typed, errors } = form;
+  const hasTimes = typed.pattern !== 'asNeeded';
+  const showsDates = hasTimes && (typed.hasDates || countsDays(typed.pattern));
+  const isScheduled = hasTimes && typed.state === 'active';
+  const changeCount = typed.doseChanges.length + (typed.dosesSoFar.doseChanges?.length ?? 0);
+
+  const onSave = async (): Promise<null | void> => {
+    const draft = readMedication(typed, dateAt(Date.now()), isTwelveHour());
+    if (!(await confirmSave(draft))) return null;
+    await (typed.tookEarlierToday ? addMedicationTakenEarlier(draft) : saveMedication(draft));
     if (isScheduled && isReminded(draft, { remindersOn })) await offerNotifications();
   };
 
@@ -79,55 +80,35 @@ export function MedicationForm({ route }: ScreenProps<'MedicationForm'>): ReactE
           <Segmented name="Status" options={STATES} {...form.field('state')} />
         </Field>
       )}
-      <Section title="Schedule">
-        {times.map((row, index) => (
-          <TimeField
-            key={row.slot}
-            label={`Time ${index + 1}`}
-            value={row.text}
-            error={errors[`times.${index}`]}
-            onChange={(text) =>
-              form.set({ times: times.map((other) => (other === row ? { ...row, text } : other)) })
-            }
-          >
-            <Button
-              look="link"
-              label={`Remove time ${index + 1}`}
-              onPress={() => form.set({ times: toggled(times, row) })}
-            />
-          </TimeField>
-        ))}
-        {times.length < TIMES_LIMIT && (
+      <PatternFields form={form} />
+      {hasTimes && <TimeFields form={form} />}
+      {showsDates && <CourseFields form={form} today={today} />}
+      <DoseChangeFields form={form} today={today} />
+      <ButtonRow>
+        {hasTimes && !showsDates && (
           <Button
-            icon="plus"
-            label="Add a time"
-            onPress={() => form.set({ times: withAnotherTime(times) })}
+            look="link"
+            label="Set start and end"
+            onPress={() => form.set({ hasDates: true })}
           />
         )}
-        <Hint>With no times, it is taken as needed.</Hint>
-      </Section>
-      {times.length > 0 && (
-        <>
-          <Field label="Days" error={errors.weekdays}>
-            <Wrap>
-              {EVERY_WEEKDAY.map((weekday) => (
-                <Chip
-                  key={weekday}
-                  label={weekdayName(weekday)}
-                  checked={weekdays.includes(weekday)}
-                  onPress={() => form.set({ weekdays: toggled(weekdays, weekday) })}
-                />
-              ))}
-            </Wrap>
-          </Field>
-          <Rows>
-            <Toggle
-              title="Remind me"
-              value={!draft.remindersOff}
-              onChange={(on) => form.set({ remindersOff: !on })}
-            />
-          </Rows>
-        </>
+        {changeCount < DOSE_CHANGES_LIMIT && (
+          <Button
+            look="link"
+            label="Plan a dose change"
+            onPress={() => form.set({ doseChanges: withAnotherChange(typed.doseChanges, today) })}
+          />
+        )}
+      </ButtonRow>
+      {isScheduled && <NextDoses form={form} now={now} />}
+      {hasTimes && (
+        <Rows>
+          <Toggle
+            title="Remind me"
+            value={!typed.remindersOff}
+            onChange={(on) => form.set({ remindersOff: !on })}
+          />
+        </Rows>
       )}
     </FormScreen>
   );
