@@ -58,7 +58,7 @@ for (const [screen, ...taps] of [['Today'], ['Log'], ['Medications'], ['Sleep', 
     page,
   }) => {
     await startBeforeLunch(app, page);
-    await app.go(screen);
+    if (screen !== 'Today') await app.go(screen);
     for (const name of taps) await app.tap(name);
     await page.waitForTimeout(500);
     const controls = page.getByRole('button', { name: /^(?!All taken|Snooze|Choose, doses)/ });

@@ -95,7 +95,7 @@ test('Acceptance 7: dose snooze', async () => {
   await pass(MINUTE);
   await act(async () => phone.press(phone.rung[0], 'snooze'));
   await pass(0);
-  sees(/^Snoozed until 14:11/);
+  sees('14:01 · Ivabradine snoozed until 14:11');
   expect(state().diary.doseEvents).toMatchObject([{ status: 'snoozed' }]);
   await pass(10 * MINUTE);
   expect(phone.rung.map(({ at }) => at - phone.rung[0].at)).toEqual([0, 10 * MINUTE]);

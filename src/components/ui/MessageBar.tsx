@@ -29,7 +29,7 @@ export function MessageBar({ message, children }: Props): ReactElement {
     >
       <View style={styles.line}>
         <Text style={styles.message}>{message}</Text>
-        {children}
+        <View style={styles.buttons}>{children}</View>
       </View>
     </Snackbar>
   );
@@ -45,5 +45,6 @@ const useStyles = themedStyles((palette) => ({
     justifyContent: 'flex-end',
     alignItems: 'center',
   },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', maxWidth: '100%' },
   message: { flexGrow: 1, flexShrink: 1, flexBasis: 150, paddingVertical: space.sm },
 }));
