@@ -1,5 +1,7 @@
 import { registerRootComponent } from 'expo';
 
 import App from './App';
+import { answerPressesInBackground } from './src/store/reminderPresses';
 
+answerPressesInBackground();
 registerRootComponent(App);

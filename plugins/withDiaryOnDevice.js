@@ -78,5 +78,19 @@ const withoutPush = (config) =>
     return mod;
   });
 
+// expo-task-manager adds a background mode by itself, but only Android runs a task.
+const withoutBackgroundModes = (config) =>
+  withInfoPlist(config, (mod) => {
+    delete mod.modResults.UIBackgroundModes;
+    return mod;
+  });
+
 module.exports = (config) =>
-  withPlugins(config, [withAndroidFiles, withoutCloud, withLargeStore, withoutICloud, withoutPush]);
+  withPlugins(config, [
+    withAndroidFiles,
+    withoutCloud,
+    withLargeStore,
+    withoutICloud,
+    withoutPush,
+    withoutBackgroundModes,
+  ]);

@@ -85,6 +85,15 @@ test('iOS has no push entitlement, asks for nothing else, and keeps the diary ou
   expect(plist).toMatch(/RCTAsyncStorageExcludeFromBackup<\/key>\s*<true/);
 });
 
+test('iOS has no background mode', () => {
+  expect(read('ios/FatigueDiary/Info.plist')).not.toContain('UIBackgroundModes');
+});
+
+test('the task manager brings no Android permission of its own', () => {
+  const manifest = read('node_modules/expo-task-manager/android/src/main/AndroidManifest.xml');
+  expect(permissionsIn(manifest, false)).toEqual([]);
+});
+
 test('the splash is dim, and the chime is bundled', () => {
   expect(read('android/app/src/main/res/values/colors.xml')).toContain(
     `name="splashscreen_background">${FIRST_FRAME}`,

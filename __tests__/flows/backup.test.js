@@ -141,7 +141,10 @@ const EVERYTHING = {
     name: 'M',
     dose: '1',
   },
-  reminderPresses: { id: 'daily-22:00 1 taken' },
+  reminderPresses: {
+    id: 'daily-22:00 1 taken',
+    untold: [{ key: 'm/s/2026-02-01', changed: true, wasSnoozedUntil: at }],
+  },
   journalEntries: { id: 'j', kind: 'gratitude', at, text: 'T', mood: 5 },
   journalDrafts: { id: 'new', kind: 'journal', text: 'T', mood: 5 },
   goals: { id: 'g', title: 'G', period: 'once', target: 2, createdAt: at, archived: true },

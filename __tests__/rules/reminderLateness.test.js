@@ -16,8 +16,8 @@ const withSecond = (diary, changes) =>
 
 /** What becomes of the alarms that were set from `before`, once the diary is `after`. */
 function fateOf(before, after, time = LATE, setAt = SET_AT) {
-  const pending = planReminders(before, at(setAt)).reminders;
-  const { leaveAlone, setAgain } = planAroundLateAlarms(after, at(time), pending);
+  const pending = planReminders(before, at(setAt), 63).reminders;
+  const { leaveAlone, setAgain } = planAroundLateAlarms(after, at(time), pending, 63);
   return { leaveAlone, setAgain };
 }
 

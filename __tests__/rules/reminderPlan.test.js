@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
 
 import { dosesIn } from '../../src/domain/medications/doses';
-import { planReminders, reminderSchema } from '../../src/domain/reminders/reminderPlan';
+import { reminderSchema } from '../../src/domain/reminders/reminder';
+import { planReminders } from '../../src/domain/reminders/reminderPlan';
 import { doseKeysFor } from '../../src/domain/reminders/reminderTarget';
 import { EVERY_WEEKDAY } from '../../src/domain/time/days';
 import { at, diaryWith, seeded, withAnswer, withMedication } from '../support/diaries';
@@ -11,7 +12,7 @@ const snooze = (minutes) => ({ status: 'snoozed', minutes });
 const taking = (times, changes, settings) =>
   withMedication(diaryWith({ settings }), '2027-01-01 00:00', times, changes);
 const named = (times, changes) => taking(times, changes, { namesInReminders: true });
-const planAt = (diary, time = MONDAY, stayWeekly) => planReminders(diary, at(time), stayWeekly);
+const planAt = (diary, time = MONDAY, stayWeekly) => planReminders(diary, at(time), 63, stayWeekly);
 const remindersAt = (...args) => planAt(...args).reminders;
 const idsAt = (...args) => remindersAt(...args).map(({ id }) => id);
 const ofKind = (reminders, kind) => reminders.filter(({ trigger }) => trigger.kind === kind);
@@ -110,7 +111,7 @@ test("a snooze of last night's dose rings after midnight", () => {
 test("today's dose rings at its old time when the new one has passed", () => {
   const diary = withMedication(taking(['16:00']), '2027-01-04 15:00', ['09:00']);
   expect(remindersAt(diary, '2027-01-04 15:00')).toMatchObject([
-    { id: `moved-${at('2027-01-04 16:00')}`, target: { doses: ['A/16:00/2027-01-04'] } },
+    { id: `dated-${at('2027-01-04 16:00')}`, target: { doses: ['A/16:00/2027-01-04'] } },
     { id: 'daily-09:00', target: { slots: ['A/16:00'], except: [] } },
   ]);
   expect(idsAt(diary, '2027-01-04 16:00')).toEqual(['daily-09:00']);

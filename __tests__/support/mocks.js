@@ -4,6 +4,7 @@ jest.mock('@react-native-async-storage/async-storage', () => ({
   default: require('./asyncStorage').AsyncStorage,
 }));
 jest.mock('expo-notifications', () => require('./notifications').library);
+jest.mock('expo-task-manager', () => require('./notifications').taskManager);
 jest.mock('expo-file-system', () => require('./files').fileSystem);
 jest.mock('expo-print', () => require('./files').print);
 jest.mock('expo-sharing', () => require('./files').sharing);

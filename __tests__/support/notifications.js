@@ -1,5 +1,5 @@
 // expo-notifications with a clock, and the quirks of each platform.
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 const isIos = Platform.OS === 'ios';
 const copy = (value) => JSON.parse(JSON.stringify(value));
@@ -21,6 +21,8 @@ function nextTime(trigger, after) {
       return at.getTime();
   }
 }
+
+const isInFront = () => AppState.currentState === 'active';
 
 const repeats = ({ trigger }) => trigger.type === 'daily' || trigger.type === 'weekly';
 
@@ -45,6 +47,23 @@ function alertFor({ content, trigger }) {
   return { sound: isMuted ? null : sound, vibrates: !isMuted && enableVibrate !== false };
 }
 
+/** Android gives a task the response as it is serialised, with the data as text. */
+function rawResponse({ notification: { date, request }, actionIdentifier }) {
+  const { data, ...content } = request.content;
+  const raw = { ...request, content: { ...content, dataString: JSON.stringify(data) } };
+  return { actionIdentifier, notification: { date, request: raw } };
+}
+
+async function runTasks(response) {
+  for (const name of [...phone.registeredTasks]) {
+    if (!phone.definedTasks.size) phone.startHeadless?.();
+    const run = phone.definedTasks.get(name);
+    // A start that fails to define the task unregisters it.
+    if (run) await run({ data: rawResponse(response), error: null });
+    else phone.registeredTasks.delete(name);
+  }
+}
+
 export const phone = {
   reset(permission = 'granted') {
     Object.assign(phone, {
@@ -54,7 +73,15 @@ export const phone = {
       calls: 0,
       mostPending: 0,
       failScheduling: false,
-      inForeground: false,
+      failRegistering: false,
+      /** Set once the process has died: no call from it reaches the phone. */
+      isDead: false,
+      /** Called before each native call. */
+      onCall: null,
+      registeredTasks: new Set(),
+      /** Loads the bundle, as Android does for a task when the app is not running. */
+      startHeadless: null,
+      appOpenings: 0,
       /** How long after its time an Android alarm arrives. Until then it can be moved or cancelled. */
       lateBy: 0,
       /** What the user has set in system settings, by channel. */
@@ -65,11 +92,17 @@ export const phone = {
       listeners: new Set(),
       lastResponse: null,
     });
+    phone.setInFront(true);
   },
   // These outlive a reset, as the adapter sets them up once for each process.
   channels: new Map(),
   categories: new Map(),
   handler: null,
+  definedTasks: new Map(),
+
+  setInFront(isInFront) {
+    AppState.currentState = isInFront ? 'active' : 'background';
+  },
 
   /** Fires everything due up to a moment. With the phone off, nothing rings and one-offs are dropped. */
   runUntil(end, { off = false } = {}) {
@@ -83,7 +116,7 @@ export const phone = {
       const at = dueAt + lateBy;
       if (repeats(request)) next.at = nextTime(request.trigger, at);
       else phone.pending.delete(request.identifier);
-      if (off || phone.permission !== 'granted' || (phone.inForeground && !phone.handler)) continue;
+      if (off || phone.permission !== 'granted' || (isInFront() && !phone.handler)) continue;
       const alert = alertFor(request);
       if (!alert) continue;
       const notification = { date: isIos ? at / 1000 : at, request, at, dueAt, ...alert };
@@ -104,16 +137,22 @@ export const phone = {
     phone.channelChoices.set(id, { importance: IMPORTANCE.NONE });
   },
 
-  press(notification, actionIdentifier) {
+  /** Resolves when Android's task has ended. Android leaves the notification showing. */
+  async press(notification, actionIdentifier) {
     const actions = phone.categories.get(notification.request.content.categoryIdentifier);
     const action = actions
       .slice(0, isIos ? 4 : 3)
       .find(({ identifier }) => identifier === actionIdentifier);
+    const opensApp = action?.options?.opensAppToForeground === true;
+    if (opensApp) phone.appOpenings += 1;
     if (isIos && phone.tray.get(notification.request.identifier) === notification)
       phone.tray.delete(notification.request.identifier);
-    if (!phone.listeners.size && action?.options?.opensAppToForeground !== true) return;
-    phone.lastResponse = { notification, actionIdentifier };
-    for (const listener of phone.listeners) listener(phone.lastResponse);
+    if (isIos && !phone.listeners.size && !opensApp) return;
+    const response = { notification, actionIdentifier };
+    const task = !isIos && !isInFront() && runTasks(response);
+    phone.lastResponse = response;
+    for (const listener of phone.listeners) listener(response);
+    await task;
   },
 };
 phone.reset();
@@ -122,6 +161,8 @@ const native =
   (run) =>
   async (...values) => {
     phone.calls += 1;
+    phone.onCall?.();
+    if (phone.isDead) throw new Error('The app has died');
     return run(...values);
   };
 
@@ -137,6 +178,10 @@ function permissions() {
   const granted = permission === 'granted' || (permission === 'revoked' && !isIos);
   return { status, granted, canAskAgain: permission === 'unasked' || granted };
 }
+
+export const taskManager = {
+  defineTask: (name, run) => void phone.definedTasks.set(name, run),
+};
 
 export const library = {
   SchedulableTriggerInputTypes: {
@@ -154,6 +199,10 @@ export const library = {
       phone.permission = phone.willGrant ? 'granted' : 'denied';
     }
     return permissions();
+  }),
+  registerTaskAsync: native((name) => {
+    if (phone.failRegistering) throw new Error('Failed to register');
+    phone.registeredTasks.add(name);
   }),
   setNotificationHandler: (handler) => void (phone.handler = handler),
   // A channel's sound cannot change once it is made.

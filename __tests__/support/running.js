@@ -4,7 +4,9 @@ import { FIRST_RUN_SETTINGS } from '../../src/domain/records/settings';
 import { DocumentCache } from '../../src/storage/documentCache';
 import { restoreBackup } from '../../src/store/backups';
 import { catchUp, diaryStore, inTurn, storage } from '../../src/store/diaryStore';
+import { answerPressesInBackground } from '../../src/store/reminderPresses';
 import { keepRemindersInStep, resumeReminders } from '../../src/store/reminderUpkeep';
+import { hideToast } from '../../src/store/toast';
 import { finishFirstRun, openDiary, restore } from '../../src/store/wholeDiary';
 import { disk } from './asyncStorage';
 import { at } from './diaries';
@@ -47,19 +49,57 @@ export function resetDevice(permission) {
 export function kill() {
   stop?.();
   stop = null;
+  phone.definedTasks.clear();
+  phone.setInFront(false);
 }
 
-export async function launch() {
-  kill();
+/** A new process, as far as index.ts takes it. */
+function loadBundle() {
+  phone.isDead = false;
+  hideToast();
   diaryStore.setState(diaryStore.getInitialState());
+  answerPressesInBackground();
+}
+
+/** Shows the screens, in a process that may have been started for a press. */
+export async function mount() {
+  phone.setInFront(true);
   stop = keepRemindersInStep();
   await openDiary();
   await settle();
 }
 
+export async function launch() {
+  kill();
+  phone.startHeadless = loadBundle;
+  loadBundle();
+  await mount();
+}
+
+/**
+ * Presses a button with the app killed. The process that Android starts for it dies at its
+ * `dieAt`th call to the phone or the disk, or else when it has finished. True if it finished.
+ */
+export async function pressWhileKilled(notification, action, dieAt = Infinity) {
+  await settle();
+  kill();
+  let calls = 0;
+  phone.onCall = disk.delay = () => {
+    calls += 1;
+    if (calls >= dieAt) phone.isDead = disk.dead = true;
+  };
+  await phone.press(notification, action);
+  await settle();
+  kill();
+  Object.assign(phone, { onCall: null, isDead: false, lastResponse: null });
+  Object.assign(disk, { delay: null, dead: false });
+  return calls < dieAt;
+}
+
 /** Comes to the front, as the lifecycle hooks have it, or launches if killed. */
 export async function foreground() {
   if (!stop) return launch();
+  phone.setInFront(true);
   await Promise.all([catchUp(), resumeReminders()]);
   await settle();
 }
@@ -78,6 +118,7 @@ export async function install(time, budget = 12) {
 /** Lets time pass with the app in the background, and returns what rang. */
 export async function waitUntil(time, options) {
   await settle();
+  phone.setInFront(false);
   const before = phone.rung.length;
   now = typeof time === 'number' ? time : at(time);
   phone.runUntil(now, options);

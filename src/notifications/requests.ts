@@ -1,16 +1,13 @@
 // Turns reminders into expo-notifications requests, and deliveries back into reminders.
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import * as z from 'zod/mini';
 
-import {
-  type Reminder,
-  reminderSchema,
-  type ReminderTrigger,
-} from '../domain/reminders/reminderPlan';
+import { type Reminder, reminderSchema, type ReminderTrigger } from '../domain/reminders/reminder';
 import { reminderTargetSchema } from '../domain/reminders/reminderTarget';
 import type { Delivery, Press, ReminderStyle } from './types';
 
-export const CATEGORY = 'dose';
+export const CATEGORIES = { usual: 'dose', lastCall: 'dose_last_call' };
 export const CHIME = 'soft_chime.wav';
 // A channel's sound cannot change once it is made, so there are two.
 export const CHANNELS = { silent: 'doses_silent', chime: 'doses_chime' };
@@ -43,7 +40,7 @@ function triggerFor(
 }
 
 export const requestFor = (
-  { id, trigger, target, names }: Reminder,
+  { id, trigger, target, names, isLastCall }: Reminder,
   style: ReminderStyle,
 ): Notifications.NotificationRequestInput => ({
   identifier: id,
@@ -51,8 +48,8 @@ export const requestFor = (
     title: 'Reminder',
     body: names ? `On your schedule: ${names}` : 'Something is on your schedule.',
     sound: soundFor(style),
-    categoryIdentifier: CATEGORY,
-    data: { trigger, target, names, channel: channelFor(style) },
+    categoryIdentifier: isLastCall ? CATEGORIES.lastCall : CATEGORIES.usual,
+    data: { trigger, target, names, isLastCall, channel: channelFor(style) },
   },
   trigger: triggerFor(trigger, channelFor(style)),
 });
@@ -80,10 +77,20 @@ export const testRequest = (style: ReminderStyle): Notifications.NotificationReq
   },
 });
 
+// The first release stored no names.
+const deliveredSchema = z.object({ target: reminderTargetSchema, names: z.optional(z.string()) });
+
+/** A background task is given the data as text, which the library parses everywhere else. */
+function dataIn(content: Notifications.NotificationContent): unknown {
+  if (content.data) return content.data;
+  if (!('dataString' in content) || typeof content.dataString !== 'string') return null;
+  return JSON.parse(content.dataString);
+}
+
 export function deliveryOf({ date, request }: Notifications.Notification): Delivery | null {
-  const target = reminderTargetSchema.safeParse(request.content.data?.target);
+  const { data } = deliveredSchema.safeParse(dataIn(request.content));
   const deliveredAt = Math.round(Platform.OS === 'ios' ? date * 1000 : date);
-  return target.success ? { target: target.data, deliveredAt } : null;
+  return data ? { target: data.target, names: data.names ?? '', deliveredAt } : null;
 }
 
 export function pressOf(response: Notifications.NotificationResponse | null): Press | null {

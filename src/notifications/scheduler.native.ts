@@ -1,66 +1,11 @@
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
-import { PENDING_LIMIT } from '../domain/reminders/reminderPlan';
-import {
-  CATEGORY,
-  channelFor,
-  CHANNELS,
-  CHIME,
-  deliveryOf,
-  pressOf,
-  reminderIn,
-  requestFor,
-  TEST_ID,
-  testRequest,
-} from './requests';
-import type { Permission, ReminderStyle, Scheduler } from './types';
-
-/** What this run of the app has scheduled, by id. */
-const armed = new Map<string, string>();
-let preparedFor: number | undefined;
-
-async function createChannels(): Promise<void> {
-  if (Platform.OS !== 'android') return;
-  const quiet = {
-    importance: Notifications.AndroidImportance.DEFAULT,
-    enableVibrate: false,
-    enableLights: false,
-    showBadge: false,
-  };
-  await Notifications.setNotificationChannelAsync(CHANNELS.silent, {
-    ...quiet,
-    name: 'Silent reminders',
-    sound: null,
-  });
-  await Notifications.setNotificationChannelAsync(CHANNELS.chime, {
-    ...quiet,
-    name: 'Reminders with a soft chime',
-    sound: CHIME,
-  });
-}
-
-async function prepare({ snoozeMinutes }: ReminderStyle): Promise<void> {
-  if (preparedFor === snoozeMinutes) return;
-  // Without a handler, a reminder that arrives while the app is open is dropped.
-  Notifications.setNotificationHandler({
-    handleNotification: async ({ request }) => ({
-      shouldShowBanner: true,
-      shouldShowList: true,
-      shouldPlaySound: Boolean(request.content.sound),
-      shouldSetBadge: false,
-    }),
-  });
-  await createChannels();
-  // A button that does not open the app loses its press when the app has been killed.
-  const options = { opensAppToForeground: true };
-  await Notifications.setNotificationCategoryAsync(CATEGORY, [
-    { identifier: 'taken', buttonTitle: 'Taken', options },
-    { identifier: 'snooze', buttonTitle: `Snooze ${snoozeMinutes} min`, options },
-    { identifier: 'skipped', buttonTitle: 'Skipped', options },
-  ]);
-  preparedFor = snoozeMinutes;
-}
+import { applyPlan, ROOM } from './applyPlan';
+import { onBackgroundPress } from './backgroundTask';
+import { channelFor, deliveryOf, pressOf, reminderIn, testRequest } from './requests';
+import { createChannels, prepare } from './setUp';
+import type { Permission, Scheduler } from './types';
 
 // Android 13 says "denied" before it has ever asked, and `granted` with notifications switched off.
 function permissionFrom({
@@ -70,11 +15,6 @@ function permissionFrom({
 }: Notifications.NotificationPermissionsStatus): Permission {
   if (status === Notifications.PermissionStatus.GRANTED) return 'granted';
   return canAskAgain && !granted ? 'askable' : 'refused';
-}
-
-async function cancel(id: string): Promise<void> {
-  armed.delete(id);
-  await Notifications.cancelScheduledNotificationAsync(id);
 }
 
 export const scheduler: Scheduler = {
@@ -100,38 +40,9 @@ export const scheduler: Scheduler = {
     return scheduled.flatMap((request) => reminderIn(request, style) ?? []);
   },
 
-  async apply({ reminders, leaveAlone, setAgain }, style, rearm) {
-    if (rearm) armed.clear();
-    for (const id of setAgain) armed.delete(id);
-    if (reminders.length) await prepare(style);
-    const scheduled = await Notifications.getAllScheduledNotificationsAsync();
-    const pending = new Set(scheduled.map(({ identifier }) => identifier));
-    const wanted = new Set([TEST_ID, ...leaveAlone, ...reminders.map(({ id }) => id)]);
-    const stale = [...pending].filter((id) => !wanted.has(id));
-    const failures: unknown[] = [];
-    // Add before removing, as far as the limit allows, so that being killed midway loses least.
-    for (const reminder of reminders) {
-      if (leaveAlone.includes(reminder.id)) continue;
-      const request = requestFor(reminder, style);
-      const signature = JSON.stringify(request);
-      if (pending.has(reminder.id) && armed.get(reminder.id) === signature) continue;
-      if (reminder.trigger.kind === 'once' && reminder.trigger.at <= Date.now()) continue;
-      const oldest = !pending.has(reminder.id) && pending.size >= PENDING_LIMIT && stale.pop();
-      if (oldest) {
-        await cancel(oldest);
-        pending.delete(oldest);
-      }
-      try {
-        await Notifications.scheduleNotificationAsync(request);
-        pending.add(reminder.id);
-        armed.set(reminder.id, signature);
-      } catch (error) {
-        failures.push(error);
-      }
-    }
-    for (const id of stale) await cancel(id);
-    if (failures.length) throw failures[0];
-  },
+  room: ROOM,
+
+  apply: applyPlan,
 
   async dismissWhere(settled) {
     for (const notification of await Notifications.getPresentedNotificationsAsync()) {
@@ -161,8 +72,11 @@ export const scheduler: Scheduler = {
     return () => subscription.remove();
   },
 
+  onBackgroundPress,
+
+  isAppInFront: () => AppState.currentState === 'active',
+
   async clearAll() {
-    armed.clear();
     Notifications.clearLastNotificationResponse();
     await Notifications.cancelAllScheduledNotificationsAsync();
     await Notifications.dismissAllNotificationsAsync();

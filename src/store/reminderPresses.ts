@@ -1,77 +1,49 @@
 // Applies a button pressed on a notification, exactly once.
-import { timeText } from '../device/clockFormat';
-import { type Answer, answerEdits } from '../domain/medications/doseAnswers';
-import { type Dose, doseTitle, isAnswered, snoozedUntil } from '../domain/medications/doses';
-import { type Edit, put, remove } from '../domain/records/edits';
-import type { Diary } from '../domain/records/records';
+import { pressEdits } from '../domain/reminders/presses';
 import { doseKeysFor } from '../domain/reminders/reminderTarget';
-import { clockAt } from '../domain/time/days';
 import { scheduler } from '../notifications/scheduler';
 import type { Press } from '../notifications/types';
-import { listText } from '../wording/words';
-import { change, diaryStore, type Undo } from './diaryStore';
+import { change, diaryStore } from './diaryStore';
 import { documentsForDoses, dosesWithKeys } from './medications';
-import { isDiaryUsable } from './reminders';
-import { showError, showToast } from './toast';
-
-const PRESSES_KEPT = 50;
-
-function outcomeText(doses: Dose[]): string {
-  const outcome = (dose: Dose): string => {
-    const until = snoozedUntil(dose);
-    if (dose.status === 'missed' || dose.status === 'unknown')
-      return 'over 12 hours old, so not snoozed';
-    return until ? `snoozed until ${timeText(clockAt(until))}` : dose.status;
-  };
-  return listText(doses.map((dose) => `${doseTitle(dose)}: ${outcome(dose)}`));
-}
-
-/** Answers the doses and notes the press, so that the same press is never applied again. */
-function pressEdits(
-  diary: Diary,
-  { id, action }: Press,
-  keys: readonly string[],
-  now: number,
-): Edit[] {
-  if (action === 'open' || diary.reminderPresses.some((seen) => seen.id === id)) return [];
-  const answer: Answer =
-    action === 'snooze'
-      ? { status: 'snoozed', minutes: diary.settings.snoozeMinutes }
-      : { status: action };
-  const unanswered = dosesWithKeys(diary, keys, now).filter((dose) => !isAnswered(dose));
-  const oldPresses = diary.reminderPresses.slice(0, -PRESSES_KEPT);
-  return [
-    ...unanswered.flatMap((dose) => answerEdits(dose, answer, now)),
-    ...oldPresses.map((old) => remove('reminderPresses', old)),
-    put('reminderPresses', { id }),
-  ];
-}
-
-function showOutcome(keys: readonly string[], undo: Undo): void {
-  const answers = undo.filter(({ collection }) => collection === 'doseEvents');
-  const outcome = outcomeText(dosesWithKeys(diaryStore.getState().diary, keys, Date.now()));
-  const message = answers.length
-    ? `Recorded. ${outcome}`
-    : `Nothing changed. ${outcome || 'That dose is no longer scheduled.'}`;
-  showToast(message, { undo: answers, stays: true });
-}
+import { tellOfPresses } from './pressOutcomes';
+import { keepSecondCopy } from './recovery';
+import { isDiaryUsable, syncReminders } from './reminders';
+import { showError } from './toast';
+import { openInBackground } from './wholeDiary';
 
 export const isPressUnsaved = (): boolean => scheduler.lastPress() !== null;
 
-/** A press that cannot be saved yet stays with the phone, and is tried again on the next launch. */
-export async function applyPress(press: Press | null): Promise<void> {
-  if (!press || !isDiaryUsable()) return;
+/** True once it is saved. Until then it stays with the phone, and the next visit tries again. */
+export async function applyPress(press: Press | null, isLive = false): Promise<boolean> {
+  if (!press || !isDiaryUsable()) return false;
   const { id, action } = press;
-  if (action === 'open') return scheduler.forgetPress(id);
+  if (action === 'open' || !diaryStore.getState().diary.settings.onboarded) {
+    scheduler.forgetPress(id);
+    return false;
+  }
   const keys = doseKeysFor(press.target, press.deliveredAt);
   try {
-    const undo = await change(
-      (diary, { now }) => pressEdits(diary, press, keys, now),
+    await change(
+      (diary, { now }) =>
+        pressEdits(diary, { id, action, isLive }, dosesWithKeys(diary, keys, now), now),
       documentsForDoses(keys),
     );
-    scheduler.forgetPress(id);
-    if (undo.length) showOutcome(keys, undo);
   } catch (error) {
     showError(error);
+    return false;
   }
+  scheduler.forgetPress(id);
+  if (scheduler.isAppInFront()) await tellOfPresses();
+  return true;
 }
+
+/** The process may end at any step, so the notification goes only after the save and the plan. */
+async function applyInBackground(press: Press): Promise<void> {
+  await openInBackground();
+  if (!(await applyPress(press, true))) return;
+  await syncReminders();
+  await keepSecondCopy();
+}
+
+/** Call as the bundle loads: the phone may start it for a press alone, with no screen. */
+export const answerPressesInBackground = (): void => scheduler.onBackgroundPress(applyInBackground);

@@ -2,15 +2,15 @@
 import pLimit from 'p-limit';
 import { create } from 'zustand';
 
-import { isAnswered, isSnoozing } from '../domain/medications/doses';
 import type { Diary } from '../domain/records/records';
+import { isOutdated } from '../domain/reminders/deliveredReminders';
 import {
   type PlanAroundLateAlarms,
   planAroundLateAlarms,
 } from '../domain/reminders/reminderLateness';
 import { doseKeysFor } from '../domain/reminders/reminderTarget';
 import { scheduler } from '../notifications/scheduler';
-import type { Permission, ReminderStyle } from '../notifications/types';
+import type { Permission, Rearm, ReminderStyle } from '../notifications/types';
 import { diaryStore, isUsable } from './diaryStore';
 import { dosesWithKeys } from './medications';
 
@@ -63,36 +63,46 @@ export function reminderInputs(): unknown[] {
   ];
 }
 
-export const syncReminders = (rearm = false): Promise<void> =>
-  oneAtATime(async () => {
-    // A later call is waiting, and will see a newer diary.
-    if (!rearm && oneAtATime.pendingCount) return;
-    try {
-      const permission = await scheduler.permission();
-      useReminders.setState({ permission });
-      if (permission === 'in-app' || !isDiaryUsable()) return;
-      const { diary } = diaryStore.getState();
-      const style = styleOf(diary);
-      useReminders.setState({ switchedOffChannel: await scheduler.switchedOffChannel(style) });
-      const pending = await scheduler.pendingThatCanBeLate(style);
-      const now = Date.now();
-      const plan =
-        permission === 'granted' ? planAroundLateAlarms(diary, now, pending) : NO_REMINDERS;
-      await scheduler.apply(plan, style, rearm);
-      await scheduler.dismissWhere(({ target, deliveredAt }) =>
-        dosesWithKeys(diary, doseKeysFor(target, deliveredAt), now).every(
-          (dose) => isAnswered(dose) || isSnoozing(dose, now),
-        ),
-      );
-      useReminders.setState({ coveredUntil: plan.coveredUntil, failed: false });
-    } catch {
-      useReminders.setState({ failed: true });
-    }
+async function setReminders(rearm: Rearm): Promise<void> {
+  const permission = await scheduler.permission();
+  useReminders.setState({ permission });
+  if (permission === 'in-app' || !isDiaryUsable()) return;
+  const { diary } = diaryStore.getState();
+  const style = styleOf(diary);
+  useReminders.setState({ switchedOffChannel: await scheduler.switchedOffChannel(style) });
+  const pending = await scheduler.pendingThatCanBeLate(style);
+  const now = Date.now();
+  const plan =
+    permission === 'granted'
+      ? planAroundLateAlarms(diary, now, pending, scheduler.room)
+      : NO_REMINDERS;
+  await scheduler.apply(plan, style, rearm);
+  await scheduler.dismissWhere(({ target, deliveredAt, names }) => {
+    const doses = dosesWithKeys(diary, doseKeysFor(target, deliveredAt), now);
+    return isOutdated(names, doses, diary.settings, now);
   });
+  useReminders.setState({ coveredUntil: plan.coveredUntil, failed: false });
+}
+
+/** The run that has not begun. It will see the newest diary, so later callers share it. */
+let nextRun: Promise<void> | null = null;
+let nextRearm: Rearm = 'none';
+
+/** Resolves once the diary as it stands now has been planned for, or that has failed. */
+export function syncReminders(rearm: Rearm = 'none'): Promise<void> {
+  if (rearm === 'all' || nextRearm === 'none') nextRearm = rearm;
+  nextRun ??= oneAtATime(async () => {
+    const wanted = nextRearm;
+    nextRun = null;
+    nextRearm = 'none';
+    await setReminders(wanted).catch(() => useReminders.setState({ failed: true }));
+  });
+  return nextRun;
+}
 
 export async function askForPermission(): Promise<void> {
   await scheduler.askPermission();
-  await syncReminders(true);
+  await syncReminders('all');
 }
 
 export const sendTestReminder = (): Promise<void> =>

@@ -17,7 +17,7 @@ import {
   type VolumeContents,
 } from '../storage/volumes';
 import type { RecordBatches } from '../storage/writeVolume';
-import { adopt, change, diaryStore, inTurn, storage } from './diaryStore';
+import { adopt, catchUp, change, diaryStore, inTurn, isUsable, storage } from './diaryStore';
 
 export { holdsSomething, type VolumeContents } from '../storage/volumes';
 
@@ -54,7 +54,22 @@ export async function openInTurn({ thorough = false } = {}): Promise<void> {
   }
 }
 
-export const openDiary = (): Promise<void> => inTurn(() => openInTurn());
+/** A press in the background may have opened it already, and perhaps hours ago. */
+export async function openDiary(): Promise<void> {
+  const wasOpen = await inTurn(async () => {
+    if (isUsable(diaryStore.getState())) return true;
+    await openInTurn();
+    return false;
+  });
+  if (wasOpen) await catchUp();
+}
+
+/** Writes nothing. Trouble and an unfinished erasing wait for the user. */
+export const openInBackground = (): Promise<void> =>
+  inTurn(async () => {
+    const isUnopened = diaryStore.getState().status === 'opening';
+    if (isUnopened && !deviceStorage.hasMark('erasing')) await openInTurn();
+  });
 
 export async function finishFirstRun(defaultBudget: number): Promise<void> {
   await change((diary, { now }) => [

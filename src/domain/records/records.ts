@@ -190,7 +190,17 @@ export const recordSchemas = {
     dose: z.optional(text(60)),
   }),
   /** The latest notification presses, so that none is applied twice. */
-  reminderPresses: record({ id: text(300) }),
+  reminderPresses: record({
+    id: text(300),
+    /** The doses that it was for, until the user has been shown what it did. */
+    untold: z.optional(
+      z
+        .array(
+          z.object({ key: text(300), changed: z.boolean(), wasSnoozedUntil: z.optional(stamp) }),
+        )
+        .check(z.maxLength(500)),
+    ),
+  }),
   journalEntries: record({
     id,
     kind: journalKind,

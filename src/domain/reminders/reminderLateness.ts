@@ -4,13 +4,8 @@ import { distinct } from '../lists';
 import { dateInDoseKey, type Dose, dosesIn, isOpen, snoozedUntil } from '../medications/doses';
 import { dateAt, HOUR, momentOf, rangeAround, weekdayOf } from '../time/days';
 import { isReminded } from './isReminded';
-import {
-  planReminders,
-  type Reminder,
-  type ReminderDiary,
-  type ReminderPlan,
-  type ReminderTrigger,
-} from './reminderPlan';
+import { namesOf, type Reminder, type ReminderDiary, type ReminderTrigger } from './reminder';
+import { planReminders, type ReminderPlan } from './reminderPlan';
 import { doseKeysFor } from './reminderTarget';
 
 const LATEST_ARRIVAL = HOUR;
@@ -52,8 +47,8 @@ function isAwaited({ reminder, dueAt }: LateAlarm, diary: ReminderDiary, now: nu
       (medication) => medication.id === dose.medicationId && isReminded(medication, settings),
     );
   if (!doses.some(waitsForIt)) return false;
-  // Naming a dose that was taken could prompt a second one.
-  return !reminder.names || (settings.namesInReminders && doses.every(waitsForIt));
+  // Naming a dose that was taken or changed could prompt a second one.
+  return !reminder.names || reminder.names === namesOf(doses.filter(waitsForIt), settings);
 }
 
 /** Equal for two reminders that will say and answer the same after this alarm. */
@@ -77,6 +72,7 @@ export function planAroundLateAlarms(
   diary: ReminderDiary,
   now: number,
   pending: readonly Reminder[],
+  room: number,
 ): PlanAroundLateAlarms {
   const late = pending.flatMap((reminder): LateAlarm[] => {
     const dueAt = latelyDueAt(reminder.trigger, now);
@@ -86,7 +82,7 @@ export function planAroundLateAlarms(
   const stayWeekly = awaited.flatMap(({ reminder: { trigger } }) =>
     trigger.kind === 'weekly' ? [trigger.time] : [],
   );
-  const plan = planReminders(diary, now, stayWeekly);
+  const plan = planReminders(diary, now, room, stayWeekly);
   const leaveAlone = awaited
     .filter((alarm) => fitsPlan(alarm, plan))
     .map(({ reminder }) => reminder.id);

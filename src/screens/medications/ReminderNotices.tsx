@@ -1,73 +1,38 @@
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
 
-import { Button } from '../../components/ui/Button';
-import { ButtonRow, Card } from '../../components/ui/layout';
+import { ReminderObstacles } from '../../components/doses/ReminderObstacles';
+import { Card } from '../../components/ui/layout';
 import { Hint, Text } from '../../components/ui/Text';
 import { stampText } from '../../device/clockFormat';
-import { isReminded } from '../../domain/reminders/isReminded';
+import { fallsShort } from '../../domain/reminders/reminderPlan';
 import { stampAt } from '../../domain/time/days';
-import { askForPermission, syncReminders, useReminders } from '../../store/reminders';
+import { useReminders } from '../../store/reminders';
 import { useSetting } from '../../store/settings';
-import { attempt } from '../../store/toast';
 import { useDiary } from '../../store/useDiary';
 
-const openSettings = (): Promise<boolean> => attempt(Linking.openSettings());
+function Reach(): ReactElement | null {
+  const coveredUntil = useReminders((state) => state.coveredUntil);
+  const isArriving = useReminders((state) => !state.failed && state.switchedOffChannel === null);
+  const now = useDiary((state) => state.now);
+  if (coveredUntil === null || !isArriving) return null;
+  const until = stampText(stampAt(coveredUntil));
+  const text = `Reminders are set until ${until}. Opening the app moves that on.`;
+  if (!fallsShort(coveredUntil, now)) return <Hint>{text}</Hint>;
+  return (
+    <Card title="More reminders than the phone can hold">
+      <Text>{text}</Text>
+    </Card>
+  );
+}
 
 /** Whatever stands between the user and the reminders that they want. */
-export function ReminderNotices(): ReactElement | null {
-  const { permission, switchedOffChannel, coveredUntil, failed } = useReminders();
+export function ReminderNotices(): ReactElement {
   const remindersOn = useSetting('remindersOn');
-  const isAnyReminded = useDiary(({ diary }) =>
-    diary.medications.some(
-      (medication) =>
-        medication.active && medication.times.length > 0 && isReminded(medication, diary.settings),
-    ),
-  );
   if (!remindersOn) return <Hint>Reminders are off. Settings can turn them on.</Hint>;
-  if (permission === 'refused' || (permission === 'askable' && isAnyReminded)) {
-    return (
-      <Card title="Notifications are off">
-        <Text>
-          Reminders show only inside the app. To get them while it is closed, turn on Notifications
-          for this app in your phone&apos;s system settings.
-        </Text>
-        <ButtonRow>
-          {permission === 'askable' && (
-            <Button label="Allow notifications" onPress={() => attempt(askForPermission())} />
-          )}
-          <Button label="Open system settings" onPress={openSettings} />
-        </ButtonRow>
-      </Card>
-    );
-  }
-  if (!isAnyReminded) return null;
-  if (permission === 'in-app')
-    return <Hint>In a browser, reminders show only inside the app, while it is open.</Hint>;
   return (
     <>
-      {switchedOffChannel !== null && (
-        <Card title="Reminders are switched off on this phone">
-          <Text>
-            They show only inside the app. In system settings, open Notifications and turn on “
-            {switchedOffChannel}”.
-          </Text>
-          <Button label="Open system settings" onPress={openSettings} />
-        </Card>
-      )}
-      {failed && (
-        <Card title="Some reminders could not be set">
-          <Button label="Try again" onPress={() => syncReminders(true)} />
-        </Card>
-      )}
-      {coveredUntil !== null && (
-        <Card title="More reminders than the phone can hold">
-          <Text>
-            Every dose is covered until {stampText(stampAt(coveredUntil))}. Opening the app moves
-            that on.
-          </Text>
-        </Card>
-      )}
+      <ReminderObstacles />
+      <Reach />
     </>
   );
 }

@@ -1,30 +1,18 @@
 import type { ReactElement } from 'react';
 
+import { ReminderObstacles } from '../../components/doses/ReminderObstacles';
 import { offerNotifications } from '../../components/doses/reminderPermission';
 import { Field } from '../../components/forms/Field';
 import { Button } from '../../components/ui/Button';
 import { Segmented } from '../../components/ui/choices';
 import { Rows, Section } from '../../components/ui/layout';
 import { SNOOZE_MINUTES } from '../../domain/records/settings';
-import { sendTestReminder, useReminders } from '../../store/reminders';
 import { changeSettings, useSetting } from '../../store/settings';
-import { attempt, showToast } from '../../store/toast';
+import { attempt } from '../../store/toast';
 import { SettingToggle } from './SettingToggle';
+import { sendTest } from './testReminder';
 
 const SNOOZES = SNOOZE_MINUTES.map((minutes) => [minutes, `${minutes} min`] as const);
-
-async function sendTest(): Promise<void> {
-  await offerNotifications();
-  const { permission, switchedOffChannel } = useReminders.getState();
-  if (permission === 'in-app')
-    return showToast('In a browser, reminders show only inside the app.');
-  if (permission !== 'granted')
-    return showToast("Notifications are off in your phone's system settings.");
-  if (switchedOffChannel !== null)
-    return showToast(`“${switchedOffChannel}” is off in your phone's notification settings.`);
-  if (await attempt(sendTestReminder()))
-    showToast('It should arrive in 5 seconds. Lock the phone to see it there.');
-}
 
 export function ReminderSection(): ReactElement {
   const snoozeMinutes = useSetting('snoozeMinutes');
@@ -47,6 +35,7 @@ export function ReminderSection(): ReactElement {
           detail="Anyone who sees the lock screen can read them."
         />
       </Rows>
+      <ReminderObstacles />
       <Field label="Snooze on a notification">
         <Segmented
           name="Snooze on a notification"
