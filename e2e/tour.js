@@ -121,8 +121,14 @@ export async function tour(app, page, look) {
   await app.save('Sleep');
   await go('Medications');
   await visit('medication form', 'Ivabradine');
-  await visit('dose history', 'Back', 'History');
+  await app.tap('Days on and off', 'radio');
+  await visit('medication course', ['After days', 'radio'], 'Plan a dose change');
+  await visit('as-needed form', ['As needed', 'radio']);
+  await app.tap('Cancel');
+  await visit('dose history', 'Discard', 'History');
   await visit('dose correction', 'Ivabradine');
+  await visit('time taken', 'Set time taken');
+  await visit('choose a medication', 'Cancel', 'Log another dose');
   await app.tap('Cancel');
   await app.tap('Back');
   await go('Journal');

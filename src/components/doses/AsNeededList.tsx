@@ -8,7 +8,7 @@ import { countInLastDay, intakeTime, isInLastDay } from '../../domain/medication
 import { doseOn } from '../../domain/medications/schedule';
 import type { Medication } from '../../domain/records/records';
 import { dayText } from '../../domain/time/dateText';
-import { clockIn, dateAt, dateIn, MINUTE } from '../../domain/time/days';
+import { clockIn, dateAt, dateIn, MINUTE, stampAt } from '../../domain/time/days';
 import { useMinute } from '../../hooks/useMinute';
 import { open } from '../../routes/routes';
 import { useDiary } from '../../store/useDiary';
@@ -25,7 +25,7 @@ interface Props {
   medication: Medication;
 }
 
-/** `Last 2 h 10 m ago · 2 in 24 hours`. No timer runs once it is out of sight, or a day old. */
+/** `Last 2 h 10 m ago · 2 in 24 hours`. It keeps time only while its screen is in front. */
 function useRecentUse(medicationId: string): string | undefined {
   const intakes = useIntakes(medicationId);
   const savedNow = useDiary((state) => state.now);
@@ -44,8 +44,8 @@ function RecentDoses({ medication, sheet }: Props & { sheet: Sheet }): ReactElem
   const doses = useDiary((state) => state.dosesAroundNow)
     .filter((dose) => dose.medicationId === medication.id && dose.status === 'taken')
     .reverse();
-  const titleOf = ({ event }: Dose): string => {
-    const at = event ? intakeTime(event) : '';
+  const titleOf = ({ event, dueAt }: Dose): string => {
+    const at = event ? intakeTime(event) : stampAt(dueAt);
     return `${dayText(dateIn(at), dateAt(now))}, ${timeText(clockIn(at))}`;
   };
   const replaceWith = (openNext: () => void): void => {

@@ -83,6 +83,13 @@ const styles = StyleSheet.create({
   title: typeScale.strong,
   detail: typeScale.small,
   value: { maxWidth: '45%', textAlign: 'right' },
-  grow: { flex: 1 },
-  withAction: { flexDirection: 'row', alignItems: 'center', paddingRight: space.sm },
+  // With large text the action moves below, so that words are not broken.
+  grow: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  withAction: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    paddingRight: space.sm,
+  },
 });

@@ -8,7 +8,7 @@ export const LAST_TAKEN_DAYS = 30;
 /** How many days from its own time a scheduled dose can be said to have been taken. */
 export const TAKEN_WITHIN_DAYS = 7;
 const LATE_AFTER = 30 * MINUTE;
-const REPEAT_WITHIN = 10 * MINUTE;
+const REPEAT_MINUTES = 10;
 
 type Events = Diary['doseEvents'];
 
@@ -84,12 +84,15 @@ export function closeIntake(
   { id, gapMinutes }: { id: string; gapMinutes?: number },
   moment: number,
 ): CloseIntake | null {
-  const distance = (stamp: Stamp): number => Math.abs(moment - Date.parse(stamp));
+  // Seconds are never shown, so they are left out.
+  const minutesFrom = (stamp: Stamp): number =>
+    Math.floor(moment / MINUTE) - Math.floor(Date.parse(stamp) / MINUTE);
+  const distance = (stamp: Stamp): number => Math.abs(minutesFrom(stamp));
   const [at] = intakesNear(events, id, datesCloseTo(moment, gapMinutes)).sort(
     (a, b) => distance(a) - distance(b),
   );
   if (!at) return null;
-  const minutesApart = Math.trunc((moment - Date.parse(at)) / MINUTE);
-  if (gapMinutes && distance(at) < gapMinutes * MINUTE) return { at, minutesApart, gapMinutes };
-  return distance(at) <= REPEAT_WITHIN ? { at, minutesApart } : null;
+  const minutesApart = minutesFrom(at);
+  if (gapMinutes && distance(at) < gapMinutes) return { at, minutesApart, gapMinutes };
+  return distance(at) <= REPEAT_MINUTES ? { at, minutesApart } : null;
 }

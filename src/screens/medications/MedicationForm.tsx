@@ -84,6 +84,7 @@ export function MedicationForm({ route }: ScreenProps<'MedicationForm'>): ReactE
       {hasTimes && <TimeFields form={form} />}
       {showsDates && <CourseFields form={form} today={today} />}
       <DoseChangeFields form={form} today={today} />
+      {isScheduled && <NextDoses form={form} now={now} />}
       <ButtonRow>
         {hasTimes && !showsDates && (
           <Button
@@ -100,7 +101,6 @@ export function MedicationForm({ route }: ScreenProps<'MedicationForm'>): ReactE
           />
         )}
       </ButtonRow>
-      {isScheduled && <NextDoses form={form} now={now} />}
       {hasTimes && (
         <Rows>
           <Toggle

@@ -44,7 +44,7 @@ export function NextDoses({ form, now }: Props): ReactElement {
         <Rows>
           <Tick
             title={tookEarlierText(outlook.earlierToday, timeText)}
-            detail="Saved as taken on time. History can correct it."
+            detail="Saved as taken on time."
             {...form.field('tookEarlierToday')}
           />
         </Rows>
