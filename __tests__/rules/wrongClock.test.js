@@ -20,6 +20,12 @@ const savedAt = (...saves) =>
     diaryWith(),
   );
 
+/** As format 1 stored its edits. */
+const withoutHandover = (diary) => ({
+  ...diary,
+  medications: diary.medications.map((medication) => ({ ...medication, handover: undefined })),
+});
+
 /** The start and any end of each schedule, in the order that they were made. */
 const datesOf = ({ pastSchedules, medications }) =>
   [...[...pastSchedules].sort((a, b) => a.order - b.order), ...medications].flatMap(
@@ -101,16 +107,22 @@ describe('after a clock that was a year ahead', () => {
     expect(edits).toMatchObject([{ isUpkeep: true }, { isUpkeep: true }, { sawStart: stamp(NOW) }]);
   });
 
-  test('a change of dose reaches back 12 hours, over the doses that are still open', () => {
-    const diary = repairedAt(savedAt(FIRST, [AHEAD, '08:00', { dose: '10 mg' }]), NOW);
+  test('a format 1 change of dose reaches back 12 hours, over the doses that are still open', () => {
+    const diary = repairedAt(
+      withoutHandover(savedAt(FIRST, [AHEAD, '08:00', { dose: '10 mg' }])),
+      NOW,
+    );
     expect(datesOf(diary)).toEqual(
       stamps('2026-12-20 09:00', '2027-01-06 00:00', '2027-01-06 00:00'),
     );
   });
 
-  test('a change of dose does not reach back before the schedule that it followed', () => {
+  test('a format 1 change of dose does not reach back before the schedule that it followed', () => {
     const start = '2027-01-06 09:00';
-    const diary = repairedAt(savedAt([start, '08:00'], [AHEAD, '08:00', { dose: '10 mg' }]), NOW);
+    const diary = repairedAt(
+      withoutHandover(savedAt([start, '08:00'], [AHEAD, '08:00', { dose: '10 mg' }])),
+      NOW,
+    );
     expect(datesOf(diary)).toEqual(stamps(start, start, start));
   });
 
@@ -118,14 +130,14 @@ describe('after a clock that was a year ahead', () => {
     ['a change of weekdays', { weekdays: [1] }],
     ['a stop with a new dose', { dose: '10 mg', state: 'stopped' }],
   ])('%s does not reach back', (_, changes) => {
-    const diary = repairedAt(savedAt(FIRST, [AHEAD, '08:00', changes]), NOW);
+    const diary = repairedAt(withoutHandover(savedAt(FIRST, [AHEAD, '08:00', changes])), NOW);
     expect(datesOf(diary)).toEqual(stamps('2026-12-20 09:00', NOW, NOW));
   });
 
   test('resuming after a pause does not reach back', () => {
     const pause = '2027-01-01 09:00';
     const diary = repairedAt(
-      savedAt(FIRST, [pause, '08:00', { state: 'paused' }], [AHEAD, '08:00']),
+      withoutHandover(savedAt(FIRST, [pause, '08:00', { state: 'paused' }], [AHEAD, '08:00'])),
       NOW,
     );
     expect(datesOf(diary)).toEqual(stamps('2026-12-20 09:00', pause, NOW));

@@ -11,27 +11,20 @@ import {
   dateIn,
   type DateKey,
   type DateRange,
-  datesOf,
-  HOUR,
   isWithin,
-  momentOf,
-  shiftDate,
-  type Stamp,
-  stampAt,
 } from '../time/days';
-import { doseOn, fallsOn, type Schedule, slotsOf, type SlotTime } from './schedule';
-
-export const LAPSES_AFTER = 12 * HOUR;
+import { placerFor } from './placement';
+import { doseOn, LAPSES_AFTER, type Schedule, slotsOf, type SlotTime } from './schedule';
 
 export const DOSE_SOURCES = ['medications', 'pastSchedules', 'doseEvents'] as const;
 
 export type DoseDiary = Pick<Diary, (typeof DOSE_SOURCES)[number]> & Partial<Pick<Diary, 'gaps'>>;
-export { type Schedule, slotsOf, type SlotTime };
+export { LAPSES_AFTER, type Schedule, slotsOf, type SlotTime };
 
 export interface Dose {
   /**
-   * Medication, slot and the calendar date of `dueAt`: there is one dose for each. A time that is
-   * moved across midnight takes a new slot, and near an edit a dose may have an earlier slot.
+   * Medication, slot and the calendar date of `dueAt`: there is one dose for each. A time moved back
+   * across midnight may take a new slot, and near an edit a dose may still have the old one.
    */
   key: string;
   medicationId: string;
@@ -82,63 +75,6 @@ export function schedulesOf(diary: DoseDiary, medication: Medication): Schedule[
   return medication.active || medication.until ? [...past, medication] : past;
 }
 
-/**
- * When a schedule changed, by the clock that doses follow. A change made in another time zone
- * counts at its written clock time, so that travel neither adds nor removes past doses.
- */
-function onLocalClock(stamp: Stamp): number {
-  const moment = Date.parse(stamp);
-  if (stamp.endsWith('Z') || stampAt(moment).slice(-6) === stamp.slice(-6)) return moment;
-  return momentOf(dateIn(stamp), clockIn(stamp)) + (moment % 60_000);
-}
-
-interface Span {
-  schedule: Schedule;
-  slots: SlotTime[];
-  start: number;
-  /** Set when no schedule follows at once: a pause or a stop. */
-  stop: number;
-}
-
-function spansNear(schedules: Schedule[], range: DateRange): Span[] {
-  const from = shiftDate(range.from, -1);
-  const to = shiftDate(range.to, 1);
-  return schedules.flatMap((schedule, index) => {
-    const { since, until } = schedule;
-    if (dateIn(since) > to || (until && dateIn(until) < from)) return [];
-    const stop = until && schedules[index + 1]?.since !== until ? onLocalClock(until) : Infinity;
-    return [{ schedule, slots: slotsOf(schedule), start: onLocalClock(since), stop }];
-  });
-}
-
-interface Placed {
-  schedule: Schedule;
-  time: Clock;
-  dueAt: number;
-}
-
-/** Replays the changes of schedule over one date. None touches a dose that was already due. */
-function placeSlots(spans: Span[], date: DateKey): Map<string, Placed> {
-  const placed = new Map<string, Placed>();
-  for (const { schedule, slots, start, stop } of spans) {
-    const wanted = fallsOn(schedule, date) ? slots : [];
-    placed.forEach(({ dueAt }, slot) => {
-      if (dueAt > start && !wanted.some((other) => other.slot === slot)) placed.delete(slot);
-    });
-    for (const { slot, time } of wanted) {
-      const before = placed.get(slot);
-      if (before && before.dueAt <= start) continue;
-      const dueAt = momentOf(date, time);
-      if (dueAt >= start) placed.set(slot, { schedule, time, dueAt });
-      else if (before) placed.set(slot, { ...before, schedule });
-    }
-    placed.forEach(({ dueAt }, slot) => {
-      if (dueAt > stop) placed.delete(slot);
-    });
-  }
-  return placed;
-}
-
 function statusAt(now: number, dueAt: number, event?: DoseEvent): Dose['status'] {
   const stored = event?.status ?? 'pending';
   return !isAnswered({ status: stored }) && now >= dueAt + LAPSES_AFTER ? 'missed' : stored;
@@ -178,19 +114,15 @@ function withAnswersLost(dose: Dose, today: DateKey): Dose {
 /** Every dose dated in the range, scheduled or recorded, in the order that they fall due. */
 export function dosesIn(diary: DoseDiary, range: DateRange, now: number): Dose[] {
   const doses = new Map<string, Dose>();
-  const dates = datesOf(range);
+  const place = placerFor(range);
   for (const medication of diary.medications) {
-    const spans = spansNear(schedulesOf(diary, medication), range);
-    if (!spans.length) continue;
-    for (const date of dates) {
-      placeSlots(spans, date).forEach(({ schedule, time, dueAt }, slot) => {
-        const key = doseKey(slotKey(medication.id, slot), date);
-        const { name } = schedule;
-        const dose = doseOn(schedule, date);
-        const status = statusAt(now, dueAt);
-        const medicationId = medication.id;
-        doses.set(key, { key, medicationId, slot, date, time, dueAt, name, dose, status });
-      });
+    const medicationId = medication.id;
+    for (const { slot, date, time, dueAt, schedule } of place(schedulesOf(diary, medication))) {
+      const key = doseKey(slotKey(medicationId, slot), date);
+      const { name } = schedule;
+      const dose = doseOn(schedule, date);
+      const status = statusAt(now, dueAt);
+      doses.set(key, { key, medicationId, slot, date, time, dueAt, name, dose, status });
     }
   }
 

@@ -1,13 +1,20 @@
 // Changes to a medication. Each one keeps the old schedule, so that the past stays as it was.
 import { type FieldErrors, InputError } from '../inputError';
-import { type Edit, freshId, put, remove } from '../records/edits';
+import { type Edit, freshId } from '../records/edits';
 import { checked } from '../records/fields';
-import { type Medication, type PastSchedule, recordSchemas } from '../records/records';
-import { dateAt, EVERY_WEEKDAY, momentOf, rangeAround, stampAt } from '../time/days';
+import {
+  type DoseEvent,
+  type Medication,
+  type PastSchedule,
+  recordSchemas,
+} from '../records/records';
+import { replacementEdits } from '../records/replacement';
+import { dateAt, EVERY_WEEKDAY, momentOf, stampAt } from '../time/days';
 import { CLOCK_HELP, readClock } from '../time/typed';
-import { type DoseDiary, dosesIn, isOpen, type Schedule, slotsOf } from './doses';
+import { DOSE_SOURCES, type DoseDiary, dosesIn, isAnswered, isOpen, schedulesOf } from './doses';
+import { handoverRange, handoverTo, slotsAfterHandover } from './handover';
 import { keepSlots } from './keepSlots';
-import { datedDosesOf, dateErrors } from './schedule';
+import { datedDosesOf, dateErrors, type Schedule, slotsOf, timingOf } from './schedule';
 
 type MedicationState = 'active' | 'paused' | 'stopped';
 
@@ -40,54 +47,23 @@ function scheduleErrors({ times }: MedicationDraft, medication: Medication): Fie
 }
 
 const scheduleFacts = (schedule: Schedule): string =>
-  JSON.stringify([
-    schedule.name,
-    schedule.dose,
-    slotsOf(schedule),
-    [...schedule.weekdays].sort(),
-    schedule.firstDate,
-    schedule.lastDate,
-    schedule.cycle?.on,
-    schedule.cycle?.off,
-    datedDosesOf(schedule),
-  ]);
+  JSON.stringify([schedule.name, schedule.dose, datedDosesOf(schedule), timingOf(schedule)]);
 
-function asPastSchedule(diary: DoseDiary, medication: Medication, until: string): PastSchedule {
-  const medicationId = medication.id;
-  const order = diary.pastSchedules.filter((past) => past.medicationId === medicationId).length;
-  // The schema leaves out the fields that only a medication has.
-  return checked(recordSchemas.pastSchedules, {
+/** The diary as far as it concerns one medication. */
+export const diaryOfOne = (diary: DoseDiary, id: string): DoseDiary => ({
+  medications: diary.medications.filter((medication) => medication.id === id),
+  pastSchedules: diary.pastSchedules.filter(({ medicationId }) => medicationId === id),
+  doseEvents: diary.doseEvents.filter(({ medicationId }) => medicationId === id),
+});
+
+/** The schema leaves out the fields that only a medication has. */
+const asPastSchedule = (medication: Medication, order: number): PastSchedule =>
+  checked(recordSchemas.pastSchedules, {
     ...medication,
     id: freshId(),
-    medicationId,
-    until,
+    medicationId: medication.id,
     order,
   });
-}
-
-/** Saves `next` and `past`. An early snooze is dropped when its dose has moved or gone. */
-function editsToSave(
-  diary: DoseDiary,
-  next: Medication,
-  past: PastSchedule[],
-  now: number,
-): Edit[] {
-  const range = rangeAround(dateAt(now), 1, 2);
-  const after = dosesIn(
-    { medications: [next], pastSchedules: [...diary.pastSchedules, ...past], doseEvents: [] },
-    range,
-    now,
-  );
-  const snoozes = dosesIn(diary, range, now).flatMap((dose) => {
-    if (dose.medicationId !== next.id || !dose.event || !isOpen(dose) || dose.dueAt <= now)
-      return [];
-    const kept = after.find(({ key, dueAt }) => key === dose.key && dueAt === dose.dueAt);
-    return kept
-      ? [put('doseEvents', { ...dose.event, name: kept.name, dose: kept.dose })]
-      : [remove('doseEvents', dose.event)];
-  });
-  return [put('medications', next), ...past.map((old) => put('pastSchedules', old)), ...snoozes];
-}
 
 function requireValid(draft: MedicationDraft, medication: Medication): void {
   const errors = scheduleErrors(draft, medication);
@@ -100,12 +76,16 @@ function requireValid(draft: MedicationDraft, medication: Medication): void {
   if (Object.keys(errors).length) throw new InputError(errors);
 }
 
-export function medicationEdits(diary: DoseDiary, draft: MedicationDraft, now: number): Edit[] {
-  const before = diary.medications.find(({ id }) => id === draft.id);
+function medicationFrom(
+  draft: MedicationDraft,
+  before: Medication | undefined,
+  now: number,
+): Medication {
   const rows = draft.times.map(({ slot, text }) => ({ slot, time: readClock(text) ?? text }));
   const slots = keepSlots(rows, before ? slotsOf(before) : []);
-  const stamp = stampAt(now);
-  const next: Medication = {
+  const doseChanges = datedDosesOf(draft).map(({ from, dose }) => ({ from, dose: dose.trim() }));
+  const startsAtMidnight = !before && draft.includesEarlierToday;
+  const medication: Medication = {
     id: draft.id,
     name: draft.name.trim(),
     dose: draft.dose.trim(),
@@ -115,27 +95,80 @@ export function medicationEdits(diary: DoseDiary, draft: MedicationDraft, now: n
     firstDate: draft.firstDate,
     lastDate: draft.lastDate,
     cycle: draft.cycle,
-    doseChanges: draft.doseChanges?.length
-      ? draft.doseChanges.map(({ from, dose }) => ({ from, dose: dose.trim() }))
-      : undefined,
+    doseChanges: doseChanges.length ? doseChanges : undefined,
     gapMinutes: draft.gapMinutes,
-    since: !before && draft.includesEarlierToday ? stampAt(momentOf(dateAt(now), '00:00')) : stamp,
+    since: stampAt(startsAtMidnight ? momentOf(dateAt(now), '00:00') : now),
     active: draft.state === 'active',
     paused: draft.state === 'paused' || undefined,
     remindersOff: draft.remindersOff || undefined,
   };
-  requireValid(draft, next);
-  if (!before) return [put('medications', next)];
+  // A fault is named by its place in the form, which is not in order of date.
+  requireValid(draft, { ...medication, doseChanges: draft.doseChanges });
+  return medication;
+}
 
+function withHandover(alone: DoseDiary, before: Medication, next: Medication): Medication {
+  const now = Date.parse(next.since);
+  const earlier = schedulesOf(alone, before);
+  const doses = dosesIn(alone, handoverRange(now), now)
+    .flatMap(({ slot, date, time, status }) =>
+      // An answer given in another time zone counts at its clock time, as its slot does.
+      slot
+        ? [{ slot, date, time, dueAt: momentOf(date, time), isAnswered: isAnswered({ status }) }]
+        : [],
+    )
+    .sort((a, b) => a.dueAt - b.dueAt);
+  const handover = handoverTo(next, earlier, doses, now);
+  return { ...next, handover, slots: slotsAfterHandover(next, handover, doses, earlier.length) };
+}
+
+/** The medication and its past schedules, once `next` has taken the place of `before`. */
+function withScheduleSaved(alone: DoseDiary, before: Medication, next: Medication): DoseDiary {
   // Without `until`, an inactive medication's schedule yields no doses.
-  const endedAt = before.active ? stamp : before.until;
+  const ended = before.active
+    ? { ...before, until: next.since, withdrawsOpen: !next.active || undefined }
+    : before;
   if (scheduleFacts(before) === scheduleFacts(next) && (before.active || !next.active)) {
-    const end = next.active ? {} : { until: endedAt, untilWas: before.untilWas };
-    const kept = { ...next, since: before.since, sinceWas: before.sinceWas, ...end };
-    return editsToSave(diary, kept, [], now);
+    const { since, sinceWas, handover, until, untilWas, withdrawsOpen } = ended;
+    const end = next.active ? {} : { until, untilWas, withdrawsOpen };
+    return { ...alone, medications: [{ ...next, since, sinceWas, handover, ...end }] };
   }
-  const past = endedAt ? [asPastSchedule(diary, before, endedAt)] : [];
-  return editsToSave(diary, next, past, now);
+  const past = ended.until ? [asPastSchedule(ended, alone.pastSchedules.length)] : [];
+  return {
+    ...alone,
+    medications: [next.active ? withHandover(alone, before, next) : next],
+    pastSchedules: [...alone.pastSchedules, ...past],
+  };
+}
+
+/** A snooze takes its dose's new wording, and goes when its dose has moved or gone. */
+function eventsAfter(before: DoseDiary, after: DoseDiary, now: number): DoseEvent[] {
+  const range = handoverRange(now);
+  const scheduled = dosesIn({ ...after, doseEvents: [] }, range, now);
+  const open = dosesIn(before, range, now).filter((dose) => dose.event && isOpen(dose));
+  return before.doseEvents.flatMap((event) => {
+    const snoozed = open.find((dose) => dose.event === event);
+    if (!snoozed) return [event];
+    const dueAt = momentOf(snoozed.date, snoozed.time);
+    const kept = scheduled.find((dose) => dose.key === snoozed.key && dose.dueAt === dueAt);
+    return kept ? [{ ...event, name: kept.name, dose: kept.dose }] : [];
+  });
+}
+
+/** The draft's medication alone, as it would be stored. */
+export function savedAlone(diary: DoseDiary, draft: MedicationDraft, now: number): DoseDiary {
+  const alone = diaryOfOne(diary, draft.id);
+  const [before] = alone.medications;
+  const next = medicationFrom(draft, before, now);
+  if (!before) return { ...alone, medications: [next] };
+  const saved = withScheduleSaved(alone, before, next);
+  return { ...saved, doseEvents: eventsAfter(alone, saved, now) };
+}
+
+export function medicationEdits(diary: DoseDiary, draft: MedicationDraft, now: number): Edit[] {
+  const before = diaryOfOne(diary, draft.id);
+  const after = savedAlone(before, draft, now);
+  return DOSE_SOURCES.flatMap((list) => replacementEdits(list, before[list], after[list]));
 }
 
 export function stateOf({ active, paused }: Medication): MedicationState {

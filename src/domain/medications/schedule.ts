@@ -2,7 +2,10 @@
 import { type FieldErrors } from '../inputError';
 import { compareText } from '../lists';
 import type { PastSchedule } from '../records/records';
-import { type Clock, type DateKey, dayNumber, type Stamp, weekdayOf } from '../time/days';
+import { type Clock, type DateKey, dayNumber, HOUR, type Stamp, weekdayOf } from '../time/days';
+
+/** A dose is open until this long after its time. */
+export const LAPSES_AFTER = 12 * HOUR;
 
 export type Schedule = Omit<PastSchedule, 'id' | 'medicationId' | 'order' | 'until'> & {
   until?: Stamp;
@@ -30,6 +33,30 @@ export function fallsOn(schedule: ScheduleDays, date: DateKey): boolean {
   const { weekdays, firstDate = date, lastDate = date, cycle } = schedule;
   if (date < firstDate || date > lastDate || !weekdays.includes(weekdayOf(date))) return false;
   return !cycle || (dayOfCycle(schedule, date) ?? Infinity) <= cycle.on;
+}
+
+/** The fewest days from one date with doses to the next. */
+export function daysApart({ cycle, weekdays }: ScheduleDays): number {
+  if (cycle) return cycle.on === 1 ? cycle.off + 1 : 1;
+  const gaps = weekdays.flatMap((day) => weekdays.map((other) => (other - day + 7) % 7 || 7));
+  return Math.min(7, ...gaps);
+}
+
+/** Its last date has passed. */
+export const hasEnded = ({ lastDate }: ScheduleDays, today: DateKey): boolean =>
+  lastDate !== undefined && lastDate < today;
+
+/** Equal for two schedules whose doses fall at the same moments. */
+export function timingOf(schedule: Schedule): string {
+  const { weekdays, firstDate, lastDate, cycle } = schedule;
+  return JSON.stringify([
+    slotsOf(schedule),
+    [...weekdays].sort(),
+    firstDate,
+    lastDate,
+    cycle?.on,
+    cycle?.off,
+  ]);
 }
 
 /** Oldest first. */

@@ -2,7 +2,7 @@
 import type { Medication, PastSchedule } from '../records/records';
 import { TRAVEL_DAYS } from '../time/clockEvidence';
 import { DAY, type Stamp, stampAt } from '../time/days';
-import { LAPSES_AFTER, slotsOf } from './doses';
+import { LAPSES_AFTER, timingOf } from './schedule';
 
 type Dated = Medication | PastSchedule;
 
@@ -57,15 +57,16 @@ export const noneInFuture = (boundaries: Boundary[], now: number): Boundary[] =>
     return { ...boundary, at: next?.at ?? stampAt(now) };
   });
 
-function timingOf(schedule: Dated): string {
-  // One that was entered while paused or stopped has no doses.
-  const hasRun = 'order' in schedule || schedule.active || schedule.until !== undefined;
-  return JSON.stringify([hasRun, slotsOf(schedule), [...schedule.weekdays].sort()]);
-}
+// One that was entered while paused or stopped has no doses.
+const hasRun = (schedule: Dated): boolean =>
+  'order' in schedule || schedule.active || schedule.until !== undefined;
+
+const isRewording = (before: Dated, after: Dated): boolean =>
+  hasRun(after) && timingOf(before) === timingOf(after);
 
 /**
  * A future change of only the name or dose was made some time before now, so it reaches back over
- * the doses that are still open. That adds and removes none.
+ * the doses that are still open. That adds and removes none. A handover does this by itself.
  */
 export function wordingOverOpenDoses(boundaries: Boundary[], now: number): Boundary[] {
   const result = [...boundaries];
@@ -73,7 +74,8 @@ export function wordingOverOpenDoses(boundaries: Boundary[], now: number): Bound
     const earlierStart = result[index - 2];
     const end = result[index - 1];
     if (!earlierStart || end?.field !== 'until' || end.at !== start.at) return;
-    if (momentAt(start) <= now || timingOf(end.schedule) !== timingOf(start.schedule)) return;
+    if (momentAt(start) <= now || start.schedule.handover) return;
+    if (!isRewording(end.schedule, start.schedule)) return;
     const earliest = Math.max(momentAt(earlierStart), now - LAPSES_AFTER);
     if (boundaries.slice(index).some((later) => momentAt(later) < earliest)) return;
     result[index - 1] = { ...end, at: stampAt(earliest) };

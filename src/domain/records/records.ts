@@ -51,6 +51,18 @@ const journalKind = oneOf(['journal', 'gratitude']);
 
 const cycleDays = whole(CYCLE_DAYS.min, CYCLE_DAYS.max);
 
+const datedTime = { date, time: clock };
+
+/** How a schedule took over from the one before it. See handover.ts. */
+const handover = record({
+  /** The `since` that it was worked out for. */
+  at: stamp,
+  /** The earlier schedule's doses that stay at their old times. */
+  kept: listOf(record({ slot: id, ...datedTime }), 1000),
+  /** The first date of each time that had to wait. */
+  starts: listOf(record(datedTime), TIMES_LIMIT),
+});
+
 const schedule = {
   name,
   dose: text(60),
@@ -69,6 +81,9 @@ const schedule = {
   /** The dose text from each date on, in any order. `dose` holds before the earliest. */
   doseChanges: z.optional(listOf(record({ from: date, dose: text(60) }), DOSE_CHANGES_LIMIT)),
   since: stamp,
+  handover: z.optional(handover),
+  /** It was paused or stopped at `until`, and the doses that were open then went with it. */
+  withdrawsOpen: z.optional(flag),
   /** The dates that `since` and `until` go back to if a doubted clock turns out to be behind. */
   sinceWas: z.optional(stamp),
   untilWas: z.optional(stamp),
