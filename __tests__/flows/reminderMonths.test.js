@@ -156,7 +156,9 @@ async function stayAway(milliseconds, meantFor, { isCutShort = false } = {}) {
     if (!itsDoses.length && !isFull) fail('rang for nothing');
     const { names } = request.content.data;
     const titles = itsDoses.map(({ name, dose }) => `${name} ${dose}`);
-    const rightNames = diary.settings.namesInReminders ? [...new Set(titles)].sort().join(', ') : '';
+    const rightNames = diary.settings.namesInReminders
+      ? [...new Set(titles)].sort().join(', ')
+      : '';
     if (names !== rightNames && !(isFull && !names)) fail(`said "${names}", not "${rightNames}"`);
     if (request.identifier.startsWith('snooze')) continue;
     if (ownTimesRung.has(at) && !diary.settings.namesInReminders) fail('was a second one');
@@ -328,7 +330,9 @@ test('with late alarms, visits and background presses lose no open dose and ring
         if (answer && due.length)
           await answerDoses([due[pick % due.length].key], { status: answer, minutes: 10 });
       }
-      await waitAndCheck(Math.min(Date.now() + 8 * DAY, (useReminders.getState().coveredUntil ?? Infinity) - 1));
+      await waitAndCheck(
+        Math.min(Date.now() + 8 * DAY, (useReminders.getState().coveredUntil ?? Infinity) - 1),
+      );
     }),
     { seed: 3, numRuns: 100 },
   );
