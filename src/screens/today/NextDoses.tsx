@@ -29,7 +29,6 @@ export function NextDoses(): ReactElement | null {
           <Row
             title={callText(first, now)}
             detail={namesText(next)}
-            detailLines={1}
             mark={<Icon name="chevron-right" />}
             onPress={openTodaysDoses}
           />
