@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { formOutlook, namesakeOf } from '../../src/domain/medications/formOutlook';
 import { medicationEdits } from '../../src/domain/medications/medications';
