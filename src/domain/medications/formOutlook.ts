@@ -1,7 +1,7 @@
 // What the medication form shows and asks about before it saves.
 import { InputError } from '../inputError';
 import type { Medication } from '../records/records';
-import { dateAt, type DateKey, shiftDate } from '../time/days';
+import { dateAt, type DateKey, lengthOf, shiftDate } from '../time/days';
 import { foldName } from '../time/typed';
 import { type Dose, type DoseDiary, dosesIn } from './doses';
 import { nextDosesIfSaved } from './draftPreview';
@@ -10,7 +10,7 @@ import { readMedication, type TypedMedication } from './typedMedication';
 
 const DOSES_SHOWN = 3;
 /** A course that ends within this many days has its doses counted. */
-const COUNTED_DAYS = 90;
+const COUNTED_DAYS = 31;
 
 export interface FormOutlook {
   next: Dose[];
@@ -33,6 +33,10 @@ export function earlierDosesToday(diary: DoseDiary, draft: MedicationDraft, now:
   );
 }
 
+/** From yesterday, whose last dose may still be open. */
+const mostDosesLeft = (draft: MedicationDraft, today: DateKey, lastDate: DateKey): number =>
+  Math.max(0, lengthOf({ from: shiftDate(today, -1), to: lastDate })) * draft.times.length;
+
 /** Null while the schedule cannot be read. The name may still be blank. */
 export function formOutlook(
   diary: DoseDiary,
@@ -45,7 +49,8 @@ export function formOutlook(
     const draft = readMedication({ ...typed, name }, dateAt(now), twelveHour);
     const { lastDate } = draft;
     const isCounted = lastDate !== undefined && lastDate <= shiftDate(dateAt(now), COUNTED_DAYS);
-    const doses = nextDosesIfSaved(diary, draft, now, isCounted ? Infinity : DOSES_SHOWN);
+    const mostLeft = isCounted ? mostDosesLeft(draft, dateAt(now), lastDate) : 0;
+    const doses = nextDosesIfSaved(diary, draft, now, DOSES_SHOWN + mostLeft);
     if (!doses) return null;
     return {
       next: doses.slice(0, DOSES_SHOWN),

@@ -83,8 +83,8 @@ export function MedicationForm({ route }: ScreenProps<'MedicationForm'>): ReactE
       <PatternFields form={form} />
       {hasTimes && <TimeFields form={form} />}
       {showsDates && <CourseFields form={form} today={today} />}
-      <DoseChangeFields form={form} today={today} />
       {isScheduled && <NextDoses form={form} now={now} />}
+      <DoseChangeFields form={form} today={today} />
       <ButtonRow>
         {hasTimes && !showsDates && (
           <Button

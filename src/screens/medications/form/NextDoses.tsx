@@ -33,7 +33,7 @@ export function NextDoses({ form, now }: Props): ReactElement {
       <Card title="Next doses">
         <View collapsable={false} aria-live="polite">
           {!outlook && <Text tone="muted">Shown once the schedule is filled in.</Text>}
-          {outlook?.next.length === 0 && <Text>None in the coming year.</Text>}
+          {outlook?.next.length === 0 && <Text>None to come.</Text>}
           {outlook?.next.map((dose) => (
             <Text key={dose.key}>{nextDoseText(dose, now, timeText)}</Text>
           ))}
