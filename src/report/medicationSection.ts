@@ -2,12 +2,12 @@ import { type MedicationCourse, medicationCourses } from '../domain/insights/med
 import type { Period } from '../domain/insights/period';
 import { compareText, groupBy } from '../domain/lists';
 import { adherenceOf, asNeededUse, meansLittle } from '../domain/medications/adherence';
-import { type Dose, doseTitle } from '../domain/medications/doses';
+import { type Dose, doseTitle, type Schedule } from '../domain/medications/doses';
 import { gapsIn } from '../domain/records/gaps';
 import { fullDate } from '../domain/time/dateText';
 import { adherenceSentences, asNeededText, percentText } from '../wording/adherence';
 import { changeText } from '../wording/medicationChanges';
-import { scheduleText } from '../wording/schedules';
+import { datesText, scheduleText } from '../wording/schedules';
 import { paragraph } from '../wording/words';
 import { isolated } from './markup';
 import type { Section } from './pagination';
@@ -56,13 +56,16 @@ export const noMedicationText = ({ diary }: Period): string =>
     ? 'The list of medications could not be read.'
     : 'No medication is in the diary for these dates.';
 
+const datedScheduleText = (schedule: Schedule, timeText: Report['timeText']): string =>
+  [scheduleText(schedule, timeText), datesText(schedule)].filter(Boolean).join(', ');
+
 function adherenceRows(courses: MedicationCourse[], { doses, timeText }: Report): string[][] {
   const dosesByMedication = groupBy(doses, (dose) => dose.medicationId);
   const listedIds = new Set(courses.map(({ medication }) => medication.id));
   const listed = courses.map(({ medication, schedule, current }) =>
     adherenceRow(
       doseTitle(withIsolatedText(schedule)),
-      paragraph(!current && 'Ended.', scheduleText(schedule, timeText)),
+      paragraph(!current && 'Ended.', datedScheduleText(schedule, timeText)),
       dosesByMedication.get(medication.id) ?? [],
     ),
   );

@@ -1,13 +1,15 @@
 // A row for each thing that the user recorded.
+import { type MedicationChange, medicationCourses } from '../domain/insights/medicationChanges';
 import { compareText, indexById, withoutBlanks } from '../domain/lists';
 import { doseTitle, isAnswered } from '../domain/medications/doses';
+import { doseOn } from '../domain/medications/schedule';
 import { PATTERNS } from '../domain/records/breathing';
 import { factsOf, OWNERS } from '../domain/records/collections';
 import { datesTouched, triggerOf } from '../domain/records/crashes';
 import { gapsIn } from '../domain/records/gaps';
 import { JOURNAL_KINDS } from '../domain/records/journal';
 import { nameFinder } from '../domain/records/libraries';
-import type { Diary, Gap } from '../domain/records/records';
+import type { Diary, DoseEvent, Gap } from '../domain/records/records';
 import { sleepKind, sleepMinutes } from '../domain/records/sleep';
 import {
   type Clock,
@@ -22,6 +24,7 @@ import {
 import { ROUGH_TOTAL_NAME, TOO_UNWELL } from '../wording/dayTotals';
 import { unscheduledText } from '../wording/intakes';
 import { lostRecordsText } from '../wording/losses';
+import { doseOrNone } from '../wording/schedules';
 import { SLEEP_KIND_NAMES } from '../wording/sleepKinds';
 import { counted } from '../wording/words';
 import { tickedWriting, writingKey } from './privateWriting';
@@ -161,12 +164,14 @@ const sleepRows = (diary: Diary, texts: TickedText): SpreadsheetRow[] =>
 function doseRows(diary: Diary): SpreadsheetRow[] {
   const nameOf = nameFinder(diary.medications);
   const medications = indexById(diary.medications);
+  const usualDose = ({ medicationId, scheduledAt }: DoseEvent): string =>
+    doseOn(medications.get(medicationId) ?? { dose: '' }, dateIn(scheduledAt));
   return diary.doseEvents.filter(isAnswered).map((event) => ({
     ...when(event.scheduledAt),
     kind: event.status === 'taken' ? 'Dose taken' : 'Dose skipped',
     name: doseTitle({
       name: event.name ?? nameOf(event.medicationId),
-      dose: event.dose ?? medications.get(event.medicationId)?.dose ?? '',
+      dose: event.dose ?? usualDose(event),
     }),
     value: 1,
     unit: 'dose',
@@ -177,6 +182,27 @@ function doseRows(diary: Diary): SpreadsheetRow[] {
           event.actedAt && `answered ${momentIn(event.actedAt)}`,
         ),
   }));
+}
+
+const COURSE_KINDS: Partial<Record<MedicationChange['kind'], string>> = {
+  stepped: 'Dose changed',
+  ended: 'Course ended',
+};
+
+/** The dated dose changes and ends of courses that have come about, oldest first. */
+export function courseRows(
+  diary: Diary,
+  { from, to }: DateRange,
+  today: DateKey,
+): SpreadsheetRow[] {
+  return medicationCourses(diary, { from, to: to < today ? to : today })
+    .flatMap(({ changes }) => changes)
+    .flatMap((change) => {
+      const kind = COURSE_KINDS[change.kind];
+      const detail = 'before' in change ? `was ${doseOrNone(change.before.dose)}` : undefined;
+      return kind ? [{ date: change.date, kind, name: doseTitle(change.after), detail }] : [];
+    })
+    .sort((a, b) => compareText(a.date, b.date));
 }
 
 function goalRows(diary: Diary): SpreadsheetRow[] {
@@ -212,11 +238,13 @@ const journalRows = (diary: Diary, texts: TickedText): SpreadsheetRow[] =>
     return [{ ...when(at), kind: JOURNAL_KINDS[kind], ...rating, note }];
   });
 
-/** In order of date and time. A crash that reaches into the range keeps its own start. */
+/** In order of date and time. A crash that reaches into the range keeps its own start.
+ * A caller with one month of the diary gives that month's `courses`. */
 export function spreadsheetRows(
   diary: Diary,
   { range, ticked }: SpreadsheetRequest,
   today: DateKey,
+  courses = courseRows(diary, range, today),
 ): SpreadsheetRow[] {
   const { journal, notes } = tickedWriting(diary, { output: 'spreadsheet', range }, ticked, today);
   const texts = new Map([...journal, ...notes].map(({ key, text }) => [key, text]));
@@ -225,6 +253,7 @@ export function spreadsheetRows(
     ...spoonRows(diary, texts),
     ...symptomRows(diary, texts),
     ...sleepRows(diary, texts),
+    ...courses,
     ...doseRows(diary),
     ...goalRows(diary),
     ...breathingRows(diary),

@@ -26,7 +26,7 @@ function withoutMonths(diary: Diary): Diary {
 export const readMonthByMonth = (
   sources: readonly Collection[],
   range: DateRange,
-  visit: (month: Diary) => void,
+  visit: (records: Diary, month: string | null) => void,
   onProgress?: OnProgress,
 ): Promise<Gap[]> =>
   inTurn(async () => {
@@ -46,7 +46,10 @@ export const readMonthByMonth = (
       );
       unread.push(...read.filter(({ faults }) => faults.length).map(({ name }) => gapFor(name)));
       const lists = Object.fromEntries(read.map(({ name, records }) => [name.collection, records]));
-      visit({ ...base, ...lists, crashes: crashes.get(shard) ?? [] });
+      visit(
+        { ...base, ...lists, crashes: crashes.get(shard) ?? [] },
+        shard === WHOLE ? null : shard,
+      );
       await pace((index + 1) / shards.length);
     }
     return unread;

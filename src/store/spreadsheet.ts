@@ -1,7 +1,8 @@
 import type { Diary, Gap } from '../domain/records/records';
-import type { DateRange } from '../domain/time/days';
+import { type DateRange, monthIn } from '../domain/time/days';
 import type { OutgoingFile } from '../files/types';
 import {
+  courseRows,
   lossRows,
   SPREADSHEET_SOURCES,
   spreadsheetGaps,
@@ -24,8 +25,15 @@ export function exportSpreadsheet(range: DateRange, options: SendOptions): Promi
     const write = (text: string): void => {
       if (text) append(encoder.encode(text));
     };
-    const writeMonth = (month: Diary): void =>
-      write(spreadsheetLines(spreadsheetRows(month, request, today)));
+    const courses = courseRows(diary, range, today);
+    const writeMonth = (records: Diary, month: string | null): void => {
+      const reached = courses.filter(({ date }) => month !== null && monthIn(date) <= month);
+      write(
+        spreadsheetLines(
+          spreadsheetRows(records, request, today, courses.splice(0, reached.length)),
+        ),
+      );
+    };
     write(SPREADSHEET_HEAD);
     const unread = await readMonthByMonth(
       SPREADSHEET_SOURCES,
@@ -34,7 +42,7 @@ export function exportSpreadsheet(range: DateRange, options: SendOptions): Promi
       options.onProgress,
     );
     const lost = spreadsheetGaps(withoutRepeats('gaps', [...diary.gaps, ...unread]), range);
-    write(spreadsheetLines(lossRows(lost)));
+    write(spreadsheetLines([...courses, ...lossRows(lost)]));
     return lost;
   };
   return sendFile('spreadsheet', spreadsheetFileName(range, today), fill, options);

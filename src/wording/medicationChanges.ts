@@ -2,7 +2,7 @@ import type { MedicationChange } from '../domain/insights/medicationChanges';
 import type { Schedule } from '../domain/medications/doses';
 import { shortDate } from '../domain/time/dateText';
 import type { Clock } from '../domain/time/days';
-import { scheduleText } from './schedules';
+import { datesText, doseOrNone, scheduleText } from './schedules';
 
 type TimeText = (clock: Clock) => string;
 
@@ -20,7 +20,7 @@ function differences(
 ): { was: string; is: string }[] {
   const factsOf = (schedule: Schedule): string[] => [
     typed(schedule.name),
-    schedule.dose ? typed(schedule.dose) : 'no dose given',
+    doseOrNone(schedule.dose && typed(schedule.dose)),
     scheduleText(schedule, timeText, mostTimes),
   ];
   const newFacts = factsOf(after);
@@ -38,23 +38,36 @@ export function changeText(
     'before' in change
       ? differences(change, timeText, style).map(({ was, is }) => `${was} → ${is}`)
       : [];
+  if ('before' in change && datesText(change.before) !== datesText(change.after))
+    steps.push(`Dates: ${datesText(change.after) || 'none set'}`);
   switch (change.kind) {
     case 'added':
       return 'Added to the diary';
+    case 'started':
+      return 'Started';
+    case 'ended':
+      return 'Course ended';
     case 'paused':
       return 'Paused';
     case 'stopped':
       return 'Stopped';
     case 'edited':
-      return steps.join('; ');
+    case 'stepped':
+      return (
+        steps.join('; ') ||
+        (change.before.doseChanges || change.after.doseChanges ? 'Planned doses changed' : '')
+      );
     case 'resumed':
       return ['Resumed', ...steps].join('; ');
   }
 }
 
+const isAlteration = (change: MedicationChange): boolean =>
+  change.kind === 'edited' || change.kind === 'stepped';
+
 /** `stopped 3 Jan` */
-export const datedChangeText = ({ kind, date }: MedicationChange): string =>
-  `${kind === 'edited' ? 'changed' : kind} ${shortDate(date)}`;
+export const datedChangeText = (change: MedicationChange): string =>
+  `${isAlteration(change) ? 'changed' : change.kind} ${shortDate(change.date)}`;
 
 /** To stand beside the schedule as it is now: `was 2.5 mg until 17 Dec`. */
 export function earlierText(
@@ -62,7 +75,8 @@ export function earlierText(
   timeText: TimeText,
   style: ChangeStyle,
 ): string {
-  const earlier = change.kind === 'edited' ? differences(change, timeText, style) : [];
+  const earlier =
+    'before' in change && isAlteration(change) ? differences(change, timeText, style) : [];
   if (!earlier.length) return datedChangeText(change);
   return `was ${earlier.map(({ was }) => was).join(', ')} until ${shortDate(change.date)}`;
 }

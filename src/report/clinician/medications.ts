@@ -15,7 +15,7 @@ import { doseTitle } from '../../domain/medications/doses';
 import { fullDate } from '../../domain/time/dateText';
 import { adherenceSentences, asNeededText } from '../../wording/adherence';
 import { datedChangeText, earlierText } from '../../wording/medicationChanges';
-import { scheduleText } from '../../wording/schedules';
+import { progressText, scheduleText } from '../../wording/schedules';
 import { counted, listText, paragraph } from '../../wording/words';
 import { type Block, stacked } from '../blocks';
 import { html, isolated } from '../markup';
@@ -65,12 +65,17 @@ function titleOf({ schedule, current, latestChange }: Listing): string {
   return current || !latestChange ? title : `${title} (${datedChangeText(latestChange.change)})`;
 }
 
-function scheduleOf(listing: Listing, { timeText }: Report, layout: Layout): string {
+function scheduleOf(listing: Listing, { timeText, period }: Report, layout: Layout): string {
   const { schedule, current, asNeeded, latestChange } = listing;
-  const usual = scheduleText(schedule, timeText, layout.mostTimes);
+  const usual = withoutBlanks([
+    scheduleText(schedule, timeText, layout.mostTimes),
+    current && progressText(schedule, period.range.to, isolated),
+  ]).join('; ');
   if (!layout.counts) return usual;
   const isScheduled = schedule.times.length > 0;
-  const change = current ? latestChange?.change : undefined;
+  // On its last day a course is still current.
+  const change =
+    current && latestChange?.change.kind !== 'ended' ? latestChange?.change : undefined;
   return withoutBlanks([
     usual,
     change &&

@@ -7,12 +7,12 @@ import { timeText } from '../../device/clockFormat';
 import { withoutBlanks } from '../../domain/lists';
 import { doseTitle } from '../../domain/medications/doses';
 import { stateOf } from '../../domain/medications/medications';
-import { doseOn } from '../../domain/medications/schedule';
+import { doseOn, hasEnded } from '../../domain/medications/schedule';
 import type { Medication } from '../../domain/records/records';
 import { dateAt, type DateKey } from '../../domain/time/days';
 import { open } from '../../routes/routes';
 import { useDiary } from '../../store/useDiary';
-import { scheduleText } from '../../wording/schedules';
+import { progressText, scheduleText } from '../../wording/schedules';
 
 const STATE_WORDS = { active: undefined, paused: 'Paused', stopped: 'Stopped' };
 
@@ -33,6 +33,7 @@ function MedicationSection({ title, medications, today }: SectionProps): ReactEl
             title={doseTitle({ name: medication.name, dose: doseOn(medication, today) })}
             detail={withoutBlanks([
               scheduleText(medication, timeText),
+              medication.active && progressText(medication, today),
               medication.remindersOff && 'No reminders',
             ]).join(' · ')}
             value={STATE_WORDS[stateOf(medication)]}
@@ -49,8 +50,8 @@ function MedicationSection({ title, medications, today }: SectionProps): ReactEl
 export function MedicationLists(): ReactElement {
   const medications = useDiary((state) => state.diary.medications);
   const today = useDiary((state) => dateAt(state.now));
-  const isCurrent = ({ active, lastDate = today }: Medication): boolean =>
-    active && lastDate >= today;
+  const isCurrent = (medication: Medication): boolean =>
+    medication.active && !hasEnded(medication, today);
   const scheduled = medications.filter(({ times }) => times.length);
   const past = medications.filter((medication) => !isCurrent(medication));
   return (
