@@ -21,7 +21,11 @@ const regimen = () =>
     medications: [
       medication('Ivabradine', '5 mg', ['08:00', '13:00', '20:00']),
       medication('Electrolytes', '1 sachet', ['08:00', '13:00']),
-      medication('Amoxicillin', '500 mg', ['13:00']),
+      {
+        ...medication('Amoxicillin', '500 mg', ['13:00']),
+        firstDate: '2027-01-04',
+        lastDate: '2027-01-10',
+      },
       medication('Naltrexone', '1.5 mg', ['21:00']),
       medication('Paracetamol', '500 mg', []),
     ],
@@ -118,6 +122,7 @@ test('doses due together are one checklist, which folds once answered', async ({
   await expect(app.control('All taken')).toHaveCount(0);
   await expect(app.control('Taken')).toBeInViewport({ ratio: 1 });
   expect(await page.evaluate(audit)).toEqual([]);
+  await expect(app.control('Amoxicillin', 'checkbox')).toContainText('day 3 of 7');
   await app.tap('Amoxicillin', 'checkbox');
   await app.tap('Taken');
   await app.tap('Skipped, Amoxicillin');

@@ -9,6 +9,7 @@ import type { DateKey } from '../../domain/time/days';
 import { showToast } from '../../store/toast';
 import { useDiary } from '../../store/useDiary';
 import { space } from '../../theme/tokens';
+import { progressText } from '../../wording/schedules';
 import { Button } from '../ui/Button';
 import { Icon, type IconName } from '../ui/Icon';
 import { ButtonRow } from '../ui/layout';
@@ -35,9 +36,14 @@ interface LineProps {
 function DoseLine({ dose, tick }: LineProps): ReactElement {
   const now = useDiary((state) => state.now);
   const lastTaken = useLastTaken(dose.medicationId);
+  const medication = useDiary(({ diary }) =>
+    diary.medications.find(({ id }) => id === dose.medicationId),
+  );
   const isStateTold = dose.status !== 'pending' && dose.status !== 'snoozed';
   const detail = withoutBlanks([
     (isStateTold || isSnoozing(dose, now) || dose.dueAt > now) && doseStatusText(dose, now),
+    // A later dose change is left out: two amounts on one line could be mistaken for each other.
+    !isStateTold && medication && progressText({ ...medication, doseChanges: [] }, dose.date),
     !isStateTold && lastTaken,
   ]).join(' · ');
   const title = doseTitle(dose);
