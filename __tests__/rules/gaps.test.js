@@ -109,7 +109,7 @@ describe('a month of lost doses', () => {
       paper: 'a4',
       margin: 40,
     });
-    expect(html).toContain('67% (8 taken, 0 skipped, 4 missed)');
+    expect(html).toContain('8 taken, 0 skipped, 4 with no answer. Adherence is 67%');
     expect(html).toContain('It leaves out 62 doses from months with lost records.');
   });
 

@@ -249,6 +249,79 @@ describe('after the 08:00 dose is taken', () => {
   });
 });
 
+describe('a new time follows the right removed one', () => {
+  const removed = (times, when) => [taking(times), save(when, [])];
+  test.each([
+    [
+      'the nearest of two new times, not the first',
+      [...removed(['20:00'], '04 20:10'), save('04 20:11', ['07:00', '21:00'])],
+      '05 07:00, 05 21:00',
+      '04 20:00',
+    ],
+    [
+      'the nearest across midnight',
+      [...removed(['23:30'], '04 23:40'), save('04 23:41', ['00:30', '09:00'])],
+      '05 09:00',
+      '04 23:30',
+    ],
+  ])('%s', (_, [start, ...steps], expected, taken) => {
+    expect(listed(after(start, take(taken), ...steps), '04', '05')).toBe(`${taken}, ${expected}`);
+  });
+
+  test('also when the new time was itself in use yesterday', () => {
+    const diary = after(
+      ...removed(['09:00'], '03 22:00'),
+      save('03 22:01', ['08:00']),
+      take('04 08:00'),
+      save('04 08:10', []),
+      save('04 08:11', ['09:00']),
+    );
+    expect(listed(diary, '04', '05')).toBe('04 08:00, 05 09:00');
+  });
+
+  test('one dose holds back one new time only', () => {
+    const diary = after(
+      taking(['08:00']),
+      take('04 08:00'),
+      save('04 08:10', []),
+      save('04 08:11', ['09:00', '18:00']),
+    );
+    expect(listed(diary, '04', '04')).toBe('04 08:00, 04 18:00');
+  });
+
+  test('a time that was there all along follows none', () => {
+    const diary = after(
+      taking(['14:00']),
+      save('04 07:00', ['08:00', '14:00']),
+      take('04 08:00'),
+      save('04 08:10', ['14:00']),
+    );
+    expect(listed(diary, '04', '04')).toBe('04 08:00, 04 14:00');
+  });
+});
+
+test('an edit in the repeated hour of autumn counts at its true moment', () => {
+  const now = Date.parse('2027-10-31T01:10:00Z');
+  const diary = edited(
+    diaryWith(),
+    medicationEdits(diaryWith(), medicationDraft('A', ['01:30']), now),
+  );
+  expect(dosesIn(diary, rangeAround('2027-10-31', 0, 1), now).map(textOf)).toEqual(['01 01:30']);
+});
+
+test('a dose moved to this very minute is due', () => {
+  expect(listed(after(taking(['16:00']), save('04 15:00', ['15:00'])), '04', '04')).toBe(
+    '04 15:00',
+  );
+});
+
+test('a cycle moved a few hours later keeps no old time', () => {
+  const cycle = { cycle: { on: 1, off: 1 }, firstDate: date('01') };
+  expect(listed(after(taking(['08:00'], cycle), save('04 14:00', ['12:00'], cycle)))).toBe(
+    '05 12:00',
+  );
+});
+
 describe('an open dose', () => {
   const snoozed = [taking(['08:00']), answer('04 08:05', '04 08:00', SNOOZE)];
 

@@ -4,7 +4,8 @@ import { readFileSync } from 'node:fs';
 import { adherenceOf } from '../../src/domain/medications/adherence';
 import { dosesIn, isOpen } from '../../src/domain/medications/doses';
 import { medicationEdits } from '../../src/domain/medications/medications';
-import { edited, medicationDraft } from '../support/diaries';
+import { EVERY_WEEKDAY } from '../../src/domain/time/days';
+import { at, diaryWith, edited, medicationDraft, stamp } from '../support/diaries';
 
 const HISTORIES = JSON.parse(
   readFileSync('__tests__/fixtures/format-1/editHistories.json', 'utf8'),
@@ -25,3 +26,43 @@ test.each(HISTORIES)(
     expect(history(edited(diary, medicationEdits(diary, draft, moment)))).toEqual(history(diary));
   },
 );
+
+test.each([
+  [
+    'keeps the old time when the new one has passed',
+    '15:00',
+    ['09:00', '20:00'],
+    ['16:00 B', '20:00 B'],
+  ],
+  [
+    'moves a dose whose new time is still ahead',
+    '15:00',
+    ['17:00', '20:00'],
+    ['17:00 B', '20:00 B'],
+  ],
+  [
+    'leaves a dose due at that moment as it was',
+    '16:00',
+    ['17:00', '20:00'],
+    ['16:00 A', '20:00 B'],
+  ],
+])('a format 1 edit %s', (_, clock, times, expected) => {
+  const edit = stamp(`2027-01-05 ${clock}`);
+  const shared = { dose: '', slots: ['a', 'b'], weekdays: EVERY_WEEKDAY };
+  const diary = diaryWith({
+    medications: [{ ...shared, id: 'A', name: 'B', times, since: edit, active: true }],
+    pastSchedules: [
+      {
+        ...shared,
+        medicationId: 'A',
+        name: 'A',
+        times: ['16:00', '20:00'],
+        since: stamp('2027-01-01 07:00'),
+        until: edit,
+        order: 0,
+      },
+    ],
+  });
+  const doses = dosesIn(diary, { from: '2027-01-05', to: '2027-01-05' }, at('2027-02-01 00:00'));
+  expect(doses.map(({ time, name }) => `${time} ${name}`)).toEqual(expected);
+});
