@@ -16,6 +16,6 @@ test('a dose changed on a clock that was a year ahead shows on returning with th
   await tap('Save');
   await returnAt('2027-01-06 09:00');
   sees('LDN 2.5 mg');
-  sees(/^Due/);
+  sees('08:00 · LDN due');
   seesNo('LDN');
 });
