@@ -1,8 +1,9 @@
 import { periodOf } from '../../src/domain/insights/period';
 import { latestNight } from '../../src/domain/records/lastNight';
 import { requireNoOverlap, sleeplessNight, sleepTimes } from '../../src/domain/records/sleep';
-import { sleepSection, sleepSummary } from '../../src/report/sleepSection';
+import { sleepSummary } from '../../src/report/sleepSection';
 import { at, diaryWith, refusalOf, sleep } from '../support/diaries';
+import { printed, textOf } from '../support/periods';
 
 const night = sleep('2027-01-03 23:00', '2027-01-04 07:00');
 const nap = sleep('2027-01-05 14:00', '2027-01-05 14:40', 8);
@@ -22,11 +23,10 @@ test('two nights of 8 hours and one with no sleep average 5 h 20 m', () => {
 });
 
 test("the report's table names naps and sleepless nights", () => {
-  const table = JSON.stringify(
-    sleepSection({ period: periodWith([night, nap, sleepless]), timeText: String }),
-  );
-  expect(table).toContain('0 h 40 m in 1 nap');
-  expect(table).toContain('No sleep');
+  const range = { from: '2027-01-04', to: '2027-01-06' };
+  const text = textOf(printed({ sleepEntries: [night, nap, sleepless] }, { range }));
+  expect(text).toContain('Tue 5 1 nap only 0 h 40 m');
+  expect(text).toContain('Wed 6 No sleep 0 h 0 m');
 });
 
 test('a sleepless night allows later sleep, but not a night or a second of itself', () => {

@@ -117,7 +117,7 @@ test('Acceptance 8: report export', async () => {
     'Symptom averages and maximums',
     '<h2>Crashes',
     '<h2>Sleep',
-    '83% (25 taken, 1 skipped, 4 missed)',
+    '25 taken, 1 skipped, 4 with no answer. Adherence is 83%',
   ]) {
     expect(content).toContain(text);
   }
