@@ -156,3 +156,26 @@ test('History lists the unanswered doses, and correcting one changes nothing on 
   isOn('Medications');
   expect(await wordsOnToday()).toEqual(before);
 });
+
+test.each([
+  ['23:30', '00:30', 7, 6],
+  ['00:30', '23:30', 6, 7],
+])(
+  "moving a course's %s dose to %s asks, since %s doses become %s",
+  async (from, to, before, after) => {
+    await openForm('Doxycycline', '2027-01-04 12:00');
+    await type('Time 1', from);
+    await tap('Set start and end');
+    await tap('After days', 'radio');
+    await type('Number of days', '7');
+    await tap('Save');
+    await tap(/^Doxycycline/);
+    await type('Time 1', to);
+    await tap('Save');
+    sees(new RegExp(`has ${before} doses left. At the new time it would have ${after},`));
+    await tap('Keep editing');
+    await type('Time 1', from.replace(':30', ':45'));
+    await tap('Save');
+    isOn('Medications');
+  },
+);

@@ -8,7 +8,12 @@ import {
 } from '../domain/medications/doseAnswers';
 import { dateInDoseKey, type Dose, dosesIn } from '../domain/medications/doses';
 import { type SoonAfterTaken, soonAfterTaken } from '../domain/medications/draftPreview';
-import { earlierDosesToday, namesakeOf } from '../domain/medications/formOutlook';
+import {
+  type CourseRecount,
+  courseRecount,
+  earlierDosesToday,
+  namesakeOf,
+} from '../domain/medications/formOutlook';
 import { type CloseIntake, closeIntake, datesCloseTo } from '../domain/medications/intakes';
 import { type MedicationDraft, medicationEdits } from '../domain/medications/medications';
 import { type Edit, put, remove } from '../domain/records/edits';
@@ -31,6 +36,7 @@ export const addMedicationTakenEarlier = (draft: MedicationDraft): Promise<Undo>
 
 interface Doubts {
   namesake: Medication | null;
+  recount: CourseRecount | null;
   soon: SoonAfterTaken | null;
 }
 
@@ -40,6 +46,7 @@ export const checkMedication = (draft: MedicationDraft): Promise<Doubts> =>
     medicationEdits(diary, draft, now);
     return Promise.resolve({
       namesake: namesakeOf(diary.medications, draft, dateAt(now)),
+      recount: courseRecount(diary, draft, now),
       soon: soonAfterTaken(diary, draft, now),
     });
   });

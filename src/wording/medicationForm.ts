@@ -1,5 +1,5 @@
 import { type Dose, shownTime } from '../domain/medications/doses';
-import type { FormOutlook } from '../domain/medications/formOutlook';
+import type { CourseRecount, FormOutlook } from '../domain/medications/formOutlook';
 import { dayText, weekdayDate } from '../domain/time/dateText';
 import { type Clock, dateAt } from '../domain/time/days';
 import { counted, listText } from './words';
@@ -17,6 +17,10 @@ export function courseEndText({ lastDate, dosesLeft }: FormOutlook): string | nu
   const ends = `The last day is ${weekdayDate(lastDate)}`;
   return dosesLeft ? `${ends}: ${counted(dosesLeft, 'dose')} from now.` : `${ends}.`;
 }
+
+export const recountText = ({ before, after }: CourseRecount): string =>
+  `The course has ${counted(before, 'dose')} left. At the new time it would have ${after}, ` +
+  'because its last date stays the same. You can change that date too.';
 
 export function tookEarlierText(doses: readonly Dose[], timeText: TimeText): string {
   const times = listText(doses.map((dose) => timeText(shownTime(dose))));

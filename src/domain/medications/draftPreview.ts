@@ -20,7 +20,7 @@ function ifSaved(diary: DoseDiary, draft: MedicationDraft, now: number): DoseDia
 }
 
 /** Looks a round of the schedule at a time, since the form asks on each keystroke. */
-function openDoses(alone: DoseDiary, count: number, now: number): Dose[] {
+export function openDoses(alone: DoseDiary, count: number, now: number): Dose[] {
   const [medication] = alone.medications;
   if (!medication) return [];
   const { cycle, firstDate = '' } = medication;

@@ -4,8 +4,8 @@ import type { Medication } from '../records/records';
 import { dateAt, type DateKey, lengthOf, shiftDate } from '../time/days';
 import { foldName } from '../time/typed';
 import { type Dose, type DoseDiary, dosesIn } from './doses';
-import { nextDosesIfSaved } from './draftPreview';
-import { type MedicationDraft, medicationEdits, stateOf } from './medications';
+import { nextDosesIfSaved, openDoses } from './draftPreview';
+import { diaryOfOne, type MedicationDraft, medicationEdits, stateOf } from './medications';
 import { readMedication, type TypedMedication } from './typedMedication';
 
 const DOSES_SHOWN = 3;
@@ -33,9 +33,11 @@ export function earlierDosesToday(diary: DoseDiary, draft: MedicationDraft, now:
   );
 }
 
-/** From yesterday, whose last dose may still be open. */
-const mostDosesLeft = (draft: MedicationDraft, today: DateKey, lastDate: DateKey): number =>
-  Math.max(0, lengthOf({ from: shiftDate(today, -1), to: lastDate })) * draft.times.length;
+/** From yesterday, whose last dose may still be open. Null unless it is a short course. */
+function mostDosesLeft({ lastDate, times }: MedicationDraft, today: DateKey): number | null {
+  if (lastDate === undefined || lastDate > shiftDate(today, COUNTED_DAYS)) return null;
+  return Math.max(0, lengthOf({ from: shiftDate(today, -1), to: lastDate })) * times.length;
+}
 
 /** Null while the schedule cannot be read. The name may still be blank. */
 export function formOutlook(
@@ -47,21 +49,51 @@ export function formOutlook(
   try {
     const name = typed.name.trim() || '?';
     const draft = readMedication({ ...typed, name }, dateAt(now), twelveHour);
-    const { lastDate } = draft;
-    const isCounted = lastDate !== undefined && lastDate <= shiftDate(dateAt(now), COUNTED_DAYS);
-    const mostLeft = isCounted ? mostDosesLeft(draft, dateAt(now), lastDate) : 0;
-    const doses = nextDosesIfSaved(diary, draft, now, DOSES_SHOWN + mostLeft);
+    const mostLeft = mostDosesLeft(draft, dateAt(now));
+    const doses = nextDosesIfSaved(diary, draft, now, DOSES_SHOWN + (mostLeft ?? 0));
     if (!doses) return null;
     return {
       next: doses.slice(0, DOSES_SHOWN),
-      lastDate,
-      dosesLeft: isCounted ? doses.length : undefined,
+      lastDate: draft.lastDate,
+      dosesLeft: mostLeft === null ? undefined : doses.length,
       earlierToday: earlierDosesToday(diary, draft, now),
     };
   } catch (error) {
     if (error instanceof InputError) return null;
     throw error;
   }
+}
+
+export interface CourseRecount {
+  before: number;
+  after: number;
+}
+
+/** Everything but the clock times that decides how many doses a course has. */
+const shapeOf = (course: Medication | MedicationDraft): string =>
+  [
+    course.firstDate,
+    course.lastDate,
+    course.cycle?.on,
+    course.cycle?.off,
+    course.times.length,
+    ...[...course.weekdays].sort(),
+  ].join();
+
+/** A course ends on a date, so a time moved across midnight can add a dose or drop one. */
+export function courseRecount(
+  diary: DoseDiary,
+  draft: MedicationDraft,
+  now: number,
+): CourseRecount | null {
+  const alone = diaryOfOne(diary, draft.id);
+  const [old] = alone.medications;
+  const mostLeft = mostDosesLeft(draft, dateAt(now));
+  if (!old?.active || draft.state !== 'active' || mostLeft === null) return null;
+  if (shapeOf(old) !== shapeOf(draft)) return null;
+  const before = openDoses(alone, DOSES_SHOWN + mostLeft, now).length;
+  const after = nextDosesIfSaved(diary, draft, now, DOSES_SHOWN + mostLeft)?.length ?? before;
+  return after === before ? null : { before, after };
 }
 
 const isCurrent = (medication: Medication, today: DateKey): boolean =>

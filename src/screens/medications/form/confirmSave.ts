@@ -6,11 +6,12 @@ import type { MedicationDraft } from '../../../domain/medications/medications';
 import { doseOn } from '../../../domain/medications/schedule';
 import { dateAt, stampAt } from '../../../domain/time/days';
 import { checkMedication } from '../../../store/medications';
+import { recountText } from '../../../wording/medicationForm';
 import { scheduleText } from '../../../wording/schedules';
 
-/** Asks about whatever could lead to a double dose. A draft with a fault is refused first. */
+/** Asks about whatever could double or drop a dose. A draft with a fault is refused first. */
 export async function confirmSave(draft: MedicationDraft): Promise<boolean> {
-  const { namesake, soon } = await checkMedication(draft);
+  const { namesake, recount, soon } = await checkMedication(draft);
   const today = dateAt(Date.now());
   const when = (moment: number): string => whenText(stampAt(moment), today);
   const answers = { yes: 'Save anyway', no: 'Keep editing' };
@@ -20,6 +21,10 @@ export async function confirmSave(draft: MedicationDraft): Promise<boolean> {
     const title = `${namesake.name} is already listed`;
     const message = `${listed}: ${scheduleText(namesake, timeText)}.${paused} Saving keeps both, each with its own doses.`;
     if (!(await ask({ title, message, ...answers }))) return false;
+  }
+  if (recount) {
+    const title = 'This changes how many doses are left';
+    if (!(await ask({ title, message: recountText(recount), ...answers }))) return false;
   }
   if (!soon) return true;
   return ask({
