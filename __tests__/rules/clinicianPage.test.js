@@ -72,10 +72,12 @@ describe('on random weeks', () => {
       seeded(60),
     );
 
-  test('days in a crash, and days with fatigue of 7 or more, are counted', () =>
+  test('days in a crash, and days with fatigue that rounds to 7 or more, are counted', () =>
     holds((days, html) => {
       const ratedDays = days.filter(({ fatigue }) => fatigue.length);
-      const high = ratedDays.filter(({ fatigue }) => total(fatigue) >= 7 * fatigue.length);
+      const high = ratedDays.filter(
+        ({ fatigue }) => Math.round(total(fatigue) / fatigue.length) >= 7,
+      );
       const inCrash = days.filter((one) => one.inCrash).length;
       expect(textOf(html)).toContain(`${high.length} of ${ratedDays.length} rated days`);
       expect(textOf(html)).toContain(inCrash ? `${inCrash} of 7 days in` : 'No crash was logged');

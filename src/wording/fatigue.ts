@@ -5,9 +5,9 @@ import type { Change, RecentChange } from '../domain/insights/recentChange';
 import { counted, oneDecimal, paragraph } from './words';
 
 const SPOONS: Record<Direction, string> = {
-  lower: 'Days held less',
-  similar: 'Days held about as much',
-  higher: 'Days held more',
+  lower: 'Fewer spoons were used',
+  similar: 'About as many spoons were used',
+  higher: 'More spoons were used',
 };
 
 const FATIGUE: Record<Direction, string> = {
@@ -22,7 +22,7 @@ const fatigueText = ({ before, after, direction }: Change): string =>
 /** Spoons come first, since level fatigue on fewer spoons is a decline. */
 export const changeSentences = ({ days, spoons, fatigue }: RecentChange): string =>
   paragraph(
-    `${SPOONS[spoons.direction]}: ${oneDecimal(spoons.after.value)} spoons each in the last ${days} days, ` +
+    `${SPOONS[spoons.direction]}: ${oneDecimal(spoons.after.value)} a day in the last ${days} days, ` +
       `${oneDecimal(spoons.before.value)} in the ${days} before.`,
     fatigue && fatigueText(fatigue),
   );

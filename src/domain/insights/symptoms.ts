@@ -1,6 +1,7 @@
 import { groupBy, mean } from '../lists';
 import { higherIsBetter } from '../records/libraries';
 import type { Diary, SymptomType } from '../records/records';
+import { KIND_STARTS_AT, kindOf } from './dayKinds';
 import { byPosture } from './heartRate';
 import type { Day } from './period';
 
@@ -42,8 +43,8 @@ export function worstFirst(figures: readonly SymptomFigures[]): ScaleFigures[] {
   return figures.filter(isScale).sort((a, b) => burden(b) - burden(a));
 }
 
-export const HIGH_FATIGUE = 7;
+export const HIGH_FATIGUE = Math.ceil(KIND_STARTS_AT.veryHard);
 
-/** By each day's mean, in a crash or not. */
+/** By each day's mean to the nearest whole number, as on the calendar, but in a crash or not. */
 export const highFatigueDays = (days: readonly Day[]): number =>
-  days.filter(({ fatigue }) => fatigue !== null && fatigue >= HIGH_FATIGUE).length;
+  days.filter((day) => kindOf({ ...day, inCrash: false }) === 'very-hard').length;
