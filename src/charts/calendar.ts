@@ -86,21 +86,34 @@ function kindShapes(kind: DayKind, cells: readonly Cell[], markLevel: number): S
   ];
 }
 
+const blanksBefore = ([first]: readonly Day[]): number => (first ? weekdayOf(first.date) - 1 : 0);
+
+const topOfPlace = (place: number, { fontSize }: Canvas, layout: CalendarLayout): number =>
+  (layout.isLabelled ? fontSize + 6 : 0) + Math.floor(place / 7) * layout.rowHeight;
+
+export function calendarHeight(
+  days: readonly Day[],
+  canvas: Canvas,
+  layout: CalendarLayout,
+): number {
+  const lastPlace = blanksBefore(days) + days.length - 1;
+  return (days.length ? topOfPlace(lastPlace, canvas, layout) : 0) + layout.rowHeight;
+}
+
 /** Where each of these consecutive days goes, in rows of seven from Monday. */
 export function calendarCells(
   days: readonly Day[],
   canvas: Canvas,
-  { rowHeight, isLabelled }: CalendarLayout,
+  layout: CalendarLayout,
 ): DayCell[] {
   const width = canvas.width / 7;
-  const top = isLabelled ? canvas.fontSize + 6 : 0;
-  const blanks = days[0] ? weekdayOf(days[0].date) - 1 : 0;
+  const blanks = blanksBefore(days);
   return days.map((day, index) => ({
     day,
     x: ((blanks + index) % 7) * width,
-    y: top + Math.floor((blanks + index) / 7) * rowHeight,
+    y: topOfPlace(blanks + index, canvas, layout),
     width,
-    height: rowHeight,
+    height: layout.rowHeight,
   }));
 }
 
@@ -126,7 +139,7 @@ export function calendarChart(
   const byKind = [...groupBy(cells, ({ day }) => kindOf(day))];
   return {
     ...canvas,
-    height: (cells.at(-1)?.y ?? 0) + layout.rowHeight,
+    height: calendarHeight(days, canvas, layout),
     shapes: [
       ...byKind.flatMap(([kind, ofKind]) => kindShapes(kind, ofKind, markLevel)),
       ...(layout.isLabelled ? calendarLabels(cells, canvas) : []),

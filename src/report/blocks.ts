@@ -19,10 +19,16 @@ export const canvasOf = (width: number): Canvas => ({
 
 export const heightOfDrawing = ({ height }: Drawing): number => height / PIXELS_PER_POINT;
 
+/** Fitting a page measures many settings of it, and only one is drawn. */
+export const drawnWhenUsed = (height: number, draw: () => Markup): Block => ({
+  height,
+  get markup() {
+    return draw();
+  },
+});
+
 export function stacked(blocks: readonly (Block | null | false)[]): Block {
   const shown = withoutBlanks(blocks);
-  return {
-    markup: html`${shown.map(({ markup }) => markup)}`,
-    height: sum(shown.map(({ height }) => height)),
-  };
+  const height = sum(shown.map((block) => block.height));
+  return drawnWhenUsed(height, () => html`${shown.map(({ markup }) => markup)}`);
 }

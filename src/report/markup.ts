@@ -5,11 +5,15 @@ export class Markup {
 
 export type Content = Markup | string | number | null | undefined | false | readonly Content[];
 
+const UNSAFE = /[&<>"']/g;
+const escaped = (character: string): string => `&#${character.charCodeAt(0)};`;
+
 function render(content: Content): string {
   if (content instanceof Markup) return content.text;
   if (typeof content === 'object' && content) return content.map(render).join('');
   if (!content && content !== 0) return '';
-  return `${content}`.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+  if (typeof content === 'number') return `${content}`;
+  return `${content}`.replace(UNSAFE, escaped);
 }
 
 export const html = (literals: TemplateStringsArray, ...values: Content[]): Markup =>

@@ -1,4 +1,5 @@
 // A document is stored as one or more parts: JSON arrays with one record on each line.
+import { quickCheckFor } from '../domain/records/quickCheck';
 import { type Collection, type Records, schemaOf } from '../domain/records/records';
 import { CURRENT_FORMAT, migrateRecord } from './migrations';
 
@@ -48,10 +49,12 @@ export function decodePart<C extends Collection>(
     ? whole
     : text.split('\n').map((line) => parseOrUndefined(line.replace(/,$/, '')));
   const schema = schemaOf(collection);
+  const isSound = quickCheckFor(schema);
   const records: Records[C][] = [];
   for (const candidate of found) {
-    const result = schema.safeParse(migrateRecord(collection, candidate, format));
-    if (result.success) records.push(result.data);
+    const raw = migrateRecord(collection, candidate, format);
+    const record = isSound(raw) ? raw : schema.safeParse(raw).data;
+    if (record) records.push(record);
   }
   return { records, damaged: found !== whole || !found.length || records.length < found.length };
 }

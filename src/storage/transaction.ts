@@ -1,6 +1,6 @@
 // One save: edits are made to copies of their documents, which become parts of the next catalogue.
 import { distinct } from '../domain/lists';
-import { keyOf } from '../domain/records/collections';
+import { factsOf } from '../domain/records/collections';
 import { type Edit, put, remove } from '../domain/records/edits';
 import { type Catalogue, partsOf, setParts } from './catalogue';
 import type { DocumentCache } from './documentCache';
@@ -72,13 +72,14 @@ export class Transaction {
     { collection, record }: Edit,
     home: LoadedDocument,
   ): { name: DocumentName; index: number } | null {
-    const key = keyOf(collection, record);
+    const { keyOf } = factsOf(collection);
+    const key = keyOf(record);
     const drafted = this.documents.filter(({ name }) => name.collection === collection);
     const unedited = this.cache
       .inCollection(collection)
       .filter(({ name }) => !this.drafts.has(nameText(name)));
     for (const { name, records } of new Set([home, ...drafted, ...unedited])) {
-      const index = records.findIndex((other) => keyOf(collection, other) === key);
+      const index = records.findIndex((other) => keyOf(other) === key);
       if (index >= 0) return { name, index };
     }
     return null;

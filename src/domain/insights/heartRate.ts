@@ -3,6 +3,7 @@ import { mean, median, withoutBlanks } from '../lists';
 import { type Diary, type Posture, POSTURES, type SymptomEntry } from '../records/records';
 import { MINUTE } from '../time/days';
 import type { Average, Day } from './period';
+import { readingsOn } from './readings';
 
 /** A standing reading pairs with a lying one up to this long before it. */
 export const PAIR_MINUTES = 15;
@@ -17,17 +18,21 @@ export interface PostureFigures {
   average: Average | null;
 }
 
-const readingsOn = (day: Day, typeId: string): SymptomEntry[] =>
-  day.symptoms.filter((entry) => entry.typeId === typeId);
+const postureOf = (entry: SymptomEntry): Posture | null => entry.posture ?? null;
 
 export const pulsesOn = (day: Day, typeId: string, posture: Posture | null): number[] =>
   readingsOn(day, typeId)
-    .filter((entry) => (entry.posture ?? null) === posture)
+    .filter((entry) => postureOf(entry) === posture)
     .map((entry) => entry.value);
 
 /** Each posture that has a reading of this bpm symptom. */
+export function posturesIn(days: readonly Day[], typeId: string): (Posture | null)[] {
+  const given = new Set(days.flatMap((day) => readingsOn(day, typeId)).map(postureOf));
+  return [...POSTURES, null].filter((posture) => given.has(posture));
+}
+
 export function byPosture(days: readonly Day[], typeId: string): PostureFigures[] {
-  return [...POSTURES, null].flatMap((posture) => {
+  return posturesIn(days, typeId).flatMap((posture) => {
     const daily = days.map((day) => pulsesOn(day, typeId, posture));
     const dailyMeans = withoutBlanks(daily.map(mean));
     const value = mean(dailyMeans);

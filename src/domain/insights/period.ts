@@ -11,7 +11,7 @@ import type {
 } from '../records/records';
 import { isNap, sleepMinutes } from '../records/sleep';
 import { budgetOn, spoonsUsed } from '../spoons/spoons';
-import { dateIn, type DateKey, type DateRange, datesOf, isWithin } from '../time/days';
+import { dateIn, type DateKey, type DateRange, datesOf } from '../time/days';
 
 /** Null always means "not logged", which is not zero. */
 export interface Day {
@@ -45,16 +45,20 @@ export interface Period {
   crashes: Crash[];
 }
 
+const byDate = <T extends { date: DateKey }>(
+  records: readonly T[],
+  { from, to }: DateRange,
+): Map<DateKey, T[]> =>
+  groupBy(
+    records.filter(({ date }) => date >= from && date <= to),
+    ({ date }) => date,
+  );
+
 export function periodOf(diary: Diary, range: DateRange, today: DateKey): Period {
-  const byDate = <T>(records: readonly T[], dateOf: (record: T) => DateKey): Map<DateKey, T[]> =>
-    groupBy(
-      records.filter((record) => isWithin(dateOf(record), range)),
-      dateOf,
-    );
-  const activitiesOn = byDate(diary.activityEntries, (entry) => entry.date);
-  const symptomsOn = byDate(diary.symptomEntries, (entry) => entry.date);
-  const notesOn = byDate(diary.dayNotes, (note) => note.date);
-  const sleepsOn = byDate(diary.sleepEntries, (entry) => dateIn(entry.wake));
+  const activitiesOn = byDate(diary.activityEntries, range);
+  const symptomsOn = byDate(diary.symptomEntries, range);
+  const notesOn = byDate(diary.dayNotes, range);
+  const sleepsOn = groupBy(diary.sleepEntries, (entry) => dateIn(entry.wake));
   const touching = diary.crashes
     .map((crash) => ({ crash, dates: datesTouched(crash, today) }))
     .filter(({ dates }) => dates.from <= range.to && dates.to >= range.from)
@@ -87,7 +91,7 @@ export function periodOf(diary: Diary, range: DateRange, today: DateKey): Period
       mood: moodOf(symptoms),
       sleepMinutes: mainSleep ? sum(sleeps.map(sleepMinutes)) : null,
       refreshment: mainSleep?.refreshment ?? null,
-      inCrash: touching.some(({ dates }) => isWithin(date, dates)),
+      inCrash: touching.some(({ dates }) => date >= dates.from && date <= dates.to),
       tooUnwell: note?.tooUnwell ?? false,
       logged: spent !== null || symptoms.length > 0,
       activities,

@@ -1,9 +1,10 @@
-import { groupBy, mean } from '../lists';
+import { mean } from '../lists';
 import { higherIsBetter } from '../records/libraries';
 import type { Diary, SymptomType } from '../records/records';
 import { KIND_STARTS_AT, kindOf } from './dayKinds';
-import { byPosture } from './heartRate';
+import { posturesIn } from './heartRate';
 import type { Day } from './period';
+import { readingsOn } from './readings';
 
 export interface SymptomFigures {
   type: SymptomType;
@@ -20,18 +21,17 @@ const isScale = (figures: SymptomFigures): figures is ScaleFigures => figures.ty
 
 /** Each symptom rated on these days, in the library's order. */
 export function symptomFigures(diary: Diary, days: readonly Day[]): SymptomFigures[] {
-  const daily = days.map((day) => groupBy(day.symptoms, (entry) => entry.typeId));
   return diary.symptomTypes.flatMap((type) => {
-    const ratings = daily.flatMap((byType) => {
-      const entries = byType.get(type.id);
-      return entries ? [entries.map((entry) => entry.value)] : [];
-    });
+    const ratings = days
+      .map((day) => readingsOn(day, type.id))
+      .filter((entries) => entries.length)
+      .map((entries) => entries.map((entry) => entry.value));
     const average = mean(ratings.map((values) => mean(values) ?? 0));
     if (average === null) return [];
     const all = ratings.flat();
     const min = all.reduce((a, b) => Math.min(a, b));
     const max = all.reduce((a, b) => Math.max(a, b));
-    const mixesPostures = type.kind === 'bpm' && byPosture(days, type.id).length > 1;
+    const mixesPostures = type.kind === 'bpm' && posturesIn(days, type.id).length > 1;
     return [{ type, average: mixesPostures ? null : average, min, max, daysRated: ratings.length }];
   });
 }

@@ -1,9 +1,10 @@
 // One measure through a period: a point for each day, or for each week of a long range.
-import { groupBy, mean, withoutBlanks } from '../lists';
+import { mean, withoutBlanks } from '../lists';
 import type { Posture, SymptomType } from '../records/records';
 import type { DateRange } from '../time/days';
-import { byPosture, pulsesOn } from './heartRate';
+import { posturesIn, pulsesOn } from './heartRate';
 import type { Average, Day, DayMeasure, Period } from './period';
+import { readingsOn } from './readings';
 import { isDrawnByWeeks, weeksOf } from './weeks';
 
 const ENOUGH_DAYS = 5;
@@ -47,7 +48,7 @@ function readingsOf(subject: Subject, day: Day): number[] {
   if (subject.kind !== 'symptom') return withoutBlanks([day[subject.kind]]);
   const { type, posture } = subject;
   if (type.kind === 'bpm') return pulsesOn(day, type.id, posture);
-  return day.symptoms.filter((entry) => entry.typeId === type.id).map((entry) => entry.value);
+  return readingsOn(day, type.id).map((entry) => entry.value);
 }
 
 export const isPulse = (subject: Subject): boolean =>
@@ -91,15 +92,10 @@ export function trendsOf(period: Period, subjects: readonly Subject[]): Trend[] 
 
 /** Each symptom that was rated, in the library's order, and heart rate once for each posture. */
 export function ratedSubjects({ diary, days }: Period): Extract<Subject, { kind: 'symptom' }>[] {
-  const rated = groupBy(
-    days.flatMap((day) => day.symptoms),
-    (entry) => entry.typeId,
-  );
   return diary.symptomTypes
-    .filter((type) => rated.has(type.id))
+    .filter((type) => days.some((day) => readingsOn(day, type.id).length))
     .flatMap((type) => {
-      const postures =
-        type.kind === 'bpm' ? byPosture(days, type.id).map(({ posture }) => posture) : [null];
+      const postures = type.kind === 'bpm' ? posturesIn(days, type.id) : [null];
       return postures.map((posture) => ({ kind: 'symptom' as const, type, posture }));
     });
 }

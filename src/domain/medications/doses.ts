@@ -136,11 +136,13 @@ export function dosesIn(diary: DoseDiary, range: DateRange, now: number): Dose[]
     }
   }
   const gaps = gapsIn(diary.gaps ?? [], ['doseEvents'], range);
-  for (const [key, dose] of doses) {
-    const isLost = gaps.some((gap) => touches(gap, { from: dose.date, to: dose.date }));
-    if (isLost) doses.set(key, withAnswersLost(dose, dateAt(now)));
-  }
-  return [...doses.values()].sort(
+  const isLost = ({ date }: Dose): boolean =>
+    gaps.some((gap) => touches(gap, { from: date, to: date }));
+  const found = [...doses.values()];
+  const judged = gaps.length
+    ? found.map((dose) => (isLost(dose) ? withAnswersLost(dose, dateAt(now)) : dose))
+    : found;
+  return judged.sort(
     (a, b) => a.dueAt - b.dueAt || compareText(a.name, b.name) || compareText(a.key, b.key),
   );
 }

@@ -19,11 +19,23 @@ const laterOf = (date: DateKey, recordDate: DateKey, stamp: Stamp, now: number):
     ? recordDate
     : date;
 
+// The day is asked for at every save and load, and a list in memory never changes.
+const lastDates = new WeakMap<readonly object[], DateKey>();
+
+function datedAfter<T extends { date: DateKey }>(entries: readonly T[], day: DateKey): T[] {
+  const lastDate =
+    lastDates.get(entries) ?? entries.reduce((last, { date }) => (date > last ? date : last), '');
+  lastDates.set(entries, lastDate);
+  return lastDate > day ? entries.filter(({ date }) => date > day) : [];
+}
+
 /** A day with entries has begun, even if the clock has since gone back, as on travelling west. */
 export function currentDay(diary: Diary, now: number): DateKey {
   let day = diaryDayAt(now, diary.settings.dayStartsAt);
-  for (const { date, time } of diary.activityEntries) day = laterOf(day, date, time, now);
-  for (const { date, at } of diary.symptomEntries) day = laterOf(day, date, at, now);
+  for (const { date, time } of datedAfter(diary.activityEntries, day))
+    day = laterOf(day, date, time, now);
+  for (const { date, at } of datedAfter(diary.symptomEntries, day))
+    day = laterOf(day, date, at, now);
   return day;
 }
 

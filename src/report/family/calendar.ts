@@ -1,5 +1,5 @@
 // Day by day: a few weeks in full beside the legend, or small months above it.
-import { calendarChart, kindSwatch } from '../../charts/calendar';
+import { calendarChart, calendarHeight, kindSwatch } from '../../charts/calendar';
 import { type DayKind, daysByKind } from '../../domain/insights/dayKinds';
 import type { Day, Period } from '../../domain/insights/period';
 import { groupBy, sum } from '../../domain/lists';
@@ -7,7 +7,14 @@ import { monthText } from '../../domain/time/dateText';
 import { monthIn } from '../../domain/time/days';
 import { LEGEND, legendNote, NO_CRASH_LOGGED } from '../../wording/forFamily';
 import { daysText } from '../../wording/units';
-import { type Block, canvasOf, heightOfDrawing, PIXELS_PER_POINT, stacked } from '../blocks';
+import {
+  type Block,
+  canvasOf,
+  drawnWhenUsed,
+  heightOfDrawing,
+  PIXELS_PER_POINT,
+  stacked,
+} from '../blocks';
 import { html, type Markup } from '../markup';
 import { svg } from '../svg';
 import { eased, type Fit, heading, LINE, type Part, prose } from './blocks';
@@ -63,27 +70,28 @@ function byMonths({ days, keys, note }: Contents, fit: Fit): Block {
   const canvas = canvasOf((fit.width - (across - 1) * CALENDAR.monthGap) / across);
   const roomiest = Math.min(canvas.width / 7, 26);
   const layout = { rowHeight: eased(fit, roomiest * 0.65, roomiest), isLabelled: false };
-  const drawn = months.map(([month, inMonth]) => ({
+  const named = months.map(([month, inMonth]) => ({
     name: across > 4 ? `${monthText(month).slice(0, 3)} ${month.slice(0, 4)}` : monthText(month),
-    drawing: calendarChart(inMonth, canvas, layout),
+    inMonth,
   }));
   const rows = Array.from({ length: rowCount }, (_, row) =>
-    drawn.slice(row * across, (row + 1) * across),
+    named.slice(row * across, (row + 1) * across),
   );
-  const rowHeights = rows.map((row) => Math.max(...row.map(({ drawing }) => drawing.height)));
-  const rowMarkup = (row: typeof drawn): Markup => html`
+  const rowHeights = rows.map((row) =>
+    Math.max(...row.map(({ inMonth }) => calendarHeight(inMonth, canvas, layout))),
+  );
+  const monthMarkup = ({ name, inMonth }: (typeof named)[number]): Markup =>
+    html`<div>${name}${svg(calendarChart(inMonth, canvas, layout), name)}</div>`;
+  const rowMarkup = (row: typeof named): Markup => html`
     <div class="months">
-      ${row.map(({ name, drawing }) => html`<div>${name}${svg(drawing, name)}</div>`)}
+      ${row.map(monthMarkup)}
     </div>`;
+  const monthsHeight =
+    sum(rowHeights) / PIXELS_PER_POINT + rowCount * (LINE + CALENDAR.belowMonths);
+  const keysHeight = Math.ceil(keys.length / KEYS_ACROSS) * CALENDAR.keyHeight;
   return stacked([
-    {
-      markup: html`${rows.map(rowMarkup)}`,
-      height: sum(rowHeights) / PIXELS_PER_POINT + rowCount * (LINE + CALENDAR.belowMonths),
-    },
-    {
-      markup: html`<div class="keys">${keys.map(keyMarkup)}</div>`,
-      height: Math.ceil(keys.length / KEYS_ACROSS) * CALENDAR.keyHeight,
-    },
+    drawnWhenUsed(monthsHeight, () => html`${rows.map(rowMarkup)}`),
+    drawnWhenUsed(keysHeight, () => html`<div class="keys">${keys.map(keyMarkup)}</div>`),
     fit.ease > 0 && prose(note, fit.width, 'muted'),
   ]);
 }

@@ -7,7 +7,7 @@ import { delayFinding, LATE_COST } from '../../wording/forFamily';
 import { roughBarsKey } from '../../wording/timeline';
 import { daysText } from '../../wording/units';
 import { paragraph } from '../../wording/words';
-import { canvasOf, heightOfDrawing, stacked } from '../blocks';
+import { canvasOf, drawnWhenUsed, heightOfDrawing, stacked } from '../blocks';
 import { type Report, showsOverBudget } from '../request';
 import { svg } from '../svg';
 import { eased, heading, type Part, prose } from './blocks';
@@ -56,10 +56,9 @@ export function familyTimeline(shown: Period): Part | null {
     const options = { spoons, fatigue, crashes: true, weeks, panelHeight: eased(fit, 28, 76) };
     const drawing = timelineChart(days, canvasOf(fit.width), options);
     return stacked([
-      {
-        markup: svg(drawing, `Chart of ${daysText(days.length)}.`),
-        height: heightOfDrawing(drawing),
-      },
+      drawnWhenUsed(heightOfDrawing(drawing), () =>
+        svg(drawing, `Chart of ${daysText(days.length)}.`),
+      ),
       prose(key, fit.width, 'muted'),
     ]);
   };
