@@ -1,5 +1,16 @@
 import { device } from '../support/files';
-import { log, pass, relaunch, sees, seesNo, start, tap, type } from '../support/screens';
+import {
+  addMedication,
+  go,
+  log,
+  pass,
+  relaunch,
+  sees,
+  seesNo,
+  start,
+  tap,
+  type,
+} from '../support/screens';
 
 test('the card is shared exactly as shown, and its choices are remembered', async () => {
   await start(8);
@@ -41,4 +52,14 @@ test('a cancelled or unanswered share sheet is no error, and a failed one says s
   device.shareError = new Error('Failed to open share dialog');
   await tap('Share as text');
   sees("Couldn't share — try again");
+});
+
+test('a due dose is not named beside a card that is held up to someone', async () => {
+  await start();
+  await addMedication('Sertraline', '14:30');
+  await go('Today');
+  await pass(31 * 60_000);
+  await tap('How I am');
+  sees('A dose is due');
+  seesNo(/Sertraline/);
 });

@@ -18,7 +18,9 @@ export function ScreenFoot({ dueScope }: { dueScope: DueScope }): ReactElement {
     <View collapsable={false} style={isToastFirst && styles.barOnTop}>
       <PageToast />
       <View collapsable={false} aria-live="polite">
-        {hasBar && <DueBar doses={doses} isLifted={isToastFirst} />}
+        {hasBar && (
+          <DueBar doses={doses} isLifted={isToastFirst} hidesNames={dueScope === 'unnamed'} />
+        )}
       </View>
     </View>
   );

@@ -53,13 +53,14 @@ function Answers({ doses, now }: { doses: readonly Dose[]; now: number }): React
 interface Props {
   doses: readonly Dose[];
   isLifted: boolean;
+  hidesNames?: boolean;
 }
 
 /**
  * The reminder inside the app. It answers only doses that it names in full. Where there is no room
  * for that, or the dose meant is in doubt, it is one button that opens the checklist.
  */
-export function DueBar({ doses, isLifted }: Props): ReactElement {
+export function DueBar({ doses, isLifted, hidesNames }: Props): ReactElement {
   const styles = useStyles();
   const now = useDiary((state) => state.now);
   const window = useWindowDimensions();
@@ -72,7 +73,7 @@ export function DueBar({ doses, isLifted }: Props): ReactElement {
 
   const fit = [words, window.width, window.height, window.fontScale].join();
   const isClear = doses.every((dose) => isClearlyMeant(dose, now));
-  const isBrief = isKeyboardOpen || tooTallFor === fit || !isClear;
+  const isBrief = hidesNames || isKeyboardOpen || tooTallFor === fit || !isClear;
   const checkHeight = ({ nativeEvent }: LayoutChangeEvent): void => {
     if (nativeEvent.layout.height > window.height * LARGEST_SHARE) setTooTallFor(fit);
   };

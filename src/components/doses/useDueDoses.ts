@@ -5,8 +5,8 @@ import { offeredDoses } from '../../domain/medications/offeredDoses';
 import { isReminded } from '../../domain/reminders/isReminded';
 import { useDiary } from '../../store/useDiary';
 
-/** Which due doses a screen's bar calls for. */
-export type DueScope = 'reminded' | 'all' | 'none';
+/** Which due doses a screen's bar calls for. `unnamed` is `reminded`, on a screen that others see. */
+export type DueScope = 'reminded' | 'unnamed' | 'all' | 'none';
 
 export function useDueDoses(scope: DueScope): Dose[] {
   const doses = useDiary((state) => state.dosesAroundNow);

@@ -31,7 +31,12 @@ export function HowIAmScreen(): ReactElement {
   const today = useDiary((state) => state.today);
   const choices = useHowIAmChoices();
   const diary = useMonths(SOURCES, rangeEnding(today, 2), (loaded) => loaded);
-  if (!diary) return <Screen title={TITLE}>{null}</Screen>;
+  if (!diary)
+    return (
+      <Screen title={TITLE} dueScope="unnamed">
+        {null}
+      </Screen>
+    );
 
   const state = howIAm(diary, today, now);
   const card = howIAmCard(state, choices, now, timeText);
@@ -45,7 +50,7 @@ export function HowIAmScreen(): ReactElement {
     <Button look="main" label="Share as text" onPress={() => shareAsText(cardAsText(card))} />
   );
   return (
-    <Screen title={TITLE} footer={!isEmpty && share}>
+    <Screen title={TITLE} dueScope="unnamed" footer={!isEmpty && share}>
       <Card>
         <View style={styles.card}>
           <Text tone="muted">{card.when}</Text>
