@@ -44,6 +44,17 @@ async function store(changes) {
   return entry;
 }
 
+test("past midnight, Today's count of doses names its date until the day starts", async () => {
+  await start(10, '2027-01-06 01:30');
+  await addMedication('Ivabradine', '20:00');
+  await startDayAt('04:00');
+  await go('Today');
+  sees('For Wed 6 Jan 2027');
+  await pass(3 * 60 * 60_000);
+  sees('0 of 1 marked taken');
+  seesNo('For Wed 6 Jan 2027');
+});
+
 const editEntry = () => show('ActivityEntryForm', { entry: state().diary.activityEntries[0] });
 
 test('tomorrow typed without a year is shown as tomorrow, and refused', async () => {

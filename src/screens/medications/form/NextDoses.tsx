@@ -44,7 +44,7 @@ export function NextDoses({ form, now }: Props): ReactElement {
         <Rows>
           <Tick
             title={tookEarlierText(outlook.earlierToday, timeText)}
-            detail="Saved as taken on time."
+            detail="Tick to save as taken on time."
             {...form.field('tookEarlierToday')}
           />
         </Rows>
