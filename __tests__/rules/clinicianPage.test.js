@@ -205,7 +205,7 @@ describe('medications', () => {
     };
     expect(textOf(page(lists))).toContain('▲ 14 Jan, A: 2.5 mg → 5 mg. ▲ 16 Jan, B: Stopped.');
     expect(under('Medications', page(lists)).rows.slice(1)).toEqual([
-      'A 5 mg|08:00, every day; was 2.5 mg until 14 Jan|0|0|7',
+      'A 5 mg|08:00, every day; was 2.5 mg before 14 Jan|0|0|7',
       'B 5 mg (stopped 16 Jan)|08:00, every day|0|0|5',
     ]);
     expect(page(lists, without('adherence'))).not.toMatch(/▲|5 mg/);

@@ -103,6 +103,14 @@ describe('the opening', () => {
     expect(opening(lists)).toContain(sentence);
   });
 
+  test.each([
+    [3, 'On 1 day I had only 3 spoons.'],
+    [9, 'On 1 day I had less than was usual at the time.'],
+  ])('after a cut from 12 to 7, an earlier day of %s reads "%s"', (budget, sentence) => {
+    const dayBudgets = [{ date: '2027-01-12', budget }];
+    expect(words({ ...budgets(7, [13, 12]), dayBudgets })).toContain(sentence);
+  });
+
   test('does not say "now" of a budget that has since changed', () => {
     expect(
       opening(budgets(4, [15, 12]), { range: { from: '2027-01-11', to: '2027-01-14' } }),

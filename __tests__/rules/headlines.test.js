@@ -90,7 +90,7 @@ describe('on any diary', () => {
       expect(numbersIn(figure)).toEqual([...new Set([usuals[0], usuals[7]])]);
       expect(numbersIn(meaning)).toEqual([
         ...changedOn.slice(-1),
-        ...new Set(lowered.sort()),
+        ...new Set(lowered.every((own) => own < week.at(-1).usual) ? lowered.sort() : []),
         ...(lowered.length ? [lowered.length] : []),
       ]);
       expect(numbersIn(budgetStepsSentence(budget))).toEqual(

@@ -54,7 +54,8 @@ export const budgetStatement = (
 
 export function loweredSentence({ lowered }: HeadlineBudget): string | null {
   if (!lowered) return null;
-  const { days, lowest, highest } = lowered;
+  const { days, lowest, highest, areBelowLatest } = lowered;
+  if (!areBelowLatest) return `On ${daysText(days)} I had less than was usual at the time.`;
   const budgets = lowest === highest ? spoonsText(lowest) : `${lowest} to ${highest} spoons`;
   return `On ${daysText(days)} I had only ${budgets}.`;
 }

@@ -69,7 +69,7 @@ const isAlteration = (change: MedicationChange): boolean =>
 export const datedChangeText = (change: MedicationChange): string =>
   `${isAlteration(change) ? 'changed' : change.kind} ${shortDate(change.date)}`;
 
-/** To stand beside the schedule as it is now: `was 2.5 mg until 17 Dec`. */
+/** To stand beside the schedule as it is now: `was 2.5 mg before 17 Dec`. */
 export function earlierText(
   change: MedicationChange,
   timeText: TimeText,
@@ -78,5 +78,5 @@ export function earlierText(
   const earlier =
     'before' in change && isAlteration(change) ? differences(change, timeText, style) : [];
   if (!earlier.length) return datedChangeText(change);
-  return `was ${earlier.map(({ was }) => was).join(', ')} until ${shortDate(change.date)}`;
+  return `was ${earlier.map(({ was }) => was).join(', ')} before ${shortDate(change.date)}`;
 }

@@ -13,7 +13,8 @@ export interface Headline {
   meaning: string;
 }
 
-function loweredText({ days, lowest, highest }: LoweredDays): string {
+function loweredText({ days, lowest, highest, areBelowLatest }: LoweredDays): string {
+  if (!areBelowLatest) return `; lower than usual on ${daysText(days)}`;
   const budgets = lowest === highest ? `${lowest}` : `${lowest}–${highest}`;
   return `; lowered to ${budgets} on ${daysText(days)}`;
 }

@@ -14,6 +14,8 @@ export interface LoweredDays {
   days: number;
   lowest: number;
   highest: number;
+  /** False when some were set under an older, larger budget, and would not look low beside today's. */
+  areBelowLatest: boolean;
 }
 
 export interface HeadlineBudget {
@@ -45,6 +47,7 @@ export function headlineBudget(period: Period, diaryStart: DateKey | null): Head
     days: loweredBudgets.length,
     lowest: Math.min(...loweredBudgets),
     highest: Math.max(...loweredBudgets),
+    areBelowLatest: loweredBudgets.every((budget) => budget < usual),
   };
   return { usual, earlier, changes, lowered: lowered.days ? lowered : null };
 }
