@@ -18,6 +18,7 @@ test('screens', async ({ app, page }) => {
   await app.tap('Make a meal');
   await app.tap('Close message');
   await shoot('today');
+  await app.tap('Taken');
   await app.log('Food shopping');
   await app.tap('Add activity');
   await app.tap('Wash hair');
