@@ -68,8 +68,11 @@ export function lineStarts(text: string, width: number, size = TEXT_SIZE): numbe
 }
 
 /** Line breaks in the text count. For bold text, give a size 5% larger. */
-export const linesOf = (text: string, width: number, size = TEXT_SIZE): number =>
-  text ? lineStarts(text, width, size).length : 0;
+export function linesOf(text: string, width: number, size = TEXT_SIZE): number {
+  if (!text) return 0;
+  const fitsOneLine = !text.includes('\n') && widthOf(text, size) < width;
+  return fitsOneLine ? 1 : lineStarts(text, width, size).length;
+}
 
 export const heightOf = (text: string, width: number, size = TEXT_SIZE): number =>
   linesOf(text, width, size) * size * LINE_HEIGHT;

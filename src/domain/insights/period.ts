@@ -54,6 +54,12 @@ const byDate = <T extends { date: DateKey }>(
     ({ date }) => date,
   );
 
+function longestOf(nights: SleepEntry[]): SleepEntry | undefined {
+  if (nights.length < 2) return nights[0];
+  const lengths = nights.map(sleepMinutes);
+  return nights[lengths.indexOf(Math.max(...lengths))];
+}
+
 export function periodOf(diary: Diary, range: DateRange, today: DateKey): Period {
   const activitiesOn = byDate(diary.activityEntries, range);
   const symptomsOn = byDate(diary.symptomEntries, range);
@@ -80,8 +86,7 @@ export function periodOf(diary: Diary, range: DateRange, today: DateKey): Period
       (a, b) => Date.parse(a.wake) - Date.parse(b.wake),
     );
     const nights = sleeps.filter((sleep) => !isNap(sleep));
-    const lengths = nights.map(sleepMinutes);
-    const mainSleep = nights[lengths.indexOf(Math.max(...lengths))];
+    const mainSleep = longestOf(nights);
     return {
       date,
       budget: budgetOn(diary, date),
