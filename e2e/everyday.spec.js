@@ -169,10 +169,10 @@ test('a journal draft survives leaving and a reload, even past the limit', async
   await app.sees('Keep this to 10,000 characters or fewer.');
   await app.tap('Save');
   await app.tap(/^Close$/);
-  await app.sees('Continue your draft');
+  await expect(app.control('Draft')).toBeVisible();
   await page.reload();
   await app.go('Journal');
-  await app.tap('Continue your draft');
+  await app.tap('Draft');
   await expect(app.field('Text')).toHaveValue(long);
   await app.type('Text', 'Sun on the duvet');
   await app.save('Journal');

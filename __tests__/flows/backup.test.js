@@ -157,7 +157,7 @@ const EVERYTHING = {
   // `untold` lasts only until the next launch.
   reminderPresses: { id: 'daily-22:00 1 taken', untold: undefined },
   journalEntries: { id: 'j', kind: 'gratitude', at, text: 'T', mood: 5 },
-  journalDrafts: { id: 'new', kind: 'journal', text: 'T', mood: 5 },
+  journalDrafts: { id: 'new', kind: 'journal', at, text: 'T', mood: 5 },
   goals: { id: 'g', title: 'G', period: 'once', target: 2, createdAt: at, archived: true },
   goalProgress: { goalId: 'g', periodKey: 'once', count: 1 },
   breathSessions: { id: 'b', pattern: 'box', minutes: 1, at, completed: true },

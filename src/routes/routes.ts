@@ -62,7 +62,7 @@ export type PushedRoutes = {
   MedicationForm: { medication?: Medication };
   /** With `unanswered`, it lists only the doses that have no answer. */
   DoseHistory: { unanswered?: boolean };
-  JournalEditor: { entry?: JournalEntry };
+  JournalEditor: { entry?: JournalEntry; draftId?: string };
   GoalForm: { goal?: Goal };
   Breathing: { session: BreathSession };
   ForFamily: object;

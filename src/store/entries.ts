@@ -10,6 +10,7 @@ import {
   overlapping,
 } from '../domain/records/crashOverlaps';
 import { put, remove } from '../domain/records/edits';
+import { holdsChanges } from '../domain/records/journal';
 import { nameFinder, requireRating } from '../domain/records/libraries';
 import { type DayRating, placeRating } from '../domain/records/ratings';
 import type {
@@ -93,11 +94,14 @@ export const saveSleep = (sleep: SleepEntry): Promise<Undo> =>
 export const deleteSleep = (sleep: SleepEntry): Promise<Undo> =>
   save(remove('sleepEntries', sleep));
 
-/** A draft with no text is removed. */
-export const keepDraft = (draft: JournalDraft): Promise<Undo> =>
+/** A draft that adds nothing to the saved entry is removed. */
+export const keepDraft = (draft: JournalDraft, saved?: JournalEntry): Promise<Undo> =>
   changeToLatest(`draft ${draft.id}`, () => [
-    draft.text ? put('journalDrafts', draft) : remove('journalDrafts', draft),
+    holdsChanges(draft, saved) ? put('journalDrafts', draft) : remove('journalDrafts', draft),
   ]);
+
+export const discardDraft = (draft: JournalDraft): Promise<Undo> =>
+  save(remove('journalDrafts', draft));
 
 /** The entry and the removal of its draft are one save. */
 export const saveJournalEntry = (entry: JournalEntry, draftId: string): Promise<Undo> =>

@@ -11,6 +11,7 @@ import {
   dateIn,
   type DateKey,
   shiftDate,
+  type Stamp,
   stampAt,
 } from '../../domain/time/days';
 import {
@@ -56,6 +57,17 @@ export const readMoment = (
   calendar: Calendar,
   stored?: Dated,
 ): Dated => requireMoment(field, typed, contextIn(calendar, stored));
+
+/** Undefined while the fields are half typed, or hold a time that is still to come. */
+export function stampMeantBy(
+  typed: TypedMoment,
+  calendar: Calendar,
+  stored?: Dated,
+): Stamp | undefined {
+  const context = contextIn(calendar, stored);
+  const stamp = momentMeantBy(typed, context)?.stamp;
+  return stamp && Date.parse(stamp) <= context.now ? stamp : undefined;
+}
 
 /** The diary day that a new entry would count towards, once that can be told. */
 export function diaryDayOf(typed: TypedMoment): DateKey | null {

@@ -272,7 +272,7 @@ const FACTS: { [C in Collection]: CollectionFacts<Records[C]> } = {
     isContent: always,
     feedsFigures: false,
     requiredInBackup: false,
-    stampFields: [],
+    stampFields: ['at'],
     refersTo: {},
   },
   goals: {

@@ -223,10 +223,12 @@ export const recordSchemas = {
     text: filledText(JOURNAL_LIMIT, 'Write something first.'),
     mood: z.optional(scale),
   }),
-  /** Unsaved text, under its entry's id or `new`. */
+  /** Unsaved text, under its entry's id or a new draft's own. See journal.ts. */
   journalDrafts: record({
     id,
     kind: journalKind,
+    /** When it was begun, unless the user has chosen another time. Format 1 has none. */
+    at: z.optional(stamp),
     text: text(DRAFT_LIMIT),
     mood: z.optional(scale),
   }),

@@ -1,22 +1,30 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useGoBack } from '../../components/diary/Screen';
 import { Field } from '../../components/forms/Field';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { NumberGrid } from '../../components/forms/NumberGrid';
 import { TextField } from '../../components/forms/TextField';
-import { askToDiscard } from '../../components/overlays/ask';
+import {
+  MomentFields,
+  readMoment,
+  stampMeantBy,
+  typedMoment,
+} from '../../components/forms/timeFields';
+import { ask } from '../../components/overlays/ask';
 import { Button } from '../../components/ui/Button';
 import { Segmented } from '../../components/ui/choices';
 import { freshId } from '../../domain/records/edits';
 import { fits, tooLong } from '../../domain/records/fields';
-import { JOURNAL_KINDS, NEW_DRAFT } from '../../domain/records/journal';
+import { JOURNAL_KINDS, newDraftId } from '../../domain/records/journal';
 import { scaleEnds } from '../../domain/records/libraries';
-import { JOURNAL_LIMIT, type JournalDraft } from '../../domain/records/records';
-import { stampAt } from '../../domain/time/days';
+import { JOURNAL_LIMIT, type JournalDraft, type JournalEntry } from '../../domain/records/records';
+import { dateIn, type Stamp, stampAt } from '../../domain/time/days';
+import type { Dated, TypedMoment } from '../../domain/time/moments';
 import { useForm } from '../../hooks/useForm';
 import type { ScreenProps } from '../../routes/routes';
-import { deleteJournalEntry, keepDraft, saveJournalEntry } from '../../store/entries';
+import { deleteJournalEntry, discardDraft, keepDraft, saveJournalEntry } from '../../store/entries';
 import { attempt } from '../../store/toast';
 import { useDiary } from '../../store/useDiary';
 
@@ -25,34 +33,58 @@ const KINDS = [
   ['gratitude', JOURNAL_KINDS.gratitude],
 ] as const;
 
+const DISCARD_DRAFT = {
+  title: 'Discard this draft?',
+  message: 'What you wrote here will not be kept.',
+};
+const DISCARD_CHANGES = {
+  title: 'Discard your changes?',
+  message: 'The entry goes back to how it was last saved.',
+};
+
+/** `at` is the moment that it was opened with, and `when` is what the fields now hold. */
+type Typed = JournalEntry & { when: TypedMoment };
+
+const datedAt = (stamp: Stamp): Dated => ({ date: dateIn(stamp), stamp });
+
+function typedFrom({ id, kind, text, mood, at = stampAt(Date.now()) }: JournalDraft): Typed {
+  return { id, kind, text, mood, at, when: typedMoment(datedAt(at)) };
+}
+
+function startOf({ entry, draftId }: ScreenProps<'JournalEditor'>['route']['params']): Typed {
+  const id = entry?.id ?? draftId ?? newDraftId();
+  const kept = useDiary.getState().diary.journalDrafts.find((draft) => draft.id === id);
+  if (kept) return typedFrom({ ...kept, at: kept.at ?? entry?.at });
+  return typedFrom(entry ?? { id, kind: 'journal', text: '' });
+}
+
 export function JournalEditor({ route }: ScreenProps<'JournalEditor'>): ReactElement {
   const { entry } = route.params;
-  const saved: JournalDraft = {
-    id: entry?.id ?? NEW_DRAFT,
-    kind: entry?.kind ?? 'journal',
-    text: entry?.text ?? '',
-    mood: entry?.mood,
-  };
-  const hasDraft = useDiary((state) => state.diary.journalDrafts.some(({ id }) => id === saved.id));
-  const form = useForm(
-    () => useDiary.getState().diary.journalDrafts.find(({ id }) => id === saved.id) ?? saved,
-  );
-  const [draftIsKept, setDraftIsKept] = useState(true);
+  const goBack = useGoBack();
+  const form = useForm(() => startOf(route.params));
   const { draft } = form;
+  const hasDraft = useDiary(({ diary }) => diary.journalDrafts.some(({ id }) => id === draft.id));
+  const [draftIsKept, setDraftIsKept] = useState(true);
+  const stored = datedAt(draft.at);
 
-  const edit = (changes: Partial<JournalDraft>): void => {
+  const edit = (changes: Partial<Typed>): void => {
     form.set(changes);
-    void attempt(keepDraft({ ...draft, ...changes })).then(setDraftIsKept);
+    const { when, ...written } = { ...draft, ...changes };
+    const at = stampMeantBy(when, 'calendar', stored) ?? written.at;
+    void attempt(keepDraft({ ...written, at }, entry)).then(setDraftIsKept);
   };
   const discard = async (): Promise<void> => {
-    if (!(await askToDiscard())) return;
-    if (await attempt(keepDraft({ ...saved, text: '' }))) form.set(saved);
+    const question = entry ? DISCARD_CHANGES : DISCARD_DRAFT;
+    if (!(await ask({ ...question, yes: 'Discard', no: 'Keep editing' }))) return;
+    if (!(await attempt(discardDraft(draft)))) return;
+    if (entry) form.set(typedFrom(entry));
+    else goBack();
   };
-  const onSave = (): Promise<unknown> =>
-    saveJournalEntry(
-      { ...draft, id: entry?.id ?? freshId(), at: entry?.at ?? stampAt(Date.now()) },
-      saved.id,
-    );
+  const onSave = (): Promise<unknown> => {
+    const { when, ...written } = draft;
+    const at = readMoment('when', when, 'calendar', stored).stamp;
+    return saveJournalEntry({ ...written, id: entry?.id ?? freshId(), at }, draft.id);
+  };
 
   return (
     <FormScreen
@@ -84,7 +116,17 @@ export function JournalEditor({ route }: ScreenProps<'JournalEditor'>): ReactEle
           onPick={(mood) => edit({ mood: mood === draft.mood ? undefined : mood })}
         />
       </Field>
-      {hasDraft && <Button look="link" label="Discard draft" onPress={discard} />}
+      <MomentFields
+        field="when"
+        calendar="calendar"
+        stored={stored}
+        errors={form.errors}
+        value={draft.when}
+        onChange={(when) => edit({ when })}
+      />
+      {hasDraft && (
+        <Button look="link" label={entry ? 'Discard changes' : 'Discard draft'} onPress={discard} />
+      )}
     </FormScreen>
   );
 }
