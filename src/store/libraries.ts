@@ -7,10 +7,10 @@ import {
 } from '../domain/records/libraries';
 import type { ActivityType, SymptomType } from '../domain/records/records';
 import { forgettingEdits } from '../domain/spoons/planEdits';
-import { nextPlannedDate, PLAN_SOURCES, type PlanRecords } from '../domain/spoons/plans';
+import { nextPlannedDate, PLAN_SOURCES } from '../domain/spoons/plans';
 import { weekdayDate } from '../domain/time/dateText';
-import type { DocumentName } from '../storage/documents';
-import { change, diaryStore, publish, rightNow, storage, type Undo, withDiary } from './diaryStore';
+import { change, diaryStore, rightNow, type Undo, withDiary } from './diaryStore';
+import { withEveryMonthOf } from './everyMonth';
 import { isReferredTo } from './references';
 
 export const saveActivityType = (type: ActivityType): Promise<Undo> =>
@@ -37,15 +37,6 @@ export const showActivityAgain = (id: string): Promise<Undo> =>
     return [put('activityTypes', { ...type, hidden: false, favourite })];
   });
 
-/** Loads every month that has plans. Only for a caller whose turn it is. */
-async function everyPlan(): Promise<PlanRecords> {
-  const holdsPlans = ({ collection }: DocumentName): boolean =>
-    PLAN_SOURCES.some((source) => source === collection);
-  await storage().load(storage().documents().filter(holdsPlans));
-  publish();
-  return diaryStore.getState().diary;
-}
-
 type Library = 'activityTypes' | 'symptomTypes';
 
 const refusal = (reason: string): InputError =>
@@ -59,7 +50,7 @@ async function deletionEdits(library: Library, id: string): Promise<Edit[]> {
   const removal = remove(library, type);
   if (library === 'symptomTypes') return [removal];
 
-  const plans = await everyPlan();
+  const plans = await withEveryMonthOf(PLAN_SOURCES);
   const plannedFor = nextPlannedDate(plans, id, rightNow().today);
   if (plannedFor) throw refusal(`This is planned for ${weekdayDate(plannedFor)}`);
   return [removal, ...forgettingEdits(plans, id)];

@@ -4,15 +4,14 @@ import { isDone, periodKeyOf, progressIn } from '../../domain/records/goals';
 import type { Goal } from '../../domain/records/records';
 import { useGoalProgress } from '../../hooks/useGoalProgress';
 import { open } from '../../routes/routes';
-import { addToGoal } from '../../store/goals';
+import { addToGoal, takeFromGoal } from '../../store/goals';
 import { attempt } from '../../store/toast';
 import { useDiary } from '../../store/useDiary';
+import { goalCountText } from '../../wording/goals';
 import { Button } from '../ui/Button';
 import { ButtonRow, Card } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { CardHeading } from './CardHeading';
-
-const PERIOD_WORDS = { daily: ' today', weekly: ' this week', monthly: ' this month', once: '' };
 
 export function GoalCard({ goal }: { goal: Goal }): ReactElement | null {
   const today = useDiary((state) => state.today);
@@ -20,12 +19,11 @@ export function GoalCard({ goal }: { goal: Goal }): ReactElement | null {
   if (!progress) return null;
   const count = progressIn(progress, goal.id, periodKeyOf(goal.period, today));
   const done = isDone(goal, count);
-  const ending = done ? ' · Done' : PERIOD_WORDS[goal.period];
   return (
     <Card>
       <CardHeading name={goal.title}>
         <Text tone="muted" aria-live="polite">
-          {`${count} of ${goal.target}${ending}`}
+          {goalCountText(goal, count, done)}
         </Text>
       </CardHeading>
       <ButtonRow>
@@ -34,6 +32,14 @@ export function GoalCard({ goal }: { goal: Goal }): ReactElement | null {
             label="Add one"
             about={goal.title}
             onPress={() => attempt(addToGoal(goal), `Added one to ${goal.title}`)}
+          />
+        )}
+        {count > 0 && (
+          <Button
+            look="link"
+            label="Take one off"
+            about={goal.title}
+            onPress={() => attempt(takeFromGoal(goal), `Took one off ${goal.title}`)}
           />
         )}
         <Button
