@@ -107,6 +107,14 @@ export function missingBuiltIns(diary: Pick<Diary, 'activityTypes' | 'symptomTyp
   };
 }
 
+/**
+ * It was given its built-ins, and has lost none to damage. Any that it lacks gave way to an activity
+ * of the same name, which may since have been renamed or deleted.
+ */
+export const hasOwnActivityLibrary = (diary: Pick<Diary, 'activityTypes' | 'gaps'>): boolean =>
+  diary.activityTypes.some(({ builtIn }) => builtIn) &&
+  !diary.gaps.some(({ collection }) => collection === 'activityTypes');
+
 export function builtInEdits(diary: Diary): Edit[] {
   const { activityTypes, symptomTypes } = missingBuiltIns(diary);
   return [

@@ -1,7 +1,7 @@
 // The first reading of a file: checks all of it, and keeps only its small collections.
 import { InputError } from '../../domain/inputError';
 import { indexById } from '../../domain/lists';
-import { missingBuiltIns } from '../../domain/records/builtIns';
+import { hasOwnActivityLibrary, missingBuiltIns } from '../../domain/records/builtIns';
 import { factsOf, keyOf, OWNERS } from '../../domain/records/collections';
 import { type Extent, extentOf, mergeExtents, NO_EXTENT } from '../../domain/records/extent';
 import { stamp } from '../../domain/records/fields';
@@ -101,9 +101,11 @@ class FileCheck {
       ...Object.fromEntries(this.kept),
     };
     const added = missingBuiltIns(diary);
+    // Format 1 files are often made by hand, with only the activities that they use.
+    const isLibraryWhole = this.version > 1 && hasOwnActivityLibrary(diary);
     return {
       ...diary,
-      activityTypes: [...diary.activityTypes, ...added.activityTypes],
+      activityTypes: [...diary.activityTypes, ...(isLibraryWhole ? [] : added.activityTypes)],
       symptomTypes: [...diary.symptomTypes, ...added.symptomTypes],
     };
   }
