@@ -133,10 +133,15 @@ export async function tour(app, page, look) {
   await app.tap('Back');
   await go('Journal');
   await visit('journal editor', 'New entry');
-  await app.tap('Back');
+  await app.type('Text', 'Half a thought');
+  await visit('journal, with a draft', 'Back');
+  await visit('discard a draft', 'Draft', 'Discard draft');
+  await app.tap(/^Discard$/);
+  await app.isOn('Journal');
   await go('Goals');
-  await visit('goal form', 'Edit');
-  await app.tap('Back');
+  await visit('goal with a count', 'Add one', 'Close message');
+  await visit('goal form', 'Edit', ['Monthly', 'radio']);
+  await app.save('Goals');
   await go('Breathe');
   await app.tap('Start');
   await page.getByTestId('breathing-circle').waitFor();

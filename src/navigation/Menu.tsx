@@ -1,6 +1,7 @@
 import { type DrawerContentComponentProps, useDrawerStatus } from '@react-navigation/drawer';
-import { type ReactElement, useState } from 'react';
+import { Fragment, type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { Divider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MenuItem } from '../components/ui/MenuItem';
@@ -8,7 +9,7 @@ import type { Destination } from '../routes/routes';
 import { showToday } from '../store/shownDay';
 import { space } from '../theme/tokens';
 import { BackupLine } from './BackupLine';
-import { DESTINATION_NAMES, DESTINATIONS } from './destinations';
+import { AFTER_A_DIVIDER, DESTINATION_NAMES, DESTINATIONS } from './destinations';
 
 export function Menu({ state, navigation }: DrawerContentComponentProps): ReactElement | null {
   const insets = useSafeAreaInsets();
@@ -20,6 +21,8 @@ export function Menu({ state, navigation }: DrawerContentComponentProps): ReactE
     // Every way back to the home screen then finds today there.
     showToday();
     navigation.navigate(name);
+    // Navigating closes it only when the destination changes.
+    navigation.closeDrawer();
   };
   const padding = { paddingTop: insets.top + space.sm, paddingBottom: insets.bottom + space.sm };
   return (
@@ -30,13 +33,17 @@ export function Menu({ state, navigation }: DrawerContentComponentProps): ReactE
       contentContainerStyle={[styles.menu, padding]}
     >
       {DESTINATION_NAMES.map((name, index) => (
-        <MenuItem
-          key={name}
-          label={name}
-          icon={DESTINATIONS[name].icon}
-          isCurrent={index === state.index}
-          onPress={() => go(name)}
-        />
+        <Fragment key={name}>
+          {AFTER_A_DIVIDER.includes(name) && (
+            <Divider bold role="separator" style={styles.divider} />
+          )}
+          <MenuItem
+            label={name}
+            icon={DESTINATIONS[name].icon}
+            isCurrent={index === state.index}
+            onPress={() => go(name)}
+          />
+        </Fragment>
       ))}
       {isOpen && <BackupLine onPress={() => go('Settings')} />}
     </ScrollView>
@@ -45,5 +52,6 @@ export function Menu({ state, navigation }: DrawerContentComponentProps): ReactE
 
 const styles = StyleSheet.create({
   menu: { paddingHorizontal: space.sm, gap: 2 },
+  divider: { marginVertical: space.xs, marginHorizontal: space.lg },
   closed: { display: 'none' },
 });

@@ -32,3 +32,6 @@ export const DESTINATIONS: Record<Destination, { icon: IconName; screen: () => C
 };
 
 export const DESTINATION_NAMES = Object.keys(DESTINATIONS) as Destination[];
+
+/** The menu's groups are daily logging, looking back and set-up. These begin the last two. */
+export const AFTER_A_DIVIDER: readonly Destination[] = ['Insights', 'Libraries'];

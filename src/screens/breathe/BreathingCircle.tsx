@@ -16,10 +16,12 @@ interface Props {
   phase: BreathMoment;
   elapsed: number;
   paused: boolean;
+  /** Its width when full. */
+  size: number;
 }
 
 /** Grows and shrinks with the breath. With reduce-motion on it keeps its size and fades. */
-export default function BreathingCircle({ phase, elapsed, paused }: Props): ReactElement {
+export default function BreathingCircle({ phase, elapsed, paused, size }: Props): ReactElement {
   const styles = useStyles();
   const still = useReducedMotion();
   const fullness = useSharedValue(0);
@@ -39,14 +41,12 @@ export default function BreathingCircle({ phase, elapsed, paused }: Props): Reac
       ? { opacity: 0.35 + 0.65 * fullness.get() }
       : { transform: [{ scale: 0.45 + 0.55 * fullness.get() }] },
   );
-  return <Animated.View testID="breathing-circle" style={[styles.circle, breath]} />;
+  const shape = { width: size, height: size, borderRadius: size / 2 };
+  return <Animated.View testID="breathing-circle" style={[styles.circle, shape, breath]} />;
 }
 
 const useStyles = themedStyles((palette) => ({
   circle: {
-    width: 240,
-    height: 240,
-    borderRadius: 120,
     borderWidth: 2,
     borderColor: palette.outline,
     backgroundColor: palette.button,

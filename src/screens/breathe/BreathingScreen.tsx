@@ -1,7 +1,16 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { lazy, type ReactElement, Suspense, useEffect, useEffectEvent, useState } from 'react';
+import {
+  lazy,
+  type ReactElement,
+  type ReactNode,
+  Suspense,
+  useEffect,
+  useEffectEvent,
+  useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useContentStyle } from '../../components/diary/Page';
 import { Screen, useGoBack } from '../../components/diary/Screen';
 import { Button } from '../../components/ui/Button';
 import { ButtonRow } from '../../components/ui/layout';
@@ -50,6 +59,27 @@ function Finished({ session }: { session: BreathSession }): ReactElement {
   );
 }
 
+interface StageProps {
+  circle: (size: number) => ReactElement;
+  children: ReactNode;
+}
+
+/** Nothing scrolls: the circle takes whatever room the words below it leave. */
+function Stage({ circle, children }: StageProps): ReactElement {
+  const contentStyle = useContentStyle();
+  const [size, setSize] = useState(0);
+  return (
+    <View style={[contentStyle, styles.stage]}>
+      <View style={styles.room} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout.height)}>
+        <View style={styles.circle}>
+          <Suspense>{circle(size)}</Suspense>
+        </View>
+      </View>
+      {children}
+    </View>
+  );
+}
+
 export function BreathingScreen({ route }: ScreenProps<'Breathing'>): ReactElement {
   const { session } = route.params;
   const goBack = useGoBack();
@@ -67,22 +97,25 @@ export function BreathingScreen({ route }: ScreenProps<'Breathing'>): ReactEleme
     </ButtonRow>
   );
   return (
-    <Screen title={PATTERNS[session.pattern].name} footer={footer}>
+    <Screen title={PATTERNS[session.pattern].name} isList footer={footer}>
       {!paused && <KeepAwake />}
-      <View style={styles.stage}>
-        <Suspense>
-          <BreathingCircle phase={phase} elapsed={elapsed} paused={paused} />
-        </Suspense>
-      </View>
-      <Text size="figure" aria-live="polite" style={styles.centred}>
-        {label}
-      </Text>
-      <Hint style={styles.centred}>{timeLeftText(total - elapsed)}</Hint>
+      <Stage
+        circle={(size) => (
+          <BreathingCircle phase={phase} elapsed={elapsed} paused={paused} size={size} />
+        )}
+      >
+        <Text size="large" aria-live="polite" style={styles.centred}>
+          {label}
+        </Text>
+        <Hint style={styles.centred}>{timeLeftText(total - elapsed)}</Hint>
+      </Stage>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: { height: 240, alignItems: 'center', marginVertical: space.xl },
+  stage: { flex: 1, justifyContent: 'center', gap: space.sm },
+  room: { flex: 1, minHeight: 64, maxHeight: 240 },
+  circle: { position: 'absolute', left: 0, right: 0, alignItems: 'center' },
   centred: { textAlign: 'center' },
 });

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { LongList } from '../../components/diary/LongList';
 import { Screen } from '../../components/diary/Screen';
 import { Button } from '../../components/ui/Button';
+import { Gauge } from '../../components/ui/Gauge';
 import { Row } from '../../components/ui/Row';
 import { withoutBlanks } from '../../domain/lists';
 import { triggerOf } from '../../domain/records/crashes';
@@ -30,6 +31,7 @@ export function CrashesScreen(): ReactElement {
         empty="No crashes logged. If one comes, a severity is all that it needs."
         renderRow={(crash) => (
           <Row
+            lead={<Gauge value={crash.severity} outOf={5} tone="warm" />}
             title={weekdayDate(dateIn(crash.start))}
             detail={withoutBlanks([
               `Severity ${crash.severity} of 5`,

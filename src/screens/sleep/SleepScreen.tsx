@@ -3,6 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 import { LongList } from '../../components/diary/LongList';
 import { Screen } from '../../components/diary/Screen';
 import { Button } from '../../components/ui/Button';
+import { Gauge } from '../../components/ui/Gauge';
 import { Row } from '../../components/ui/Row';
 import { timeText } from '../../device/clockFormat';
 import { latestNight } from '../../domain/records/lastNight';
@@ -45,6 +46,13 @@ export function SleepScreen(): ReactElement {
         empty="No sleep logged yet. Nights and naps both go here."
         renderRow={(sleep) => (
           <Row
+            lead={
+              <Gauge
+                value={isSleepless(sleep) ? null : sleep.refreshment}
+                outOf={10}
+                tone="accent"
+              />
+            }
             title={weekdayDate(dateIn(sleep.wake))}
             detail={detailText(sleep)}
             value={durationText(sleepMinutes(sleep))}
