@@ -42,7 +42,7 @@ export interface TimelineOptions {
 type Column = Pick<Day, 'date' | 'budget' | 'used' | 'isRough' | 'fatigue'>;
 
 /** A week as its average day. Its budget is that of the days whose spoons were logged. */
-export function averageDay({ from, days }: Week): Column {
+function averageDay({ from, days }: Week): Column {
   const withSpoons = days.filter((day) => day.used !== null);
   return {
     date: from,

@@ -3,14 +3,7 @@ import { groupBy } from '../lists';
 import { ROUNDING_MARGIN } from './comparison';
 import type { Day } from './period';
 
-export const DAY_KINDS = [
-  'lighter',
-  'hard',
-  'very-hard',
-  'crash',
-  'too-unwell',
-  'not-logged',
-] as const;
+const DAY_KINDS = ['lighter', 'hard', 'very-hard', 'crash', 'too-unwell', 'not-logged'] as const;
 export type DayKind = (typeof DAY_KINDS)[number];
 
 /** The mean fatigue at which each kind starts. */

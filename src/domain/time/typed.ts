@@ -153,7 +153,7 @@ export function requireDateByToday(field: string, text: string, today: DateKey):
   return date;
 }
 
-export function requireAmOrPm(field: string, text: string, twelveHour: boolean): void {
+function requireAmOrPm(field: string, text: string, twelveHour: boolean): void {
   if (clocksMeantBy(text, twelveHour).length > 1) throw new InputError({ [field]: AM_OR_PM });
 }
 

@@ -4,13 +4,13 @@ import { Field } from '../../components/forms/Field';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { NumberField } from '../../components/forms/Stepper';
 import { NoteField } from '../../components/forms/TextField';
+import { WeekdayChips } from '../../components/forms/WeekdayChips';
 import { Chip, Segmented } from '../../components/ui/choices';
 import { Wrap } from '../../components/ui/layout';
 import { Hint } from '../../components/ui/Text';
-import { toggled } from '../../domain/lists';
 import { nameFinder } from '../../domain/records/libraries';
 import { COST } from '../../domain/records/records';
-import { weekdayDate, weekdayName } from '../../domain/time/dateText';
+import { weekdayDate } from '../../domain/time/dateText';
 import { EVERY_WEEKDAY } from '../../domain/time/days';
 import { optionalText, readWhole } from '../../domain/time/typed';
 import { useForm } from '../../hooks/useForm';
@@ -51,14 +51,7 @@ export function PlanForm({ route }: ScreenProps<'PlanForm'>): ReactElement {
               checked={isEveryDay}
               onPress={() => form.set({ weekdays: isEveryDay ? [] : EVERY_WEEKDAY })}
             />
-            {EVERY_WEEKDAY.map((weekday) => (
-              <Chip
-                key={weekday}
-                label={weekdayName(weekday)}
-                checked={weekdays.includes(weekday)}
-                onPress={() => form.set({ weekdays: toggled(weekdays, weekday) })}
-              />
-            ))}
+            <WeekdayChips {...form.field('weekdays')} />
           </Wrap>
         </Field>
       )}

@@ -3,13 +3,11 @@ import type { ReactElement } from 'react';
 import { Field } from '../../../components/forms/Field';
 import { NumberField } from '../../../components/forms/Stepper';
 import { TextField } from '../../../components/forms/TextField';
-import { Chip, ChoiceChips } from '../../../components/ui/choices';
+import { WeekdayChips } from '../../../components/forms/WeekdayChips';
+import { ChoiceChips } from '../../../components/ui/choices';
 import { Wrap } from '../../../components/ui/layout';
-import { toggled } from '../../../domain/lists';
 import { INTERVAL_DAYS, type TypedMedication } from '../../../domain/medications/typedMedication';
 import { CYCLE_DAYS } from '../../../domain/records/records';
-import { weekdayName } from '../../../domain/time/dateText';
-import { EVERY_WEEKDAY } from '../../../domain/time/days';
 import type { Form } from '../../../hooks/useForm';
 
 const PATTERNS = [
@@ -22,7 +20,7 @@ const PATTERNS = [
 
 /** Which days have doses. Only the chosen pattern's fields are shown. */
 export function PatternFields({ form }: { form: Form<TypedMedication> }): ReactElement {
-  const { pattern, weekdays } = form.draft;
+  const { pattern } = form.draft;
   return (
     <>
       <Field label="How often">
@@ -31,14 +29,7 @@ export function PatternFields({ form }: { form: Form<TypedMedication> }): ReactE
       {pattern === 'weekdays' && (
         <Field label="Days" error={form.errors.weekdays}>
           <Wrap>
-            {EVERY_WEEKDAY.map((weekday) => (
-              <Chip
-                key={weekday}
-                label={weekdayName(weekday)}
-                checked={weekdays.includes(weekday)}
-                onPress={() => form.set({ weekdays: toggled(weekdays, weekday) })}
-              />
-            ))}
+            <WeekdayChips {...form.field('weekdays')} />
           </Wrap>
         </Field>
       )}
