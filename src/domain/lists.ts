@@ -9,6 +9,18 @@ export function groupBy<T, K>(items: Iterable<T>, keyOf: (item: T) => K): Map<K,
   return groups;
 }
 
+/** A `groupBy` that remembers its result for each list, so a list must not change afterwards. */
+export function groupingOnce<Item, K>(
+  keyOf: (item: Item) => K,
+): <T extends Item>(items: readonly T[]) => ReadonlyMap<K, readonly T[]> {
+  const known = new WeakMap<readonly Item[], Map<K, Item[]>>();
+  return <T extends Item>(items: readonly T[]) => {
+    const groups = known.get(items) ?? groupBy(items, keyOf);
+    known.set(items, groups);
+    return groups as Map<K, T[]>;
+  };
+}
+
 export const indexById = <T extends { id: string }>(items: readonly T[]): Map<string, T> =>
   new Map(items.map((item) => [item.id, item]));
 

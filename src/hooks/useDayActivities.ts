@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { recordsOn } from '../domain/records/byDate';
 import type { ActivityEntry } from '../domain/records/records';
 import type { DayOutlook } from '../domain/spoons/outlook';
 import { type DayPlan, PLAN_SOURCES, plansOn } from '../domain/spoons/plans';
@@ -12,9 +13,9 @@ const ENTRY_SOURCES = ['activityEntries'] as const;
 
 /** Null until the day's month has loaded. */
 export const useDayEntries = (date: DateKey): ActivityEntry[] | null =>
-  useMonths(ENTRY_SOURCES, { from: date, to: date }, (diary) =>
-    diary.activityEntries.filter((entry) => entry.date === date),
-  );
+  useMonths(ENTRY_SOURCES, { from: date, to: date }, (diary) => [
+    ...recordsOn(diary.activityEntries, date),
+  ]);
 
 /** Null until the day's month has loaded. */
 export function useDayPlans(date: DateKey): DayPlan[] | null {

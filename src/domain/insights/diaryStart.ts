@@ -1,3 +1,4 @@
+import { datesWith } from '../records/byDate';
 import { dateIn, type DateKey, monthIn } from '../time/days';
 import type { Period } from './period';
 
@@ -19,8 +20,8 @@ export function diaryStartIn(
 ): DateKey | null {
   if (storedMonths.some((month) => month < monthIn(range.from))) return null;
   const dates = [
-    ...diary.activityEntries.map((entry) => entry.date),
-    ...diary.symptomEntries.map((entry) => entry.date),
+    ...datesWith(diary.activityEntries),
+    ...datesWith(diary.symptomEntries),
     ...diary.dayNotes.filter(isEntry).map((note) => note.date),
     ...diary.sleepEntries.map((sleep) => dateIn(sleep.wake)),
     ...diary.crashes.map((crash) => dateIn(crash.start)),

@@ -1,5 +1,6 @@
 // A stretch of the diary, day by day. Every figure on Insights and in the PDF starts here.
 import { groupBy, mean, sum, withoutBlanks } from '../lists';
+import { recordsOn } from '../records/byDate';
 import { datesTouched } from '../records/crashes';
 import type {
   ActivityEntry,
@@ -29,8 +30,8 @@ export interface Day {
   tooUnwell: boolean;
   /** It has an activity, a rough total or a symptom entry. */
   logged: boolean;
-  activities: ActivityEntry[];
-  symptoms: SymptomEntry[];
+  activities: readonly ActivityEntry[];
+  symptoms: readonly SymptomEntry[];
   sleeps: SleepEntry[];
   /** The longest that is not a nap, which gives the night's refreshment. */
   mainSleep: SleepEntry | undefined;
@@ -45,15 +46,6 @@ export interface Period {
   crashes: Crash[];
 }
 
-const byDate = <T extends { date: DateKey }>(
-  records: readonly T[],
-  { from, to }: DateRange,
-): Map<DateKey, T[]> =>
-  groupBy(
-    records.filter(({ date }) => date >= from && date <= to),
-    ({ date }) => date,
-  );
-
 function longestOf(nights: SleepEntry[]): SleepEntry | undefined {
   if (nights.length < 2) return nights[0];
   const lengths = nights.map(sleepMinutes);
@@ -61,15 +53,12 @@ function longestOf(nights: SleepEntry[]): SleepEntry | undefined {
 }
 
 export function periodOf(diary: Diary, range: DateRange, today: DateKey): Period {
-  const activitiesOn = byDate(diary.activityEntries, range);
-  const symptomsOn = byDate(diary.symptomEntries, range);
-  const notesOn = byDate(diary.dayNotes, range);
   const sleepsOn = groupBy(diary.sleepEntries, (entry) => dateIn(entry.wake));
   const touching = diary.crashes
     .map((crash) => ({ crash, dates: datesTouched(crash, today) }))
     .filter(({ dates }) => dates.from <= range.to && dates.to >= range.from)
     .sort((a, b) => Date.parse(a.crash.start) - Date.parse(b.crash.start));
-  const averager = (key: SymptomKey): ((entries: SymptomEntry[]) => number | null) => {
+  const averager = (key: SymptomKey): ((entries: readonly SymptomEntry[]) => number | null) => {
     const ids = diary.symptomTypes.filter((type) => type.key === key).map((type) => type.id);
     return (entries) =>
       mean(entries.filter(({ typeId }) => ids.includes(typeId)).map(({ value }) => value));
@@ -78,10 +67,10 @@ export function periodOf(diary: Diary, range: DateRange, today: DateKey): Period
   const moodOf = averager('mood');
 
   const days = datesOf(range).map((date): Day => {
-    const activities = activitiesOn.get(date) ?? [];
-    const note = notesOn.get(date)?.[0];
+    const activities = recordsOn(diary.activityEntries, date);
+    const note = recordsOn(diary.dayNotes, date)[0];
     const spent = spoonsUsed(activities, note?.roughTotal);
-    const symptoms = symptomsOn.get(date) ?? [];
+    const symptoms = recordsOn(diary.symptomEntries, date);
     const sleeps = (sleepsOn.get(date) ?? []).sort(
       (a, b) => Date.parse(a.wake) - Date.parse(b.wake),
     );

@@ -1,19 +1,10 @@
-import { groupBy } from '../lists';
+import { groupingOnce } from '../lists';
 import type { SymptomEntry } from '../records/records';
 
-// Many figures go through the same days, so each day's entries are sorted out once.
-const byType = new WeakMap<readonly SymptomEntry[], Map<string, SymptomEntry[]>>();
-const NONE: readonly SymptomEntry[] = [];
+const byType = groupingOnce((entry: SymptomEntry) => entry.typeId);
 
 /** A day's entries for one symptom. */
-export function readingsOn(
-  { symptoms }: { symptoms: readonly SymptomEntry[] },
+export const readingsOn = (
+  day: { symptoms: readonly SymptomEntry[] },
   typeId: string,
-): readonly SymptomEntry[] {
-  let groups = byType.get(symptoms);
-  if (!groups) {
-    groups = groupBy(symptoms, (entry) => entry.typeId);
-    byType.set(symptoms, groups);
-  }
-  return groups.get(typeId) ?? NONE;
-}
+): readonly SymptomEntry[] => byType(day.symptoms).get(typeId) ?? [];

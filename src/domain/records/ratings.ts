@@ -3,11 +3,13 @@ import { InputError } from '../inputError';
 import {
   type DateKey,
   type DateRange,
+  datesOf,
   newestFirst,
   rangeAround,
   stampAt,
   stampForDay,
 } from '../time/days';
+import { recordsOn } from './byDate';
 import { freshId } from './edits';
 import type { SymptomEntry } from './records';
 
@@ -28,7 +30,7 @@ export function ratingsOn(
   typeId: string,
   date: DateKey,
 ): SymptomEntry[] {
-  const ratings = entries.filter((entry) => entry.date === date && entry.typeId === typeId);
+  const ratings = recordsOn(entries, date).filter((entry) => entry.typeId === typeId);
   const sorted = newestFirst(ratings, (entry) => entry.at);
   return [...sorted.filter((entry) => entry.untimed), ...sorted.filter((entry) => !entry.untimed)];
 }
@@ -43,12 +45,10 @@ export function previousRating(
   typeId: string,
   day: DateKey,
 ): SymptomEntry | undefined {
-  const { from, to } = previousRatingRange(day);
-  const ratings = entries.filter(
-    (entry) => entry.typeId === typeId && entry.date >= from && entry.date <= to,
+  const latestEachDay = datesOf(previousRatingRange(day)).map(
+    (date) => ratingsOn(entries, typeId, date)[0],
   );
-  const lastDate = ratings.reduce((last, { date }) => (date > last ? date : last), from);
-  return ratingsOn(ratings, typeId, lastDate)[0];
+  return latestEachDay.reverse().find((rating) => rating !== undefined);
 }
 
 /**

@@ -1,4 +1,5 @@
 import { sum } from '../lists';
+import { recordsOn } from '../records/byDate';
 import { type Edit, put } from '../records/edits';
 import type { ActivityEntry, Diary } from '../records/records';
 import { replacementEdits } from '../records/replacement';
@@ -30,7 +31,7 @@ export function defaultBudgetOn(diary: Budgets, date: DateKey): number {
 }
 
 export const budgetOn = (diary: Budgets, date: DateKey): number =>
-  diary.dayBudgets.find((day) => day.date === date)?.budget ?? defaultBudgetOn(diary, date);
+  recordsOn(diary.dayBudgets, date)[0]?.budget ?? defaultBudgetOn(diary, date);
 
 export const totalCost = (items: readonly { cost: number }[]): number =>
   sum(items.map((item) => item.cost));
@@ -51,11 +52,10 @@ export function spoonsUsed(
 }
 
 export function balanceOn(diary: SpoonRecords, date: DateKey): SpoonBalance {
-  const isOnDate = (record: { date: DateKey }): boolean => record.date === date;
   const budget = budgetOn(diary, date);
   const spent = spoonsUsed(
-    diary.activityEntries.filter(isOnDate),
-    diary.dayNotes.find(isOnDate)?.roughTotal,
+    recordsOn(diary.activityEntries, date),
+    recordsOn(diary.dayNotes, date)[0]?.roughTotal,
   );
   const used = spent?.used ?? 0;
   return {
@@ -78,10 +78,11 @@ export function overspendWarning(
   today: DateKey,
 ): number | null {
   if (!diary.settings.warnNegative || entry.date !== today) return null;
-  const before = diary.activityEntries.find((other) => other.id === entry.id);
-  const added = entry.cost - (before?.date === today ? before.cost : 0);
+  const todaysEntries = recordsOn(diary.activityEntries, today);
+  const before = todaysEntries.find((other) => other.id === entry.id);
+  const added = entry.cost - (before?.cost ?? 0);
   // A rough total may already cover the entry, so the day is added up afresh.
-  const activityEntries = [...diary.activityEntries.filter((other) => other !== before), entry];
+  const activityEntries = [...todaysEntries.filter((other) => other !== before), entry];
   const left = balanceOn({ ...diary, activityEntries }, today).remaining;
   return added > 0 && left < 0 ? left : null;
 }

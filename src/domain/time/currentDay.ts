@@ -1,4 +1,5 @@
 // Which day it is in the diary. No entry is ever left on a day that has not come.
+import { datesWith, recordsOn } from '../records/byDate';
 import { type Edit, put } from '../records/edits';
 import type { Diary } from '../records/records';
 import { isBeyondTravel } from './clockEvidence';
@@ -19,15 +20,10 @@ const laterOf = (date: DateKey, recordDate: DateKey, stamp: Stamp, now: number):
     ? recordDate
     : date;
 
-// The day is asked for at every save and load, and a list in memory never changes.
-const lastDates = new WeakMap<readonly object[], DateKey>();
-
-function datedAfter<T extends { date: DateKey }>(entries: readonly T[], day: DateKey): T[] {
-  const lastDate =
-    lastDates.get(entries) ?? entries.reduce((last, { date }) => (date > last ? date : last), '');
-  lastDates.set(entries, lastDate);
-  return lastDate > day ? entries.filter(({ date }) => date > day) : [];
-}
+const datedAfter = <T extends { date: DateKey }>(entries: readonly T[], day: DateKey): T[] =>
+  datesWith(entries)
+    .filter((date) => date > day)
+    .flatMap((date) => recordsOn(entries, date));
 
 /** A day with entries has begun, even if the clock has since gone back, as on travelling west. */
 export function currentDay(diary: Diary, now: number): DateKey {

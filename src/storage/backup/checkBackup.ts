@@ -18,7 +18,7 @@ import { backupMembers, isList } from './backupMembers';
 import { checkAt } from './faults';
 import { type BackupSource, type OnProgress, refuse } from './format';
 import type { Member } from './members';
-import { inOneSpelling, readRecord } from './readRecord';
+import { inOneSpelling, readRecord, recordReader } from './readRecord';
 import { RatingsSeen, requireSound } from './recordRules';
 import { readVersion } from './version';
 
@@ -65,16 +65,20 @@ class FileCheck {
   }
 
   private takeRecords(collection: ListCollection, items: readonly unknown[]): void {
-    const records = items.map((raw) => this.checkRecord(collection, raw));
+    const reader = recordReader(collection, this.version);
+    const records = items.map((raw) => this.checkRecord(collection, () => reader(raw)));
     this.extent = mergeExtents(this.extent, extentOf(collection, records));
     if (factsOf(collection).storedAs === 'monthly') return;
     this.kept.set(collection, (this.kept.get(collection) ?? []).concat(records));
   }
 
-  private checkRecord(collection: ListCollection, raw: unknown): Records[ListCollection] {
+  private checkRecord(
+    collection: ListCollection,
+    readOne: () => Records[ListCollection],
+  ): Records[ListCollection] {
     const number = this.keysInList.size + 1;
     const record = checkAt(collection, number, () => {
-      const read = readRecord(collection, raw, this.version);
+      const read = readOne();
       const key = keyOf(collection, read);
       if (this.keysInList.has(key)) throw new InputError({ '': `${key} appears twice.` });
       this.keysInList.add(key);

@@ -1,6 +1,7 @@
 // One record of a file, as the current format has it.
 import { factsOf } from '../../domain/records/collections';
 import { checked } from '../../domain/records/fields';
+import { quickCheckFor } from '../../domain/records/quickCheck';
 import {
   type Collection,
   type Records,
@@ -28,12 +29,24 @@ function inCurrentFormat(collection: Collection, raw: unknown, version: number):
   return migrateRecord(collection, raw, version);
 }
 
-/** Throws an InputError that names the field at fault. */
+/** For one run of records. The reader throws an InputError that names the field at fault. */
+export function recordReader<C extends Collection>(
+  collection: C,
+  version: number,
+): (raw: unknown) => Records[C] {
+  const schema = schemaOf(collection);
+  const isSound = quickCheckFor(schema);
+  return (raw) => {
+    const record = inCurrentFormat(collection, raw, version);
+    return isSound(record) ? record : checked(schema, record);
+  };
+}
+
 export const readRecord = <C extends Collection>(
   collection: C,
   raw: unknown,
   version: number,
-): Records[C] => checked(schemaOf(collection), inCurrentFormat(collection, raw, version));
+): Records[C] => recordReader(collection, version)(raw);
 
 /**
  * What `readRecord` gave for these items, without checking them again. Only for monthly
