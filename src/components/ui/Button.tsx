@@ -14,6 +14,9 @@ const PAPER_MODES = {
   link: 'text',
 } as const;
 
+/** No ripple is drawn. Given a colour, Paper does not mix one on every draw. */
+const NO_RIPPLE = 'transparent';
+
 export interface ButtonProps {
   label: string;
   /** Read after the label by screen readers, to tell like buttons apart. */
@@ -46,6 +49,7 @@ export function Button({
       {...rest}
       {...(look === 'plain' && { buttonColor: raised, textColor: text })}
       mode={PAPER_MODES[look]}
+      rippleColor={NO_RIPPLE}
       accessibilityLabel={spokenName(label, about)}
       style={[styles.button, style]}
       contentStyle={styles.content}
@@ -81,6 +85,7 @@ export function IconButton({
       iconColor={usePalette().accent}
       mode={outlined ? 'outlined' : undefined}
       accessibilityLabel={name}
+      rippleColor={NO_RIPPLE}
       hitSlop={0}
       style={styles.iconButton}
       contentStyle={styles.iconContent}

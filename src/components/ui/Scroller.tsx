@@ -45,8 +45,10 @@ export function Scroller({ children, style, contentStyle, subject }: Props): Rea
     node.measureLayout(content.current, scrollTo, () => undefined);
   }, []);
 
+  const lastSubject = useRef(subject);
   useEffect(() => {
-    if (subject) scroll.current?.scrollTo({ y: 0, animated: false });
+    if (subject !== lastSubject.current) scroll.current?.scrollTo({ y: 0, animated: false });
+    lastSubject.current = subject;
   }, [subject]);
 
   useEffect(() => {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, type TextProps } from 'react-native';
-import { Text as PaperText } from 'react-native-paper';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import { DefaultTheme } from 'react-native-paper';
 
 import { themedStyles } from '../../theme/themedStyles';
 import { typeScale } from '../../theme/tokens';
@@ -22,13 +22,13 @@ export function Text({
   const tones = useTones();
   return (
     // Unlike View, React Native's Text does not turn aria-live into Android's live region.
-    <PaperText
+    <NativeText
       {...rest}
       accessibilityLiveRegion={rest['aria-live'] === 'polite' ? 'polite' : undefined}
       style={[styles.text, sizes[size], tones[tone], style]}
     >
       {children}
-    </PaperText>
+    </NativeText>
   );
 }
 
@@ -41,8 +41,15 @@ export const Heading = (props: Props): ReactElement => (
   <Text role="heading" aria-level={2} size="strong" {...props} />
 );
 
-// Lets a long unbroken name wrap, even in a row.
-const styles = StyleSheet.create({ text: { minWidth: 0, maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  text: {
+    ...DefaultTheme.fonts.default,
+    textAlign: 'left',
+    // These let a long unbroken name wrap, even in a row.
+    minWidth: 0,
+    maxWidth: '100%',
+  },
+});
 
 const sizes = StyleSheet.create(typeScale);
 
