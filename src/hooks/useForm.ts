@@ -1,4 +1,5 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
+import { createStore, type StoreApi, useStore } from 'zustand';
 
 import { type FieldErrors, InputError } from '../domain/inputError';
 import { clearFailure, showError } from '../store/toast';
@@ -8,7 +9,8 @@ export interface Form<Draft> {
   initial: Draft;
   errors: FieldErrors;
   changed: boolean;
-  busy: boolean;
+  /** Apart from the draft, so that saving does not redraw every field. See `useIsBusy`. */
+  busy: StoreApi<boolean>;
   set(changes: Partial<Draft>): void;
   /** The props that tie a control to one part of the draft. */
   field<Key extends keyof Draft & string>(
@@ -26,13 +28,15 @@ function errorsLeftAfter(changes: object, errors: FieldErrors): FieldErrors {
   return Object.fromEntries(Object.entries(errors).filter(([path]) => !isChanged(path)));
 }
 
+/** True while the form is being submitted. */
+export const useIsBusy = ({ busy }: Pick<Form<unknown>, 'busy'>): boolean => useStore(busy);
+
 /** Whatever goes wrong on saving, the draft stays as it was typed. */
 export function useForm<Draft extends object>(start: () => Draft): Form<Draft> {
   const [initial] = useState(start);
   const [draft, setDraft] = useState(initial);
   const [errors, setErrors] = useState(NO_ERRORS);
-  const [busy, setBusy] = useState(false);
-  const running = useRef(false);
+  const [busy] = useState(() => createStore<boolean>(() => false));
   const set = (changes: Partial<Draft>): void => {
     setDraft((before) => ({ ...before, ...changes }));
     setErrors((before) => errorsLeftAfter(changes, before));
@@ -51,9 +55,8 @@ export function useForm<Draft extends object>(start: () => Draft): Form<Draft> {
       onChange: (value) => set({ [key]: value } as unknown as Partial<Draft>),
     }),
     async submit(action) {
-      if (running.current) return false;
-      running.current = true;
-      setBusy(true);
+      if (busy.getState()) return false;
+      busy.setState(true);
       setErrors(NO_ERRORS);
       clearFailure();
       try {
@@ -63,8 +66,7 @@ export function useForm<Draft extends object>(start: () => Draft): Form<Draft> {
         else showError(error);
         return false;
       } finally {
-        running.current = false;
-        setBusy(false);
+        busy.setState(false);
       }
     },
   };

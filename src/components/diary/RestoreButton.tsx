@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { type Extent } from '../../domain/records/extent';
 import type { Gap } from '../../domain/records/records';
-import { useForm } from '../../hooks/useForm';
+import { useForm, useIsBusy } from '../../hooks/useForm';
 import { restoreBackup } from '../../store/backups';
 import { showToast } from '../../store/toast';
 import { extentText } from '../../wording/extent';
@@ -28,6 +28,7 @@ function goAheadWith(incoming: Extent, gaps: readonly Gap[]): Promise<boolean> {
 /** Shared by Settings, first run and recovery. */
 export function RestoreButton(): ReactElement {
   const form = useForm(() => ({}));
+  const isBusy = useIsBusy(form);
   const [progress, setProgress] = useState<RestoreProgress | null>(null);
   const restore = async (): Promise<void> => {
     const restored = await restoreBackup({
@@ -37,10 +38,10 @@ export function RestoreButton(): ReactElement {
     }).finally(() => setProgress(null));
     if (restored) showToast(`Restored ${extentText(restored)}`);
   };
-  const label = form.busy ? `${progress?.step ?? 'Checking the file'}…` : 'Restore from a backup';
+  const label = isBusy ? `${progress?.step ?? 'Checking the file'}…` : 'Restore from a backup';
   return (
     <Stack>
-      <Button label={label} aria-busy={form.busy} onPress={() => form.submit(restore)} />
+      <Button label={label} aria-busy={isBusy} onPress={() => form.submit(restore)} />
       {progress && <Progress name={progress.step} share={progress.share} />}
       <FieldError message={form.errors.file} />
     </Stack>

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import type { Gap } from '../../domain/records/records';
 import { files } from '../../files/files';
 import type { FileDestination, FileKind } from '../../files/types';
-import { useForm } from '../../hooks/useForm';
+import { useForm, useIsBusy } from '../../hooks/useForm';
 import type { SendOptions } from '../../store/sendFile';
 import { showToast } from '../../store/toast';
 import { lostRecordsText } from '../../wording/losses';
@@ -49,6 +49,7 @@ interface Props {
 /** The ways to send a file out, with its progress. */
 export function SendFileButtons({ kind, send }: Props): ReactElement {
   const form = useForm(() => ({}));
+  const isBusy = useIsBusy(form);
   const [progress, setProgress] = useState<number | null>(null);
   const sendTo = (destination: FileDestination): Promise<boolean> =>
     form.submit(async () => {
@@ -63,8 +64,8 @@ export function SendFileButtons({ kind, send }: Props): ReactElement {
     <>
       <Button
         look="main"
-        label={form.busy ? 'Preparing…' : WORDS[kind].label}
-        aria-busy={form.busy}
+        label={isBusy ? 'Preparing…' : WORDS[kind].label}
+        aria-busy={isBusy}
         onPress={() => sendTo('share')}
       />
       {files.offersFolder && (

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useRef } from 'react';
 
-import type { Form } from '../../hooks/useForm';
+import { type Form, useIsBusy } from '../../hooks/useForm';
 import { Screen, useGoBack } from '../diary/Screen';
 import { askToDelete, askToDiscard } from '../overlays/ask';
 import { Button } from '../ui/Button';
@@ -23,6 +23,15 @@ interface Props<Draft> {
   /** Set when leaving loses nothing, because the draft is kept as it is typed. */
   keepsDraft?: boolean;
   children: ReactNode;
+}
+
+interface SaveProps<Draft> {
+  form: Form<Draft>;
+  onPress: () => unknown;
+}
+
+function SaveButton<Draft>({ form, onPress }: SaveProps<Draft>): ReactElement {
+  return <Button look="main" label="Save" aria-busy={useIsBusy(form)} onPress={onPress} />;
 }
 
 /** A form with a Cancel and Save footer. It asks before losing changes, and closes once saved. */
@@ -53,7 +62,7 @@ export function FormScreen<Draft>({
   const footer = (
     <ButtonRow>
       <Button look="outline" label={keepsDraft ? 'Close' : 'Cancel'} onPress={goBack} />
-      <Button look="main" label="Save" aria-busy={form.busy} onPress={() => finish(onSave)} />
+      <SaveButton form={form} onPress={() => finish(onSave)} />
     </ButtonRow>
   );
   return (

@@ -10,6 +10,7 @@ import { Hint } from '../../components/ui/Text';
 import { REPORT_SHORTCUTS } from '../../domain/records/settings';
 import { fullDate } from '../../domain/time/dateText';
 import { DATE_IN_FUTURE } from '../../domain/time/typed';
+import { useIsBusy } from '../../hooks/useForm';
 import { overlongText, passagesFor } from '../../report/request';
 import { useDiary } from '../../store/useDiary';
 import { ContentChoices } from './ContentChoices';
@@ -26,6 +27,7 @@ const SHORTCUTS = REPORT_SHORTCUTS.map((days) => [days, `Last ${days} days`] as 
 export function ReportsScreen(): ReactElement {
   const today = useDiary((state) => state.latestDate);
   const form = useReportForm();
+  const isBusy = useIsBusy(form);
   const { draft, dates, range, choose } = form;
   const errors = { ...overlongText(draft), ...form.errors };
   const earlier = draft.typed ? undefined : draft.range;
@@ -34,8 +36,8 @@ export function ReportsScreen(): ReactElement {
       <Button look="outline" label="Print" onPress={() => form.create('print')} />
       <Button
         look="main"
-        label={form.busy ? 'Creating…' : 'Create PDF'}
-        aria-busy={form.busy}
+        label={isBusy ? 'Creating…' : 'Create PDF'}
+        aria-busy={isBusy}
         onPress={() => form.create('share')}
       />
     </ButtonRow>
