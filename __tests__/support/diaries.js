@@ -10,6 +10,7 @@ import { keyOf } from '../../src/domain/records/collections';
 import { freshId } from '../../src/domain/records/edits';
 import { blankDiary } from '../../src/domain/records/records';
 import { FIRST_RUN_SETTINGS } from '../../src/domain/records/settings';
+import { withEdits } from '../../src/domain/records/withEdits';
 import { EVERY_WEEKDAY, momentOf, stampAt } from '../../src/domain/time/days';
 
 /** Settings for fast-check. The mutation tester caps the runs, and has no use for shrinking. */
@@ -82,14 +83,7 @@ export const medicationDraft = (id, times, changes, before) => ({
   ...changes,
 });
 
-export const edited = (diary, edits) =>
-  edits.reduce((before, { collection, record, removes }) => {
-    if (collection === 'settings') return { ...before, settings: record };
-    const others = before[collection].filter(
-      (other) => keyOf(collection, other) !== keyOf(collection, record),
-    );
-    return { ...before, [collection]: removes ? others : [...others, record] };
-  }, diary);
+export const edited = withEdits;
 
 /** For comparing diaries whatever the order of their records. */
 export const sorted = (diary) =>

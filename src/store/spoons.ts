@@ -1,11 +1,13 @@
 import pLimit from 'p-limit';
+import { create } from 'zustand';
 
 import { freshId, remove } from '../domain/records/edits';
 import { checked } from '../domain/records/fields';
 import { type ActivityEntry, recordSchemas } from '../domain/records/records';
+import { withEdits } from '../domain/records/withEdits';
 import { loggingEdits } from '../domain/spoons/planEdits';
 import { type DayPlan, PLAN_SOURCES, plansOn } from '../domain/spoons/plans';
-import { overspendWarning } from '../domain/spoons/spoons';
+import { balanceOn, overspendWarning, type SpoonBalance } from '../domain/spoons/spoons';
 import { type DateKey, stampAt, stampForDay } from '../domain/time/days';
 import { requirePossibleClock } from '../domain/time/possibleClock';
 import { documentsFor } from '../storage/documents';
@@ -15,6 +17,12 @@ import { rightNow, save, storage, type Undo, withDiary } from './diaryStore';
 export type AskToOverspend = (left: number) => Promise<boolean>;
 
 const oneAtATime = pLimit(1);
+
+const useSaving = create<{ date: DateKey; balance: SpoonBalance } | null>(() => null);
+
+/** While an activity is being written, the spoons that its day will have. No rule reads this. */
+export const useBalanceBeingSaved = (date: DateKey): SpoonBalance | null =>
+  useSaving((saving) => (saving?.date === date ? saving.balance : null));
 
 export function activityNow(typeId: string, cost: number): ActivityEntry {
   const { now, today } = rightNow();
@@ -45,9 +53,11 @@ async function saveUnlessWarned(
     const wouldLeave = overspendWarning(diary, entry, today);
     if (wouldLeave !== null && wouldLeave !== acceptedLeft) return { wouldLeave };
 
-    const undo = await storage().save(loggingEdits(diary, entry, plan));
+    const edits = loggingEdits(diary, entry, plan);
+    useSaving.setState({ date, balance: balanceOn(withEdits(diary, edits), date) }, true);
+    const undo = await storage().save(edits);
     return { undo: undo.length ? undo : null };
-  }, needs);
+  }, needs).finally(() => useSaving.setState(null, true));
 }
 
 /**

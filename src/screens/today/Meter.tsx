@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spoonMeter } from '../../charts/spoons';
@@ -11,6 +11,7 @@ import type { DateKey } from '../../domain/time/days';
 import type { Tense } from '../../domain/time/tense';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBalance } from '../../hooks/useBalance';
+import { useBalanceBeingSaved } from '../../store/spoons';
 import { growingWithText } from '../../theme/tokens';
 import { meterWords } from '../../wording/meter';
 
@@ -23,7 +24,7 @@ function isWarm(balance: SpoonBalance, tense: Tense): boolean {
   return overspent(balance) + overPlanned(balance) > 0;
 }
 
-function Reading({ balance, tense }: { balance: SpoonBalance; tense: Tense }): ReactElement {
+const Reading = memo(function Reading({ tense, ...balance }: SpoonBalance & { tense: Tense }) {
   const { width } = useCardCanvas();
   const { figure, ofBudget, aside, warning } = meterWords(balance, tense);
   const warm = isWarm(balance, tense);
@@ -48,12 +49,14 @@ function Reading({ balance, tense }: { balance: SpoonBalance; tense: Tense }): R
       )}
     </>
   );
-}
+});
 
+/** It moves as an activity's save begins, and goes back if that fails. */
 export function Meter({ date, tense }: { date: DateKey; tense: Tense }): ReactElement {
-  const balance = useBalance(date);
+  const saved = useBalance(date);
+  const balance = useBalanceBeingSaved(date) ?? saved;
   if (!balance) return <View style={styles.whileLoading} />;
-  return <Reading balance={withoutLapsedPlans(balance, tense)} tense={tense} />;
+  return <Reading {...withoutLapsedPlans(balance, tense)} tense={tense} />;
 }
 
 const styles = StyleSheet.create({
