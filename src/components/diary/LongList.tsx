@@ -49,9 +49,15 @@ export function LongList<Item>({
     () => list.current?.scrollToOffset({ offset: 0, animated: false }),
     [],
   );
-  // A list too short to scroll never reaches its end.
+  // FlatList tells of its end once for each length, and never if it is too short to scroll.
+  // So keep asking until rows come.
+  const lengthAtEnd = useRef<number>(null);
+  const reachEnd = (): void => {
+    lengthAtEnd.current = items.length;
+    showEarlier?.();
+  };
   useEffect(() => {
-    if (items.length < SCREENFUL) showEarlier?.();
+    if (items.length < SCREENFUL || items.length === lengthAtEnd.current) showEarlier?.();
   });
   const isRow = (index: number): boolean => typeof items[index] === 'object';
   return (
@@ -83,7 +89,7 @@ export function LongList<Item>({
       initialNumToRender={SCREENFUL}
       maxToRenderPerBatch={8}
       windowSize={5}
-      onEndReached={showEarlier}
+      onEndReached={reachEnd}
       contentContainerStyle={[contentStyle, styles.content]}
       ListHeaderComponent={
         header || hasGap ? (
