@@ -67,7 +67,7 @@ test('Acceptance 6: sleep across midnight', async ({ app }) => {
   await app.sees('Duration: 7 h 30 m');
   await app.tap('3', 'radio');
   await app.save('Sleep');
-  await expect(app.control(/^Wed 6 Jan 2027 23:30 to 07:00 .* 7 h 30 m$/)).toBeVisible();
+  await expect(app.control(/^Wed 6 Jan 2027 · 7 h 30 m 23:30 to 07:00 /)).toBeVisible();
 });
 
 test('Acceptance 8: report export', async ({ app, page, context }, info) => {

@@ -23,8 +23,7 @@ export function Gauge({ value, outOf, tone }: Props): ReactElement {
 }
 
 const useStyles = themedStyles((palette) => ({
-  // It sits in the row's padding, so that large text keeps its room.
-  place: { width: 10, height: 44, marginLeft: -8, marginRight: -6, justifyContent: 'flex-end' },
+  place: { width: 14, height: 44, justifyContent: 'flex-end' },
   track: { overflow: 'hidden', borderRadius: 4, borderWidth: 1, borderColor: palette.outline },
   accent: { backgroundColor: palette.accent },
   warm: { backgroundColor: palette.warm },

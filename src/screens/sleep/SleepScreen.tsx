@@ -53,9 +53,8 @@ export function SleepScreen(): ReactElement {
                 tone="accent"
               />
             }
-            title={weekdayDate(dateIn(sleep.wake))}
+            title={`${weekdayDate(dateIn(sleep.wake))} · ${durationText(sleepMinutes(sleep))}`}
             detail={detailText(sleep)}
-            value={durationText(sleepMinutes(sleep))}
             onPress={() => open('SleepForm', { sleep })}
           />
         )}
