@@ -85,8 +85,7 @@ test('Acceptance 6: sleep across midnight', async () => {
   sees('Duration: 7 h 30 m');
   await tap('3', 'radio');
   await tap('Save');
-  sees(/ 2027 · 7 h 30 m$/);
-  sees('Wed 6 Jan 2027');
+  sees('Wed 6 Jan 2027 · 7 h 30 m');
 });
 
 test('Acceptance 7: dose snooze', async () => {
