@@ -3,7 +3,7 @@ import type { DateKey } from '../time/days';
 
 const byDate = groupingOnce((record: { date: DateKey }) => record.date);
 
-/** A day's records. It costs the same however many months are in memory. */
+/** A day's records. Only the first call for a list goes through all of it. */
 export const recordsOn = <T extends { date: DateKey }>(
   records: readonly T[],
   date: DateKey,
