@@ -85,7 +85,8 @@ test('Acceptance 8: report export', async ({ app, page, context }, info) => {
     'Symptom averages',
     'Crashes',
     'Sleep',
-    '83% (25 taken',
+    '25 taken, 1 skipped, 4 with no answer',
+    '83%',
   ]) {
     expect(text).toContain(words);
   }

@@ -44,6 +44,7 @@ describe('a built-in that gave way to an activity of the same name', () => {
   test.each([
     ['lost some to damage', { activityTypes: others, gaps: [{ collection: 'activityTypes' }] }],
     ['has no built-ins', { activityTypes: [] }],
+    ['was written by hand', { activityTypes: [{ ...others[0], id: 'by-hand' }] }],
   ])('is still added to a file that %s', async (_, lists) => {
     await restoreFrom(backupText(diaryWith(lists), Date.now()));
     expect(names()).toContain('Stairs');

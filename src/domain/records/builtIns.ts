@@ -69,8 +69,8 @@ export function builtInCost(name: string): number {
   return row[2];
 }
 
-const builtInId = (number: number): string =>
-  `5b00115e-d1a7-4000-8000-${`${number}`.padStart(12, '0')}`;
+const ID_PREFIX = '5b00115e-d1a7-4000-8000-';
+const builtInId = (number: number): string => `${ID_PREFIX}${`${number}`.padStart(12, '0')}`;
 
 /** The built-ins that a diary lacks. An activity that the user already has by name is not added. */
 export function missingBuiltIns(diary: Pick<Diary, 'activityTypes' | 'symptomTypes'>): {
@@ -112,7 +112,7 @@ export function missingBuiltIns(diary: Pick<Diary, 'activityTypes' | 'symptomTyp
  * of the same name, which may since have been renamed or deleted.
  */
 export const hasOwnActivityLibrary = (diary: Pick<Diary, 'activityTypes' | 'gaps'>): boolean =>
-  diary.activityTypes.some(({ builtIn }) => builtIn) &&
+  diary.activityTypes.some(({ id }) => id.startsWith(ID_PREFIX)) &&
   !diary.gaps.some(({ collection }) => collection === 'activityTypes');
 
 export function builtInEdits(diary: Diary): Edit[] {
