@@ -1,11 +1,16 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { Button as PaperButton, IconButton as PaperIconButton } from 'react-native-paper';
+import useLatestCallback from 'use-latest-callback';
 
 import { usePalette } from '../../theme/themedStyles';
 import { radius, space, target, typeScale } from '../../theme/tokens';
-import { usePress } from './doubleTaps';
+import { usePressHandler } from './doubleTaps';
 import type { IconName } from './Icon';
+import { steady } from './steady';
+
+const SteadyButton = steady(PaperButton);
+const SteadyIconButton = steady(PaperIconButton);
 
 const PAPER_MODES = {
   main: 'contained-tonal',
@@ -42,10 +47,10 @@ export function Button({
   onPress,
   ...rest
 }: ButtonProps): ReactElement {
-  const press = usePress();
+  const press = usePressHandler(onPress);
   const { raised, text } = usePalette();
   return (
-    <PaperButton
+    <SteadyButton
       {...rest}
       {...(look === 'plain' && { buttonColor: raised, textColor: text })}
       mode={PAPER_MODES[look]}
@@ -54,10 +59,10 @@ export function Button({
       style={[styles.button, style]}
       contentStyle={styles.content}
       labelStyle={[styles.label, dense && styles.denseLabel, rest.icon && styles.labelAfterIcon]}
-      onPress={(event) => press(onPress, event)}
+      onPress={press}
     >
       {label}
-    </PaperButton>
+    </SteadyButton>
   );
 }
 
@@ -77,9 +82,10 @@ export function IconButton({
   repeats,
   onPress,
 }: IconButtonProps): ReactElement {
-  const press = usePress();
+  const press = usePressHandler(onPress);
+  const repeat = useLatestCallback(() => void onPress());
   return (
-    <PaperIconButton
+    <SteadyIconButton
       icon={icon}
       size={22}
       iconColor={usePalette().accent}
@@ -89,7 +95,7 @@ export function IconButton({
       hitSlop={0}
       style={styles.iconButton}
       contentStyle={styles.iconContent}
-      onPress={(event) => (repeats ? void onPress() : press(onPress, event))}
+      onPress={repeats ? repeat : press}
     />
   );
 }

@@ -3,8 +3,11 @@ import { StyleSheet } from 'react-native';
 import { Drawer } from 'react-native-paper';
 
 import { radius } from '../../theme/tokens';
-import { usePress } from './doubleTaps';
+import { usePressHandler } from './doubleTaps';
 import type { IconName } from './Icon';
+import { steady } from './steady';
+
+const SteadyItem = steady(Drawer.Item);
 
 interface Props {
   label: string;
@@ -14,15 +17,15 @@ interface Props {
 }
 
 export function MenuItem({ label, icon, isCurrent, onPress }: Props): ReactElement {
-  const press = usePress();
+  const press = usePressHandler(onPress);
   return (
-    <Drawer.Item
+    <SteadyItem
       label={label}
       accessibilityLabel={label}
       icon={icon}
       active={isCurrent}
       style={styles.item}
-      onPress={(event) => press(onPress, event)}
+      onPress={press}
     />
   );
 }

@@ -1,11 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useCallback } from 'react';
 import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 import { List } from 'react-native-paper';
 
 import { usePalette } from '../../theme/themedStyles';
 import { space, typeScale } from '../../theme/tokens';
-import { usePress } from './doubleTaps';
+import { usePressHandler } from './doubleTaps';
+import { steady } from './steady';
 import { Text, type Tone } from './Text';
+
+const SteadyItem = steady(List.Item);
 
 const ANY_NUMBER_OF_LINES = 0;
 
@@ -41,10 +44,15 @@ export function Row({
   onPress,
   ...rest
 }: RowProps): ReactElement {
-  const press = usePress();
+  const press = usePressHandler(onPress);
   const palette = usePalette();
+  const left = useCallback(() => lead, [lead]);
+  const right = useCallback(
+    () => (value ? <Text style={styles.value}>{value}</Text> : mark),
+    [value, mark],
+  );
   const item = (
-    <List.Item
+    <SteadyItem
       {...rest}
       role={role}
       title={title}
@@ -53,12 +61,12 @@ export function Row({
       description={detail}
       descriptionNumberOfLines={detailLines}
       descriptionStyle={[styles.detail, { color: palette[detailTone] }]}
-      left={() => lead}
-      right={() => (value ? <Text style={styles.value}>{value}</Text> : mark)}
+      left={left}
+      right={right}
       style={[styles.item, action ? styles.grow : null]}
       containerStyle={styles.line}
       contentStyle={styles.words}
-      onPress={(event) => press(onPress, event)}
+      onPress={press}
     />
   );
   if (!action) return item;

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { DefaultTheme } from 'react-native-paper';
 
@@ -12,7 +12,7 @@ interface Props extends TextProps {
   tone?: Tone;
 }
 
-export function Text({
+export const Text = memo(function Text({
   size = 'body',
   tone = 'text',
   style,
@@ -30,7 +30,7 @@ export function Text({
       {children}
     </NativeText>
   );
-}
+});
 
 /** Small print. */
 export const Hint = (props: TextProps): ReactElement => (

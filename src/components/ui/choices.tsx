@@ -5,9 +5,12 @@ import { Chip as PaperChip, SegmentedButtons } from 'react-native-paper';
 import { themedStyles, usePalette } from '../../theme/themedStyles';
 import { radius, space, target } from '../../theme/tokens';
 import { type ButtonProps, spokenName } from './Button';
-import { usePress } from './doubleTaps';
+import { usePress, usePressHandler } from './doubleTaps';
 import type { IconName } from './Icon';
 import { Wrap } from './layout';
+import { steady } from './steady';
+
+const SteadyChip = steady(PaperChip);
 
 interface ChipProps extends Pick<ButtonProps, 'label' | 'about' | 'icon' | 'onPress'> {
   /** Makes it a choice, marked by a tick as well as by colour. Its width never changes. */
@@ -24,11 +27,11 @@ export function Chip({
   onPress,
 }: ChipProps): ReactElement {
   const styles = useStyles();
-  const press = usePress();
+  const press = usePressHandler(onPress);
   const isChoice = checked !== undefined;
   const tick: IconName = checked ? 'check' : 'circle';
   return (
-    <PaperChip
+    <SteadyChip
       compact
       icon={isChoice ? tick : icon}
       selected={checked}
@@ -36,10 +39,10 @@ export function Chip({
       accessibilityLabel={spokenName(label, about)}
       style={[styles.chip, checked && styles.checkedChip]}
       textStyle={[styles.chipLabel, checked && styles.checkedLabel]}
-      onPress={(event) => press(onPress, event)}
+      onPress={press}
     >
       {label}
-    </PaperChip>
+    </SteadyChip>
   );
 }
 

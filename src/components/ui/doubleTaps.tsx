@@ -2,6 +2,7 @@
 // repeats the action nor presses whatever the first one put beneath it.
 import { type ReactElement, useRef } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { create } from 'zustand';
 
 const SHIELD_SIZE = 56;
@@ -34,6 +35,12 @@ export function usePress(): Press {
       isPending.current = false;
     });
   };
+}
+
+/** The same, as one lasting handler, so that a new action does not redraw its control. */
+export function usePressHandler(action: () => unknown): (event?: GestureResponderEvent) => void {
+  const press = usePress();
+  return useLatestCallback((event?: GestureResponderEvent) => press(action, event));
 }
 
 /** Covers the spot that was just pressed. Each native window needs its own. */
