@@ -127,9 +127,9 @@ describe('on any diary', () => {
       const [spoonWords, fatigueWords] = changeSentences(change).split(' Fatigue was ');
       const [used, usedBefore] = spoons.map(tenthsOf);
       const hasMoved = Math.abs(used - usedBefore) >= Math.max(5, usedBefore / 10);
-      expect(numbersIn(spoonWords)).toEqual([used / 10, 7, usedBefore / 10, 7]);
-      expect(spoonWords.startsWith('Fewer spoons were used')).toBe(hasMoved && used < usedBefore);
-      expect(spoonWords.startsWith('More spoons were used')).toBe(hasMoved && used > usedBefore);
+      expect(numbersIn(spoonWords)).toEqual([used / 10, 7, usedBefore / 10]);
+      expect(spoonWords.startsWith('Spoon use fell')).toBe(hasMoved && used < usedBefore);
+      expect(spoonWords.startsWith('Spoon use rose')).toBe(hasMoved && used > usedBefore);
       expect(Boolean(fatigueWords)).toBe(fatigue.every((ratings) => ratings.length >= 4));
       if (!fatigueWords) return;
       const [now, then] = fatigue.map(tenthsOf);
@@ -188,7 +188,7 @@ test('level fatigue on a budget cut from 12 to 4 reads as a fall', () => {
     meaning: 'spoons a day, since 19 Dec',
   });
   expect(changeSentences(recentChange(shown, TODAY))).toBe(
-    'Fewer spoons were used: 4.0 a day in the last 30 days, 10.0 in the 30 before. ' +
+    'Spoon use fell: 4.0 a day in the last 30 days, against 10.0 before. ' +
       'Fatigue was about the same: 5.0 against 5.0.',
   );
 });
@@ -206,7 +206,7 @@ test('4.1 against 3.6 is not "about the same"', () => {
 test('a long range is compared half against half', () => {
   const facts = [...repeated(45, { used: 9 }), ...repeated(45, { used: 3 })];
   expect(changeSentences(recentChange(period(listsOf(facts), 90), TODAY))).toBe(
-    'Fewer spoons were used: 3.0 a day in the last 45 days, 9.0 in the 45 before.',
+    'Spoon use fell: 3.0 a day in the last 45 days, against 9.0 before.',
   );
 });
 

@@ -5,9 +5,9 @@ import type { Change, RecentChange } from '../domain/insights/recentChange';
 import { counted, oneDecimal, paragraph } from './words';
 
 const SPOONS: Record<Direction, string> = {
-  lower: 'Fewer spoons were used',
-  similar: 'About as many spoons were used',
-  higher: 'More spoons were used',
+  lower: 'Spoon use fell',
+  similar: 'Spoon use was similar',
+  higher: 'Spoon use rose',
 };
 
 const FATIGUE: Record<Direction, string> = {
@@ -23,7 +23,7 @@ const fatigueText = ({ before, after, direction }: Change): string =>
 export const changeSentences = ({ days, spoons, fatigue }: RecentChange): string =>
   paragraph(
     `${SPOONS[spoons.direction]}: ${oneDecimal(spoons.after.value)} a day in the last ${days} days, ` +
-      `${oneDecimal(spoons.before.value)} in the ${days} before.`,
+      `against ${oneDecimal(spoons.before.value)} before.`,
     fatigue && fatigueText(fatigue),
   );
 
