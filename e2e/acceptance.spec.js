@@ -30,6 +30,7 @@ test('Acceptance 3: negative warning', async ({ app, page }) => {
   await app.log('Food shopping');
   await app.tap('Log anyway');
   await app.sees('−2 of 2 remaining');
+  await app.sees('Logged Food shopping');
   await page.reload();
   await app.sees('−2 of 2 remaining');
 });
