@@ -81,7 +81,8 @@ test('every sentence agrees with a separate calculation, on random diaries', () 
         expect(sentence).toMatch(`about ${gap().toFixed(1)} points higher`);
       }
     }),
-    seeded(80),
+    // Fewer runs, as under mutation, would not reach every sentence.
+    { ...seeded(80), numRuns: 80 },
   );
   expect(seen.size).toBe(5);
 });
