@@ -6,9 +6,11 @@ import { heartRateRise } from '../src/domain/insights/heartRate';
 import { averageOf, periodOf } from '../src/domain/insights/period';
 import { sleepAndNextDay } from '../src/domain/insights/sleepAndNextDay';
 import { symptomFigures } from '../src/domain/insights/symptoms';
+import { sum } from '../src/domain/lists';
 import { adherenceOf } from '../src/domain/medications/adherence';
 import { dosesIn, shownTime } from '../src/domain/medications/doses';
 import type { Diary } from '../src/domain/records/records';
+import { sleepMinutes } from '../src/domain/records/sleep';
 import { latestDate } from '../src/domain/time/currentDay';
 import type { DateRange } from '../src/domain/time/days';
 import { rangeSoFar } from '../src/report/request';
@@ -33,9 +35,9 @@ export function reportFigures(diary: Diary, range: DateRange, now: number): obje
       daysRated,
     })),
     crashes: { started, daysInCrash },
-    sleep: period.days.flatMap(({ date, sleepMinutes: minutes }) =>
-      minutes === null ? [] : [{ date, minutes }],
-    ),
+    sleep: period.days
+      .filter(({ sleeps }) => sleeps.length > 0)
+      .map(({ date, sleeps }) => ({ date, minutes: sum(sleeps.map(sleepMinutes)) })),
     sleepAverage: sleepAverage && {
       minutes: twoDecimals(sleepAverage.value),
       nights: sleepAverage.days,

@@ -43,11 +43,12 @@ function figuresWith(sleepEntries) {
 }
 
 test('a date with only a nap is not a night: 9 h and a nap average 9 h, from 1 night', () => {
-  const { sleepAverage } = figuresWith([
+  const { sleep: listed, sleepAverage } = figuresWith([
     sleep('2026-12-31 23:00', '2027-01-01 08:00'),
     sleep('2027-01-02 14:00', '2027-01-02 14:40', 8),
   ]);
   expect(sleepAverage).toEqual({ minutes: 540, nights: 1 });
+  expect(listed.at(-1)).toEqual({ date: '2027-01-02', minutes: 40 });
 });
 
 test('a sleepless night counts: two of 8 h and one of none average 5 h 20 m, from 3', () => {
