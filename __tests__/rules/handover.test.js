@@ -28,6 +28,7 @@ const answer = (when, due, given) => (diary) => {
 };
 const take = (due, when = due) => answer(when, due);
 const after = (...steps) => steps.reduce((diary, step) => step(diary), diaryWith());
+afterEach(() => setTimeZone());
 const taking = (times, changes) => save('01 00:00', times, changes);
 
 const textOf = (dose) => `${dose.date.slice(8)} ${dose.time}`;
@@ -149,6 +150,7 @@ describe('a moved time', () => {
   ])('%s', (_, steps, expected) => expect(listed(after(...steps))).toBe(expected));
 
   test('waits a day when the clocks going back would make the gap over 36 hours', () => {
+    setTimeZone('Europe/London');
     const diary = withMedication(
       withMedication(diaryWith(), '2027-10-28 00:00', ['08:00']),
       '2027-10-30 09:00',
@@ -301,6 +303,7 @@ describe('a new time follows the right removed one', () => {
 });
 
 test('an edit in the repeated hour of autumn counts at its true moment', () => {
+  setTimeZone('Europe/London');
   const now = Date.parse('2027-10-31T01:10:00Z');
   const diary = edited(
     diaryWith(),

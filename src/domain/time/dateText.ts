@@ -29,7 +29,8 @@ const WEEKDAY_NAMES = EVERY_WEEKDAY.map((weekday) =>
 /** `Mon` for 1. */
 export const weekdayName = (weekday: number): string => WEEKDAY_NAMES[weekday - 1] ?? '';
 /** `January 2027` */
-export const monthText = (month: string): string => `${MONTH_NAMES[Number(month.slice(5, 7)) - 1]} ${month.slice(0, 4)}`;
+export const monthText = (month: string): string =>
+  `${MONTH_NAMES[Number(month.slice(5, 7)) - 1]} ${month.slice(0, 4)}`;
 /** `6 Jan` */
 export const shortDate = (date: DateKey): string => inPattern(date, 'd MMM');
 /** `6 Jan 2027` */
