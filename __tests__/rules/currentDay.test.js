@@ -20,7 +20,7 @@ const moved = (diary, dayStartsAt, time) =>
   edited(diary, dayStartEdits(diary, dayStartsAt, at(time)));
 const datesOf = (entries) => entries.map(({ date }) => date).sort();
 
-afterAll(() => setTimeZone());
+afterEach(() => setTimeZone());
 
 test("a later start takes tonight's entries into the day that is still going, at their own times", () => {
   const activityEntries = [
@@ -82,6 +82,7 @@ test('an entry from a clock that was ahead does not bring its day forward', () =
 });
 
 test('figures run to the calendar date, or to a crash or sleep logged further east', () => {
+  setTimeZone('Europe/London');
   const now = at('2027-01-06 23:30');
   const inTokyo = '2027-01-07T08:00:00+09:00';
   expect(

@@ -4,6 +4,10 @@ import { clockFromMinutes } from '../../src/domain/time/days';
 import { dayToShow, momentMeantBy, requireMoment } from '../../src/domain/time/moments';
 import { at, refusalOf, SEEDED } from '../support/diaries';
 
+// The expected offsets are London's.
+setTimeZone('Europe/London');
+afterAll(() => setTimeZone());
+
 const CONTEXT = {
   now: at('2027-01-06 15:00'),
   today: '2027-01-06',

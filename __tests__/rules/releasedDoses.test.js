@@ -7,6 +7,10 @@ import { medicationEdits } from '../../src/domain/medications/medications';
 import { EVERY_WEEKDAY } from '../../src/domain/time/days';
 import { at, diaryWith, edited, medicationDraft, stamp } from '../support/diaries';
 
+// The histories were recorded in London time.
+beforeAll(() => setTimeZone('Europe/London'));
+afterAll(() => setTimeZone());
+
 const HISTORIES = JSON.parse(
   readFileSync('__tests__/fixtures/format-1/editHistories.json', 'utf8'),
 );
