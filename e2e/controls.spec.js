@@ -63,3 +63,10 @@ test('a name of 58 letters wraps wherever it is shown', async ({ app, page }) =>
   await look('Log');
   expect(faults).toEqual([]);
 });
+
+test("a form's Save is as wide as its Cancel", async ({ app }) => {
+  await app.start();
+  await app.tap('Log a crash');
+  const widthOf = async (name) => (await app.control(name).boundingBox()).width;
+  expect(await widthOf('Save')).toBeGreaterThan((await widthOf('Cancel')) - 5);
+});

@@ -4,7 +4,7 @@ import { type ReactElement, type ReactNode, useRef } from 'react';
 import { type Form, useIsBusy } from '../../hooks/useForm';
 import { Screen, useGoBack } from '../diary/Screen';
 import { askToDelete, askToDiscard } from '../overlays/ask';
-import { Button } from '../ui/Button';
+import { Button, type ButtonProps } from '../ui/Button';
 import { ButtonRow } from '../ui/layout';
 
 interface Deletion {
@@ -25,13 +25,12 @@ interface Props<Draft> {
   children: ReactNode;
 }
 
-interface SaveProps<Draft> {
+interface SaveProps<Draft> extends Pick<ButtonProps, 'style' | 'onPress'> {
   form: Form<Draft>;
-  onPress: () => unknown;
 }
 
-function SaveButton<Draft>({ form, onPress }: SaveProps<Draft>): ReactElement {
-  return <Button look="main" label="Save" aria-busy={useIsBusy(form)} onPress={onPress} />;
+function SaveButton<Draft>({ form, ...rest }: SaveProps<Draft>): ReactElement {
+  return <Button {...rest} look="main" label="Save" aria-busy={useIsBusy(form)} />;
 }
 
 /** A form with a Cancel and Save footer. It asks before losing changes, and closes once saved. */
