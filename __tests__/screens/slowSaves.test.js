@@ -1,19 +1,6 @@
-import { act } from '@testing-library/react-native';
-
 import { disk } from '../support/asyncStorage';
 import { stored } from '../support/running';
-import { pass, sees, seesNo, start, tap } from '../support/screens';
-
-/** Keeps the disk waiting until the returned function is called. */
-function holdDisk() {
-  let release;
-  const held = new Promise((resolve) => (release = resolve));
-  disk.delay = () => held;
-  return async () => {
-    await act(async () => release());
-    await pass(0);
-  };
-}
+import { holdDisk, sees, seesNo, start, tap } from '../support/screens';
 
 test('the meter moves before the write ends, and "Logged" waits for it', async () => {
   await start(10);

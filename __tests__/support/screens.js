@@ -6,6 +6,7 @@ import App from '../../App';
 import { useSheets } from '../../src/components/overlays/sheets';
 import { diaryStore } from '../../src/store/diaryStore';
 import { hideToast } from '../../src/store/toast';
+import { disk } from './asyncStorage';
 import { at } from './diaries';
 import { device } from './files';
 import { phone } from './notifications';
@@ -106,4 +107,15 @@ export async function addMedication(name, time) {
   await type('Name', name);
   await type('Time 1', time);
   await tap('Save');
+}
+
+/** Keeps the disk waiting until the returned function is called. */
+export function holdDisk() {
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  disk.delay = () => held;
+  return async () => {
+    await act(async () => release());
+    await pass(0);
+  };
 }

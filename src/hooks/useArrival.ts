@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 
 import { useForeground } from './useForeground';
 
@@ -7,7 +7,16 @@ import { useForeground } from './useForeground';
 export function useArrival(): number {
   const [arrivedAt, setArrivedAt] = useState(Date.now);
   const arrive = useCallback(() => setArrivedAt(Date.now()), []);
-  useFocusEffect(arrive);
+  // Opening the screen is already counted, so only a return to it needs a redraw.
+  const hasLeft = useRef(false);
+  useFocusEffect(
+    useCallback(() => {
+      if (hasLeft.current) arrive();
+      return () => {
+        hasLeft.current = true;
+      };
+    }, [arrive]),
+  );
   useForeground(arrive);
   return arrivedAt;
 }

@@ -20,12 +20,14 @@ export interface Form<Draft> {
   submit(action: () => Promise<unknown>): Promise<boolean>;
 }
 
+/** Always this one object, so that clearing errors that are not there redraws nothing. */
 const NO_ERRORS: FieldErrors = {};
 
 /** An error in a list, such as `times.2`, goes when any of `times` changes. */
 function errorsLeftAfter(changes: object, errors: FieldErrors): FieldErrors {
   const isChanged = (path: string): boolean => (path.split('.')[0] ?? '') in changes;
-  return Object.fromEntries(Object.entries(errors).filter(([path]) => !isChanged(path)));
+  const left = Object.entries(errors).filter(([path]) => !isChanged(path));
+  return left.length ? Object.fromEntries(left) : NO_ERRORS;
 }
 
 /** True while the form is being submitted. */

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useCallback, useEffect, useRef } from 'react';
+import { memo, type ReactElement, type ReactNode, useCallback, useEffect, useRef } from 'react';
 import { FlatList, View } from 'react-native';
 
 import type { Collection } from '../../domain/records/records';
@@ -17,6 +17,7 @@ interface Props<Item> extends Partial<Paging> {
   /** A string is a heading. */
   items: readonly (Item | string)[];
   keyOf: (item: Item) => string;
+  /** While this stays the same function, a row is redrawn only when its item changes. */
   renderRow: (item: Item) => ReactElement;
   /** Draws headings that are more than their text. */
   renderHeading?: (heading: string) => ReactElement;
@@ -26,6 +27,42 @@ interface Props<Item> extends Partial<Paging> {
   sources: readonly Collection[];
   empty: string;
 }
+
+interface CellProps<Item> extends Pick<Props<Item>, 'renderRow' | 'renderHeading'> {
+  item: Item | string;
+  /** A run of rows is drawn as one card, rounded at its ends. */
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+function Cell<Item>({
+  item,
+  isFirst,
+  isLast,
+  renderRow,
+  renderHeading,
+}: CellProps<Item>): ReactElement {
+  const styles = useStyles();
+  if (typeof item !== 'string') {
+    return (
+      <View
+        collapsable={false}
+        style={[styles.row, isFirst && styles.first, isLast && styles.last]}
+      >
+        {renderRow(item)}
+      </View>
+    );
+  }
+  if (renderHeading) return renderHeading(item);
+  return (
+    <Heading size="label" tone="muted" style={styles.heading}>
+      {item}
+    </Heading>
+  );
+}
+
+// FlatList asks for every row again each time that it adds some.
+const SteadyCell = memo(Cell) as typeof Cell;
 
 /** Draws only the rows near the screen, and asks for earlier ones as the end comes near. */
 export function LongList<Item>({
@@ -66,26 +103,15 @@ export function LongList<Item>({
       keyboardShouldPersistTaps="handled"
       data={items}
       keyExtractor={(item) => (typeof item === 'string' ? item : keyOf(item))}
-      renderItem={({ item, index }) =>
-        typeof item === 'string' ? (
-          (renderHeading?.(item) ?? (
-            <Heading size="label" tone="muted" style={styles.heading}>
-              {item}
-            </Heading>
-          ))
-        ) : (
-          <View
-            collapsable={false}
-            style={[
-              styles.row,
-              !isRow(index - 1) && styles.first,
-              !isRow(index + 1) && styles.last,
-            ]}
-          >
-            {renderRow(item)}
-          </View>
-        )
-      }
+      renderItem={({ item, index }) => (
+        <SteadyCell
+          item={item}
+          isFirst={!isRow(index - 1)}
+          isLast={!isRow(index + 1)}
+          renderRow={renderRow}
+          renderHeading={renderHeading}
+        />
+      )}
       initialNumToRender={SCREENFUL}
       maxToRenderPerBatch={8}
       windowSize={5}

@@ -11,7 +11,7 @@ import { useDiary } from '../../store/useDiary';
 import { space } from '../../theme/tokens';
 import { progressText } from '../../wording/schedules';
 import { Button } from '../ui/Button';
-import { Icon, type IconName } from '../ui/Icon';
+import type { IconName } from '../ui/Icon';
 import { ButtonRow } from '../ui/layout';
 import { Row } from '../ui/Row';
 import { SettleGuard } from '../ui/SettleGuard';
@@ -52,8 +52,8 @@ function DoseLine({ dose, tick }: LineProps): ReactElement {
     <Row
       title={title}
       detail={detail}
-      lead={<Icon name={ICONS[dose.status] ?? 'clock'} />}
-      mark={<Icon name="chevron-right" />}
+      lead={ICONS[dose.status] ?? 'clock'}
+      mark="chevron-right"
       onPress={() => openDose(dose)}
     />
   );

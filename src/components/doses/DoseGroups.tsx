@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { type Dose, isAnswered } from '../../domain/medications/doses';
 import { useDiary } from '../../store/useDiary';
 import { space } from '../../theme/tokens';
-import { Icon } from '../ui/Icon';
 import { Rows } from '../ui/layout';
 import { Row } from '../ui/Row';
 import { SettleGuard } from '../ui/SettleGuard';
@@ -24,8 +23,8 @@ function GroupCard({ group, offered }: { group: DoseGroup; offered: Dose[] }): R
         <Row
           title={`${time} · ${groupSummary(doses, offered, now)}`}
           aria-expanded={isUnfolded}
-          lead={<Icon name={doses.every(isAnswered) ? 'check' : isOffered ? 'bell' : 'clock'} />}
-          mark={<Icon name={isUnfolded ? 'chevron-up' : 'chevron-down'} />}
+          lead={doses.every(isAnswered) ? 'check' : isOffered ? 'bell' : 'clock'}
+          mark={isUnfolded ? 'chevron-up' : 'chevron-down'}
           onPress={group.toggle}
         />
         {isUnfolded && (

@@ -5,12 +5,19 @@ import { List } from 'react-native-paper';
 import { usePalette } from '../../theme/themedStyles';
 import { space, typeScale } from '../../theme/tokens';
 import { usePressHandler } from './doubleTaps';
+import { Icon, type IconName } from './Icon';
 import { steady } from './steady';
 import { Text, type Tone } from './Text';
 
 const SteadyItem = steady(List.Item);
 
 const ANY_NUMBER_OF_LINES = 0;
+
+/** An icon goes by its name: a new element would redraw the row. */
+type Ornament = IconName | ReactElement;
+
+const drawn = (ornament?: Ornament): ReactNode =>
+  typeof ornament === 'string' ? <Icon name={ornament} /> : ornament;
 
 export interface RowProps extends Pick<
   AccessibilityProps,
@@ -23,9 +30,9 @@ export interface RowProps extends Pick<
   detailLines?: number;
   value?: string;
   /** Drawn at the left. */
-  lead?: ReactNode;
+  lead?: Ornament;
   /** Drawn at the right, as part of the row. */
-  mark?: ReactNode;
+  mark?: Ornament;
   /** A control of its own, beside the row. */
   action?: ReactNode;
   onPress: () => unknown;
@@ -46,9 +53,9 @@ export function Row({
 }: RowProps): ReactElement {
   const press = usePressHandler(onPress);
   const palette = usePalette();
-  const left = useCallback(() => lead, [lead]);
+  const left = useCallback(() => drawn(lead), [lead]);
   const right = useCallback(
-    () => (value ? <Text style={styles.value}>{value}</Text> : mark),
+    () => (value ? <Text style={styles.value}>{value}</Text> : drawn(mark)),
     [value, mark],
   );
   const item = (

@@ -25,7 +25,7 @@ const OPTIONS = (['box', '478', '46'] as const).map(
   (pattern) => [pattern, PATTERNS[pattern].name] as const,
 );
 
-function SessionRow({ session }: { session: BreathSession }): ReactElement {
+function renderRow(session: BreathSession): ReactElement {
   const outcome = session.completed ? 'Completed' : 'Stopped';
   return (
     <Spread style={styles.session}>
@@ -68,7 +68,7 @@ export function BreatheScreen(): ReactElement {
         items={sessions.length ? ['Past sessions', ...newestFirst(sessions, ({ at }) => at)] : []}
         keyOf={(session) => session.id}
         empty=""
-        renderRow={(session) => <SessionRow session={session} />}
+        renderRow={renderRow}
       />
     </Screen>
   );

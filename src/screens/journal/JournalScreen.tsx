@@ -52,6 +52,8 @@ function EntryRow({ entry }: { entry: JournalEntry }): ReactElement {
   );
 }
 
+const renderRow = (entry: JournalEntry): ReactElement => <EntryRow entry={entry} />;
+
 /** On its own, so that typing in a draft does not redraw the list. */
 function NewDrafts(): ReactElement {
   const drafts = useDiary(({ diary }) => diary.journalDrafts);
@@ -87,7 +89,7 @@ export function JournalScreen(): ReactElement {
         items={entries}
         keyOf={(entry) => entry.id}
         empty={hasDrafts ? '' : 'Nothing written yet. A line is plenty.'}
-        renderRow={(entry) => <EntryRow entry={entry} />}
+        renderRow={renderRow}
       />
     </Screen>
   );

@@ -16,7 +16,7 @@ const LIBRARIES = [
   ['symptoms', 'Symptoms'],
 ] as const;
 
-function typeRow(type: ActivityType | SymptomType): ReactElement {
+function renderRow(type: ActivityType | SymptomType): ReactElement {
   const value = type.hidden ? 'Hidden' : undefined;
   if ('cost' in type) {
     return (
@@ -64,7 +64,7 @@ export function LibrariesScreen(): ReactElement {
             : symptomTypes
         }
         keyOf={(type) => type.id}
-        renderRow={typeRow}
+        renderRow={renderRow}
         empty="This library is empty."
       />
     </Screen>

@@ -9,9 +9,9 @@ import { SymptomTiles } from '../../components/diary/symptoms/SymptomTiles';
 import { Section } from '../../components/ui/layout';
 import { Row } from '../../components/ui/Row';
 import { withoutBlanks } from '../../domain/lists';
-import { nameFinder, UNNAMED } from '../../domain/records/libraries';
+import { UNNAMED } from '../../domain/records/libraries';
 import type { ActivityEntry, DayNote, SymptomEntry } from '../../domain/records/records';
-import { newestFirst } from '../../domain/time/days';
+import { type DateKey, newestFirst } from '../../domain/time/days';
 import { useNewestMonths } from '../../hooks/useNewestMonths';
 import { open, openDay } from '../../routes/routes';
 import { useDiary } from '../../store/useDiary';
@@ -67,20 +67,21 @@ function SymptomRow({ entry }: { entry: SymptomEntry }): ReactElement {
   );
 }
 
+function renderRow(item: Item): ReactElement {
+  if (isNote(item)) return <NoteRow note={item} />;
+  if (isSymptom(item)) return <SymptomRow entry={item} />;
+  return <ActivityRow entry={item} />;
+}
+
+const renderHeading = (date: DateKey): ReactElement => <DayHeading date={date} />;
+
 export function LogScreen(): ReactElement {
   const { records, ...paging } = useNewestMonths(SOURCES);
   const today = useDiary((state) => state.today);
-  const nameOf = nameFinder(useDiary((state) => state.diary.activityTypes));
   const items = useMemo(
     () => newestDayFirst(records).flatMap(([date, ofDay]) => [date, ...inOrder(ofDay)]),
     [records],
   );
-  const renderRow = (item: Item): ReactElement => {
-    if (isNote(item)) return <NoteRow note={item} />;
-    if (isSymptom(item)) return <SymptomRow entry={item} />;
-    return <ActivityRow entry={item} name={nameOf(item.typeId)} />;
-  };
-
   return (
     <Screen title="Log" isList>
       <LongList
@@ -93,7 +94,7 @@ export function LogScreen(): ReactElement {
         }
         items={items}
         keyOf={keyOf}
-        renderHeading={(date) => <DayHeading date={date} />}
+        renderHeading={renderHeading}
         renderRow={renderRow}
         empty="Symptoms and activities will be listed here, day by day."
       />

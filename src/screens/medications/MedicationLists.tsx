@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { Icon } from '../../components/ui/Icon';
 import { Rows, Section } from '../../components/ui/layout';
 import { Row } from '../../components/ui/Row';
 import { timeText } from '../../device/clockFormat';
@@ -37,7 +36,7 @@ function MedicationSection({ title, medications, today }: SectionProps): ReactEl
               medication.remindersOff && 'No reminders',
             ]).join(' · ')}
             value={STATE_WORDS[stateOf(medication)]}
-            mark={<Icon name="chevron-right" />}
+            mark="chevron-right"
             onPress={() => open('MedicationForm', { medication })}
           />
         ))}

@@ -26,6 +26,18 @@ function detailText(sleep: SleepEntry): string {
   return `${when}\n${quality}`;
 }
 
+function renderRow(sleep: SleepEntry): ReactElement {
+  const refreshment = isSleepless(sleep) ? null : sleep.refreshment;
+  return (
+    <Row
+      lead={<Gauge value={refreshment} outOf={10} tone="accent" />}
+      title={`${weekdayDate(dateIn(sleep.wake))} · ${durationText(sleepMinutes(sleep))}`}
+      detail={detailText(sleep)}
+      onPress={() => open('SleepForm', { sleep })}
+    />
+  );
+}
+
 export function SleepScreen(): ReactElement {
   const { records, ...paging } = useNewestMonths(SOURCES);
   const sleeps = useMemo(() => newestFirst(records, ({ wake }) => wake), [records]);
@@ -44,20 +56,7 @@ export function SleepScreen(): ReactElement {
         items={sleeps}
         keyOf={(sleep) => sleep.id}
         empty="No sleep logged yet. Nights and naps both go here."
-        renderRow={(sleep) => (
-          <Row
-            lead={
-              <Gauge
-                value={isSleepless(sleep) ? null : sleep.refreshment}
-                outOf={10}
-                tone="accent"
-              />
-            }
-            title={`${weekdayDate(dateIn(sleep.wake))} · ${durationText(sleepMinutes(sleep))}`}
-            detail={detailText(sleep)}
-            onPress={() => open('SleepForm', { sleep })}
-          />
-        )}
+        renderRow={renderRow}
       />
     </Screen>
   );

@@ -37,7 +37,7 @@ const List = memo(function List({ date, tense, entries, plans }: ListProps): Rea
     <PlanRow key={plan.id} plan={plan} name={nameOf(plan.typeId)} tense={tense} />
   ));
   const entryRows = newestFirst(entries, (entry) => entry.time).map((entry) => (
-    <ActivityRow key={entry.id} entry={entry} name={nameOf(entry.typeId)} />
+    <ActivityRow key={entry.id} entry={entry} />
   ));
   const rows = tense === 'past' ? [...entryRows, ...planRows] : [...planRows, ...entryRows];
   return (

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '../../components/ui/Button';
-import { Icon } from '../../components/ui/Icon';
 import { Rows, Section } from '../../components/ui/layout';
 import { Row } from '../../components/ui/Row';
 import { withoutBlanks } from '../../domain/lists';
@@ -27,7 +26,7 @@ function NearbyDay({ date, today }: Props): ReactElement {
     <Row
       title={dayName(date, today)}
       detail={withoutBlanks(details).join(' · ')}
-      mark={<Icon name="chevron-right" />}
+      mark="chevron-right"
       onPress={() => openDay(date)}
     />
   );

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import { callText, namesText } from '../../components/doses/groupWords';
 import { openTodaysDoses } from '../../components/doses/openTodaysDoses';
-import { Icon } from '../../components/ui/Icon';
 import { Rows, Section } from '../../components/ui/layout';
 import { Row } from '../../components/ui/Row';
 import { dosesOfTheDay } from '../../domain/medications/doseDay';
@@ -33,7 +32,7 @@ export function NextDoses(): ReactElement | null {
           <Row
             title={callText(first, now)}
             detail={namesText(next)}
-            mark={<Icon name="chevron-right" />}
+            mark="chevron-right"
             onPress={openTodaysDoses}
           />
         )}

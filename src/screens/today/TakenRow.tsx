@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { Icon } from '../../components/ui/Icon';
 import { Row } from '../../components/ui/Row';
 import type { Dose } from '../../domain/medications/doses';
 
@@ -13,11 +12,5 @@ interface Props {
 /** A day's scheduled doses in one line. */
 export function TakenRow({ doses, ...row }: Props): ReactElement {
   const taken = doses.filter((dose) => dose.status === 'taken').length;
-  return (
-    <Row
-      {...row}
-      title={`${taken} of ${doses.length} marked taken`}
-      mark={<Icon name="chevron-right" />}
-    />
-  );
+  return <Row {...row} title={`${taken} of ${doses.length} marked taken`} mark="chevron-right" />;
 }
