@@ -89,8 +89,8 @@ test('crashes on a Sunday and a Monday fall in two weeks', () => {
     crash('2027-01-11 00:30', '2027-01-11 09:00'),
   ];
   expect(weeksOf(period({ crashes }, 14))).toMatchObject([
-    { key: '2027-W01', crashesStarted: 1 },
-    { key: '2027-W02', crashesStarted: 1 },
+    { to: '2027-01-10', crashesStarted: 1 },
+    { from: '2027-01-11', crashesStarted: 1 },
   ]);
 });
 
@@ -101,8 +101,8 @@ test('a week across the new year can be ranked', () => {
   ];
   expect(goodAndBadWeeks(period({ symptomEntries }))).toMatchObject({
     state: 'ranked',
-    best: { key: '2026-W53', fatigue: { days: 3 } },
-    worst: { key: '2027-W01' },
+    best: { to: '2027-01-03', fatigue: { days: 3 } },
+    worst: { from: '2027-01-04' },
   });
 });
 

@@ -11,6 +11,20 @@ function watch(find) {
 
 beforeEach(() => startFrom(SAMPLE_TEXT));
 
+test('typing redraws its own field, and no other control', async () => {
+  await go('Reports');
+  const name = watch(() => field('Name'));
+  const others = [
+    watch(() => field('Start date')),
+    ...['Reports', 'For family', 'Last 30 days', 'First page only', 'Create PDF'].map((text) =>
+      watch(() => screen.getByText(text)),
+    ),
+  ];
+  await type('Name', 'A');
+  expect(name.wasRedrawn()).toBe(true);
+  expect(others.map((other) => other.wasRedrawn())).not.toContain(true);
+});
+
 test('a form that is saving does not redraw its fields', async () => {
   await go('Crashes');
   await tap('Log a crash');
@@ -20,9 +34,9 @@ test('a form that is saving does not redraw its fields', async () => {
 
   const release = holdDisk();
   await tap('Save');
-  expect(trigger.wasRedrawn()).toBe(false);
-
+  const wasRedrawn = trigger.wasRedrawn();
   await release();
+  expect(wasRedrawn).toBe(false);
   sees('Severity 2 of 5 · Dentist');
 });
 

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { type LayoutChangeEvent, useWindowDimensions, View } from 'react-native';
 
 import { groupBy } from '../../domain/lists';
@@ -60,7 +60,7 @@ interface Props {
  * The reminder inside the app. It answers only doses that it names in full. Where there is no room
  * for that, or the dose meant is in doubt, it is one button that opens the checklist.
  */
-export function DueBar({ doses, isLifted, hidesNames }: Props): ReactElement {
+export const DueBar = memo(function DueBar({ doses, isLifted, hidesNames }: Props): ReactElement {
   const styles = useStyles();
   const now = useDiary((state) => state.now);
   const window = useWindowDimensions();
@@ -94,7 +94,7 @@ export function DueBar({ doses, isLifted, hidesNames }: Props): ReactElement {
       <SettleGuard guardsArrival subject={[words, isBrief, isLifted].join()} />
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   bar: { backgroundColor: palette.raised },

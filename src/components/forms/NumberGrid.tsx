@@ -1,12 +1,6 @@
-import {
-  memo,
-  type ReactElement,
-  type ReactNode,
-  useCallback,
-  useLayoutEffect,
-  useRef,
-} from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { themedStyles } from '../../theme/themedStyles';
 import { radius, space, target } from '../../theme/tokens';
@@ -84,11 +78,7 @@ export function NumberGrid({
   const cell = [styles.cell, { width: `${100 / across}%` } as const];
 
   // One lasting handler, so that only the numbers that look different are redrawn.
-  const latestOnPick = useRef(onPick);
-  useLayoutEffect(() => {
-    latestOnPick.current = onPick;
-  });
-  const pick = useCallback((number: number) => latestOnPick.current(number), []);
+  const pick = useLatestCallback(onPick);
 
   return (
     <View

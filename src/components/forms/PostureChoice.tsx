@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { type Posture, POSTURES } from '../../domain/records/records';
 import { POSTURE_NAMES } from '../../wording/ratings';
-import { ChoiceChips } from '../ui/choices';
+import { ChoiceChips } from '../ui/chips';
 import { Field } from './Field';
 
 const OPTIONS = POSTURES.map((posture) => [posture, POSTURE_NAMES[posture]] as const);

@@ -10,7 +10,7 @@ import {
   minutesIntoDay,
 } from '../../domain/time/days';
 import { AM_OR_PM, CLOCK_HELP, clocksMeantBy, requireClock } from '../../domain/time/typed';
-import { Segmented } from '../ui/choices';
+import { Segmented } from '../ui/Segmented';
 import type { FieldProps } from './Field';
 import { Reading } from './Reading';
 import { Stepper } from './Stepper';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { toggled } from '../../domain/lists';
 import { weekdayName } from '../../domain/time/dateText';
 import { EVERY_WEEKDAY } from '../../domain/time/days';
-import { Chip } from '../ui/choices';
+import { Chip } from '../ui/chips';
 
 interface Props {
   value: number[];

@@ -1,9 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type TextInputProps } from 'react-native';
 import { HelperText, TextInput } from 'react-native-paper';
+import useLatestCallback from 'use-latest-callback';
 
 import { usePalette } from '../../theme/themedStyles';
 import { radius, space, target, typeScale } from '../../theme/tokens';
+import { steady } from './steady';
+
+const SteadyInput = steady(TextInput);
+const SteadyHelper = steady(HelperText);
 
 type Unused = 'onChange' | 'onChangeText' | 'cursorColor' | 'selectionColor';
 
@@ -17,8 +22,9 @@ export interface InputProps extends Omit<TextInputProps, Unused> {
 
 export function Input({ label, centred, onChange, style, ...rest }: InputProps): ReactElement {
   const { accent, surface } = usePalette();
+  const change = useLatestCallback(onChange);
   return (
-    <TextInput
+    <SteadyInput
       mode="outlined"
       dense
       aria-label={label}
@@ -26,7 +32,7 @@ export function Input({ label, centred, onChange, style, ...rest }: InputProps):
       keyboardAppearance="dark"
       selectionColor={`${accent}88`}
       {...rest}
-      onChangeText={onChange}
+      onChangeText={change}
       style={[{ backgroundColor: surface }, style]}
       outlineStyle={styles.outline}
       contentStyle={[styles.text, centred && styles.centred, rest.multiline && styles.multiline]}
@@ -43,9 +49,14 @@ interface HelperProps {
 export function Helper({ type, children }: HelperProps): ReactElement {
   const size = type === 'error' ? typeScale.body : typeScale.small;
   return (
-    <HelperText type={type} padding="none" maxFontSizeMultiplier={0} style={[size, styles.helper]}>
+    <SteadyHelper
+      type={type}
+      padding="none"
+      maxFontSizeMultiplier={0}
+      style={[size, styles.helper]}
+    >
       {children}
-    </HelperText>
+    </SteadyHelper>
   );
 }
 

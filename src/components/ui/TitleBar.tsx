@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Appbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,7 +15,12 @@ interface Props {
   action?: ReactNode;
 }
 
-export function TitleBar({ title, subtitle, leading, action }: Props): ReactElement {
+export const TitleBar = memo(function TitleBar({
+  title,
+  subtitle,
+  leading,
+  action,
+}: Props): ReactElement {
   const { top } = useSafeAreaInsets();
   const heading = (
     <View style={styles.line}>
@@ -34,7 +39,7 @@ export function TitleBar({ title, subtitle, leading, action }: Props): ReactElem
       <Appbar.Content title={heading} style={styles.title} />
     </Appbar>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { height: 'auto' },

@@ -1,5 +1,5 @@
 // The whole row is the control. Paper's switch and checkbox only show its state.
-import type { ReactElement, ReactNode } from 'react';
+import { type ComponentType, type ReactElement, useMemo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Checkbox, Switch } from 'react-native-paper';
 
@@ -18,47 +18,54 @@ interface Props {
   onChange: (value: boolean) => unknown;
 }
 
+type StateProps = Pick<Props, 'value'>;
+
 interface StateRowProps extends Props {
   role: 'switch' | 'checkbox';
-  children: ReactNode;
+  State: ComponentType<StateProps>;
 }
 
-function StateRow({ value, isBoxFirst, onChange, children, ...row }: StateRowProps): ReactElement {
-  const mark = (
-    <View
-      {...INERT}
-      collapsable={false}
-      aria-hidden
-      style={[styles.mark, isBoxFirst && styles.asSmallAsAnIcon]}
-    >
-      {children}
-    </View>
+function StateRow({ value, isBoxFirst, onChange, State, ...row }: StateRowProps): ReactElement {
+  const mark = useMemo(
+    () => (
+      <View
+        {...INERT}
+        collapsable={false}
+        aria-hidden
+        style={[styles.mark, isBoxFirst && styles.asSmallAsAnIcon]}
+      >
+        <State value={value} />
+      </View>
+    ),
+    [State, value, isBoxFirst],
   );
   const side = isBoxFirst ? { lead: mark } : { mark };
   return <Row {...row} {...side} aria-checked={value} onPress={() => onChange(!value)} />;
 }
 
-export function Toggle(props: Props): ReactElement {
+function SwitchState({ value }: StateProps): ReactElement {
   const { accent, button, outline, raised } = usePalette();
   return (
-    <StateRow {...props} role="switch">
-      <Switch
-        value={props.value}
-        color={accent}
-        thumbColor={props.value ? accent : outline}
-        trackColor={{ true: button, false: raised }}
-        ios_backgroundColor={raised}
-      />
-    </StateRow>
+    <Switch
+      value={value}
+      color={accent}
+      thumbColor={value ? accent : outline}
+      trackColor={{ true: button, false: raised }}
+      ios_backgroundColor={raised}
+    />
   );
 }
 
+function BoxState({ value }: StateProps): ReactElement {
+  return <Checkbox.Android status={value ? 'checked' : 'unchecked'} />;
+}
+
+export function Toggle(props: Props): ReactElement {
+  return <StateRow {...props} role="switch" State={SwitchState} />;
+}
+
 export function Tick(props: Props): ReactElement {
-  return (
-    <StateRow {...props} role="checkbox">
-      <Checkbox.Android status={props.value ? 'checked' : 'unchecked'} />
-    </StateRow>
-  );
+  return <StateRow {...props} role="checkbox" State={BoxState} />;
 }
 
 const styles = StyleSheet.create({

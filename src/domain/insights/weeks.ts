@@ -1,6 +1,6 @@
 import { groupBy, sum } from '../lists';
 import type { Diary } from '../records/records';
-import { dateIn, type DateRange, dayNumber, weekdayOf, weekKeyOf } from '../time/days';
+import { dateIn, type DateRange, dayNumber, weekdayOf } from '../time/days';
 import { inTenths } from './comparison';
 import { type ActivityTally, topActivities } from './energy';
 import { type Average, averageOf, type Day, type Period } from './period';
@@ -13,7 +13,6 @@ const ACTIVITIES_NAMED = 2;
 
 /** An ISO week, with its first and last dates within the range. */
 export interface Week extends DateRange {
-  key: string;
   days: Day[];
   crashesStarted: number;
   daysInCrash: number;
@@ -28,7 +27,6 @@ export function weeksOf({ days, crashes }: Period): Week[] {
     const last = inWeek.at(-1);
     if (!first || !last) return [];
     return {
-      key: weekKeyOf(first.date),
       from: first.date,
       to: last.date,
       days: inWeek,

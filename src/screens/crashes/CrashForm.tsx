@@ -7,7 +7,7 @@ import { NoteField, TextField } from '../../components/forms/TextField';
 import { MomentFields, readMoment, typedMoment, typedNow } from '../../components/forms/timeFields';
 import { openSheet } from '../../components/overlays/sheets';
 import { Button } from '../../components/ui/Button';
-import { Chip } from '../../components/ui/choices';
+import { Chip } from '../../components/ui/chips';
 import { Rows, Wrap } from '../../components/ui/layout';
 import { Toggle } from '../../components/ui/Toggle';
 import { InputError } from '../../domain/inputError';

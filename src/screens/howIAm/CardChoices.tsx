@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Chip } from '../../components/ui/choices';
+import { Chip } from '../../components/ui/chips';
 import { Section, Wrap } from '../../components/ui/layout';
 import { distinct } from '../../domain/lists';
 import { HOW_I_AM_FACTS, type HowIAmFact } from '../../domain/records/settings';

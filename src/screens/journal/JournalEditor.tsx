@@ -14,7 +14,7 @@ import {
 } from '../../components/forms/timeFields';
 import { ask } from '../../components/overlays/ask';
 import { Button } from '../../components/ui/Button';
-import { Segmented } from '../../components/ui/choices';
+import { Segmented } from '../../components/ui/Segmented';
 import { freshId } from '../../domain/records/edits';
 import { fits, tooLong } from '../../domain/records/fields';
 import { JOURNAL_KINDS, newDraftId } from '../../domain/records/journal';

@@ -4,7 +4,7 @@ import { Field, FieldError } from '../../components/forms/Field';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { NumberField } from '../../components/forms/Stepper';
 import { TextField } from '../../components/forms/TextField';
-import { ChoiceChips } from '../../components/ui/choices';
+import { ChoiceChips } from '../../components/ui/chips';
 import { Rows } from '../../components/ui/layout';
 import { Toggle } from '../../components/ui/Toggle';
 import { distinct } from '../../domain/lists';

@@ -9,9 +9,9 @@ import { openDose } from '../../components/doses/openDose';
 import { TakeAllButton } from '../../components/doses/TakeAllButton';
 import { openSheet } from '../../components/overlays/sheets';
 import { Button } from '../../components/ui/Button';
-import { Segmented } from '../../components/ui/choices';
 import { Rows } from '../../components/ui/layout';
 import { Row } from '../../components/ui/Row';
+import { Segmented } from '../../components/ui/Segmented';
 import { timeText } from '../../device/clockFormat';
 import {
   type Dose,

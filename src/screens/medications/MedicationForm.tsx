@@ -5,8 +5,8 @@ import { Field } from '../../components/forms/Field';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
 import { Button } from '../../components/ui/Button';
-import { Segmented } from '../../components/ui/choices';
 import { ButtonRow, Rows } from '../../components/ui/layout';
+import { Segmented } from '../../components/ui/Segmented';
 import { Toggle } from '../../components/ui/Toggle';
 import { isTwelveHour, timeText } from '../../device/clockFormat';
 import {

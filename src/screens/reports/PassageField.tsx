@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { TextField } from '../../components/forms/TextField';
-import { Chip } from '../../components/ui/choices';
+import { Chip } from '../../components/ui/chips';
 import { Stack, Wrap } from '../../components/ui/layout';
 import { fits } from '../../domain/records/fields';
 import { PASSAGE_LIMIT } from '../../domain/records/settings';

@@ -3,9 +3,11 @@ import type { ReactElement } from 'react';
 import { Screen } from '../../components/diary/Screen';
 import { DateField } from '../../components/forms/DateField';
 import { TextField } from '../../components/forms/TextField';
+import { AfterFirstFrame } from '../../components/ui/AfterFirstFrame';
 import { Button } from '../../components/ui/Button';
-import { ChoiceChips, Segmented } from '../../components/ui/choices';
+import { ChoiceChips } from '../../components/ui/chips';
 import { ButtonRow, Section } from '../../components/ui/layout';
+import { Segmented } from '../../components/ui/Segmented';
 import { Hint } from '../../components/ui/Text';
 import { REPORT_SHORTCUTS } from '../../domain/records/settings';
 import { fullDate } from '../../domain/time/dateText';
@@ -84,27 +86,29 @@ export function ReportsScreen(): ReactElement {
         {range && range.to > today && <Hint>{`${DATE_IN_FUTURE} The report stops at today.`}</Hint>}
       </Section>
       <Button look="link" label="Export a spreadsheet" onPress={form.openSpreadsheet} />
-      <ContentChoices choices={draft} choose={choose} />
-      {range && !draft.firstPageOnly && (
-        <PrivateWriting scope={{ output: 'pdf', range, sections: draft.sections }} />
-      )}
-      <Section title="In your words (optional)">
-        <TextField
-          label="Name"
-          value={draft.name}
-          error={errors.name}
-          onChange={(name) => choose({ name })}
-        />
-        {passagesFor(draft.reader).map((name) => (
-          <PassageField
-            key={name}
-            name={name}
-            value={draft[name]}
-            error={errors[name]}
-            onChange={(text) => choose({ [name]: text })}
+      <AfterFirstFrame>
+        <ContentChoices choices={draft} choose={choose} />
+        {range && !draft.firstPageOnly && (
+          <PrivateWriting scope={{ output: 'pdf', range, sections: draft.sections }} />
+        )}
+        <Section title="In your words (optional)">
+          <TextField
+            label="Name"
+            value={draft.name}
+            error={errors.name}
+            onChange={(name) => choose({ name })}
           />
-        ))}
-      </Section>
+          {passagesFor(draft.reader).map((name) => (
+            <PassageField
+              key={name}
+              name={name}
+              value={draft[name]}
+              error={errors[name]}
+              onChange={(text) => choose({ [name]: text })}
+            />
+          ))}
+        </Section>
+      </AfterFirstFrame>
     </Screen>
   );
 }

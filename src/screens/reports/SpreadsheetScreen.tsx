@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { Screen } from '../../components/diary/Screen';
 import { SendFileButtons } from '../../components/diary/SendFileButtons';
-import { ChoiceChips } from '../../components/ui/choices';
+import { ChoiceChips } from '../../components/ui/chips';
 import { Section } from '../../components/ui/layout';
 import { Text } from '../../components/ui/Text';
 import { fullDate } from '../../domain/time/dateText';

@@ -6,9 +6,10 @@ import { Screen } from '../../components/diary/Screen';
 import { SheetActions } from '../../components/forms/SheetActions';
 import { readTime, TimeField } from '../../components/forms/TimeField';
 import { openSheet, type Sheet } from '../../components/overlays/sheets';
-import { Segmented } from '../../components/ui/choices';
+import { AfterFirstFrame } from '../../components/ui/AfterFirstFrame';
 import { Card, Rows, Section } from '../../components/ui/layout';
 import { Row } from '../../components/ui/Row';
+import { Segmented } from '../../components/ui/Segmented';
 import { Text } from '../../components/ui/Text';
 import { timeText } from '../../device/clockFormat';
 import { THEME_NAMES } from '../../domain/records/settings';
@@ -84,20 +85,22 @@ export function SettingsScreen(): ReactElement {
         />
       </Section>
       <ReminderSection />
-      <BackupSection />
-      <Section title="About">
-        <Rows>
-          <Row
-            title="Permissions and privacy"
-            detail="What the app uses, and why"
-            onPress={() => open('Permissions', {})}
-          />
-        </Rows>
-        <Card>
-          <Text>{DISCLAIMER}</Text>
-        </Card>
-      </Section>
-      <DeleteAllButton />
+      <AfterFirstFrame>
+        <BackupSection />
+        <Section title="About">
+          <Rows>
+            <Row
+              title="Permissions and privacy"
+              detail="What the app uses, and why"
+              onPress={() => open('Permissions', {})}
+            />
+          </Rows>
+          <Card>
+            <Text>{DISCLAIMER}</Text>
+          </Card>
+        </Section>
+        <DeleteAllButton />
+      </AfterFirstFrame>
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { openSheet, type Sheet } from '../../components/overlays/sheets';
 import { Button } from '../../components/ui/Button';
-import { Chip } from '../../components/ui/choices';
+import { Chip } from '../../components/ui/chips';
 import { ButtonRow, Wrap } from '../../components/ui/layout';
 import { Hint, Text } from '../../components/ui/Text';
 import { toggled } from '../../domain/lists';

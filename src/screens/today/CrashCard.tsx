@@ -9,7 +9,7 @@ import { ButtonRow, Card, Wrap } from '../../components/ui/layout';
 import { Hint } from '../../components/ui/Text';
 import { openCrashes } from '../../domain/records/crashOverlaps';
 import { dateAt, type DateKey } from '../../domain/time/days';
-import { crashOn } from '../../hooks/useDayGlance';
+import { useCrashOn } from '../../hooks/useDayGlance';
 import { open } from '../../routes/routes';
 import { useDiary } from '../../store/useDiary';
 import { editBudget } from './editBudget';
@@ -46,7 +46,7 @@ export function CrashCard({ today }: { today: DateKey }): ReactElement {
 }
 
 export function PastCrash({ date }: { date: DateKey }): ReactElement {
-  const id = useDiary((state) => crashOn(state, date)?.id);
+  const id = useCrashOn(date)?.id;
   return (
     <Wrap style={styles.links}>
       {id ? (

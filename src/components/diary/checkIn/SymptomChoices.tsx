@@ -6,7 +6,7 @@ import { attempt } from '../../../store/toast';
 import { useDiary } from '../../../store/useDiary';
 import { openSheet, type Sheet } from '../../overlays/sheets';
 import { Button } from '../../ui/Button';
-import { Chip } from '../../ui/choices';
+import { Chip } from '../../ui/chips';
 import { Wrap } from '../../ui/layout';
 import { Hint } from '../../ui/Text';
 

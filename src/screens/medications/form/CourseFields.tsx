@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { DateField } from '../../../components/forms/DateField';
 import { Field } from '../../../components/forms/Field';
 import { NumberField } from '../../../components/forms/Stepper';
-import { Segmented } from '../../../components/ui/choices';
+import { Segmented } from '../../../components/ui/Segmented';
 import {
   countsDays,
   COURSE_DAYS,

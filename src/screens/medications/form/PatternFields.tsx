@@ -4,7 +4,7 @@ import { Field } from '../../../components/forms/Field';
 import { NumberField } from '../../../components/forms/Stepper';
 import { TextField } from '../../../components/forms/TextField';
 import { WeekdayChips } from '../../../components/forms/WeekdayChips';
-import { ChoiceChips } from '../../../components/ui/choices';
+import { ChoiceChips } from '../../../components/ui/chips';
 import { Wrap } from '../../../components/ui/layout';
 import { INTERVAL_DAYS, type TypedMedication } from '../../../domain/medications/typedMedication';
 import { CYCLE_DAYS } from '../../../domain/records/records';

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { type GestureResponderEvent, View } from 'react-native';
-import { Chip as PaperChip, SegmentedButtons } from 'react-native-paper';
+import { Chip as PaperChip } from 'react-native-paper';
 
-import { themedStyles, usePalette } from '../../theme/themedStyles';
+import { themedStyles } from '../../theme/themedStyles';
 import { radius, space, target } from '../../theme/tokens';
 import { type ButtonProps, spokenName } from './Button';
-import { usePress, usePressHandler } from './doubleTaps';
+import { usePressHandler } from './doubleTaps';
 import type { IconName } from './Icon';
 import { Wrap } from './layout';
 import { steady } from './steady';
@@ -46,7 +45,7 @@ export function Chip({
   );
 }
 
-interface ChoiceProps<Value> {
+export interface ChoiceProps<Value> {
   name: string;
   options: readonly (readonly [Value, string])[];
   value: NoInfer<Value> | null | undefined;
@@ -75,37 +74,6 @@ export function ChoiceChips<Value>({
   );
 }
 
-export function Segmented<Value>({
-  name,
-  options,
-  value,
-  onChange,
-}: ChoiceProps<Value>): ReactElement {
-  const styles = useStyles();
-  const press = usePress();
-  const { text } = usePalette();
-  // Paper's values are text, so each option goes by its label and reports its own press.
-  const buttons = options.map(([option, label]) => ({
-    label,
-    value: label,
-    accessibilityLabel: label,
-    uncheckedColor: text,
-    style: [styles.segment, option === value && styles.chosenSegment],
-    labelStyle: styles.segmentLabel,
-    onPress: (event: GestureResponderEvent) => press(() => onChange(option), event),
-  }));
-  return (
-    <View collapsable={false} role="radiogroup" aria-label={name}>
-      <SegmentedButtons
-        buttons={buttons}
-        value={options.find(([option]) => option === value)?.[1] ?? ''}
-        onValueChange={() => undefined}
-        style={styles.segments}
-      />
-    </View>
-  );
-}
-
 const useStyles = themedStyles((palette) => ({
   chip: { maxWidth: '100%', borderRadius: radius.pill, backgroundColor: palette.raised },
   checkedChip: { backgroundColor: palette.button },
@@ -116,28 +84,4 @@ const useStyles = themedStyles((palette) => ({
     color: palette.text,
   },
   checkedLabel: { color: palette.onButton },
-  segments: {
-    flexWrap: 'wrap',
-    gap: space.xs,
-    padding: space.xs,
-    borderRadius: radius.card,
-    backgroundColor: palette.surface,
-  },
-  // Each corner and side is named, because Paper names them to join the segments.
-  segment: {
-    flex: 0,
-    flexGrow: 1,
-    flexBasis: 'auto',
-    minWidth: target.scale,
-    maxWidth: '100%',
-    borderColor: 'transparent',
-    borderEndWidth: 1,
-    borderRadius: radius.control,
-    borderTopLeftRadius: radius.control,
-    borderTopRightRadius: radius.control,
-    borderBottomLeftRadius: radius.control,
-    borderBottomRightRadius: radius.control,
-  },
-  chosenSegment: { borderColor: palette.outline },
-  segmentLabel: { flexShrink: 1, marginVertical: space.xs, marginHorizontal: -space.sm },
 }));
