@@ -1,10 +1,11 @@
 // What `npm run report -- --format json` prints. docs/backup.md lists the keys.
 import { afterOverBudget } from '../src/domain/insights/afterOverBudget';
+import { findingRange } from '../src/domain/insights/comparison';
 import { crashFigures } from '../src/domain/insights/crashPattern';
 import { kindOf } from '../src/domain/insights/dayKinds';
 import { heartRateRise } from '../src/domain/insights/heartRate';
 import { averageOf, periodOf } from '../src/domain/insights/period';
-import { sleepAndNextDay } from '../src/domain/insights/sleepAndNextDay';
+import { sleepAndNextDay, sleepConclusion } from '../src/domain/insights/sleepAndNextDay';
 import { symptomFigures } from '../src/domain/insights/symptoms';
 import { sum } from '../src/domain/lists';
 import { adherenceOf } from '../src/domain/medications/adherence';
@@ -23,6 +24,8 @@ export function reportFigures(diary: Diary, range: DateRange, now: number): obje
   const { started, daysInCrash } = crashFigures(period);
   const sleepAverage = averageOf(period.days, 'sleepMinutes');
   const doses = dosesIn(diary, range, now);
+  const lastDay = rangeSoFar(range, today).to;
+  const year = periodOf(diary, findingRange(lastDay), today);
   return {
     days: period.days.map((day) => {
       const { date, budget, used, fatigue } = day;
@@ -51,7 +54,7 @@ export function reportFigures(diary: Diary, range: DateRange, now: number): obje
     })),
     heartRateRise: heartRateRise(diary, period.days),
     adherence: adherenceOf(doses),
-    afterOverBudget: afterOverBudget(diary, rangeSoFar(range, today).to).state,
-    sleepAndNextDay: sleepAndNextDay(period).conclusion,
+    afterOverBudget: afterOverBudget(diary, lastDay).state,
+    sleepAndNextDay: sleepConclusion(sleepAndNextDay(period).suggestion, year),
   };
 }

@@ -22,14 +22,19 @@ describe('sleep and the next day', () => {
     [90, 'sleep is unrelated', {}],
     [90, 'sleep drifts with the illness', { spells: 1.2, decline: 3, sleepFollowsIllness: 1 }],
   ])('at most 5%% get a conclusion at %i days when %s', (days, _, illness) => {
-    expect(rate({ finding: sleepIsFound(days), illness, lastLook: days })).toBeLessThanOrEqual(
+    expect(rate({ finding: sleepIsFound([days]), illness, lastLook: days })).toBeLessThanOrEqual(
       0.05,
     );
   });
 
+  test('few people with no link ever see a pattern, looking every third day for a year', () => {
+    const finding = (days) => days.length % 3 === 0 && sleepIsFound([90])(days);
+    expect(rate({ finding, firstLook: 10, lastLook: 365 })).toBeLessThanOrEqual(0.05);
+  });
+
   test('a difference of 1.5 points is found in 80% of diaries at 90 days', () => {
     const trial = {
-      finding: sleepIsFound(90, ['lower']),
+      finding: sleepIsFound([90], ['lower']),
       illness: { sleepLink: 1.5 },
       lastLook: 90,
     };

@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 
 import { simulatedDays } from '../../bench/simulatedDays';
-import { sleepAndNextDay } from '../../src/domain/insights/sleepAndNextDay';
+import { sleepAndNextDay, sleepConclusion } from '../../src/domain/insights/sleepAndNextDay';
 import { datesOf, rangeEnding } from '../../src/domain/time/days';
 import { sleepFinding } from '../../src/wording/sleepAndNextDay';
-import { activity, rating, SEEDED, sleep } from '../support/diaries';
+import { activity, rating, SEEDED, seeded, sleep } from '../support/diaries';
 import { period, TODAY } from '../support/periods';
 
 /** Ten days: a good spell of refreshing nights, then a bad one. */
@@ -26,14 +26,14 @@ test('one good spell and one bad give their averages, and no conclusion', () => 
     afterOther: { value: 7, days: 5 },
     usedAfterRefreshing: { value: 8, days: 5 },
     usedAfterOther: { value: 2, days: 5 },
-    conclusion: 'unclear',
+    suggestion: 'unclear',
   });
 });
 
 test('four nights of a kind are too few, and their average is still given', () => {
   expect(twoSpells(4)).toMatchObject({
     afterRefreshing: { value: 4, days: 4 },
-    conclusion: 'too-few-days',
+    suggestion: 'too-few-days',
   });
 });
 
@@ -55,7 +55,7 @@ test('the averages and the sentence agree with a separate calculation, on random
         return nights.length ? { value: total / nights.length, days: nights.length } : null;
       });
       const result = sleepAndNextDay({ days });
-      const sentence = sleepFinding(result);
+      const sentence = sleepFinding(sleepConclusion(result.suggestion, { days }));
       seen.add(sentence);
       expect(result).toMatchObject({ afterRefreshing: refreshing, afterOther: other });
       expect(sentence.startsWith('Too few')).toBe(!(refreshing?.days >= 5 && other?.days >= 5));
@@ -65,4 +65,28 @@ test('the averages and the sentence agree with a separate calculation, on random
     SEEDED,
   );
   expect(seen.size).toBe(4);
+});
+
+test.each([
+  ['lower', 3],
+  ['higher', -3],
+])('“%s” in the days in view stands only if the year bears it out', (pattern, sleepLink) => {
+  const year = simulatedDays(1, 365, { sleepLink });
+  const inView = year.slice(-90);
+  const unlikeStart = simulatedDays(1, 275, { sleepLink: -sleepLink / 3 });
+  const { suggestion } = sleepAndNextDay({ days: inView });
+  expect(sleepConclusion(suggestion, { days: year })).toBe(pattern);
+  expect(sleepConclusion(suggestion, { days: [...unlikeStart, ...inView] })).toBe('unclear');
+});
+
+test('the year can withdraw a pattern, but never adds or reverses one', () => {
+  const suggestions = fc.constantFrom('lower', 'higher', 'unclear', 'too-few-days');
+  fc.assert(
+    fc.property(fc.nat(), suggestions, fc.constantFrom(-4, 4), (seed, suggestion, sleepLink) => {
+      const year = { days: simulatedDays(seed, 365, { sleepLink }) };
+      const isContradicted = suggestion === (sleepLink > 0 ? 'higher' : 'lower');
+      expect(sleepConclusion(suggestion, year)).toBe(isContradicted ? 'unclear' : suggestion);
+    }),
+    seeded(40),
+  );
 });

@@ -1,7 +1,8 @@
 import { timeText } from '../device/clockFormat';
 import { region } from '../device/region';
 import { SaveFailure } from '../domain/failures';
-import { OVER_BUDGET_SOURCES, overBudgetRange } from '../domain/insights/afterOverBudget';
+import { OVER_BUDGET_SOURCES } from '../domain/insights/afterOverBudget';
+import { findingRange } from '../domain/insights/comparison';
 import { ENTRY_SOURCES } from '../domain/insights/diaryStart';
 import { latestDate } from '../domain/time/currentDay';
 import { files } from '../files/files';
@@ -32,7 +33,7 @@ const REPORT_SOURCES = [
 function documentsForFinding({ range, sections }: ReportRequest): DocumentName[] {
   if (!showsOverBudget(sections)) return [];
   const { to } = rangeSoFar(range, latestDate(diaryStore.getState().diary, Date.now()));
-  return documentsFor(OVER_BUDGET_SOURCES, overBudgetRange(to));
+  return documentsFor(OVER_BUDGET_SOURCES, findingRange(to));
 }
 
 export async function createReport(

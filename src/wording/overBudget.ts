@@ -1,10 +1,6 @@
 // What followed days over budget.
-import {
-  type AfterOverBudget,
-  MOST_DAYS,
-  NEEDS,
-  unmetNeed,
-} from '../domain/insights/afterOverBudget';
+import { type AfterOverBudget, NEEDS, unmetNeed } from '../domain/insights/afterOverBudget';
+import { FINDING_DAYS } from '../domain/insights/comparison';
 import { rangeText } from '../domain/time/dateText';
 import { daysText } from './units';
 import { oneDecimal, paragraph } from './words';
@@ -54,7 +50,7 @@ export function overBudgetBasis({ over, within, range }: AfterOverBudget): strin
 export const overBudgetMethod = (result: AfterOverBudget): string =>
   paragraph(
     overBudgetBasis(result),
-    `It looks at the whole diary, up to ${MOST_DAYS} days, whatever range is chosen.`,
+    `It looks at the whole diary, up to ${FINDING_DAYS} days, whatever range is chosen.`,
     'Days over budget are set against days within it that were alike in fatigue, budget, weekday',
     'and the days before.',
     'A pattern is named only when chance is unlikely, so a real one can be missed.',

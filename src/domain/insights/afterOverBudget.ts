@@ -1,14 +1,13 @@
 // Was fatigue higher in the three days after going over budget? docs/findings.md gives the method.
 import { gapsIn, touches } from '../records/gaps';
 import type { Diary, Gap } from '../records/records';
-import { type DateKey, type DateRange, EVERY_WEEKDAY, rangeEnding, weekdayOf } from '../time/days';
-import { LEAST_DIFFERENCE, ROUNDING_MARGIN } from './comparison';
+import { type DateKey, type DateRange, EVERY_WEEKDAY, weekdayOf } from '../time/days';
+import { findingRange, LEAST_DIFFERENCE, ROUNDING_MARGIN } from './comparison';
 import { adjustedGap, type Observation } from './leastSquares';
 import { type Day, isOverBudget, periodOf } from './period';
 import { windowMeans } from './windowMeans';
 
 export const NEEDS = { span: 60, days: 26, eachSide: 5 };
-export const MOST_DAYS = 365;
 const DAYS_AFTER = 3;
 const DAYS_BEFORE = 7;
 /** In standard errors. A young diary needs more, since each new day can still swing its answer. */
@@ -16,10 +15,8 @@ const STRENGTH_NEEDED = { young: 2.9, settled: 2.45 };
 const SETTLED_SPAN = 120;
 
 const SPOON_SOURCES = ['activityEntries', 'dayBudgets', 'dayNotes'] as const;
-/** The monthly records that must be loaded for `overBudgetRange`. */
+/** The monthly records that must be loaded for `findingRange`. */
 export const OVER_BUDGET_SOURCES = [...SPOON_SOURCES, 'symptomEntries'] as const;
-
-export const overBudgetRange = (lastDay: DateKey): DateRange => rangeEnding(lastDay, MOST_DAYS);
 
 export interface OverBudgetComparison {
   state: 'higher' | 'unclear' | 'too-few-days';
@@ -104,9 +101,9 @@ function withoutDoubtfulSpoons(days: readonly Day[], gaps: readonly Gap[]): Day[
   });
 }
 
-/** As it stood on `lastDay`, from the whole diary up to then, or its last `MOST_DAYS`. */
+/** As it stood on `lastDay`, from the whole diary up to then, or its last year. */
 export function afterOverBudget(diary: Diary, lastDay: DateKey): AfterOverBudget {
-  const lookedAt = overBudgetRange(lastDay);
+  const lookedAt = findingRange(lastDay);
   const { days } = periodOf({ ...diary, sleepEntries: [], crashes: [] }, lookedAt, lastDay);
   const lost = gapsIn(diary.gaps, [...OVER_BUDGET_SOURCES, 'pastDefaultBudgets'], lookedAt);
   return {

@@ -1,3 +1,5 @@
+import { type DateKey, type DateRange, rangeEnding } from '../time/days';
+
 // When two averages may be compared, and when they differ.
 
 /** Ratings that are closer than this, in points, are about the same. */
@@ -20,3 +22,8 @@ export function directionOf(value: number, baseline: number): Direction {
 /** A stretch speaks for itself only when half its days were logged. */
 export const coversHalf = (daysLogged: number, days: number): boolean =>
   days > 0 && daysLogged * 2 >= days;
+
+export const FINDING_DAYS = 365;
+
+/** The days that a finding may draw on. */
+export const findingRange = (lastDay: DateKey): DateRange => rangeEnding(lastDay, FINDING_DAYS);

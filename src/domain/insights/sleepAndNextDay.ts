@@ -10,9 +10,17 @@ export const REFRESHING = 6;
 export const NIGHTS_NEEDED = 5;
 const DAYS_AROUND = 4;
 const SATURDAY = 6;
-/** In standard errors. Few nights, or worse fatigue after better sleep, are more often chance. */
-const STRENGTH_NEEDED = { usual: 2.6, doubtful: 3.1 };
-const MANY_NIGHTS = 40;
+/** In standard errors. */
+const STRENGTH_NEEDED = { usual: 2.6, doubtful: 3.2 };
+/** Fewer nights are more often chance, and a diary with more has been looked at many times. */
+const USUAL_NIGHTS = { fewest: 40, most: 110 };
+
+/** Fatigue after refreshing nights, against the others. */
+export type SleepPattern = 'lower' | 'higher';
+export type SleepConclusion = SleepPattern | 'unclear' | 'too-few-days';
+
+export const isPattern = (conclusion: SleepConclusion): conclusion is SleepPattern =>
+  conclusion === 'lower' || conclusion === 'higher';
 
 export interface SleepAndNextDay {
   /** Fatigue on the wake date. Its `days` is the number of nights. */
@@ -21,8 +29,8 @@ export interface SleepAndNextDay {
   /** Spoons used on those same days, where they were logged. */
   usedAfterRefreshing: Average | null;
   usedAfterOther: Average | null;
-  /** Fatigue after refreshing nights, against the others. */
-  conclusion: 'lower' | 'higher' | 'unclear' | 'too-few-days';
+  /** What these days alone suggest. A pattern must pass `sleepConclusion` before it is shown. */
+  suggestion: SleepConclusion;
 }
 
 /** 1 after a refreshing night, 0 after any other, and null with no night logged. */
@@ -51,21 +59,27 @@ function comparableNights(days: readonly Day[]): Observation[] {
   });
 }
 
-function conclusionFrom(
+function isBeyondChance(pattern: SleepPattern, days: readonly Day[]): boolean {
+  const nights = comparableNights(days);
+  const strength = adjustedGap(nights)?.strength ?? 0;
+  // Worse fatigue after better sleep is the less likely of the two.
+  if (pattern === 'higher') return strength >= STRENGTH_NEEDED.doubtful;
+  const isUsual = nights.length >= USUAL_NIGHTS.fewest && nights.length <= USUAL_NIGHTS.most;
+  return -strength >= (isUsual ? STRENGTH_NEEDED.usual : STRENGTH_NEEDED.doubtful);
+}
+
+function suggestionFrom(
   days: readonly Day[],
   afterRefreshing: Average | null,
   afterOther: Average | null,
-): SleepAndNextDay['conclusion'] {
+): SleepConclusion {
   if (!afterRefreshing || !afterOther) return 'too-few-days';
   if (Math.min(afterRefreshing.days, afterOther.days) < NIGHTS_NEEDED) return 'too-few-days';
   // A conclusion never contradicts the two averages that are shown with it.
   const shownGap = afterRefreshing.value - afterOther.value;
   if (Math.abs(shownGap) < LEAST_DIFFERENCE - ROUNDING_MARGIN) return 'unclear';
-  const strength = adjustedGap(comparableNights(days))?.strength ?? 0;
-  const isDoubtful = shownGap > 0 || afterRefreshing.days + afterOther.days < MANY_NIGHTS;
-  const needed = isDoubtful ? STRENGTH_NEEDED.doubtful : STRENGTH_NEEDED.usual;
-  if (strength * Math.sign(shownGap) < needed) return 'unclear';
-  return shownGap < 0 ? 'lower' : 'higher';
+  const pattern = shownGap < 0 ? 'lower' : 'higher';
+  return isBeyondChance(pattern, days) ? pattern : 'unclear';
 }
 
 export function sleepAndNextDay({ days }: Pick<Period, 'days'>): SleepAndNextDay {
@@ -79,6 +93,15 @@ export function sleepAndNextDay({ days }: Pick<Period, 'days'>): SleepAndNextDay
     afterOther,
     usedAfterRefreshing: averageOf(refreshing, 'used'),
     usedAfterOther: averageOf(other, 'used'),
-    conclusion: conclusionFrom(days, afterRefreshing, afterOther),
+    suggestion: suggestionFrom(days, afterRefreshing, afterOther),
   };
+}
+
+/** Some stretch of a long diary will show a pattern by chance, so the year must bear it out. */
+export function sleepConclusion(
+  suggestion: SleepConclusion,
+  year: Pick<Period, 'days'>,
+): SleepConclusion {
+  if (!isPattern(suggestion)) return suggestion;
+  return isBeyondChance(suggestion, year.days) ? suggestion : 'unclear';
 }

@@ -74,7 +74,7 @@ export const LowerCards = memo(function LowerCards({ period }: { period: Period 
   return (
     <>
       <TrendCards period={period} />
-      {hasSleep && <SleepCard sleep={sleep} />}
+      {hasSleep && <SleepCard sleep={sleep} lastDay={period.range.to} />}
       {hasCrashes && <CrashPatternCard period={period} />}
       {weeks.state !== 'too-few' && <WeeksCard weeks={weeks} />}
       <AfterFirstFrame>

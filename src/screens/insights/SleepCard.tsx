@@ -5,12 +5,14 @@ import { Fold } from '../../components/ui/Fold';
 import { Card, Spread } from '../../components/ui/layout';
 import { Hint, Text } from '../../components/ui/Text';
 import type { Average } from '../../domain/insights/period';
-import type { SleepAndNextDay } from '../../domain/insights/sleepAndNextDay';
+import { isPattern, type SleepAndNextDay } from '../../domain/insights/sleepAndNextDay';
+import type { DateKey } from '../../domain/time/days';
 import { themedStyles } from '../../theme/themedStyles';
 import { space } from '../../theme/tokens';
 import { SLEEP_METHOD, sleepFinding } from '../../wording/sleepAndNextDay';
 import { spoonsBeside } from '../../wording/weeks';
 import { counted, oneDecimal } from '../../wording/words';
+import { SleepPatternText } from './SleepPatternText';
 
 interface AfterProps {
   kind: string;
@@ -35,12 +37,21 @@ function After({ kind, fatigue, used }: AfterProps): ReactElement {
   );
 }
 
-export function SleepCard({ sleep }: { sleep: SleepAndNextDay }): ReactElement {
+interface Props {
+  sleep: SleepAndNextDay;
+  lastDay: DateKey;
+}
+
+export function SleepCard({ sleep, lastDay }: Props): ReactElement {
   return (
     <Card title="Sleep and the next day’s fatigue">
       <After kind="refreshing" fatigue={sleep.afterRefreshing} used={sleep.usedAfterRefreshing} />
       <After kind="other" fatigue={sleep.afterOther} used={sleep.usedAfterOther} />
-      <Text size="small">{sleepFinding(sleep)}</Text>
+      {isPattern(sleep.suggestion) ? (
+        <SleepPatternText pattern={sleep.suggestion} lastDay={lastDay} />
+      ) : (
+        <Text size="small">{sleepFinding(sleep.suggestion)}</Text>
+      )}
       <Fold about="sleep and the next day">
         <Hint>{SLEEP_METHOD}</Hint>
       </Fold>
