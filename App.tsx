@@ -1,9 +1,10 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { useSheets } from './src/components/overlays/sheets';
+import { loadIconsAhead } from './src/components/ui/Icon';
 import { Themed } from './src/components/ui/Themed';
 import { useAppLifecycle } from './src/hooks/useAppLifecycle';
 import { useSecondCopy } from './src/hooks/useSecondCopy';
@@ -19,6 +20,7 @@ const isFormOpen = (): boolean => isOnPushedScreen() || useSheets.getState().sta
 function Lifecycle(): null {
   useAppLifecycle(isFormOpen);
   useSecondCopy();
+  useEffect(loadIconsAhead, []);
   return null;
 }
 

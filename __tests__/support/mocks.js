@@ -20,7 +20,10 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [{ regionCode: 'GB' }],
 }));
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
-jest.mock('@expo/vector-icons/Feather', () => ({ __esModule: true, default: () => null }));
+jest.mock('@expo/vector-icons/Feather', () => ({
+  __esModule: true,
+  default: Object.assign(() => null, { loadFont: async () => undefined }),
+}));
 // As in metro.config.js.
 jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => ({}));
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));

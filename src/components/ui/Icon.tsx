@@ -13,6 +13,9 @@ const FOR_PAPER_NAME: Record<string, IconName> = {
   'checkbox-blank-outline': 'square',
 };
 
+/** Otherwise the first screen is drawn without its icons, and then again. An icon retries a failure. */
+export const loadIconsAhead = (): void => void Feather.loadFont().catch(() => undefined);
+
 /** Draws every icon, Paper's included. It is decoration: the control around it carries the name. */
 export function drawIcon(icon: { name: string; size: number; color?: string }): ReactElement {
   const { size, color } = icon;
