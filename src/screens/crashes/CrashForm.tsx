@@ -6,6 +6,7 @@ import { NumberGrid } from '../../components/forms/NumberGrid';
 import { NoteField, TextField } from '../../components/forms/TextField';
 import { MomentFields, readMoment, typedMoment, typedNow } from '../../components/forms/timeFields';
 import { openSheet } from '../../components/overlays/sheets';
+import { AfterFirstFrame } from '../../components/ui/AfterFirstFrame';
 import { Button } from '../../components/ui/Button';
 import { Chip } from '../../components/ui/chips';
 import { Rows, Wrap } from '../../components/ui/layout';
@@ -153,21 +154,23 @@ export function CrashForm({ route }: ScreenProps<'CrashForm'>): ReactElement {
         onChange={(triggerText) => form.set({ triggerText, triggerTypeId: undefined })}
       />
       <Button label="Choose an activity" onPress={pickTrigger} />
-      <Field label="Symptoms" error={errors.symptomIds}>
-        <Wrap>
-          {symptomTypes
-            .filter(({ id, hidden }) => !hidden || form.initial.symptomIds.includes(id))
-            .map(({ id, name }) => (
-              <Chip
-                key={id}
-                label={name}
-                checked={draft.symptomIds.includes(id)}
-                onPress={() => form.set({ symptomIds: toggled(draft.symptomIds, id) })}
-              />
-            ))}
-        </Wrap>
-      </Field>
-      <NoteField label="Notes" {...form.field('notes')} />
+      <AfterFirstFrame>
+        <Field label="Symptoms" error={errors.symptomIds}>
+          <Wrap>
+            {symptomTypes
+              .filter(({ id, hidden }) => !hidden || form.initial.symptomIds.includes(id))
+              .map(({ id, name }) => (
+                <Chip
+                  key={id}
+                  label={name}
+                  checked={draft.symptomIds.includes(id)}
+                  onPress={() => form.set({ symptomIds: toggled(draft.symptomIds, id) })}
+                />
+              ))}
+          </Wrap>
+        </Field>
+        <NoteField label="Notes" {...form.field('notes')} />
+      </AfterFirstFrame>
     </FormScreen>
   );
 }
