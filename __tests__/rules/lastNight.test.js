@@ -51,3 +51,18 @@ test('an offered night has some length, and is over', () => {
     SEEDED,
   );
 });
+
+describe('on the night that the clocks skip 01:00 to 02:00', () => {
+  afterEach(() => setTimeZone());
+
+  test.each([
+    ['01:00', '02:00'],
+    ['01:30', '02:15'],
+  ])('a sleep from %s to %s has no room, so 23:00 to 08:00 is offered', (bedtime, wake) => {
+    setTimeZone('Europe/London');
+    const sleeps = [sleep(`2027-03-27 ${bedtime}`, `2027-03-27 ${wake}`)];
+    expect(nightToOffer(sleeps, '2027-03-28', at('2027-03-28 12:00'))).toEqual(
+      night('2027-03-27 23:00', '2027-03-28 08:00'),
+    );
+  });
+});

@@ -41,6 +41,16 @@ export function latestNight(sleeps: readonly SleepEntry[]): SleepEntry | undefin
 export const nightBefore = (sleeps: readonly SleepEntry[], date: DateKey): SleepEntry | undefined =>
   latestNight(sleeps.filter((sleep) => dateIn(sleep.wake) < date));
 
+/** The last night's clock times, if they make a likely night on this date too. */
+function clocksToOffer(last: SleepEntry | undefined, date: DateKey): typeof FIRST_OFFER {
+  if (!last || isUnusuallyLong(last)) return FIRST_OFFER;
+  const bedtime = clockIn(last.bedtime);
+  const wake = clockIn(last.wake);
+  // A short sleep can vanish into the hour that the clocks skip.
+  const hasLength = bedtime > wake || momentOf(date, bedtime) < momentOf(date, wake);
+  return hasLength ? { bedtime, wake } : FIRST_OFFER;
+}
+
 /** The last night's times, moved to this date. Null if it is logged, or is not yet over. */
 export function nightToOffer(
   sleeps: readonly SleepEntry[],
@@ -48,10 +58,7 @@ export function nightToOffer(
   now: number,
 ): SleepTimes | null {
   if (nightEnding(sleeps, date).length) return null;
-  const last = nightBefore(sleeps, date);
-  const lastClocks = last &&
-    !isUnusuallyLong(last) && { bedtime: clockIn(last.bedtime), wake: clockIn(last.wake) };
-  const usual = lastClocks && lastClocks.bedtime !== lastClocks.wake ? lastClocks : FIRST_OFFER;
+  const usual = clocksToOffer(nightBefore(sleeps, date), date);
   const times = sleepTimes(date, usual.bedtime, usual.wake);
   const untilWaking = Date.parse(times.wake) - now;
   if (untilWaking <= 0) return times;
