@@ -15,6 +15,8 @@ export default {
   ignorePatterns: ['/*', '!/{src,scripts,bench,__tests__,package.json,app.json}'],
   disableTypeChecks: false,
   concurrency: 2,
+  // A mutant that loops can keep allocating.
+  testRunnerNodeArgs: ['--max-old-space-size=1024'],
   reporters: ['clear-text', 'progress-append-only', 'html', 'json'],
   clearTextReporter: { reportTests: false, logTests: false, allowColor: false },
   htmlReporter: { fileName: 'test-results/mutation.html' },
