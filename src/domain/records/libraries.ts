@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 
 import { InputError } from '../inputError';
-import { distinct, groupBy, indexById } from '../lists';
+import { distinct, groupBy, groupingOnce } from '../lists';
 import { foldName } from '../time/typed';
 import { CATEGORIES } from './builtIns';
 import { checked, whole } from './fields';
@@ -16,9 +16,12 @@ export function hasRoomForFavourite(types: readonly ActivityType[], { id }: Acti
   return others.length < FAVOURITES_LIMIT;
 }
 
+const groupedById = groupingOnce((type: { id: string }) => type.id);
+
+/** Each list is indexed once, so every row of a long list can ask. */
 export function nameFinder(types: readonly { id: string; name: string }[]): (id: string) => string {
-  const byId = indexById(types);
-  return (id) => byId.get(id)?.name ?? UNNAMED;
+  const byId = groupedById(types);
+  return (id) => byId.get(id)?.at(-1)?.name ?? UNNAMED;
 }
 
 export function byCategory(types: readonly ActivityType[]): [string, ActivityType[]][] {
