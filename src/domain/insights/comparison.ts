@@ -1,6 +1,5 @@
-import { type DateKey, type DateRange, rangeEnding } from '../time/days';
-
 // When two averages may be compared, and when they differ.
+import { type DateKey, type DateRange, rangeEnding } from '../time/days';
 
 /** Ratings that are closer than this, in points, are about the same. */
 export const LEAST_DIFFERENCE = 0.5;
