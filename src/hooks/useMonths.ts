@@ -47,3 +47,11 @@ export function useMonths<C extends MonthlyCollection, Selected>(
     }),
   );
 }
+
+/** For rules that take a whole diary. Of its monthly records, only these are sure to be loaded. */
+export function useDiaryOver(
+  collections: readonly MonthlyCollection[],
+  range: DateRange,
+): Diary | null {
+  return useMonths(collections, range, (diary) => diary);
+}

@@ -9,10 +9,9 @@ import { Hint } from '../../components/ui/Text';
 import type { AroundCrash } from '../../domain/insights/aroundCrash';
 import { type Day, periodOf } from '../../domain/insights/period';
 import { nameFinder } from '../../domain/records/libraries';
-import { blankDiary } from '../../domain/records/records';
 import { shortRange, weekdayDate } from '../../domain/time/dateText';
 import type { DateRange } from '../../domain/time/days';
-import { useMonths } from '../../hooks/useMonths';
+import { useDiaryOver } from '../../hooks/useMonths';
 import { openDay } from '../../routes/routes';
 import { useDiary } from '../../store/useDiary';
 import { dayActivities, dayFigures } from '../../wording/aroundCrash';
@@ -28,9 +27,9 @@ const CHART = { spoons: true, fatigue: true, crashes: true, panelHeight: 56 };
 
 function useDays({ from, to }: DateRange): Day[] | null {
   const today = useDiary((state) => state.latestDate);
-  const diary = useMonths(SOURCES, { from, to }, (loaded) => loaded);
+  const diary = useDiaryOver(SOURCES, { from, to });
   return useMemo(
-    () => diary && periodOf({ ...blankDiary(diary.settings), ...diary }, { from, to }, today).days,
+    () => diary && periodOf(diary, { from, to }, today).days,
     [diary, from, to, today],
   );
 }

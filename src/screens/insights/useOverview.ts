@@ -3,9 +3,8 @@ import { useMemo } from 'react';
 import { diaryStartIn, ENTRY_SOURCES } from '../../domain/insights/diaryStart';
 import { type Period, periodOf } from '../../domain/insights/period';
 import { daysCompared, type RecentChange, recentChange } from '../../domain/insights/recentChange';
-import { blankDiary } from '../../domain/records/records';
 import { type DateKey, type DateRange, rangeEnding } from '../../domain/time/days';
-import { useMonths } from '../../hooks/useMonths';
+import { useDiaryOver } from '../../hooks/useMonths';
 import { useStoredMonths } from '../../hooks/useNewestMonths';
 import { useDiary } from '../../store/useDiary';
 
@@ -25,10 +24,9 @@ export function useOverview(days: number): Overview | null {
   const lastDate = useDiary((state) => state.latestDate);
   const storedMonths = useStoredMonths(ENTRY_SOURCES);
   const daysRead = Math.max(days, 2 * daysCompared(days));
-  const loaded = useMonths(SOURCES, rangeEnding(lastDate, daysRead), (diary) => diary);
+  const diary = useDiaryOver(SOURCES, rangeEnding(lastDate, daysRead));
   return useMemo(() => {
-    if (!loaded) return null;
-    const diary = { ...blankDiary(loaded.settings), ...loaded };
+    if (!diary) return null;
     const period = periodOf(diary, rangeEnding(lastDate, days), lastDate);
     return {
       period,
@@ -36,5 +34,5 @@ export function useOverview(days: number): Overview | null {
       change: recentChange(period, today),
       rangeRead: rangeEnding(lastDate, daysRead),
     };
-  }, [days, daysRead, lastDate, loaded, storedMonths, today]);
+  }, [days, daysRead, diary, lastDate, storedMonths, today]);
 }
